@@ -1,0 +1,1 @@
+export const costsProblems = {} as const;

@@ -1,0 +1,93 @@
+export const generalProblems = {
+  required: { status: 400, en: "This is required.", id: "Wajib diisi." },
+  invalid: {
+    status: 400,
+    en: "This value is not valid.",
+    id: "Nilai ini tidak valid.",
+  },
+  tooLong: {
+    status: 400,
+    en: "Use at most {{max}} characters.",
+    id: "Gunakan paling banyak {{max}} karakter.",
+  },
+  tooMany: {
+    status: 400,
+    en: "At most {{max}} are allowed.",
+    id: "Paling banyak {{max}}.",
+  },
+  tooHigh: {
+    status: 400,
+    en: "This may be at most {{max}}.",
+    id: "Paling tinggi {{max}}.",
+  },
+  tooLow: {
+    status: 400,
+    en: "This must be at least {{min}}.",
+    id: "Paling rendah {{min}}.",
+  },
+  controlCharacters: {
+    status: 400,
+    en: "This contains characters that cannot be saved.",
+    id: "Ada karakter yang tidak dapat disimpan.",
+  },
+  badDate: {
+    status: 400,
+    en: "This is not a valid date.",
+    id: "Tanggal ini tidak valid.",
+  },
+  badEmail: {
+    status: 400,
+    en: "Enter an e-mail address like name@example.com.",
+    id: "Masukkan alamat e-mail seperti nama@contoh.com.",
+  },
+  badRequest: {
+    status: 400,
+    en: "The request could not be read.",
+    id: "Permintaan tidak dapat dibaca.",
+  },
+  unauthorized: {
+    status: 401,
+    en: "Sign in to continue.",
+    id: "Masuk untuk melanjutkan.",
+  },
+  forbidden: {
+    status: 403,
+    en: "You are not allowed to do this.",
+    id: "Anda tidak diizinkan melakukan ini.",
+  },
+  notFound: {
+    status: 404,
+    en: "This was not found. It may have been deleted.",
+    id: "Tidak ditemukan. Mungkin sudah dihapus.",
+  },
+  tooLarge: {
+    status: 413,
+    en: "This is too large to send.",
+    id: "Ukurannya terlalu besar untuk dikirim.",
+  },
+  rateLimited: {
+    status: 429,
+    en: "Too many requests. Wait a minute and try again.",
+    id: "Terlalu banyak permintaan. Tunggu semenit lalu coba lagi.",
+  },
+  unexpected: {
+    status: 500,
+    en: "Something went wrong. Try again.",
+    id: "Terjadi kesalahan. Coba lagi.",
+  },
+  unreachable: {
+    status: 503,
+    en: "No connection to the server.",
+    id: "Tidak ada koneksi ke server.",
+  },
+  serverDiskFull: {
+    status: 507,
+    en: "The server has run out of storage. Nothing was saved.",
+    id: "Penyimpanan server penuh. Tidak ada yang disimpan.",
+  },
+  deviceDiskFull: {
+    status: 507,
+    en: "This device has run out of storage. Free some space and try again.",
+    id: "Penyimpanan perangkat ini penuh. Kosongkan ruang lalu coba lagi.",
+  },
+} as const;

@@ -1,0 +1,5 @@
+import type { Migration } from "kysely";
+
+export type AnnouncementsTables = Record<never, never>;
+
+export const announcementsMigration: Migration = { async up() {} };

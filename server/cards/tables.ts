@@ -1,0 +1,5 @@
+import type { Migration } from "kysely";
+
+export type CardsTables = Record<never, never>;
+
+export const cardsMigration: Migration = { async up() {} };

@@ -1,0 +1,104 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { Problem } from "@/core/problems";
+import {
+  routeUrl,
+  type Route,
+  type RouteAnswer,
+  type RouteInput,
+} from "@/core/route";
+import { startSession } from "../accounts/sessions";
+import { findOrCreateUser } from "../accounts/users";
+import { buildApp } from "../app";
+import { readConfig } from "../config";
+import { migrate } from "../database/migrate";
+import { openPostgres, openSqlite } from "../database/open";
+import { createLocalBus, type BusMessage } from "../realtime/bus";
+import { createPostgresDatabase, postgresUrl } from "./database";
+
+export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
+export type Person = Awaited<ReturnType<TestServer["signIn"]>>;
+
+/** The real app on a database of its own: PostgreSQL if `TEST_DATABASE_URL` is set, else SQLite. */
+export async function createTestServer(env: Record<string, string> = {}) {
+  const dataDir = mkdtempSync(path.join(tmpdir(), "garasi-test-"));
+  const postgres = postgresUrl ? await createPostgresDatabase() : undefined;
+  const db = postgres ? openPostgres(postgres.url) : openSqlite(":memory:");
+  await migrate(db);
+
+  let clockOffset = 0;
+  const config = readConfig({
+    DATA_DIR: dataDir,
+    LOG_LEVEL: "error",
+    RATE_LIMIT: "1000000",
+    ...env,
+  });
+  const context = {
+    config,
+    db,
+    bus: createLocalBus(),
+    now: () => Date.now() + clockOffset,
+  };
+  const published: BusMessage[] = [];
+  context.bus.subscribe((message) => published.push(message));
+  const app = await buildApp(context);
+
+  function client(accessToken?: string) {
+    const headers = accessToken
+      ? { authorization: `Bearer ${accessToken}` }
+      : {};
+    /** The raw response, whatever its status. */
+    const send = (
+      route: Route,
+      input: { params?: unknown; query?: unknown; body?: unknown } = {},
+    ) =>
+      app.inject({
+        method: route.method,
+        url: routeUrl(route, input),
+        headers,
+        payload: input.body as object,
+      });
+    /** The answer, or the problem thrown. */
+    async function call<R extends Route>(
+      route: R,
+      input?: RouteInput<R>,
+    ): Promise<RouteAnswer<R>> {
+      const response = await send(route, input);
+      const body = response.body ? response.json() : undefined;
+      if (response.statusCode >= 400) throw new Problem(body.code, body.params);
+      return body;
+    }
+    return { headers, send, call };
+  }
+
+  let people = 0;
+  return {
+    app,
+    context,
+    published,
+    client,
+    anonymous: client(),
+    /** Signs in on a new device. The same address again is the same person. */
+    async signIn(
+      email = `person${++people}@example.com`,
+      displayName = email.split("@")[0],
+    ) {
+      const signedIn = await startSession(
+        context,
+        await findOrCreateUser(context, email, displayName),
+      );
+      return { ...signedIn, ...client(signedIn.accessToken) };
+    },
+    /** Access tokens age with this clock, so sign in again after a long jump. */
+    setTime(instant: string | number) {
+      clockOffset = new Date(instant).getTime() - Date.now();
+    },
+    async close() {
+      await app.close();
+      await db.destroy();
+      await postgres?.drop();
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}
