@@ -8,7 +8,10 @@ export type Audience =
   | { everyone: true };
 
 export type BusMessage =
-  { audience: Audience; event: RealtimeEvent } | { endedSessions: string[] };
+  | { audience: Audience; event: RealtimeEvent }
+  | { endedSessions: string[] }
+  /** From the bus itself: messages may have been lost on their way to this process. */
+  | { gap: true };
 
 /** Carries messages to every process. Publish after the transaction has committed. */
 export interface Bus {
