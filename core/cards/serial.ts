@@ -1,0 +1,32 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+
+export const HOLDER_BYTES = 8;
+const DEVICE_TAG_LENGTH = 8;
+
+/** Stands for a membership in cards and revocations, which outlive the person's records. */
+export const holderOf = (membershipId: string): string =>
+  bytesToHex(sha256(utf8ToBytes(membershipId)).subarray(0, HOLDER_BYTES));
+
+/** Names the cards of one member on one device. All three values are hexadecimal. */
+export const serialOf = (holder: string, deviceKey: string): string =>
+  holder + deviceKey.slice(0, DEVICE_TAG_LENGTH);
+
+/** The serial prefix that every card of a community has. */
+export const EVERY_CARD = "";
+
+/** The prefixes by which a serial can be revoked: its community, its holder, itself. */
+export const prefixesOf = (serial: string): string[] => [
+  EVERY_CARD,
+  serial.slice(0, 2 * HOLDER_BYTES),
+  serial,
+];
+
+/**
+ * One community's revocations: a serial prefix, and the second up to which cards issued
+ * under it are void. This also reaches cards of which a restored server has no record.
+ */
+export type Revocations = Record<string, number>;
+
+export const revokedUpTo = (revocations: Revocations, serial: string): number =>
+  Math.max(...prefixesOf(serial).map((prefix) => revocations[prefix] ?? 0));
