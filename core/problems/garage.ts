@@ -14,4 +14,74 @@ export const garageProblems = {
     en: "You already have a vehicle with plate {{plate}}.",
     id: "Anda sudah punya kendaraan berpelat {{plate}}.",
   },
+  amountTooLow: {
+    status: 400,
+    en: "The amount must be more than Rp0.",
+    id: "Jumlah harus lebih dari Rp0.",
+  },
+  amountNotWhole: {
+    status: 400,
+    en: "Enter whole rupiah, without cents.",
+    id: "Masukkan rupiah bulat, tanpa sen.",
+  },
+  amountUnreadable: {
+    status: 400,
+    en: "Enter an amount like 150,000 or 150rb.",
+    id: "Masukkan jumlah seperti 150.000 atau 150rb.",
+  },
+  numberAmbiguous: {
+    status: 400,
+    en: "This can be read in two ways. Write it out in digits only.",
+    id: "Angka ini bisa dibaca dua cara. Tulis lengkap dengan angka saja.",
+  },
+  kmNotWhole: {
+    status: 400,
+    en: "Enter a whole number, without the tenths.",
+    id: "Masukkan angka bulat, tanpa angka di belakang koma.",
+  },
+  kmUnreadable: {
+    status: 400,
+    en: "Enter a number like 12,600.",
+    id: "Masukkan angka seperti 12.600.",
+  },
+  kmOutOfRange: {
+    status: 400,
+    en: "This must be from 0 to 2,000,000 km.",
+    id: "Harus antara 0 dan 2.000.000 km.",
+  },
+  odometerBackwards: {
+    status: 400,
+    en: "Odometer cannot go backwards.",
+    id: "Odometer tidak boleh mundur.",
+  },
+  dateInFuture: {
+    status: 400,
+    en: "This date has not come yet.",
+    id: "Tanggal ini belum tiba.",
+  },
+  intervalMissing: {
+    status: 400,
+    en: "Give a distance, a number of months, or both.",
+    id: "Isi jarak, jumlah bulan, atau keduanya.",
+  },
+  intervalZero: {
+    status: 400,
+    en: "An interval must be more than 0.",
+    id: "Interval harus lebih dari 0.",
+  },
+  badMonths: {
+    status: 400,
+    en: "Enter whole months, from 1 to 240.",
+    id: "Masukkan bulan bulat, dari 1 sampai 240.",
+  },
+  lastDoneAhead: {
+    status: 400,
+    en: "This is more than the odometer shows. Log a reading first.",
+    id: "Ini melebihi angka odometer. Catat odometer dahulu.",
+  },
+  ruleExists: {
+    status: 400,
+    en: "This vehicle already has a reminder for this.",
+    id: "Kendaraan ini sudah punya pengingat untuk komponen ini.",
+  },
 } as const;
