@@ -1,4 +1,15 @@
 import { z } from "zod";
+import { requiredText } from "../fields";
+
+export const CODE_MINUTES = 10;
+
+export const displayName = requiredText(80);
+
+/** Six digits, also when pasted from a mail as "123 456". */
+export const signInCode = z
+  .string()
+  .overwrite((typed) => typed.replace(/[\s-]/g, ""))
+  .regex(/^\d{6}$/, "badCode");
 
 export const userSchema = z.object({
   id: z.string(),
@@ -16,3 +27,12 @@ export const signedInSchema = z.object({
   user: userSchema,
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const deviceSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  createdAt: z.string(),
+  lastSeenAt: z.string(),
+  current: z.boolean(),
+});
+export type Device = z.infer<typeof deviceSchema>;

@@ -1,1 +1,37 @@
-export const accountsProblems = {} as const;
+export const accountsProblems = {
+  badCode: {
+    status: 400,
+    en: "Enter the six digits of the code.",
+    id: "Masukkan enam angka kodenya.",
+  },
+  wrongCode: {
+    status: 400,
+    en: "This code is wrong or has expired.",
+    id: "Kode ini salah atau sudah kedaluwarsa.",
+  },
+  tooManyTries: {
+    status: 429,
+    en: "Too many wrong codes. Try again in {{minutes}} min.",
+    id: "Terlalu banyak kode yang salah. Coba lagi dalam {{minutes}} menit.",
+  },
+  tooManyCodes: {
+    status: 429,
+    en: "Too many codes were asked for. Use the last one, or try again in {{minutes}} min.",
+    id: "Terlalu banyak kode diminta. Pakai yang terakhir, atau coba lagi dalam {{minutes}} menit.",
+  },
+  mailFailed: {
+    status: 502,
+    en: "The code could not be sent. Try again in a moment.",
+    id: "Kode tidak dapat dikirim. Coba lagi sebentar lagi.",
+  },
+  addressRefused: {
+    status: 400,
+    en: "Mail cannot be delivered to this address. Check its spelling.",
+    id: "E-mail tidak dapat dikirim ke alamat ini. Periksa ejaannya.",
+  },
+  deviceSignedOut: {
+    status: 401,
+    en: "This device was signed out. Sign in to continue.",
+    id: "Perangkat ini telah dikeluarkan. Masuk untuk melanjutkan.",
+  },
+} as const;

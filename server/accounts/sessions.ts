@@ -1,36 +1,175 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
+import type { CompiledQuery } from "kysely";
 import type { SignedIn, User } from "@/core/accounts/user";
+import { Problem } from "@/core/problems";
+import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
+import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
+import { DAY, MINUTE } from "./durations";
+import { hashToken, newToken } from "./tokens";
+import { readUser } from "./users";
 
-const hashToken = (token: string): string =>
-  createHash("sha256").update(token).digest("base64url");
-const newToken = (): string => randomBytes(32).toString("base64url");
+const ACCESS_TOKEN_LIFE = 15 * MINUTE;
+export const SESSION_IDLE_LIFE = 365 * DAY;
+/** Each retry of a refresh gets a successor of its own, and any of them may be the one that arrives. */
+const MAX_SUCCESSORS = 10;
 
-export async function startSession(
-  { db }: Context,
-  user: User,
-): Promise<SignedIn> {
-  const accessToken = newToken();
-  await db
-    .insertInto("sessions")
+async function issueAccessToken(
+  trx: Database,
+  caller: Caller,
+  now: number,
+): Promise<string> {
+  const token = newToken();
+  await trx
+    .insertInto("accessTokens")
     .values({
-      id: randomUUID(),
-      userId: user.id,
-      accessHash: hashToken(accessToken),
+      ...caller,
+      hash: hashToken(token),
+      expiresAt: now + ACCESS_TOKEN_LIFE,
     })
     .execute();
-  return { accessToken, refreshToken: newToken(), user };
+  return token;
 }
 
+export function startSession(
+  { db, now }: Context,
+  user: User,
+  deviceName = "",
+): Promise<SignedIn> {
+  const sessionId = randomUUID();
+  const family = newToken();
+  const refreshToken = `${family}.${newToken()}`;
+  return db.transaction().execute(async (trx) => {
+    // The row lock orders this with `DELETE /me`, which must end every session there is.
+    await trx
+      .updateTable("users")
+      .set({ deletedAt: null })
+      .where("id", "=", user.id)
+      .where("deletedAt", "is", null)
+      .returning("id")
+      .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
+    await trx
+      .insertInto("sessions")
+      .values({
+        id: sessionId,
+        userId: user.id,
+        deviceName,
+        familyHash: hashToken(family),
+        refreshHashes: JSON.stringify([hashToken(refreshToken)]),
+        createdAt: now(),
+        lastSeenAt: now(),
+      })
+      .execute();
+    const accessToken = await issueAccessToken(
+      trx,
+      { sessionId, userId: user.id },
+      now(),
+    );
+    return { accessToken, refreshToken, user };
+  });
+}
+
+/**
+ * A refresh token works until a successor of it is used, so a lost response signs nobody
+ * out. Used after that, it must have been copied, and the session ends.
+ */
+export async function renewSession(
+  context: Context,
+  presented: string,
+): Promise<SignedIn> {
+  const [family = ""] = presented.split(".");
+  const now = context.now();
+  const outcome = await context.db
+    .transaction()
+    .execute<SignedIn | { endedSessions: string[] }>(async (trx) => {
+      const session = await trx
+        .updateTable("sessions")
+        .set({ lastSeenAt: now })
+        .where("familyHash", "=", hashToken(family))
+        .where("lastSeenAt", ">", now - SESSION_IDLE_LIFE)
+        .returning(["id", "userId", "refreshHashes", "endedAt"])
+        .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
+      if (session.endedAt !== null) throw new Problem("deviceSignedOut");
+      const caller = { sessionId: session.id, userId: session.userId };
+
+      const hash = hashToken(presented);
+      const [lastUsed, ...successors] = JSON.parse(
+        session.refreshHashes,
+      ) as string[];
+      if (hash !== lastUsed && !successors.includes(hash)) {
+        return { endedSessions: await endSessions(trx, caller, now) };
+      }
+      const refreshToken = `${family}.${newToken()}`;
+      const siblings =
+        hash === lastUsed ? successors.slice(1 - MAX_SUCCESSORS) : [];
+      await trx
+        .updateTable("sessions")
+        .set({
+          refreshHashes: JSON.stringify([
+            hash,
+            ...siblings,
+            hashToken(refreshToken),
+          ]),
+        })
+        .where("id", "=", session.id)
+        .execute();
+      return {
+        accessToken: await issueAccessToken(trx, caller, now),
+        refreshToken,
+        user: await readUser(trx, session.userId),
+      };
+    });
+  if ("user" in outcome) return outcome;
+  context.bus.publish(outcome);
+  throw new Problem("deviceSignedOut");
+}
+
+/** Ends one session of a person, or all. Publish the returned ids after the commit, to end their sockets. */
+export async function endSessions(
+  trx: Database,
+  { userId, sessionId }: { userId: string; sessionId?: string },
+  now: number,
+): Promise<string[]> {
+  const ended = await trx
+    .updateTable("sessions")
+    .set({ endedAt: now, deviceName: "" })
+    .where("userId", "=", userId)
+    .where("endedAt", "is", null)
+    .$if(sessionId !== undefined, (query) => query.where("id", "=", sessionId!))
+    .returning("id")
+    .execute();
+  const sessionIds = ended.map(({ id }) => id);
+  if (sessionIds.length > 0) {
+    await trx
+      .deleteFrom("accessTokens")
+      .where("sessionId", "in", sessionIds)
+      .execute();
+    await revokeCards(trx, { sessionIds }, now);
+  }
+  return sessionIds;
+}
+
+const callerQueries = new WeakMap<Database, CompiledQuery<Caller>>();
+
+/** Runs on every request: one read by primary key, compiled once. Uncached, so revocation is immediate. */
 export async function findCaller(
-  { db }: Context,
+  { db, now }: Context,
   accessToken: string,
 ): Promise<Caller | null> {
-  const caller = await db
-    .selectFrom("sessions")
-    .select(["id as sessionId", "userId"])
-    .where("accessHash", "=", hashToken(accessToken))
-    .executeTakeFirst();
-  return caller ?? null;
+  let query = callerQueries.get(db);
+  if (!query) {
+    query = db
+      .selectFrom("accessTokens")
+      .select(["sessionId", "userId"])
+      .where("hash", "=", "")
+      .where("expiresAt", ">", 0)
+      .compile();
+    callerQueries.set(db, query);
+  }
+  const { rows } = await db.executeQuery<Caller>({
+    ...query,
+    parameters: [hashToken(accessToken), now()],
+  });
+  return rows[0] ?? null;
 }

@@ -1,4 +1,4 @@
-import type { Migration } from "kysely";
+import type { ColumnDefinitionBuilder, Migration } from "kysely";
 
 export interface AccountsTables {
   users: {
@@ -10,8 +10,37 @@ export interface AccountsTables {
     /** Set by `DELETE /me`. The person is hidden from then on, and erased by a job. */
     deletedAt: string | null;
   };
-  sessions: { id: string; userId: string; accessHash: string };
+  /** One row a signed-in device. Its instants are milliseconds. */
+  sessions: {
+    id: string;
+    userId: string;
+    deviceName: string;
+    /** Of the part that all the session's refresh tokens share. */
+    familyHash: string;
+    /** JSON: the refresh token last used, then the successors given out for it. */
+    refreshHashes: string;
+    createdAt: number;
+    lastSeenAt: number;
+    /** The row stays, so that the device can be told why its token is refused. */
+    endedAt: number | null;
+  };
+  accessTokens: {
+    hash: string;
+    sessionId: string;
+    userId: string;
+    expiresAt: number;
+  };
+  /** Addresses and networks are stored keyed-hashed, like the codes. */
+  signInCodes: {
+    addressHash: string;
+    networkHash: string;
+    codeHash: string;
+    expiresAt: number;
+  };
+  counters: { key: string; count: number; resetsAt: number };
 }
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
 export const accountsMigration: Migration = {
   async up(db) {
@@ -19,9 +48,9 @@ export const accountsMigration: Migration = {
       .createTable("users")
       .addColumn("id", "text", (column) => column.primaryKey())
       .addColumn("email", "text", (column) => column.notNull().unique())
-      .addColumn("displayName", "text", (column) => column.notNull())
+      .addColumn("displayName", "text", required)
       .addColumn("avatarUrl", "text")
-      .addColumn("createdAt", "text", (column) => column.notNull())
+      .addColumn("createdAt", "text", required)
       .addColumn("deletedAt", "text")
       .execute();
     await db.schema
@@ -30,7 +59,45 @@ export const accountsMigration: Migration = {
       .addColumn("userId", "text", (column) =>
         column.notNull().references("users.id"),
       )
-      .addColumn("accessHash", "text", (column) => column.notNull().unique())
+      .addColumn("deviceName", "text", required)
+      .addColumn("familyHash", "text", (column) => column.notNull().unique())
+      .addColumn("refreshHashes", "text", required)
+      .addColumn("createdAt", "bigint", required)
+      .addColumn("lastSeenAt", "bigint", required)
+      .addColumn("endedAt", "bigint")
+      .execute();
+    await db.schema
+      .createIndex("sessionsByUser")
+      .on("sessions")
+      .column("userId")
+      .execute();
+    await db.schema
+      .createTable("accessTokens")
+      .addColumn("hash", "text", (column) => column.primaryKey())
+      .addColumn("sessionId", "text", (column) =>
+        column.notNull().references("sessions.id").onDelete("cascade"),
+      )
+      .addColumn("userId", "text", required)
+      .addColumn("expiresAt", "bigint", required)
+      .execute();
+    await db.schema
+      .createIndex("accessTokensBySession")
+      .on("accessTokens")
+      .column("sessionId")
+      .execute();
+    await db.schema
+      .createTable("signInCodes")
+      .addColumn("addressHash", "text", required)
+      .addColumn("networkHash", "text", required)
+      .addColumn("codeHash", "text", required)
+      .addColumn("expiresAt", "bigint", required)
+      .addPrimaryKeyConstraint("signInCodesKey", ["addressHash", "networkHash"])
+      .execute();
+    await db.schema
+      .createTable("counters")
+      .addColumn("key", "text", (column) => column.primaryKey())
+      .addColumn("count", "integer", required)
+      .addColumn("resetsAt", "bigint", required)
       .execute();
   },
 };

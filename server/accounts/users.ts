@@ -1,6 +1,23 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@/core/accounts/user";
 import type { Context } from "../context";
+import type { Database } from "../database/types";
+
+export const USER_COLUMNS = [
+  "id",
+  "email",
+  "displayName",
+  "avatarUrl",
+  "createdAt",
+] as const;
+
+export async function readUser(db: Database, id: string): Promise<User> {
+  return db
+    .selectFrom("users")
+    .select(USER_COLUMNS)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
+}
 
 export function findOrCreateUser(
   { db, now }: Context,
@@ -16,6 +33,6 @@ export function findOrCreateUser(
       createdAt: new Date(now()).toISOString(),
     })
     .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
-    .returning(["id", "email", "displayName", "avatarUrl", "createdAt"])
+    .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow();
 }

@@ -1,0 +1,95 @@
+import { z } from "zod";
+import { email, mediaUrl, text } from "../fields";
+import { idParams, pageOf, route } from "../route";
+import {
+  deviceSchema,
+  displayName,
+  signedInSchema,
+  signInCode,
+  userSchema,
+} from "./user";
+
+/** Shown in the list of signed-in devices. */
+export const deviceName = text(80).optional();
+
+export const getServerInfo = route({
+  method: "GET",
+  path: "/auth/info",
+  summary: "What the app needs to know before anyone signs in",
+  public: true,
+  response: z.object({
+    codeDelivery: z.enum(["mail", "terminal"]),
+    passkeys: z.boolean(),
+    sentryDsn: z.string().nullable(),
+  }),
+});
+
+export const requestCode = route({
+  method: "POST",
+  path: "/auth/otp/request",
+  summary: "Send a one-time code to an address",
+  public: true,
+  body: z.object({ email, language: z.enum(["en", "id"]).default("en") }),
+});
+
+export const verifyCode = route({
+  method: "POST",
+  path: "/auth/otp/verify",
+  summary: "Sign in with a one-time code",
+  public: true,
+  body: z.object({ email, code: signInCode, deviceName }),
+  response: signedInSchema,
+});
+
+export const refreshSession = route({
+  method: "POST",
+  path: "/auth/refresh",
+  summary: "Exchange a refresh token for new tokens",
+  public: true,
+  body: z.object({ refreshToken: z.string().max(200) }),
+  response: signedInSchema,
+});
+
+export const signOut = route({
+  method: "POST",
+  path: "/auth/sign-out",
+  summary: "Sign this device out",
+});
+
+export const getMe = route({
+  method: "GET",
+  path: "/me",
+  summary: "The signed-in person",
+  response: userSchema,
+});
+
+export const updateMe = route({
+  method: "PATCH",
+  path: "/me",
+  summary: "Change the display name or the avatar",
+  body: z.object({
+    displayName: displayName.optional(),
+    avatarUrl: mediaUrl.nullish(),
+  }),
+  response: userSchema,
+});
+
+export const deleteMe = route({
+  method: "DELETE",
+  path: "/me",
+  summary: "Close the account at once, and have all its records erased",
+});
+
+export const listDevices = route({
+  method: "GET",
+  path: "/me/devices",
+  summary: "The signed-in devices, most recently used first",
+  response: pageOf(deviceSchema),
+});
+
+export const signOutDevice = route({
+  method: "DELETE",
+  path: "/me/devices/:id",
+  summary: "Sign a device out, ending its sockets and revoking its cards",
+  params: idParams,
+});

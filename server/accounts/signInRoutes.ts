@@ -1,0 +1,52 @@
+import type { FastifyInstance } from "fastify";
+import {
+  getServerInfo,
+  refreshSession,
+  requestCode,
+  verifyCode,
+} from "@/core/accounts/routes";
+import type { Context } from "../context";
+import { serve } from "../http/serve";
+import { createCodes } from "./codes";
+import { createCodeSender } from "./mail";
+import { networkOf } from "./network";
+import { renewSession, startSession } from "./sessions";
+import { findOrCreateUser } from "./users";
+
+export async function signInRoutes(
+  app: FastifyInstance,
+  context: Context,
+): Promise<void> {
+  const { config } = context;
+  const codes = await createCodes(context);
+  const sendCode = await createCodeSender(config, app.log);
+
+  serve(app, getServerInfo, async () => ({
+    codeDelivery: config.smtpUrl ? ("mail" as const) : ("terminal" as const),
+    passkeys: false,
+    sentryDsn: config.sentryDsn ?? null,
+  }));
+
+  // No account is looked up, so known and unknown addresses get the same answer.
+  serve(app, requestCode, async ({ body: { email, language }, request }) => {
+    const code = await codes.issue({ email, network: networkOf(request) });
+    await sendCode(email, code, language);
+  });
+
+  serve(
+    app,
+    verifyCode,
+    async ({ body: { email, code, deviceName }, request }) => {
+      await codes.redeem({ email, network: networkOf(request) }, code);
+      return startSession(
+        context,
+        await findOrCreateUser(context, email),
+        deviceName,
+      );
+    },
+  );
+
+  serve(app, refreshSession, ({ body }) =>
+    renewSession(context, body.refreshToken),
+  );
+}
