@@ -1,1 +1,67 @@
-export const communitiesProblems = {} as const;
+export const communitiesProblems = {
+  membersOnly: {
+    status: 403,
+    en: "This is for active members only.",
+    id: "Ini hanya untuk anggota aktif.",
+  },
+  adminsOnly: {
+    status: 403,
+    en: "Only this community's admins can do this.",
+    id: "Hanya admin komunitas ini yang dapat melakukannya.",
+  },
+  banned: {
+    status: 403,
+    en: "You have been banned from this community.",
+    id: "Anda diblokir dari komunitas ini.",
+  },
+  suspended: {
+    status: 403,
+    en: "Your membership is suspended. Ask an admin to restore it.",
+    id: "Keanggotaan Anda ditangguhkan. Minta admin memulihkannya.",
+  },
+  membershipChanged: {
+    status: 409,
+    en: "This no longer applies to {{name}}. Someone may have acted first.",
+    id: "Ini tidak lagi berlaku untuk {{name}}. Mungkin orang lain sudah lebih dulu bertindak.",
+  },
+  lastAdmin: {
+    status: 409,
+    en: "{{community}} would have no admin. Make another member an admin first, or delete the community.",
+    id: "{{community}} tidak akan punya admin. Jadikan anggota lain admin dahulu, atau hapus komunitasnya.",
+  },
+  tooManyCommunities: {
+    status: 409,
+    en: "One person can start at most {{max}} communities.",
+    id: "Satu orang dapat membuat paling banyak {{max}} komunitas.",
+  },
+  memberNoTaken: {
+    status: 409,
+    en: "Number {{memberNo}} belongs or once belonged to someone else.",
+    id: "Nomor {{memberNo}} sedang atau pernah dipakai orang lain.",
+  },
+  badMemberNo: {
+    status: 400,
+    en: "Use only plain letters, digits and punctuation.",
+    id: "Gunakan hanya huruf biasa, angka, dan tanda baca.",
+  },
+  badPhone: {
+    status: 400,
+    en: "Enter a phone number like 0812 3456 7890.",
+    id: "Masukkan nomor telepon seperti 0812 3456 7890.",
+  },
+  rulesNotAccepted: {
+    status: 400,
+    en: "Accept the community's rules to join.",
+    id: "Setujui peraturan komunitas untuk bergabung.",
+  },
+  inviteNotValid: {
+    status: 404,
+    en: "This invite link is not valid any more. Ask an admin for a new one.",
+    id: "Tautan undangan ini tidak berlaku lagi. Minta yang baru kepada admin.",
+  },
+  confirmationMismatch: {
+    status: 400,
+    en: "Type the community's name to confirm.",
+    id: "Ketik nama komunitas untuk mengonfirmasi.",
+  },
+} as const;

@@ -1,5 +1,246 @@
-import type { Migration } from "kysely";
+import {
+  sql,
+  type ColumnDefinitionBuilder,
+  type Generated,
+  type Migration,
+  type Selectable,
+} from "kysely";
+import type { HistoryAction } from "@/core/communities/history";
+import type { Renewal } from "@/core/communities/machine";
+import type { Role, StoredStatus } from "@/core/communities/status";
+import type { TimeZone } from "@/core/dates";
 
-export type CommunitiesTables = Record<never, never>;
+export interface CommunitiesTables {
+  communities: {
+    id: string;
+    name: string;
+    description: string;
+    logoUrl: string | null;
+    city: string;
+    rules: string;
+    timeZone: TimeZone;
+    joinMode: "open" | "approval";
+    listed: number;
+    cardEnabled: number;
+    numberPrefix: string;
+    numberDigits: number;
+    nextNumber: number;
+    termMonths: number | null;
+    /** JSON of an `ApplicationForm`. */
+    form: string;
+    inviteCode: string;
+    sortName: string;
+    search: string;
+    founderId: string | null;
+    createdAt: string;
+  };
+  /** One row a person and community, kept through leaving and joining again. */
+  memberships: {
+    id: string;
+    communityId: string;
+    /** Null for an imported entry that nobody has claimed. */
+    userId: string | null;
+    /** `admin` only while the status is `active`. */
+    role: Generated<Role>;
+    status: StoredStatus;
+    memberNo: string | null;
+    validUntil: string | null;
+    name: string;
+    photoUrl: string | null;
+    email: string | null;
+    phone: string | null;
+    plate: string | null;
+    vehicle: string | null;
+    /** JSON of `Answer[]`. */
+    answers: Generated<string>;
+    rulesAcceptedAt: string | null;
+    reason: string | null;
+    renewal: Renewal | null;
+    /** Set exactly while the row is in the queue. */
+    requestedAt: string | null;
+    /** 1 after leaving under suspension: even an open community then asks its admins. */
+    needsApproval: Generated<number>;
+    /** This and `search` come from `searchColumns`. */
+    sortName: string;
+    search: string;
+    createdAt: string;
+    updatedAt: string;
+  };
+  /** Every number ever given. A row outlives its member, so that nobody else gets the number. */
+  memberNumbers: {
+    communityId: string;
+    numberKey: string;
+    membershipId: string | null;
+  };
+  /** Who has followed the current invite link. */
+  invitees: { communityId: string; userId: string };
+  communityHistory: {
+    communityId: string;
+    /** Counts up within one community. */
+    id: number;
+    action: HistoryAction;
+    actorId: string | null;
+    membershipId: string | null;
+    /** JSON of `HistoryDetails`. */
+    details: string;
+    requestId: string | null;
+    createdAt: string;
+  };
+}
 
-export const communitiesMigration: Migration = { async up() {} };
+export type CommunityRow = Selectable<CommunitiesTables["communities"]>;
+export type MembershipRow = Selectable<CommunitiesTables["memberships"]>;
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const ofCommunity = (column: ColumnDefinitionBuilder) =>
+  column.notNull().references("communities.id").onDelete("cascade");
+
+export const communitiesMigration: Migration = {
+  async up({ schema }) {
+    await schema
+      .createTable("communities")
+      .addColumn("id", "text", (column) => column.primaryKey())
+      .addColumn("name", "text", required)
+      .addColumn("description", "text", required)
+      .addColumn("logoUrl", "text")
+      .addColumn("city", "text", required)
+      .addColumn("rules", "text", required)
+      .addColumn("timeZone", "text", required)
+      .addColumn("joinMode", "text", required)
+      .addColumn("listed", "integer", required)
+      .addColumn("cardEnabled", "integer", required)
+      .addColumn("numberPrefix", "text", required)
+      .addColumn("numberDigits", "integer", required)
+      .addColumn("nextNumber", "integer", required)
+      .addColumn("termMonths", "integer")
+      .addColumn("form", "text", required)
+      .addColumn("inviteCode", "text", (column) => column.notNull().unique())
+      .addColumn("sortName", "text", required)
+      .addColumn("search", "text", required)
+      .addColumn("founderId", "text", (column) =>
+        column.references("users.id").onDelete("set null"),
+      )
+      .addColumn("createdAt", "text", required)
+      .execute();
+
+    await schema
+      .createTable("memberships")
+      .addColumn("id", "text", (column) => column.primaryKey())
+      .addColumn("communityId", "text", ofCommunity)
+      .addColumn("userId", "text", (column) => column.references("users.id"))
+      .addColumn("role", "text", (column) =>
+        column.notNull().defaultTo("member"),
+      )
+      .addColumn("status", "text", required)
+      .addColumn("memberNo", "text")
+      .addColumn("validUntil", "text")
+      .addColumn("name", "text", required)
+      .addColumn("photoUrl", "text")
+      .addColumn("email", "text")
+      .addColumn("phone", "text")
+      .addColumn("plate", "text")
+      .addColumn("vehicle", "text")
+      .addColumn("answers", "text", (column) =>
+        column.notNull().defaultTo("[]"),
+      )
+      .addColumn("rulesAcceptedAt", "text")
+      .addColumn("reason", "text")
+      .addColumn("renewal", "text")
+      .addColumn("requestedAt", "text")
+      .addColumn("needsApproval", "integer", (column) =>
+        column.notNull().defaultTo(0),
+      )
+      .addColumn("sortName", "text", required)
+      .addColumn("search", "text", required)
+      .addColumn("createdAt", "text", required)
+      .addColumn("updatedAt", "text", required)
+      .addUniqueConstraint("memberships_person", ["userId", "communityId"])
+      .execute();
+
+    await schema
+      .createTable("memberNumbers")
+      .addColumn("communityId", "text", ofCommunity)
+      .addColumn("numberKey", "text", required)
+      .addColumn("membershipId", "text", (column) =>
+        column.references("memberships.id").onDelete("set null"),
+      )
+      .addPrimaryKeyConstraint("memberNumbers_key", [
+        "communityId",
+        "numberKey",
+      ])
+      .execute();
+
+    await schema
+      .createTable("invitees")
+      .addColumn("communityId", "text", ofCommunity)
+      .addColumn("userId", "text", (column) =>
+        column.notNull().references("users.id").onDelete("cascade"),
+      )
+      .addPrimaryKeyConstraint("invitees_key", ["communityId", "userId"])
+      .execute();
+
+    await schema
+      .createTable("communityHistory")
+      .addColumn("communityId", "text", ofCommunity)
+      .addColumn("id", "integer", required)
+      .addColumn("action", "text", required)
+      .addColumn("actorId", "text", (column) =>
+        column.references("users.id").onDelete("set null"),
+      )
+      .addColumn("membershipId", "text", (column) =>
+        column.references("memberships.id").onDelete("cascade"),
+      )
+      .addColumn("details", "text", required)
+      .addColumn("requestId", "text")
+      .addColumn("createdAt", "text", required)
+      .addPrimaryKeyConstraint("communityHistory_key", ["communityId", "id"])
+      .execute();
+
+    const index = (table: string, name: string, columns: string[]) =>
+      schema.createIndex(`${table}_${name}`).on(table).columns(columns);
+    const where = (
+      table: string,
+      name: string,
+      columns: string[],
+      set: string,
+    ) => index(table, name, columns).where(sql.ref(set), "is not", null);
+
+    for (const each of [
+      index("communities", "listed", ["listed", "sortName", "id"]),
+      index("communities", "founder", ["founderId"]),
+      // Holds all that a filter or a search reads, in list order, so that neither visits the table.
+      index("memberships", "list", [
+        "communityId",
+        "sortName",
+        "id",
+        "status",
+        "validUntil",
+        "role",
+        "search",
+      ]),
+      index("memberships", "status", [
+        "communityId",
+        "status",
+        "validUntil",
+        "role",
+        "userId",
+      ]),
+      where(
+        "memberships",
+        "queue",
+        ["communityId", "requestedAt", "id"],
+        "requestedAt",
+      ),
+      index("memberships", "admins", ["communityId", "userId"]).where(
+        sql.ref("role"),
+        "=",
+        "admin",
+      ),
+      index("memberships", "email", ["email"]),
+      index("memberNumbers", "member", ["membershipId"]),
+      index("communityHistory", "member", ["membershipId", "id"]),
+      index("communityHistory", "actor", ["actorId", "requestId"]),
+    ])
+      await each.execute();
+  },
+};

@@ -1,0 +1,13 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+
+/**
+ * A phone number in international form, or null if the text is not one. Numbers without a
+ * country code are Indonesian. The library is large, so screens leave this to the server.
+ */
+export function normalisePhone(typed: string): string | null {
+  const phone = parsePhoneNumberFromString(typed.trim(), {
+    defaultCountry: "ID",
+    extract: false,
+  });
+  return phone?.isValid() ? phone.number : null;
+}

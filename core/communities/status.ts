@@ -1,0 +1,75 @@
+import { addDays, addMonths } from "../dates";
+
+export const STORED_STATUSES = [
+  "pending",
+  "active",
+  "rejected",
+  "withdrawn",
+  "left",
+  "suspended",
+  "removed",
+  "banned",
+] as const;
+export type StoredStatus = (typeof STORED_STATUSES)[number];
+
+/** `expired` is never stored: it follows from the date, so it takes effect offline too. */
+export const STATUSES = [...STORED_STATUSES, "expired"] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const ROLES = ["member", "admin"] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface Standing {
+  status: Status;
+  role: Role;
+  validUntil: string | null;
+}
+
+type Dated = Pick<Standing, "status" | "validUntil">;
+
+/** Admitted and not since gone or suspended, whatever the date. */
+export const isAdmitted = ({ status }: Pick<Standing, "status">): boolean =>
+  status === "active" || status === "expired";
+
+/** `today` is the date in the community's time zone: `dateInZone(now, timeZone)`. */
+export function effectiveStatus(entry: Dated, today: string): Status {
+  if (!isAdmitted(entry)) return entry.status;
+  return entry.validUntil !== null && entry.validUntil < today
+    ? "expired"
+    : "active";
+}
+
+/** An admin's powers outlast their validity, so that the calendar cannot orphan a community. */
+export const isAdmin = (
+  entry: Pick<Standing, "status" | "role"> | null | undefined,
+): boolean => entry?.role === "admin" && isAdmitted(entry);
+
+/** Whether someone may read what is for members only. */
+export const hasAccess = (
+  entry: Standing | null | undefined,
+  today: string,
+): boolean =>
+  !!entry && (isAdmin(entry) || effectiveStatus(entry, today) === "active");
+
+export const EXPIRING_DAYS = 30;
+
+export const expiringUntil = (today: string): string =>
+  addDays(today, EXPIRING_DAYS);
+
+export const isExpiringSoon = (entry: Dated, today: string): boolean =>
+  effectiveStatus(entry, today) === "active" &&
+  entry.validUntil !== null &&
+  entry.validUntil <= expiringUntil(today);
+
+/** The last day of a term that follows `current`, or that starts today if `current` has passed. Null is lifetime. */
+export const renewedUntil = (
+  current: string | null,
+  months: number | null,
+  today: string,
+): string | null =>
+  current === null || months === null
+    ? null
+    : addMonths(current < today ? today : current, months);
+
+export const isShorter = (next: string | null, current: string | null) =>
+  next !== null && (current === null || next < current);

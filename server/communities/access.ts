@@ -1,0 +1,190 @@
+import { sql, type SqlBool } from "kysely";
+import { hasAccess, isAdmin } from "@/core/communities/status";
+import { dateInZone, TIME_ZONES } from "@/core/dates";
+import { Problem } from "@/core/problems";
+import type { Database } from "../database/types";
+import type { CommunityRow, MembershipRow } from "./tables";
+
+export interface Access {
+  community: CommunityRow;
+  membership: MembershipRow;
+}
+
+export const todayIn = (
+  { timeZone }: Pick<CommunityRow, "timeZone">,
+  now: number,
+): string => dateInZone(now, timeZone);
+
+/** Today's date where the community is, in a query that has `communities`. */
+export const communityToday = (now: number) =>
+  sql<string>`case "communities"."timeZone" ${sql.join(
+    TIME_ZONES.map(
+      (zone) => sql`when ${sql.lit(zone)} then ${dateInZone(now, zone)}`,
+    ),
+    sql` `,
+  )} end`;
+
+/** `hasAccess`, in a query that has `memberships` and `communities`. */
+export const withAccess = (now: number) =>
+  sql<SqlBool>`("memberships"."status" = 'active' and ("memberships"."role" = 'admin' or "memberships"."validUntil" is null or "memberships"."validUntil" >= ${communityToday(now)}))`;
+
+/** Memberships that may read what is for members only, joined to their communities. */
+export const accessQuery = (db: Database, now: number) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("communities", "communities.id", "memberships.communityId")
+    .where(withAccess(now));
+
+export const findMembership = (
+  db: Database,
+  communityId: string,
+  userId: string,
+): Promise<MembershipRow | undefined> =>
+  db
+    .selectFrom("memberships")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where("communityId", "=", communityId)
+    .executeTakeFirst();
+
+/** Whether a person may know that the community exists, in a query that has `communities`. */
+export const visibleTo = (userId: string) =>
+  sql<SqlBool>`("communities"."listed" = 1
+    or exists (select 1 from "memberships" as "own" where "own"."communityId" = "communities"."id" and "own"."userId" = ${userId} and "own"."status" in ('pending', 'active', 'suspended', 'rejected'))
+    or exists (select 1 from "invitees" where "invitees"."communityId" = "communities"."id" and "invitees"."userId" = ${userId}))`;
+
+export const findVisible = (
+  db: Database,
+  communityId: string,
+  userId: string,
+): Promise<CommunityRow | undefined> =>
+  db
+    .selectFrom("communities")
+    .selectAll()
+    .where("id", "=", communityId)
+    .where(visibleTo(userId))
+    .executeTakeFirst();
+
+/** To those without an invite, an invite-only community answers as one that does not exist. */
+export async function requireVisible(
+  db: Database,
+  communityId: string,
+  userId: string,
+): Promise<{ community: CommunityRow; membership?: MembershipRow }> {
+  const community = await findVisible(db, communityId, userId);
+  if (!community) throw new Problem("notFound");
+  return {
+    community,
+    membership: await findMembership(db, communityId, userId),
+  };
+}
+
+/** Passes active members, and admins whatever their validity. */
+export async function requireMember(
+  db: Database,
+  communityId: string,
+  userId: string,
+  now: number,
+): Promise<Access> {
+  const { community, membership } = await requireVisible(
+    db,
+    communityId,
+    userId,
+  );
+  if (!membership || !hasAccess(membership, todayIn(community, now)))
+    throw new Problem("membersOnly");
+  return { community, membership };
+}
+
+export async function requireAdmin(
+  db: Database,
+  communityId: string,
+  userId: string,
+): Promise<Access> {
+  const { community, membership } = await requireVisible(
+    db,
+    communityId,
+    userId,
+  );
+  if (!membership || !isAdmin(membership)) throw new Problem("adminsOnly");
+  return { community, membership };
+}
+
+/**
+ * Every transaction that changes a community or its memberships starts here, and reads only
+ * afterwards. They then run one at a time, in every process.
+ */
+export async function lockCommunity(
+  trx: Database,
+  communityId: string,
+): Promise<CommunityRow> {
+  const community = await trx
+    .updateTable("communities")
+    .set((eb) => ({ nextNumber: eb.ref("nextNumber") }))
+    .where("id", "=", communityId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!community) throw new Problem("notFound");
+  return community;
+}
+
+/** The check follows the lock, so an admin who was removed a moment ago cannot act. */
+export async function lockAsAdmin(
+  trx: Database,
+  communityId: string,
+  userId: string,
+): Promise<Access> {
+  await lockCommunity(trx, communityId);
+  return requireAdmin(trx, communityId, userId);
+}
+
+export async function isMember(
+  db: Database,
+  communityId: string,
+  userId: string,
+  now: number,
+): Promise<boolean> {
+  const found = await accessQuery(db, now)
+    .select("memberships.id")
+    .where("memberships.userId", "=", userId)
+    .where("memberships.communityId", "=", communityId)
+    .executeTakeFirst();
+  return found !== undefined;
+}
+
+/** The user ids of those whom `requireMember` passes. */
+export async function activeMemberIds(
+  db: Database,
+  communityId: string,
+  now: number,
+): Promise<string[]> {
+  const rows = await accessQuery(db, now)
+    .select("memberships.userId")
+    .where("memberships.communityId", "=", communityId)
+    .execute();
+  return rows.flatMap(({ userId }) => userId ?? []);
+}
+
+export async function adminIds(
+  db: Database,
+  communityId: string,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom("memberships")
+    .select("userId")
+    .where("communityId", "=", communityId)
+    // A literal, or the partial index is not used.
+    .where("role", "=", sql.lit("admin" as const))
+    .execute();
+  return rows.flatMap(({ userId }) => userId ?? []);
+}
+
+/** Refuses if this entry is the only admin. Call it under the lock, before the entry loses the role. */
+export async function requireOtherAdmin(
+  trx: Database,
+  community: CommunityRow,
+  entry: MembershipRow,
+): Promise<void> {
+  if (isAdmin(entry) && (await adminIds(trx, community.id)).length < 2)
+    throw new Problem("lastAdmin", { community: community.name });
+}
