@@ -2,7 +2,7 @@ import type { Migration } from "kysely";
 
 /** None of these has a foreign key: no deletion elsewhere may take a revocation with it. */
 export interface CardsTables {
-  /** The highest `position` is published but not yet used; the one below it signs. */
+  /** Of the two that still have a secret, the first signs and the second is published ahead. */
   cardKeys: { position: number; publicKey: string; secretKey: string | null };
   /** The card that each signed-in device holds now. */
   cards: {

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { id } from "../fields";
+import { idParams, route } from "../route";
+import { publicKey, verdictSchema, walletSchema } from "./schemas";
+
+export const issueCards = route({
+  method: "PUT",
+  path: "/cards",
+  summary: "This device's cards, issued anew where something has changed",
+  body: z.object({ deviceKey: publicKey }),
+  response: walletSchema,
+});
+
+export const reissueCard = route({
+  method: "POST",
+  path: "/memberships/:id/reissue-card",
+  summary: "Revoke a member's cards after a lost phone",
+  params: idParams,
+});
+
+export const getCardKeys = route({
+  method: "GET",
+  path: "/cards/keys",
+  summary: "The public keys that sign cards, the next one included",
+  public: true,
+  response: z.object({ keys: z.array(publicKey) }),
+});
+
+export const getCardTrust = route({
+  method: "GET",
+  path: "/communities/:id/card-revocations",
+  summary: "What a phone needs to check a community's cards offline",
+  params: idParams,
+  query: z.object({ version: z.string().max(60).optional() }),
+  response: z.object({
+    keys: z.array(publicKey),
+    version: z.string(),
+    /** Null if the caller already has this version. */
+    revocations: z.record(z.string(), z.number()).nullable(),
+    asOf: z.string(),
+  }),
+});
+
+export const checkCard = route({
+  method: "POST",
+  path: "/cards/check",
+  summary: "The live verdict on a scanned code",
+  public: true,
+  body: z.object({ code: z.string(), communityId: id.optional() }),
+  bodyLimit: 16_384,
+  response: verdictSchema,
+});

@@ -1,0 +1,13 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../dates";
+
+export const CODE_RENEWAL_MS = 30_000;
+/** How far the time in a code may be from the checker's, either way. */
+export const CODE_TOLERANCE_MS = 2 * MINUTE_MS;
+
+/** Validity ends with the last day in the community's time zone, wherever the phone is. */
+export const hasExpired = (
+  card: { validUntil: string | null; utcOffsetHours: number },
+  now: number,
+): boolean =>
+  card.validUntil !== null &&
+  now >= Date.parse(card.validUntil) + DAY_MS - card.utcOffsetHours * HOUR_MS;
