@@ -6,7 +6,6 @@ import { z } from "zod";
 import { parseOrRefuse } from "@/core/problems/fromIssue";
 import { route } from "@/core/route";
 import type { Context } from "./context";
-import { features } from "./features";
 import { sendError } from "./http/errors";
 import { registerGuards } from "./http/guards";
 import { serve } from "./http/serve";
@@ -23,6 +22,7 @@ const health = route({
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: context.config.logLevel },
+    trustProxy: context.config.trustProxy,
     logController: new LogController({ disableRequestLogging: true }),
   });
   app.setErrorHandler(sendError);
@@ -67,7 +67,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     { config: { public: true }, schema: { hide: true } },
     () => app.swagger(),
   );
-  for (const feature of features) await feature.routes(app, context);
+  for (const feature of context.features) await feature.routes(app, context);
   await registerWebApp(app, context.config.webDir);
   return app;
 }

@@ -1,38 +1,159 @@
+import { isIP } from "node:net";
 import path from "node:path";
 import { z } from "zod";
+import { OperatorError } from "./operatorError";
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number().min(min, error).max(max, error));
+};
+
+const url = (protocol: RegExp, example: string) =>
+  z
+    .string()
+    .refine((value) => URL.canParse(value) && protocol.test(value), {
+      error: `must be an address like ${example}`,
+      abort: true,
+    });
+
+const HTTP = /^https?:\/\//i;
+const NAMED_RANGES = ["loopback", "linklocal", "uniquelocal"];
+
+function isAddressRange(range: string): boolean {
+  const [, address = "", bits = "1"] =
+    /^([^/]+)(?:\/(\d+))?$/.exec(range) ?? [];
+  const widest = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
+  return NAMED_RANGES.includes(range) || (+bits >= 1 && +bits <= widest);
+}
+
+const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
 
 const settings = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default("127.0.0.1"),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: url(HTTP, "https://garasi.example.org")
+    .refine(
+      (value) => new URL(value).pathname === "/",
+      "must have no path: Garasi is served from the root of its host",
+    )
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((value) => value.split(/\s*,\s*/))
+    .refine(
+      (ranges) => ranges.every(isAddressRange),
+      "must list the proxies' addresses, like loopback or 10.0.0.0/8,192.168.1.2",
+    )
+    .optional(),
   DATA_DIR: z.string().default("data"),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  DATABASE_URL: url(
+    /^postgres(ql)?:\/\//,
+    "postgres://user:password@host/garasi",
+  ).optional(),
+  SMTP_URL: url(/^smtps?:\/\//, "smtps://user:password@host").optional(),
   MAIL_FROM: z.string().optional(),
-  SENTRY_DSN: z.url().optional(),
-  RATE_LIMIT: z.coerce.number().int().min(1).default(600),
+  S3_ENDPOINT: url(HTTP, "https://s3.example.org").optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  SENTRY_DSN: url(HTTP, "https://key@sentry.example.org/1").optional(),
+  RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
+  STORAGE_LIMIT_MB: wholeNumber(1, 1_000_000).default(4096),
   LOG_LEVEL: z
-    .enum(["silent", "error", "warn", "info", "debug"])
+    .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`)
     .default("info"),
   WEB_DIR: z.string().optional(),
 });
 
+type Settings = z.output<typeof settings>;
+
+function refuse(faults: string[]): never {
+  throw new OperatorError(["Check these settings:", ...faults].join("\n  "));
+}
+
+const S3_REQUIRED = [
+  "S3_ENDPOINT",
+  "S3_BUCKET",
+  "S3_ACCESS_KEY_ID",
+  "S3_SECRET_ACCESS_KEY",
+] as const;
+
+export interface S3Settings {
+  bucketUrl: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+function readS3(values: Settings): S3Settings | undefined {
+  if (!S3_REQUIRED.some((name) => values[name])) return undefined;
+  const [endpoint, bucket, accessKeyId, secretAccessKey] = S3_REQUIRED.map(
+    (name) => values[name],
+  );
+  if (!endpoint || !bucket || !accessKeyId || !secretAccessKey) {
+    refuse(
+      S3_REQUIRED.filter((name) => !values[name]).map(
+        (name) => `${name} is needed with the other S3 settings`,
+      ),
+    );
+  }
+  return {
+    bucketUrl: `${endpoint.replace(/\/$/, "")}/${bucket}`,
+    region: values.S3_REGION,
+    accessKeyId,
+    secretAccessKey,
+  };
+}
+
 export type Config = ReturnType<typeof readConfig>;
 
+/** An empty setting counts as not set. Errors never repeat a value: it may hold a password. */
 export function readConfig(env: Record<string, string | undefined>) {
-  const values = settings.parse(env);
+  const parsed = settings.safeParse(
+    Object.fromEntries(
+      Object.entries(env).map(([name, value]) => [
+        name,
+        value?.trim() || undefined,
+      ]),
+    ),
+  );
+  if (!parsed.success) {
+    refuse(
+      parsed.error.issues.map(
+        (issue) => `${issue.path.join()} ${issue.message}`,
+      ),
+    );
+  }
+  const values = parsed.data;
+  const publicUrl = new URL(
+    values.PUBLIC_URL ?? `http://localhost:${values.PORT}`,
+  );
+  const https = publicUrl.protocol === "https:";
+  if (https && !values.SMTP_URL) {
+    refuse([
+      "SMTP_URL is needed with an https PUBLIC_URL, or nobody would receive a sign-in code",
+    ]);
+  }
   return {
     port: values.PORT,
     host: values.HOST,
-    publicUrl: new URL(values.PUBLIC_URL ?? `http://localhost:${values.PORT}`)
-      .origin,
+    publicUrl: publicUrl.origin,
+    // The server speaks no TLS itself, so https means a proxy in front of it.
+    trustProxy: values.TRUST_PROXY ?? (https ? ["loopback"] : false),
     dataDir: path.resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
+    s3: readS3(values),
     sentryDsn: values.SENTRY_DSN,
     rateLimit: values.RATE_LIMIT,
+    storageLimitMb: values.STORAGE_LIMIT_MB,
     logLevel: values.LOG_LEVEL,
-    webDir: values.WEB_DIR,
+    webDir: values.WEB_DIR && path.resolve(values.WEB_DIR),
   };
 }

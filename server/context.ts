@@ -1,5 +1,7 @@
 import type { Config } from "./config";
 import type { Database } from "./database/types";
+import type { Feature } from "./feature";
+import type { MediaStore } from "./media/stores/store";
 import type { Bus } from "./realtime/bus";
 
 /** What routes and jobs work with. */
@@ -7,6 +9,9 @@ export interface Context {
   config: Config;
   db: Database;
   bus: Bus;
+  store: MediaStore;
+  /** For work that spans all of them, such as erasing an account. */
+  features: Feature[];
   /** Milliseconds since 1970. Tests move it. */
   now: () => number;
 }

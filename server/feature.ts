@@ -34,4 +34,10 @@ export interface Feature {
     userId: string,
     context: Context,
   ) => Promise<void>;
+  /** Runs before a community's row is deleted: removes what would not cascade. */
+  eraseCommunity?: (
+    trx: Database,
+    communityId: string,
+    context: Context,
+  ) => Promise<void>;
 }

@@ -1,1 +1,37 @@
-export const mediaProblems = {} as const;
+export const mediaProblems = {
+  fileMissing: {
+    status: 400,
+    en: "Choose a file to send.",
+    id: "Pilih berkas yang akan dikirim.",
+  },
+  fileTooLarge: {
+    status: 413,
+    en: "This file is larger than {{megabytes}} MB.",
+    id: "Berkas ini lebih besar dari {{megabytes}} MB.",
+  },
+  notAPicture: {
+    status: 415,
+    en: "This could not be read as a picture. Use a JPEG, PNG or WebP file.",
+    id: "Berkas ini tidak dapat dibaca sebagai gambar. Gunakan JPEG, PNG atau WebP.",
+  },
+  tooManyPixels: {
+    status: 413,
+    en: "This picture has more than {{megapixels}} megapixels.",
+    id: "Gambar ini lebih dari {{megapixels}} megapiksel.",
+  },
+  storageFull: {
+    status: 413,
+    en: "Your photos fill the {{megabytes}} MB that this server allows. Remove some to add more.",
+    id: "Foto Anda sudah memenuhi batas {{megabytes}} MB di server ini. Hapus sebagian untuk menambah lagi.",
+  },
+  foreignMedia: {
+    status: 403,
+    en: "This photo belongs to someone else.",
+    id: "Foto ini milik orang lain.",
+  },
+  mediaNotUploaded: {
+    status: 409,
+    en: "A photo has not reached the server yet. Try again when it has been sent.",
+    id: "Ada foto yang belum sampai di server. Coba lagi setelah terkirim.",
+  },
+} as const;

@@ -10,11 +10,10 @@ import {
 } from "@/core/route";
 import { startSession } from "../accounts/sessions";
 import { findOrCreateUser } from "../accounts/users";
-import { buildApp } from "../app";
 import { readConfig } from "../config";
-import { migrate } from "../database/migrate";
 import { openPostgres, openSqlite } from "../database/open";
-import { createLocalBus, type BusMessage } from "../realtime/bus";
+import type { BusMessage } from "../realtime/bus";
+import { createServer } from "../start";
 import { createPostgresDatabase, postgresUrl } from "./database";
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
@@ -25,7 +24,6 @@ export async function createTestServer(env: Record<string, string> = {}) {
   const dataDir = mkdtempSync(path.join(tmpdir(), "garasi-test-"));
   const postgres = postgresUrl ? await createPostgresDatabase() : undefined;
   const db = postgres ? openPostgres(postgres.url) : openSqlite(":memory:");
-  await migrate(db);
 
   let clockOffset = 0;
   const config = readConfig({
@@ -34,15 +32,12 @@ export async function createTestServer(env: Record<string, string> = {}) {
     RATE_LIMIT: "1000000",
     ...env,
   });
-  const context = {
-    config,
+  const { app, context, close } = await createServer(config, {
     db,
-    bus: createLocalBus(),
     now: () => Date.now() + clockOffset,
-  };
+  });
   const published: BusMessage[] = [];
   context.bus.subscribe((message) => published.push(message));
-  const app = await buildApp(context);
 
   function client(accessToken?: string) {
     const headers = accessToken
@@ -94,9 +89,14 @@ export async function createTestServer(env: Record<string, string> = {}) {
     setTime(instant: string | number) {
       clockOffset = new Date(instant).getTime() - Date.now();
     },
+    /** Runs every feature's jobs once, as the schedule would. */
+    async runJobs() {
+      for (const { jobs = [] } of context.features) {
+        for (const job of jobs) await job.run(context);
+      }
+    },
     async close() {
-      await app.close();
-      await db.destroy();
+      await close();
       await postgres?.drop();
       rmSync(dataDir, { recursive: true });
     },

@@ -1,0 +1,65 @@
+import {
+  MAX_PICTURE_MEGAPIXELS,
+  PICTURE_SIDE,
+  THUMBNAIL_SIDE,
+} from "@/core/media/limits";
+import { Problem } from "@/core/problems";
+
+export interface Picture {
+  full: Buffer;
+  thumb: Buffer;
+}
+
+/** Loaded at the first upload: it would add a fifth to an idle server's memory. */
+async function loadSharp() {
+  const { default: sharp } = await import("sharp");
+  sharp.cache(false);
+  // Strangers' bytes reach only these three decoders, never the ones for SVG, TIFF and the rest.
+  sharp.block({ operation: ["VipsForeignLoad"] });
+  sharp.unblock({
+    operation: ["Jpeg", "Png", "Webp"].map(
+      (format) => `VipsForeignLoad${format}Buffer`,
+    ),
+  });
+  return sharp;
+}
+
+let loaded: ReturnType<typeof loadSharp> | undefined;
+
+const fitting = (side: number) =>
+  ({
+    width: side,
+    height: side,
+    fit: "inside",
+    withoutEnlargement: true,
+  }) as const;
+
+/** Upright, downsized JPEGs in sRGB that carry none of the upload's metadata. */
+export async function preparePicture(upload: Buffer): Promise<Picture> {
+  const sharp = await (loaded ??= loadSharp());
+  try {
+    // Some cameras write harmless faults that the default level refuses.
+    const input = sharp(upload, { failOn: "error", limitInputPixels: false });
+    const { width, height } = await input.metadata();
+    if (width * height > MAX_PICTURE_MEGAPIXELS * 1e6) {
+      throw new Problem("tooManyPixels", {
+        megapixels: MAX_PICTURE_MEGAPIXELS,
+      });
+    }
+    const full = await input
+      .autoOrient()
+      .resize(fitting(PICTURE_SIDE))
+      .flatten({ background: "white" })
+      .jpeg({ quality: 82 })
+      .toBuffer();
+    const thumb = await sharp(full)
+      .resize(fitting(THUMBNAIL_SIDE))
+      .jpeg({ quality: 76 })
+      .toBuffer();
+    return { full, thumb };
+  } catch (cause) {
+    throw cause instanceof Problem
+      ? cause
+      : new Problem("notAPicture", {}, { cause });
+  }
+}
