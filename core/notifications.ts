@@ -1,3 +1,5 @@
+import { HOUR_MS } from "./dates";
+
 /** iOS keeps 64 scheduled notifications; a few are left for those raised at once. */
 export const MAX_SCHEDULED = 60;
 
@@ -28,7 +30,7 @@ export const soonest = (
 const fingerprint = ({ id, at, title, body, path }: PlannedNotification) =>
   JSON.stringify([id, at, title, body, path]);
 
-const LATE_DELIVERY_MS = 2 * 60 * 60_000;
+const LATE_DELIVERY_MS = 2 * HOUR_MS;
 
 /** The least work that turns what is scheduled into what is planned. */
 export function reconcile(
