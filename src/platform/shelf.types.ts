@@ -1,0 +1,20 @@
+/** The system may empty a `cache` shelf when it runs short of space; never a `kept` one. */
+export type ShelfKind = "kept" | "cache";
+
+/** A named folder of JPEG files. */
+export interface Shelf {
+  /** All of it or nothing. Throws `deviceDiskFull`. */
+  write: (name: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  read: (name: string) => Promise<Uint8Array<ArrayBuffer> | null>;
+  has: (name: string) => Promise<boolean>;
+  /** An address for an image to show, good until `release`. */
+  open: (name: string) => Promise<OpenFile | null>;
+  remove: (name: string) => Promise<void>;
+  list: () => Promise<{ name: string; savedAt: number }[]>;
+  clear: () => Promise<void>;
+}
+
+export interface OpenFile {
+  uri: string;
+  release: () => void;
+}

@@ -1,0 +1,50 @@
+import { Problem } from "@/core/problems";
+import type { Shelf, ShelfKind } from "./shelf.types";
+
+const SAVED_AT = "x-saved-at";
+
+export function openShelf(kind: ShelfKind, shelfName: string): Shelf {
+  const cacheName = `${shelfName}-${kind}`;
+  // Unlike `caches.open`, this does not bring a cleared shelf back.
+  const find = (name: string) => caches.match(`/${name}`, { cacheName });
+  const existing = async () =>
+    (await caches.has(cacheName)) ? caches.open(cacheName) : null;
+
+  return {
+    async write(name, bytes) {
+      // On the request, since listing a cache gives requests only.
+      const headers = { [SAVED_AT]: String(Date.now()) };
+      try {
+        const cache = await caches.open(cacheName);
+        await cache.put(
+          new Request(`/${name}`, { headers }),
+          new Response(new Blob([bytes], { type: "image/jpeg" })),
+        );
+      } catch (cause) {
+        throw cause instanceof Error && cause.name === "QuotaExceededError"
+          ? new Problem("deviceDiskFull", {}, { cause })
+          : cause;
+      }
+    },
+    async read(name) {
+      const response = await find(name);
+      return response ? new Uint8Array(await response.arrayBuffer()) : null;
+    },
+    has: async (name) => Boolean(await find(name)),
+    async open(name) {
+      const response = await find(name);
+      if (!response) return null;
+      const uri = URL.createObjectURL(await response.blob());
+      return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
+    remove: async (name) => void (await (await existing())?.delete(`/${name}`)),
+    async list() {
+      const requests = (await (await existing())?.keys()) ?? [];
+      return requests.map(({ url, headers }) => ({
+        name: new URL(url).pathname.slice(1),
+        savedAt: Number(headers.get(SAVED_AT)),
+      }));
+    },
+    clear: async () => void (await caches.delete(cacheName)),
+  };
+}
