@@ -1,0 +1,2 @@
+declare const bundled: { migrations: Record<string, string> };
+export default bundled;

@@ -1,0 +1,109 @@
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { Problem } from "@/core/problems";
+import type { SqliteDriver } from "@/src/platform/sqlite";
+
+/** The database, or a transaction on it. */
+export type Database = Pick<
+  SqliteRemoteDatabase,
+  | "select"
+  | "selectDistinct"
+  | "insert"
+  | "update"
+  | "delete"
+  | "with"
+  | "$with"
+  | "$count"
+  | "run"
+  | "values"
+>;
+
+export interface Connection {
+  db: Database;
+  /** Inside, use only `tx`: `db` waits for the transaction to end. */
+  transaction: <Result>(
+    work: (tx: Database) => Promise<Result>,
+  ) => Promise<Result>;
+  /** The server's time as this device knows it, for stamps. */
+  now: () => number;
+  close: () => Promise<void>;
+}
+
+// SQLite's and a browser's ways to say it.
+const DISK_FULL = /disk is full|quota|no space/i;
+
+/** Drizzle wraps a driver's error in one that quotes the values, which are people's records. */
+function unwrap(error: unknown): unknown {
+  const cause =
+    error instanceof Error && "query" in error ? error.cause : error;
+  return cause instanceof Error &&
+    !(cause instanceof Problem) &&
+    DISK_FULL.test(cause.message)
+    ? new Problem("deviceDiskFull", {}, { cause })
+    : cause;
+}
+
+const over = (query: SqliteDriver["query"]): Database =>
+  drizzle(async (sql, params, method) => {
+    const rows = await query(sql, params);
+    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+  });
+
+/** Brings the file up to date. `migrations` are all there have been, oldest first. */
+async function migrate(driver: SqliteDriver, migrations: string[]) {
+  const [row] = await driver.query("pragma user_version", []);
+  const missing = migrations.slice(Number(row?.[0]));
+  if (missing.length === 0) return;
+  await driver.script(
+    `begin; ${missing.join("\n")}\npragma user_version = ${migrations.length}; commit;`,
+  );
+}
+
+/**
+ * There is one connection, so a statement sent during another caller's transaction would
+ * join it. Every statement and every whole transaction therefore waits in one queue.
+ */
+export async function connect(
+  driver: SqliteDriver,
+  migrations: string[],
+  now: () => number,
+): Promise<Connection> {
+  let last: Promise<unknown> = Promise.resolve();
+  let closed = false;
+  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    if (closed) return Promise.reject(new Error("The database is closed."));
+    const result = last.then(task).catch((error: unknown) => {
+      throw unwrap(error);
+    });
+    last = result.catch(() => {});
+    return result;
+  }
+
+  await enqueue(() => migrate(driver, migrations)).catch(async (error) => {
+    await driver.close();
+    throw error;
+  });
+
+  const tx = over(driver.query);
+  return {
+    db: over((sql, params) => enqueue(() => driver.query(sql, params))),
+    transaction: (work) =>
+      enqueue(async () => {
+        await driver.script("begin immediate");
+        try {
+          const result = await work(tx);
+          await driver.script("commit");
+          return result;
+        } catch (error) {
+          // After a full disk SQLite has rolled back already, and refuses to do so again.
+          await driver.script("rollback").catch(() => {});
+          throw error;
+        }
+      }),
+    now,
+    close() {
+      const closing = enqueue(driver.close);
+      closed = true;
+      return closing;
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { and, isNull, sql } from "drizzle-orm";
+import type { Entity } from "@/core/records";
+import type { Version } from "@/core/sync/versions";
+import { among, putRows } from "./bulk";
+import type { Database } from "./connection";
+import { entitiesShowing, hide, show } from "./project";
+import { records } from "./schema";
+
+/** What is known of these records, without loading their content. */
+export async function readHeads(tx: Database, ids: string[]) {
+  const rows = await tx
+    .select({
+      id: records.id,
+      entity: records.entity,
+      updatedAt: records.updatedAt,
+      deleted: sql`${records.content} is null`.mapWith(Boolean),
+    })
+    .from(records)
+    .where(among(records.id, ids));
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export async function deletedVehiclesOf(
+  tx: Database,
+  versions: Version[],
+): Promise<Set<string | null>> {
+  const ids = [...new Set(versions.flatMap((each) => each.vehicleId ?? []))];
+  if (ids.length === 0) return new Set();
+  const rows = await tx
+    .select({ id: records.id })
+    .from(records)
+    .where(and(among(records.id, ids), isNull(records.content)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/**
+ * The one write path, for local and pulled versions alike. Gives the entities that changed.
+ *
+ * A deleted vehicle's records are only hidden here. The server turns them into tombstones
+ * once the deletion has won; if a later edit beats it, they show again.
+ */
+export async function storeVersions(
+  tx: Database,
+  versions: Version[],
+): Promise<Entity[]> {
+  if (versions.length === 0) return [];
+  const before = await readHeads(
+    tx,
+    versions.map(({ id }) => id),
+  );
+  await putRows(tx, records, versions);
+
+  const vehicleIds = (deleted: boolean) =>
+    versions
+      .filter(
+        ({ id, entity, content }) =>
+          entity === "vehicle" &&
+          (content === null) === deleted &&
+          (before.get(id)?.deleted ?? false) !== deleted,
+      )
+      .map(({ id }) => id);
+  const [gone, back] = [vehicleIds(true), vehicleIds(false)];
+  const orphaned = gone.length
+    ? await tx
+        .select({ id: records.id, entity: records.entity })
+        .from(records)
+        .where(among(records.vehicleId, gone))
+    : [];
+  const returned = back.length
+    ? await tx.select().from(records).where(among(records.vehicleId, back))
+    : [];
+
+  const deletedVehicles = await deletedVehiclesOf(tx, versions);
+  await hide(tx, [...before.values(), ...orphaned]);
+  await show(tx, [
+    ...versions.filter(({ vehicleId }) => !deletedVehicles.has(vehicleId)),
+    ...returned,
+  ]);
+  return entitiesShowing([...versions, ...orphaned, ...returned]);
+}
