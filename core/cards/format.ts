@@ -6,7 +6,6 @@ import { z } from "zod";
 import { DAY_MS } from "../dates";
 import { HOLDER_BYTES } from "./serial";
 
-export const CHECK_PAGE_PATH = "/c";
 export const MAX_NAME_BYTES = 60;
 /** Longer than any link that fits the QR. Anything past it is refused unread. */
 export const MAX_LINK_LENGTH = 1000;

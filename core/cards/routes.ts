@@ -3,6 +3,8 @@ import { id } from "../fields";
 import { idParams, route } from "../route";
 import { publicKey, verdictSchema, walletSchema } from "./schemas";
 
+export const CHECK_PAGE_PATH = "/c";
+
 export const issueCards = route({
   method: "PUT",
   path: "/cards",
@@ -49,4 +51,13 @@ export const checkCard = route({
   body: z.object({ code: z.string(), communityId: id.optional() }),
   bodyLimit: 16_384,
   response: verdictSchema,
+});
+
+export const checkCardForPage = route({
+  method: "POST",
+  path: CHECK_PAGE_PATH,
+  summary: "The live verdict as markup for the check page",
+  public: true,
+  body: z.object({ code: z.string() }),
+  bodyLimit: checkCard.bodyLimit,
 });

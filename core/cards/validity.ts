@@ -1,4 +1,6 @@
+import { effectiveStatus, type Standing } from "../communities/status";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../dates";
+import type { NoCardReason } from "./schemas";
 
 export const CODE_RENEWAL_MS = 30_000;
 /** How far the time in a code may be from the checker's, either way. */
@@ -11,3 +13,23 @@ export const hasExpired = (
 ): boolean =>
   card.validUntil !== null &&
   now >= Date.parse(card.validUntil) + DAY_MS - card.utcOffsetHours * HOUR_MS;
+
+/** Null if this membership has a card. `today` is the date in the community's time zone. */
+export function whyNoCard(
+  membership: Pick<Standing, "status" | "validUntil">,
+  cardEnabled: boolean,
+  today: string,
+): NoCardReason | null {
+  if (!cardEnabled) return "cardsOff";
+  const status = effectiveStatus(membership, today);
+  switch (status) {
+    case "active":
+      return null;
+    case "pending":
+    case "suspended":
+    case "expired":
+      return status;
+    default:
+      return "notMember";
+  }
+}

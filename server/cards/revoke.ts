@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { EVERY_CARD, holderOf } from "@/core/cards/serial";
+import { batches } from "../database/batches";
 import type { Database } from "../database/types";
 import type { CardsTables } from "./tables";
 
@@ -9,9 +10,6 @@ export type CardTarget =
   | { membershipIds: string[] }
   | { communityId: string }
   | { sessionIds: string[] };
-
-// Well below the number of values that either database binds in one statement.
-const BATCH = 2000;
 
 async function record(trx: Database, revocations: Revocation[]) {
   if (revocations.length === 0) return;
@@ -61,7 +59,6 @@ async function revokeCommunity(trx: Database, id: string, second: number) {
 async function revokeMemberships(trx: Database, ids: string[], second: number) {
   const cards = await withdraw(trx, "membershipId", ids);
   const memberships = await trx
-    .withTables<{ memberships: { id: string; communityId: string } }>()
     .selectFrom("memberships")
     .select(["id as membershipId", "communityId"])
     .where("id", "in", ids)
@@ -107,7 +104,5 @@ export async function revokeCards(
     "membershipIds" in target
       ? [target.membershipIds, revokeMemberships]
       : [target.sessionIds, revokeSessions];
-  for (let start = 0; start < ids.length; start += BATCH) {
-    await revoke(trx, ids.slice(start, start + BATCH), second);
-  }
+  for (const batch of batches(ids)) await revoke(trx, batch, second);
 }

@@ -1,6 +1,5 @@
 import type { Migration } from "kysely";
 
-/** None of these has a foreign key: no deletion elsewhere may take a revocation with it. */
 export interface CardsTables {
   /** Of the two that still have a secret, the first signs and the second is published ahead. */
   cardKeys: { position: number; publicKey: string; secretKey: string | null };
@@ -14,7 +13,15 @@ export interface CardsTables {
     issuedAt: number;
     credential: string;
   };
+  /** No foreign key and no personal data: a revocation outlives the member and the community. */
   cardRevocations: { communityId: string; prefix: string; upTo: number };
+  /** Devices signed in before `at` get no new card, as one of them is the lost phone. */
+  cardReissues: {
+    membershipId: string;
+    at: number;
+    /** The member's own device, if they asked for it themselves. */
+    trustedSessionId: string | null;
+  };
 }
 
 export const cardsMigration: Migration = {
@@ -35,19 +42,30 @@ export const cardsMigration: Migration = {
       .addColumn("credential", "text", (column) => column.notNull())
       .addPrimaryKeyConstraint("cards_key", ["sessionId", "communityId"])
       .execute();
-    for (const column of ["membershipId", "communityId"]) {
-      await db.schema
-        .createIndex(`cards_${column}`)
-        .on("cards")
-        .column(column)
-        .execute();
-    }
+    await db.schema
+      .createIndex("cards_member")
+      .on("cards")
+      .column("membershipId")
+      .execute();
+    await db.schema
+      .createIndex("cards_serial")
+      .on("cards")
+      .columns(["communityId", "serial"])
+      .execute();
     await db.schema
       .createTable("cardRevocations")
       .addColumn("communityId", "text", (column) => column.notNull())
       .addColumn("prefix", "text", (column) => column.notNull())
       .addColumn("upTo", "bigint", (column) => column.notNull())
       .addPrimaryKeyConstraint("cardRevocations_key", ["communityId", "prefix"])
+      .execute();
+    await db.schema
+      .createTable("cardReissues")
+      .addColumn("membershipId", "text", (column) =>
+        column.primaryKey().references("memberships.id").onDelete("cascade"),
+      )
+      .addColumn("at", "bigint", (column) => column.notNull())
+      .addColumn("trustedSessionId", "text")
       .execute();
   },
 };

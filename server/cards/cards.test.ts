@@ -1,0 +1,209 @@
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { signOut } from "@/core/accounts/routes";
+import { claimsOf } from "@/core/cards/format";
+import { getCardKeys, getCardTrust, reissueCard } from "@/core/cards/routes";
+import { seedCommunity, seedMember } from "../communities/testing/fixtures";
+import { createTestServer } from "../testing/server";
+import { rotateCardKey } from "./keys";
+import { revokeCards } from "./revoke";
+import { phoneOf, seedClub } from "./testing/holder";
+
+let server;
+beforeAll(async () => {
+  server = await createTestServer({ PUBLIC_URL: "http://garasi.example" });
+});
+afterAll(() => server.close());
+
+const signInAgain = async (person, secret?) => {
+  server.setTime(server.context.now() + 10);
+  return phoneOf(server, await server.signIn(person.user.email), secret);
+};
+const revoke = (target) =>
+  server.context.db
+    .transaction()
+    .execute((trx) => revokeCards(trx, target, server.context.now()));
+
+describe("issuing", () => {
+  test("an active member's card is valid online and offline", async () => {
+    const values = { name: "Sari", memberNo: "007", validUntil: "2099-03-31" };
+    const { card, online, syncChecker } = await seedClub(server, values);
+    expect(card).toMatchObject({ ...values, utcOffsetHours: 7 });
+    expect(card.show()).toMatch(/^http:\/\/garasi\.example\/c#[A-Z2-7]+$/);
+    expect(await online(card.show())).toEqual({
+      kind: "valid",
+      member: { ...values, communityName: "Vario Riders" },
+    });
+    expect((await syncChecker())(card.show())).toMatchObject({
+      kind: "validAsOf",
+      member: values,
+    });
+  });
+
+  test("a long name is whole on the card and online, and short in the QR", async () => {
+    const name = "É".repeat(60);
+    const { card, online, syncChecker } = await seedClub(server, { name });
+    expect(card.name).toBe(name);
+    expect((await online(card.show())).member.name).toBe(name);
+    expect((await syncChecker())(card.show()).member.name).toMatch(/^É{28}…$/);
+  });
+
+  test("asking again, even twice at once, gives the same card", async () => {
+    const { member } = await seedClub(server);
+    const tablet = await signInAgain(member);
+    const cards = await Promise.all([tablet.takeCard(), tablet.takeCard()]);
+    server.setTime(server.context.now() + 5000);
+    const { credential } = await tablet.takeCard();
+    expect(cards).toMatchObject([{ credential }, { credential }]);
+  });
+
+  test.each([
+    ["pending", { status: "pending" }, true],
+    ["suspended", { status: "suspended" }, true],
+    ["notMember", { status: "removed" }, true],
+    ["expired", { validUntil: "2020-01-01" }, true],
+    ["expired", { validUntil: "2020-01-01", role: "admin" }, true],
+    ["cardsOff", {}, false],
+  ])("no card, as %s, for %j", async (reason, values, cardEnabled) => {
+    const admin = await server.signIn();
+    const { id } = await seedCommunity(server, admin, { cardEnabled });
+    const person = phoneOf(server, await server.signIn());
+    await seedMember(server, id, person, values);
+    expect(await person.wallet()).toMatchObject({
+      cards: [],
+      withheld: { [id]: reason },
+    });
+  });
+});
+
+describe("devices", () => {
+  test("each has its own card, and signing out revokes only that one", async () => {
+    const { member, card, online, syncChecker } = await seedClub(server);
+    const other = await (await signInAgain(member)).takeCard();
+    expect(other.credential).not.toBe(card.credential);
+
+    await member.call(signOut);
+    expect((await online(card.show())).kind).toBe("revoked");
+    expect((await online(other.show())).kind).toBe("valid");
+    const offline = await syncChecker();
+    expect(offline(card.show()).kind).toBe("revoked");
+    expect(offline(other.show()).kind).toBe("validAsOf");
+  });
+
+  test("ending a device's earlier session leaves the card of its present one", async () => {
+    const { member, online } = await seedClub(server);
+    const card = await (await signInAgain(member, member.secret)).takeCard();
+    await member.call(signOut);
+    expect((await online(card.show())).kind).toBe("valid");
+  });
+
+  test("a new key on a device revokes the card of the old one", async () => {
+    const { member, card, online } = await seedClub(server);
+    const next = await phoneOf(server, member).takeCard();
+    expect((await online(card.show())).kind).toBe("revoked");
+    expect((await online(next.show())).kind).toBe("valid");
+  });
+});
+
+describe("reissuing", () => {
+  test("by the member: the lost phone gets no new card and cannot take it back", async () => {
+    const club = await seedClub(server);
+    const { member: lost, community, online } = club;
+    const params = { id: club.entry.id };
+    const phone = await signInAgain(lost);
+    await phone.call(reissueCard, { params });
+
+    expect((await online(club.card.show())).kind).toBe("revoked");
+    expect((await online((await phone.takeCard()).show())).kind).toBe("valid");
+    expect((await lost.wallet()).withheld[community.id]).toBe("reissued");
+    await expect(lost.call(reissueCard, { params })).rejects.toMatchObject({
+      code: "cardReissuedElsewhere",
+    });
+  });
+
+  test("by an admin: the member is told, and has a card after signing in again", async () => {
+    const { admin, member, entry, card, online } = await seedClub(server);
+    await admin.call(reissueCard, { params: { id: entry.id } });
+
+    expect((await online(card.show())).kind).toBe("revoked");
+    expect((await member.wallet()).cards).toEqual([]);
+    expect(server.published).toContainEqual({
+      audience: { users: [member.user.id] },
+      event: expect.objectContaining({ type: "membership.updated" }),
+    });
+    const next = await (await signInAgain(member, member.secret)).takeCard();
+    expect((await online(next.show())).kind).toBe("valid");
+  });
+
+  test("not by another member", async () => {
+    const { community, member, card, online } = await seedClub(server);
+    const params = { id: community.adminMembership.id };
+    await expect(member.call(reissueCard, { params })).rejects.toMatchObject({
+      code: "adminsOnly",
+    });
+    expect((await online(card.show())).kind).toBe("valid");
+  });
+});
+
+describe("revocations", () => {
+  test("hold when cards are issued and revoked within one second, or the clock goes back", async () => {
+    const { member, entry, community, online } = await seedClub(server);
+    const targets = [
+      { membershipIds: [entry.id] },
+      { communityId: community.id },
+    ];
+    for (const target of [...targets, ...targets]) {
+      const card = await member.takeCard();
+      expect((await online(card.show())).kind).toBe("valid");
+      server.setTime(server.context.now() - 2000);
+      await revoke(target);
+      expect((await online(card.show())).kind).toBe("revoked");
+    }
+  });
+
+  test("are sent again only when they have changed", async () => {
+    const { admin, entry, community } = await seedClub(server);
+    const fetch = (version?) =>
+      admin.call(getCardTrust, {
+        params: { id: community.id },
+        query: { version },
+      });
+    const { version, revocations } = await fetch();
+    expect(revocations).toEqual({});
+    expect((await fetch(version)).revocations).toBeNull();
+    await revoke({ membershipIds: [entry.id] });
+    expect(Object.keys((await fetch(version)).revocations)).toHaveLength(1);
+  });
+
+  test("a card of which a restored server has no record verifies, and can be revoked", async () => {
+    const { entry, card, online } = await seedClub(server);
+    await server.context.db
+      .deleteFrom("cards")
+      .where("membershipId", "=", entry.id)
+      .execute();
+    expect((await online(card.show())).kind).toBe("valid");
+    await revoke({ membershipIds: [entry.id] });
+    expect((await online(card.show())).kind).toBe("revoked");
+  });
+});
+
+test("rotating the key keeps issued cards valid, and checkers know the new key beforehand", async () => {
+  const { member, card, online, syncChecker } = await seedClub(server);
+  const offline = await syncChecker();
+  const before = await server.anonymous.call(getCardKeys);
+
+  const { keyId } = await rotateCardKey(server.context.db);
+  const next = await member.takeCard();
+  expect(claimsOf(next.credential).keyId).toBe(keyId);
+  expect(claimsOf(card.credential).keyId).not.toBe(keyId);
+  for (const each of [card, next]) {
+    expect((await online(each.show())).kind).toBe("valid");
+    expect(offline(each.show()).kind).toBe("validAsOf");
+  }
+  expect((await server.anonymous.call(getCardKeys)).keys).toEqual([
+    ...before.keys,
+    expect.any(String),
+  ]);
+
+  await rotateCardKey(server.context.db);
+  expect(offline((await member.takeCard()).show()).kind).toBe("mustSync");
+});

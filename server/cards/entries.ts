@@ -1,0 +1,42 @@
+import type { Database } from "../database/types";
+import type { Caller } from "../http/serve";
+
+/** A person's memberships, with all that decides what card the calling device gets for each. */
+export const entriesOf = (db: Database, { userId, sessionId }: Caller) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("communities", "communities.id", "memberships.communityId")
+    .innerJoin("users", "users.id", "memberships.userId")
+    .innerJoin("sessions", (join) => join.on("sessions.id", "=", sessionId))
+    .leftJoin("cardReissues", "cardReissues.membershipId", "memberships.id")
+    .leftJoin("cards", (join) =>
+      join
+        .on("cards.sessionId", "=", sessionId)
+        .onRef("cards.communityId", "=", "communities.id"),
+    )
+    .where("memberships.userId", "=", userId)
+    .select((eb) => [
+      "memberships.id",
+      "memberships.communityId",
+      "memberships.status",
+      "memberships.role",
+      "memberships.name",
+      "memberships.memberNo",
+      "memberships.validUntil",
+      eb.fn.coalesce("memberships.photoUrl", "users.avatarUrl").as("photoUrl"),
+      "communities.name as communityName",
+      "communities.logoUrl",
+      "communities.cardEnabled",
+      "communities.timeZone",
+      "cards.credential",
+      eb
+        .and([
+          eb("cardReissues.at", ">=", eb.ref("sessions.createdAt")),
+          eb(eb.fn.coalesce("trustedSessionId", eb.val("")), "!=", sessionId),
+        ])
+        .as("signedInBeforeReissue"),
+    ]);
+
+export type Entry = Awaited<
+  ReturnType<ReturnType<typeof entriesOf>["executeTakeFirstOrThrow"]>
+>;

@@ -1,0 +1,62 @@
+import { isAdmitted } from "@/core/communities/status";
+import { Problem } from "@/core/problems";
+import { lockCommunity, requireAdmin } from "../communities/access";
+import { publishMemberships } from "../communities/events";
+import { writeHistory } from "../communities/history";
+import type { Context } from "../context";
+import type { Caller } from "../http/serve";
+import { entriesOf } from "./entries";
+import { revokeCards } from "./revoke";
+
+/**
+ * The lost phone is still signed in and would simply fetch the new card. So only the device
+ * that asks, and those that sign in afterwards, get one.
+ */
+export async function reissue(
+  { db, bus, now }: Context,
+  caller: Caller,
+  membershipId: string,
+): Promise<void> {
+  const member = await db.transaction().execute(async (trx) => {
+    const find = () =>
+      trx
+        .selectFrom("memberships")
+        .select(["id", "communityId", "userId"])
+        .where("id", "=", membershipId)
+        .executeTakeFirstOrThrow(() => new Problem("notFound"));
+    const { id: communityId } = await lockCommunity(
+      trx,
+      (await find()).communityId,
+    );
+    const member = await find();
+    const own = await entriesOf(trx, caller)
+      .where("memberships.id", "=", membershipId)
+      .executeTakeFirst();
+    if (!own) await requireAdmin(trx, communityId, caller.userId);
+    else if (!isAdmitted(own)) throw new Problem("membersOnly");
+    else if (own.signedInBeforeReissue) {
+      throw new Problem("cardReissuedElsewhere");
+    }
+
+    const at = now();
+    const values = { at, trustedSessionId: own ? caller.sessionId : null };
+    await trx
+      .insertInto("cardReissues")
+      .values({ membershipId, ...values })
+      .onConflict((key) => key.column("membershipId").doUpdateSet(values))
+      .execute();
+    await revokeCards(trx, { membershipIds: [membershipId] }, at);
+    await writeHistory(
+      trx,
+      {
+        communityId,
+        actorId: caller.userId,
+        action: "reissue-card",
+        membershipId,
+      },
+      at,
+    );
+    return member;
+  });
+  publishMemberships(bus, member.communityId, [member]);
+}

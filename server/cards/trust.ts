@@ -1,0 +1,30 @@
+import { prefixesOf, type Revocations } from "@/core/cards/serial";
+import type { Database } from "../database/types";
+
+/** A community's revocations: all of them, or only those that could apply to one serial. */
+export async function revocationsOf(
+  db: Database,
+  communityId: string,
+  serial?: string,
+): Promise<Revocations> {
+  const all = db
+    .selectFrom("cardRevocations")
+    .select(["prefix", "upTo"])
+    .where("communityId", "=", communityId);
+  const query = serial ? all.where("prefix", "in", prefixesOf(serial)) : all;
+  const rows = await query.execute();
+  return Object.fromEntries(rows.map(({ prefix, upTo }) => [prefix, upTo]));
+}
+
+/** Taken from the content, so that it also changes when a restore takes the list back. */
+export async function revocationsVersion(
+  db: Database,
+  communityId: string,
+): Promise<string> {
+  const { count, sum } = await db
+    .selectFrom("cardRevocations")
+    .select(({ fn }) => [fn.countAll().as("count"), fn.sum("upTo").as("sum")])
+    .where("communityId", "=", communityId)
+    .executeTakeFirstOrThrow();
+  return `${count}-${sum ?? 0}`;
+}
