@@ -19,7 +19,8 @@ export const getServerInfo = route({
   public: true,
   response: z.object({
     codeDelivery: z.enum(["mail", "terminal"]),
-    passkeys: z.boolean(),
+    /** Passkeys work only where the app reaches the server by this address. */
+    passkeyOrigin: z.string().nullable(),
     sentryDsn: z.string().nullable(),
   }),
 });

@@ -34,4 +34,29 @@ export const accountsProblems = {
     en: "This device was signed out. Sign in to continue.",
     id: "Perangkat ini telah dikeluarkan. Masuk untuk melanjutkan.",
   },
+  passkeysUnavailable: {
+    status: 409,
+    en: "Passkeys do not work at this server's address. Sign in with a code.",
+    id: "Kunci sandi tidak berfungsi di alamat server ini. Masuklah dengan kode.",
+  },
+  passkeyRefused: {
+    status: 400,
+    en: "The passkey could not be confirmed. Try again.",
+    id: "Kunci sandi tidak dapat dipastikan. Coba lagi.",
+  },
+  passkeyUnknown: {
+    status: 400,
+    en: "This passkey was removed from its account. Sign in with a code.",
+    id: "Kunci sandi ini sudah dihapus dari akunnya. Masuklah dengan kode.",
+  },
+  passkeyExists: {
+    status: 409,
+    en: "This device already has a passkey for your account.",
+    id: "Perangkat ini sudah punya kunci sandi untuk akun Anda.",
+  },
+  tooDeep: {
+    status: 400,
+    en: "The request is nested more than {{max}} levels deep.",
+    id: "Permintaan bersarang lebih dari {{max}} tingkat.",
+  },
 } as const;

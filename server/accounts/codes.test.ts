@@ -8,7 +8,7 @@ import {
 import { createTestServer } from "../testing/server";
 import { DAY, MINUTE } from "./durations";
 
-const server = await createTestServer();
+const server = await createTestServer({ RATE_LIMIT: "" });
 const terminal = vi.spyOn(console, "log").mockImplementation(() => {});
 afterAll(() => server.close());
 beforeEach(() => server.setTime(Date.now()));
@@ -130,4 +130,26 @@ test("a mailbox cannot be flooded", async () => {
     code: "tooManyCodes",
     params: { minutes: 10 },
   });
+});
+
+test("300 members on one Wi-Fi all sign in within the default limits, each after a typo", async () => {
+  for (let member = 0; member < 300; member++) {
+    const email = `member${member}@example.com`;
+    const code = await ask(email, "192.0.2.77");
+    expect(await attempt(email, otherThan(code), "192.0.2.77")).toBe(
+      "wrongCode",
+    );
+    expect(await attempt(email, code, "192.0.2.77")).toBe("signedIn");
+  }
+});
+
+test("the addresses of one IPv6 subscriber share their tries", async () => {
+  for (let i = 1; i <= 5; i++)
+    await attempt("six@example.com", "000000", `2001:db8::${i}`);
+  expect(await attempt("six@example.com", "000000", "2001:db8::6")).toBe(
+    "tooManyTries",
+  );
+  expect(await attempt("six@example.com", "000000", "2001:db8:1::1")).toBe(
+    "wrongCode",
+  );
 });

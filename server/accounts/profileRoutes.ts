@@ -1,22 +1,37 @@
 import type { FastifyInstance } from "fastify";
-import { getMe, updateMe } from "@/core/accounts/routes";
+import { deleteMe, getMe, updateMe } from "@/core/accounts/routes";
 import type { Context } from "../context";
 import { serve } from "../http/serve";
-import { readUser } from "./users";
+import { setHeldMedia } from "../media/holders";
+import { closeEverywhere } from "./deletion";
+import { AVATAR, lockUser, readUser } from "./users";
 
-export function profileRoutes(app: FastifyInstance, { db }: Context): void {
+export function profileRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+
   serve(app, getMe, ({ caller }) => readUser(db, caller.userId));
 
   serve(app, updateMe, ({ caller: { userId }, body }) =>
     db.transaction().execute(async (trx) => {
-      if (body.displayName !== undefined) {
+      await lockUser(trx, userId);
+      if (body.avatarUrl !== undefined) {
+        await setHeldMedia(
+          trx,
+          { kind: AVATAR, id: userId },
+          [body.avatarUrl],
+          userId,
+        );
+      }
+      if (Object.keys(body).length > 0) {
         await trx
           .updateTable("users")
-          .set({ displayName: body.displayName })
+          .set(body)
           .where("id", "=", userId)
           .execute();
       }
       return readUser(trx, userId);
     }),
   );
+
+  serve(app, deleteMe, ({ caller }) => closeEverywhere(context, caller.userId));
 }

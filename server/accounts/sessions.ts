@@ -8,7 +8,7 @@ import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
 import { DAY, MINUTE } from "./durations";
 import { hashToken, newToken } from "./tokens";
-import { readUser } from "./users";
+import { lockUser, readUser } from "./users";
 
 const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 export const SESSION_IDLE_LIFE = 365 * DAY;
@@ -41,14 +41,7 @@ export function startSession(
   const family = newToken();
   const refreshToken = `${family}.${newToken()}`;
   return db.transaction().execute(async (trx) => {
-    // The row lock orders this with `DELETE /me`, which must end every session there is.
-    await trx
-      .updateTable("users")
-      .set({ deletedAt: null })
-      .where("id", "=", user.id)
-      .where("deletedAt", "is", null)
-      .returning("id")
-      .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
+    await lockUser(trx, user.id);
     await trx
       .insertInto("sessions")
       .values({

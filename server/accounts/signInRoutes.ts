@@ -10,6 +10,7 @@ import { serve } from "../http/serve";
 import { createCodes } from "./codes";
 import { createCodeSender } from "./mail";
 import { networkOf } from "./network";
+import { passkeyOrigin } from "./passkeys/attempts";
 import { renewSession, startSession } from "./sessions";
 import { findOrCreateUser } from "./users";
 
@@ -23,7 +24,7 @@ export async function signInRoutes(
 
   serve(app, getServerInfo, async () => ({
     codeDelivery: config.smtpUrl ? ("mail" as const) : ("terminal" as const),
-    passkeys: false,
+    passkeyOrigin: passkeyOrigin(config),
     sentryDsn: config.sentryDsn ?? null,
   }));
 

@@ -38,6 +38,23 @@ export interface AccountsTables {
     expiresAt: number;
   };
   counters: { key: string; count: number; resetsAt: number };
+  passkeys: {
+    id: string;
+    userId: string;
+    credentialId: string;
+    publicKey: string;
+    counter: number;
+    name: string;
+    createdAt: string;
+    lastUsedAt: string | null;
+  };
+  passkeyAttempts: {
+    challenge: string;
+    userId: string | null;
+    codeChallenge: string;
+    options: string;
+    expiresAt: number;
+  };
 }
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
@@ -96,8 +113,34 @@ export const accountsMigration: Migration = {
     await db.schema
       .createTable("counters")
       .addColumn("key", "text", (column) => column.primaryKey())
-      .addColumn("count", "integer", required)
+      .addColumn("count", "bigint", required)
       .addColumn("resetsAt", "bigint", required)
+      .execute();
+    await db.schema
+      .createTable("passkeys")
+      .addColumn("id", "text", (column) => column.primaryKey())
+      .addColumn("userId", "text", (column) =>
+        column.notNull().references("users.id"),
+      )
+      .addColumn("credentialId", "text", (column) => column.notNull().unique())
+      .addColumn("publicKey", "text", required)
+      .addColumn("counter", "bigint", required)
+      .addColumn("name", "text", required)
+      .addColumn("createdAt", "text", required)
+      .addColumn("lastUsedAt", "text")
+      .execute();
+    await db.schema
+      .createIndex("passkeysByUser")
+      .on("passkeys")
+      .column("userId")
+      .execute();
+    await db.schema
+      .createTable("passkeyAttempts")
+      .addColumn("challenge", "text", (column) => column.primaryKey())
+      .addColumn("userId", "text")
+      .addColumn("codeChallenge", "text", required)
+      .addColumn("options", "text", required)
+      .addColumn("expiresAt", "bigint", required)
       .execute();
   },
 };

@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@/core/accounts/user";
+import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 
-export const USER_COLUMNS = [
+export const AVATAR = "avatar";
+
+const USER_COLUMNS = [
   "id",
   "email",
   "displayName",
@@ -17,6 +20,17 @@ export async function readUser(db: Database, id: string): Promise<User> {
     .select(USER_COLUMNS)
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
+}
+
+/** Orders a change to an account with its closing, and refuses once it is closed. */
+export async function lockUser(trx: Database, id: string): Promise<void> {
+  await trx
+    .updateTable("users")
+    .set({ deletedAt: null })
+    .where("id", "=", id)
+    .where("deletedAt", "is", null)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
 }
 
 export function findOrCreateUser(
