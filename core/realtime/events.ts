@@ -5,6 +5,7 @@ export type RealtimeEvent =
   | { type: "announcement.created"; communityId: string; id: string }
   | { type: "announcement.updated"; communityId: string; id: string }
   | { type: "announcement.deleted"; communityId: string; id: string }
+  | { type: "announcement.answered"; communityId: string; id: string }
   | { type: "announcement.read"; communityId: string }
   | { type: "story.created"; id: string }
   | { type: "sync.changed" };

@@ -1,3 +1,56 @@
+import { sql } from "kysely";
 import type { Feature } from "../feature";
+import { deleteMedia } from "../media/holders";
+import { activityRoutes } from "./activities";
+import { inboxRoutes } from "./inbox";
+import { POSTER_HOLDER, postingRoutes } from "./posting";
+import { readingRoutes } from "./reading";
+import { postsOf } from "./view";
 
-export const announcements: Feature = { routes() {} };
+export const announcements: Feature = {
+  routes(app, context) {
+    readingRoutes(app, context);
+    postingRoutes(app, context);
+    activityRoutes(app, context);
+    inboxRoutes(app, context);
+  },
+
+  mediaReaders: {
+    async [POSTER_HOLDER]({ db, now }, userId, postId) {
+      const post = await postsOf(db, sql.val(userId), now())
+        .select("announcements.id")
+        .where("announcements.id", "=", postId)
+        .executeTakeFirst();
+      return post !== undefined;
+    },
+  },
+
+  // Posts are the community's and stay, unsigned.
+  async closeAccount(trx, userId) {
+    await trx
+      .updateTable("announcements")
+      .set({ authorId: null })
+      .where("authorId", "=", userId)
+      .execute();
+    for (const table of [
+      "announcementReads",
+      "attendances",
+      "boardReaders",
+    ] as const)
+      await trx.deleteFrom(table).where("userId", "=", userId).execute();
+  },
+
+  async eraseCommunity(trx, communityId) {
+    const posts = await trx
+      .selectFrom("announcements")
+      .select("id")
+      .where("communityId", "=", communityId)
+      .where("posterUrl", "is not", null)
+      .execute();
+    await deleteMedia(
+      trx,
+      POSTER_HOLDER,
+      posts.map(({ id }) => id),
+    );
+  },
+};

@@ -1,0 +1,172 @@
+import type { FastifyInstance } from "fastify";
+import { sql } from "kysely";
+import { upcomingFrom } from "@/core/announcements/activities";
+import {
+  getInbox,
+  listUnreadPosts,
+  markRead,
+  setMuted,
+} from "@/core/announcements/routes";
+import { requireMember } from "../communities/access";
+import type { Context } from "../context";
+import type { Database } from "../database/types";
+import { serve } from "../http/serve";
+import { prepared } from "./prepared";
+import { boardsOf, isNew, postsOf } from "./view";
+
+const UNREAD_POSTS = 20;
+
+const unreadByCommunity = prepared<{ userId: string }>()((db, slot, now) =>
+  boardsOf(db, slot("userId"), now)
+    .leftJoin("boards", "boards.communityId", "memberships.communityId")
+    .select([
+      "memberships.communityId",
+      "communities.name",
+      "muted",
+      "revision",
+      sql<number>`(select count(*) from "announcements"
+        where "announcements"."communityId" = "memberships"."communityId" and ${isNew})`.as(
+        "unread",
+      ),
+    ])
+    .orderBy("memberships.communityId"),
+);
+
+const activitiesGoingTo = prepared<{ userId: string; from: string }>()(
+  (db, slot, now) =>
+    postsOf(db, slot("userId"), now)
+      .innerJoin("attendances", (join) =>
+        join
+          .onRef("announcementId", "=", "announcements.id")
+          .onRef("attendances.userId", "=", "memberships.userId"),
+      )
+      .select([
+        "announcements.id",
+        "announcements.communityId",
+        "title",
+        "eventAt",
+        "place",
+        "timeZone",
+      ])
+      .where("going", "=", 1)
+      .where("eventAt", ">=", slot("from"))
+      .where("cancelledAt", "is", null)
+      .orderBy("eventAt")
+      .$narrowType<{ eventAt: string }>(),
+);
+
+const unreadPosts = prepared<{ userId: string }>()((db, slot, now) =>
+  postsOf(db, slot("userId"), now)
+    .select([
+      "announcements.id",
+      "announcements.communityId",
+      "communities.name as communityName",
+      "position",
+      "title",
+    ])
+    .where(isNew)
+    .where((eb) => eb.fn.coalesce("muted", eb.lit(0)), "=", 0)
+    .orderBy("announcements.createdAt", "desc")
+    .orderBy("position", "desc")
+    .limit(UNREAD_POSTS),
+);
+
+interface Reader {
+  userId: string;
+  communityId: string;
+}
+
+const recordReads = (
+  trx: Database,
+  { userId, communityId }: Reader,
+  ids: string[],
+) =>
+  trx
+    .insertInto("announcementReads")
+    .columns(["announcementId", "userId"])
+    .expression((eb) =>
+      eb
+        .selectFrom("announcements")
+        .select(["id", eb.cast(eb.val(userId), "text").as("userId")])
+        .where("id", "in", ids)
+        // Hidden from the planner, which would otherwise walk the community's whole feed.
+        .where(sql`"communityId" || ''`, "=", communityId)
+        .where(
+          (post) => post.fn.coalesce("authorId", post.val("")),
+          "!=",
+          userId,
+        )
+        .orderBy("id"),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+async function clearThrough(trx: Database, reader: Reader, through: number) {
+  const board = await trx
+    .selectFrom("boards")
+    .select("lastPosition")
+    .where("communityId", "=", reader.communityId)
+    .executeTakeFirst();
+  // Posts that are yet to be written cannot be cleared.
+  const clearedThrough = Math.min(through, board?.lastPosition ?? 0);
+  await trx
+    .insertInto("boardReaders")
+    .values({ ...reader, clearedThrough })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["userId", "communityId"])
+        .doUpdateSet({ clearedThrough })
+        .where("boardReaders.clearedThrough", "<", clearedThrough),
+    )
+    .execute();
+}
+
+export function inboxRoutes(
+  app: FastifyInstance,
+  { db, bus, now }: Context,
+): void {
+  const tellOwnDevices = ({ userId, communityId }: Reader) =>
+    bus.publish({
+      audience: { users: [userId] },
+      event: { type: "announcement.read", communityId },
+    });
+
+  serve(app, getInbox, async ({ caller: { userId } }) => {
+    const communities = await unreadByCommunity(db, { userId }, now());
+    const from = upcomingFrom(now());
+    return {
+      communities: communities.map((row) => ({
+        ...row,
+        muted: row.muted === 1,
+        revision: row.revision ?? 0,
+      })),
+      going: await activitiesGoingTo(db, { userId, from }, now()),
+    };
+  });
+
+  serve(app, listUnreadPosts, async ({ caller: { userId } }) => ({
+    items: await unreadPosts(db, { userId }, now()),
+  }));
+
+  serve(app, markRead, async ({ params, body, caller: { userId } }) => {
+    const reader = { userId, communityId: params.id };
+    await requireMember(db, params.id, userId, now());
+    if (body.ids.length > 0) await recordReads(db, reader, body.ids);
+    if (body.through) await clearThrough(db, reader, body.through);
+    tellOwnDevices(reader);
+  });
+
+  serve(app, setMuted, async ({ params, body, caller: { userId } }) => {
+    const reader = { userId, communityId: params.id };
+    const muted = Number(body.muted);
+    await requireMember(db, params.id, userId, now());
+    await db
+      .insertInto("boardReaders")
+      .values({ ...reader, muted })
+      .onConflict((conflict) =>
+        conflict.columns(["userId", "communityId"]).doUpdateSet({ muted }),
+      )
+      .execute();
+    tellOwnDevices(reader);
+  });
+}

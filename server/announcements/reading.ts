@@ -1,0 +1,152 @@
+import type { FastifyInstance } from "fastify";
+import { sql } from "kysely";
+import { z } from "zod";
+import { upcomingFrom } from "@/core/announcements/activities";
+import {
+  getAnnouncement,
+  getHighlights,
+  listAnnouncements,
+  listPastActivities,
+} from "@/core/announcements/routes";
+import type { Announcement } from "@/core/announcements/schemas";
+import { Problem } from "@/core/problems";
+import { requireMember } from "../communities/access";
+import type { Context } from "../context";
+import { readCursor, toPage } from "../database/paging";
+import type { Database } from "../database/types";
+import { serve } from "../http/serve";
+import { prepared, type Slots } from "./prepared";
+import type { PostRow } from "./tables";
+import { toAnnouncement, viewOf } from "./view";
+
+const PAGE_SIZE = 20;
+const LAST_POSITION = 2 ** 31 - 1;
+
+const feedCursor = z.int32();
+const pastCursor = z.tuple([z.iso.datetime(), z.int32()]);
+
+interface Reader {
+  userId: string;
+  communityId: string;
+}
+
+const boardView = (db: Database, slot: Slots<Reader>, now: number) =>
+  viewOf(db, slot("userId"), now).where(
+    "memberships.communityId",
+    "=",
+    slot("communityId"),
+  );
+
+const feedPage = prepared<Reader & { before: number }>()((db, slot, now) =>
+  boardView(db, slot, now)
+    .where("position", "<", slot("before"))
+    .orderBy("position", "desc")
+    .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+const pinnedPosts = prepared<Reader>()((db, slot, now) =>
+  boardView(db, slot, now)
+    .where("pinnedAt", "is not", null)
+    .orderBy("pinnedAt", "desc"),
+);
+
+const upcomingPosts = prepared<Reader & { from: string }>()((db, slot, now) =>
+  boardView(db, slot, now)
+    .where("eventAt", ">=", slot("from"))
+    .orderBy("eventAt")
+    .orderBy("position"),
+);
+
+const pastPage = prepared<Reader & { eventAt: string; position: number }>()(
+  (db, slot, now) =>
+    boardView(db, slot, now)
+      .where(({ eb, refTuple, tuple }) =>
+        eb(
+          refTuple("eventAt", "position"),
+          "<",
+          tuple(slot("eventAt"), slot("position")),
+        ),
+      )
+      .where("eventAt", "is not", null)
+      .orderBy("eventAt", "desc")
+      .orderBy("position", "desc")
+      .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+const onePost = prepared<{ userId: string; id: string }>()((db, slot, now) =>
+  viewOf(db, slot("userId"), now).where("announcements.id", "=", slot("id")),
+);
+
+/** The stored post, whoever asks. */
+export const requirePostRow = (db: Database, id: string): Promise<PostRow> =>
+  db
+    .selectFrom("announcements")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => new Problem("notFound"));
+
+/** The post as this person sees it, or the reason that they may not. */
+export async function readPost(
+  { db, now }: Context,
+  id: string,
+  userId: string,
+): Promise<Announcement> {
+  const [row] = await onePost(db, { userId, id }, now());
+  if (row) return toAnnouncement(row);
+  const { communityId } = await requirePostRow(db, id);
+  await requireMember(db, communityId, userId, now());
+  throw new Problem("notFound");
+}
+
+export function readingRoutes(app: FastifyInstance, context: Context): void {
+  const { db, now } = context;
+
+  /** The queries give an outsider no rows, so only an empty answer needs the reason looked up. */
+  async function orRefuse(
+    rows: Parameters<typeof toAnnouncement>[0][],
+    { communityId, userId }: Reader,
+  ) {
+    if (rows.length === 0) await requireMember(db, communityId, userId, now());
+    return rows.map(toAnnouncement);
+  }
+
+  serve(app, listAnnouncements, async ({ params, query, caller }) => {
+    const reader = { userId: caller.userId, communityId: params.id };
+    const before = readCursor(query.cursor, feedCursor) ?? LAST_POSITION;
+    const rows = await feedPage(db, { ...reader, before }, now());
+    return toPage(
+      await orRefuse(rows, reader),
+      PAGE_SIZE,
+      (post) => post.position,
+    );
+  });
+
+  serve(app, getHighlights, async ({ params, caller }) => {
+    const reader = { userId: caller.userId, communityId: params.id };
+    const from = upcomingFrom(now());
+    const pinned = await pinnedPosts(db, reader, now());
+    const upcoming = await upcomingPosts(db, { ...reader, from }, now());
+    const posts = await orRefuse([...pinned, ...upcoming], reader);
+    return {
+      pinned: posts.slice(0, pinned.length),
+      upcoming: posts.slice(pinned.length),
+    };
+  });
+
+  serve(app, listPastActivities, async ({ params, query, caller }) => {
+    const reader = { userId: caller.userId, communityId: params.id };
+    const [eventAt, position] = readCursor(query.cursor, pastCursor) ?? [
+      upcomingFrom(now()),
+      0,
+    ];
+    const rows = await pastPage(db, { ...reader, eventAt, position }, now());
+    return toPage(await orRefuse(rows, reader), PAGE_SIZE, (post) => [
+      post.eventAt,
+      post.position,
+    ]);
+  });
+
+  serve(app, getAnnouncement, ({ params, caller }) =>
+    readPost(context, params.id, caller.userId),
+  );
+}
