@@ -1,5 +1,56 @@
-import type { Migration } from "kysely";
+import type { ColumnDefinitionBuilder, Migration } from "kysely";
 
-export type RosterTables = Record<never, never>;
+export interface RosterTables {
+  /** At most one for an unclaimed entry. */
+  claimCodes: {
+    membershipId: string;
+    codeHash: string;
+    expiresAt: number;
+    requestId: string | null;
+  };
+  /** A claim that stands, with what is needed to undo it. */
+  claims: {
+    /** The claimer's membership. */
+    membershipId: string;
+    /** Null for a claim by e-mail. It lets the claimer's retry succeed. */
+    codeHash: string | null;
+    importedEmail: string | null;
+    /** JSON of a `ClaimSnapshot`. */
+    snapshot: string;
+    claimedAt: string;
+  };
+  /** Entries that a person is not offered: they declined, or an admin undid their claim. */
+  claimRefusals: { userId: string; membershipId: string };
+}
 
-export const rosterMigration: Migration = { async up() {} };
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const ofMembership = (column: ColumnDefinitionBuilder) =>
+  column.notNull().references("memberships.id").onDelete("cascade");
+
+export const rosterMigration: Migration = {
+  async up({ schema }) {
+    await schema
+      .createTable("claimCodes")
+      .addColumn("membershipId", "text", (c) => ofMembership(c).primaryKey())
+      .addColumn("codeHash", "text", (column) => column.notNull().unique())
+      .addColumn("expiresAt", "bigint", required)
+      .addColumn("requestId", "text")
+      .execute();
+    await schema
+      .createTable("claims")
+      .addColumn("membershipId", "text", (c) => ofMembership(c).primaryKey())
+      .addColumn("codeHash", "text", (column) => column.unique())
+      .addColumn("importedEmail", "text")
+      .addColumn("snapshot", "text", required)
+      .addColumn("claimedAt", "text", required)
+      .execute();
+    await schema
+      .createTable("claimRefusals")
+      .addColumn("membershipId", "text", ofMembership)
+      .addColumn("userId", "text", (column) =>
+        column.notNull().references("users.id").onDelete("cascade"),
+      )
+      .addPrimaryKeyConstraint("claimRefusals_key", ["membershipId", "userId"])
+      .execute();
+  },
+};
