@@ -2,7 +2,7 @@ import { z } from "zod";
 import { TIME_ZONES } from "../dates";
 import { id, mediaUrl, requiredText, text } from "../fields";
 import { membershipSchema } from "./membership";
-import { MAX_NEXT_NUMBER, numberPrefix } from "./numbers";
+import { MAX_NEXT_NUMBER, memberNo, numberPrefix } from "./numbers";
 
 export const MAX_FOUNDED = 20;
 export const MAX_QUESTIONS = 5;
@@ -87,7 +87,10 @@ export const newCommunitySchema = settingsSchema
   .extend({
     /** Chosen by the caller, so that a retry finds the community that it already made. */
     id: id.optional(),
+    /** The founder's, in place of the next one: a club that moves in has its numbers already. */
+    memberNo: memberNo.optional(),
   });
+export type NewCommunity = z.infer<typeof newCommunitySchema>;
 
 /** A community as one person sees it. */
 export const communitySchema = settingsSchema.extend({
@@ -100,6 +103,18 @@ export const communitySchema = settingsSchema.extend({
   membership: membershipSchema.nullable(),
 });
 export type Community = z.infer<typeof communitySchema>;
+
+export const listingSchema = communitySchema.pick({
+  id: true,
+  name: true,
+  description: true,
+  logoUrl: true,
+  city: true,
+  joinMode: true,
+  cardEnabled: true,
+  memberCount: true,
+});
+export type Listing = z.infer<typeof listingSchema>;
 
 /** The typed confirmation of a deletion forgives letter case and spacing. */
 export function namesCommunity(typed: string, name: string): boolean {

@@ -88,6 +88,10 @@ const TRANSITIONS: Record<Action, Transition> = {
 export const isAdminAction = (action: Action): action is AdminAction =>
   ADMIN_ACTIONS.some((each) => each === action);
 
+/** Those that go against a person, who is shown the admin's reason. */
+export const takesReason = (action: Action): boolean =>
+  ["reject", "suspend", "remove", "ban"].includes(action);
+
 export type Verdict = "allowed" | "done" | "refused";
 
 /** The status of `state` is the effective one. */

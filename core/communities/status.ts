@@ -73,3 +73,17 @@ export const renewedUntil = (
 
 export const isShorter = (next: string | null, current: string | null) =>
   next !== null && (current === null || next < current);
+
+/** The last day of a first term. */
+export const termFrom = (today: string, months: number | null) =>
+  renewedUntil(today, months, today);
+
+type CardFace = Dated & { name: string; memberNo: string | null };
+
+/** Whether the cards issued before a change would say too much after it. */
+export const outdatesCards = (before: CardFace, after: CardFace): boolean =>
+  isAdmitted(before) &&
+  (!isAdmitted(after) ||
+    after.name !== before.name ||
+    after.memberNo !== before.memberNo ||
+    isShorter(after.validUntil, before.validUntil));

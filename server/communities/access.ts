@@ -138,6 +138,62 @@ export async function lockAsAdmin(
   return requireAdmin(trx, communityId, userId);
 }
 
+/** Holds off the closing of this account. It comes before a community's lock, as it does there. */
+export async function lockPerson(trx: Database, userId: string) {
+  const person = await trx
+    .updateTable("users")
+    .set({ deletedAt: null })
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .returning(["id", "email", "displayName"])
+    .executeTakeFirst();
+  if (!person) throw new Problem("unauthorized");
+  return person;
+}
+
+async function requireEntry(db: Database, membershipId: string) {
+  const entry = await db
+    .selectFrom("memberships")
+    .selectAll()
+    .where("id", "=", membershipId)
+    .executeTakeFirst();
+  if (!entry) throw new Problem("notFound");
+  return entry;
+}
+
+/** A membership, for its own person, for an admin of its community, or for either. */
+export async function requireEntryAccess(
+  db: Database,
+  membershipId: string,
+  userId: string,
+  who: "self" | "admin" | "either",
+): Promise<{ community: CommunityRow; entry: MembershipRow }> {
+  const entry = await requireEntry(db, membershipId);
+  if (who !== "admin" && entry.userId === userId) {
+    const community = await db
+      .selectFrom("communities")
+      .selectAll()
+      .where("id", "=", entry.communityId)
+      .executeTakeFirstOrThrow();
+    return { community, entry };
+  }
+  if (who === "self") throw new Problem("forbidden");
+  const { community } = await requireAdmin(db, entry.communityId, userId);
+  return { community, entry };
+}
+
+/** `requireEntryAccess` under the community's lock. */
+export async function lockEntry(
+  trx: Database,
+  membershipId: string,
+  userId: string,
+  who: "self" | "admin" | "either",
+) {
+  const { communityId } = await requireEntry(trx, membershipId);
+  await lockCommunity(trx, communityId);
+  return requireEntryAccess(trx, membershipId, userId, who);
+}
+
 export async function isMember(
   db: Database,
   communityId: string,

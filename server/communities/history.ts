@@ -1,4 +1,11 @@
-import type { HistoryAction, HistoryDetails } from "@/core/communities/history";
+import { z } from "zod";
+import type {
+  HistoryAction,
+  HistoryDetails,
+  HistoryEntry,
+} from "@/core/communities/history";
+import type { Page } from "@/core/route";
+import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
 
 export interface NewHistoryEntry {
@@ -34,19 +41,58 @@ export async function writeHistory(
     .execute();
 }
 
-/** Whether this person's request has been carried out before. */
-export async function wasCarriedOut(
+/** The memberships on which this request has been carried out before; null stands for the community. */
+export async function reachedBy(
   trx: Database,
   actorId: string,
   requestId: string | undefined,
-): Promise<boolean> {
-  if (!requestId) return false;
-  const found = await trx
+): Promise<Set<string | null>> {
+  if (!requestId) return new Set();
+  const entries = await trx
     .selectFrom("communityHistory")
-    .select("id")
+    .select("membershipId")
     .where("actorId", "=", actorId)
     .where("requestId", "=", requestId)
+    .execute();
+  return new Set(entries.map((entry) => entry.membershipId));
+}
+
+export const lastEntryAbout = (db: Database, membershipId: string) =>
+  db
+    .selectFrom("communityHistory")
+    .select(["action", "actorId", "createdAt"])
+    .where("membershipId", "=", membershipId)
+    .orderBy("id", "desc")
     .limit(1)
     .executeTakeFirst();
-  return found !== undefined;
+
+const PAGE = 50;
+
+export async function pageOfHistory(
+  db: Database,
+  communityId: string,
+  { cursor, membershipId }: { cursor?: string; membershipId?: string },
+): Promise<Page<HistoryEntry>> {
+  let query = db
+    .selectFrom("communityHistory as entry")
+    .leftJoin("memberships as member", "member.id", "entry.membershipId")
+    .leftJoin("memberships as actor", (join) =>
+      join
+        .onRef("actor.userId", "=", "entry.actorId")
+        .onRef("actor.communityId", "=", "entry.communityId"),
+    )
+    .selectAll("entry")
+    .select(["actor.name as actorName", "member.name as memberName"])
+    .where("entry.communityId", "=", communityId)
+    .orderBy("entry.id", "desc")
+    .limit(PAGE + 1);
+  if (membershipId)
+    query = query.where("entry.membershipId", "=", membershipId);
+  const before = readCursor(cursor, z.int32());
+  if (before !== undefined) query = query.where("entry.id", "<", before);
+  const entries = (await query.execute()).map((row) => ({
+    ...row,
+    details: JSON.parse(row.details) as HistoryDetails,
+  }));
+  return toPage(entries, PAGE, (entry) => entry.id);
 }

@@ -1,3 +1,14 @@
 import type { Feature } from "../feature";
+import { closeAccount, eraseAccount } from "./account";
+import { mediaReaders } from "./pictures";
+import { communityRoutes, membershipRoutes } from "./routes";
 
-export const communities: Feature = { routes() {} };
+export const communities: Feature = {
+  routes(app, context) {
+    communityRoutes(app, context);
+    membershipRoutes(app, context);
+  },
+  mediaReaders,
+  closeAccount,
+  eraseAccount,
+};

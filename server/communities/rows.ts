@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import type { ApplicationForm, Settings } from "@/core/communities/community";
 import type { Answer, Membership } from "@/core/communities/membership";
 import { effectiveStatus } from "@/core/communities/status";
-import { fold } from "./search";
+import { fold, sortNameOf } from "./search";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 export const toMembership = (
@@ -14,7 +14,7 @@ export const toMembership = (
   answers: JSON.parse(row.answers) as Answer[],
 });
 
-export const toSettings = <Row extends CommunityRow>(row: Row) => ({
+export const toSettings = (row: CommunityRow) => ({
   ...row,
   listed: row.listed === 1,
   cardEnabled: row.cardEnabled === 1,
@@ -26,7 +26,7 @@ export const settingsColumns = (settings: Settings) => ({
   listed: Number(settings.listed),
   cardEnabled: Number(settings.cardEnabled),
   form: JSON.stringify(settings.form),
-  sortName: fold(settings.name),
+  sortName: sortNameOf(settings.name),
   search: `${fold(settings.name)} ${fold(settings.city)}`,
 });
 

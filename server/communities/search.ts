@@ -7,8 +7,11 @@ export const fold = (text: string): string =>
     .toLowerCase()
     .replace(/[^\p{L}\p{N}\s]/gu, "")
     .replace(/\s+/g, " ")
-    .trim()
-    .slice(0, 200);
+    .trim();
+
+/** Short, since a page's cursor carries it. */
+export const sortNameOf = (name: string): string =>
+  [...fold(name)].slice(0, 60).join("").trim();
 
 const compact = (text: string | null) => fold(text ?? "").replaceAll(" ", "");
 
@@ -19,10 +22,13 @@ export function searchColumns({
   plate,
   phone,
 }: Pick<MembershipRow, "name" | "memberNo" | "plate" | "phone">) {
-  const sortName = fold(name);
+  const folded = fold(name);
   const localPhone = phone?.startsWith("+62") ? `0${phone.slice(3)}` : null;
   const others = [memberNo, plate, phone, localPhone].map(compact);
-  return { sortName, search: [sortName, ...others].join(" ").trim() };
+  return {
+    sortName: sortNameOf(name),
+    search: [folded, ...others].join(" ").trim(),
+  };
 }
 
 const MAX_WORDS = 6;

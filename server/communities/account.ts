@@ -1,0 +1,52 @@
+import { revokeCards } from "../cards/revoke";
+import type { Context } from "../context";
+import type { Database } from "../database/types";
+import { findMembership, lockCommunity, requireOtherAdmin } from "./access";
+import { publishMemberships } from "./events";
+import { deleteMemberPictures } from "./pictures";
+
+/** Takes a person out of every community. Their numbers stay taken. */
+export async function closeAccount(
+  trx: Database,
+  userId: string,
+  { bus, now }: Context,
+): Promise<void> {
+  const joined = await trx
+    .selectFrom("memberships")
+    .select("communityId")
+    .where("userId", "=", userId)
+    // One order of locks, so that two accounts closing at once cannot block each other.
+    .orderBy("communityId")
+    .execute();
+  for (const { communityId } of joined) {
+    const community = await lockCommunity(trx, communityId);
+    const entry = await findMembership(trx, communityId, userId);
+    if (!entry) continue;
+    await requireOtherAdmin(trx, community, entry);
+    if (entry.memberNo)
+      await revokeCards(trx, { membershipIds: [entry.id] }, now());
+    await deleteMemberPictures(trx, [entry.id]);
+    await trx.deleteFrom("memberships").where("id", "=", entry.id).execute();
+    publishMemberships(bus, communityId, [{ id: entry.id, userId: null }]);
+  }
+}
+
+export async function eraseAccount(
+  trx: Database,
+  userId: string,
+  context: Context,
+): Promise<void> {
+  // A request that was under way when the account closed may have left an entry since.
+  await closeAccount(trx, userId, context);
+  await trx.deleteFrom("invitees").where("userId", "=", userId).execute();
+  await trx
+    .updateTable("communityHistory")
+    .set({ actorId: null, requestId: null })
+    .where("actorId", "=", userId)
+    .execute();
+  await trx
+    .updateTable("communities")
+    .set({ founderId: null })
+    .where("founderId", "=", userId)
+    .execute();
+}

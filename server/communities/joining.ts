@@ -1,0 +1,98 @@
+import { canApply } from "@/core/communities/machine";
+import type { Membership } from "@/core/communities/membership";
+import {
+  answersOf,
+  applicationFaults,
+  type Application,
+} from "@/core/communities/requests";
+import { Problem } from "@/core/problems";
+import type { Context } from "../context";
+import type { Database } from "../database/types";
+import { lockCommunity, lockPerson, requireVisible, todayIn } from "./access";
+import { grantTerm } from "./actions";
+import { cleanDetails } from "./edits";
+import { insertEntry, updateEntry } from "./entries";
+import { publishMemberships } from "./events";
+import { writeHistory } from "./history";
+import { holdAnswers, holdPhoto } from "./pictures";
+import { toMembership, toSettings } from "./rows";
+import type { CommunityRow, MembershipRow } from "./tables";
+
+async function submit(
+  trx: Database,
+  community: CommunityRow,
+  entry: MembershipRow,
+  { id: userId, email }: { id: string; email: string },
+  application: Application,
+  now: number,
+): Promise<MembershipRow> {
+  const settings = toSettings(community);
+  const [fault] = applicationFaults(settings, application);
+  if (fault) throw fault;
+
+  const { name, acceptsRules, answers: _, ...details } = application;
+  const answers = answersOf(settings, application);
+  const admitted = community.joinMode === "open" && !entry.needsApproval;
+  const term = admitted && (await grantTerm(trx, community, entry, {}, now));
+  const after = await updateEntry(
+    trx,
+    entry,
+    {
+      ...cleanDetails(details),
+      ...term,
+      name,
+      email,
+      answers: JSON.stringify(answers),
+      rulesAcceptedAt: acceptsRules ? new Date(now).toISOString() : null,
+      status: admitted ? "active" : "pending",
+      reason: null,
+    },
+    now,
+  );
+  await holdPhoto(trx, after.id, after.photoUrl, userId);
+  await holdAnswers(trx, after.id, answers, userId);
+  await writeHistory(
+    trx,
+    {
+      communityId: community.id,
+      membershipId: after.id,
+      actorId: userId,
+      action: admitted ? "join" : "apply",
+      details: { ...term },
+    },
+    now,
+  );
+  return after;
+}
+
+/** Asking again while pending or admitted changes nothing, so a retry is safe. */
+export async function join(
+  context: Context,
+  communityId: string,
+  userId: string,
+  application: Application,
+): Promise<Membership> {
+  const { db, bus, now } = context;
+  const { community, entry } = await db.transaction().execute(async (trx) => {
+    const person = await lockPerson(trx, userId);
+    const community = await lockCommunity(trx, communityId);
+    const { membership } = await requireVisible(trx, communityId, userId);
+    if (membership?.status === "banned" || membership?.status === "suspended")
+      throw new Problem(membership.status);
+    if (membership && !canApply(membership))
+      return { community, entry: membership };
+    const blank =
+      membership ?? (await insertEntry(trx, communityId, person, now()));
+    const entry = await submit(
+      trx,
+      community,
+      blank,
+      person,
+      application,
+      now(),
+    );
+    return { community, entry };
+  });
+  publishMemberships(bus, communityId, [entry]);
+  return toMembership(entry, todayIn(community, now()));
+}

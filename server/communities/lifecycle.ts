@@ -1,0 +1,138 @@
+import { randomUUID } from "node:crypto";
+import {
+  DEFAULT_SETTINGS,
+  MAX_FOUNDED,
+  namesCommunity,
+  settingsSchema,
+  type NewCommunity,
+  type Settings,
+} from "@/core/communities/community";
+import { Problem } from "@/core/problems";
+import { revokeCards } from "../cards/revoke";
+import type { Context } from "../context";
+import { lockAsAdmin, lockPerson } from "./access";
+import { grantTerm } from "./actions";
+import { changedFields, insertEntry, updateEntry } from "./entries";
+import { writeHistory } from "./history";
+import { deleteLogo, deleteMemberPictures, holdLogo } from "./pictures";
+import { newInviteCode, settingsColumns, toSettings } from "./rows";
+
+/** Answers with the new community's id. */
+export async function foundCommunity(
+  { db, now }: Context,
+  userId: string,
+  { id = randomUUID(), memberNo, ...chosen }: NewCommunity,
+): Promise<string> {
+  await db.transaction().execute(async (trx) => {
+    const founder = await lockPerson(trx, userId);
+    const founded = await trx
+      .selectFrom("communities")
+      .select("id")
+      .where("founderId", "=", userId)
+      .execute();
+    if (founded.some((each) => each.id === id)) return;
+    if (founded.length >= MAX_FOUNDED)
+      throw new Problem("tooManyCommunities", { max: MAX_FOUNDED });
+
+    const community = await trx
+      .insertInto("communities")
+      .values({
+        ...settingsColumns({ ...DEFAULT_SETTINGS, ...chosen }),
+        id,
+        founderId: userId,
+        inviteCode: newInviteCode(),
+        createdAt: new Date(now()).toISOString(),
+      })
+      .onConflict((conflict) => conflict.column("id").doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!community) throw new Problem("invalid", { field: "id" });
+    await holdLogo(trx, id, community.logoUrl, userId);
+
+    const entry = await insertEntry(trx, id, founder, now());
+    await updateEntry(
+      trx,
+      entry,
+      {
+        status: "active",
+        role: "admin",
+        ...(await grantTerm(trx, community, entry, { memberNo }, now())),
+      },
+      now(),
+    );
+    await writeHistory(
+      trx,
+      { communityId: id, actorId: userId, action: "create" },
+      now(),
+    );
+  });
+  return id;
+}
+
+export async function changeSettings(
+  { db, bus, now }: Context,
+  communityId: string,
+  userId: string,
+  changes: Partial<Settings>,
+): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    const { community } = await lockAsAdmin(trx, communityId, userId);
+    const before = settingsSchema.parse(toSettings(community));
+    const fields = changedFields(before, changes);
+    if (fields.length === 0) return;
+
+    const after = { ...before, ...changes };
+    await trx
+      .updateTable("communities")
+      .set(settingsColumns(after))
+      .where("id", "=", communityId)
+      .execute();
+    await holdLogo(trx, communityId, after.logoUrl, userId);
+    const turnedOff = before.cardEnabled && !after.cardEnabled;
+    if (turnedOff || fields.includes("timeZone"))
+      await revokeCards(trx, { communityId }, now());
+    await writeHistory(
+      trx,
+      { communityId, actorId: userId, action: "settings", details: { fields } },
+      now(),
+    );
+  });
+  bus.publish({
+    audience: { membersOf: communityId },
+    event: { type: "community.updated", communityId },
+  });
+}
+
+export async function dissolveCommunity(
+  context: Context,
+  communityId: string,
+  userId: string,
+  confirmation: string,
+): Promise<void> {
+  const entries = await context.db.transaction().execute(async (trx) => {
+    const { community } = await lockAsAdmin(trx, communityId, userId);
+    if (!namesCommunity(confirmation, community.name))
+      throw new Problem("confirmationMismatch", { field: "confirm" });
+
+    const people = await trx
+      .selectFrom("memberships")
+      .select(["id", "userId"])
+      .where("communityId", "=", communityId)
+      .execute();
+    await revokeCards(trx, { communityId }, context.now());
+    for (const feature of context.features)
+      await feature.eraseCommunity?.(trx, communityId, context);
+    await deleteLogo(trx, communityId);
+    await deleteMemberPictures(
+      trx,
+      people.map(({ id }) => id),
+    );
+    await trx.deleteFrom("communities").where("id", "=", communityId).execute();
+    return people;
+  });
+  // By name, since nobody is a member any more.
+  context.bus.publish({
+    audience: { users: entries.flatMap((entry) => entry.userId ?? []) },
+    event: { type: "community.updated", communityId },
+  });
+}

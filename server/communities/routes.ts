@@ -1,0 +1,131 @@
+import type { FastifyInstance } from "fastify";
+import { ACTIONS } from "@/core/communities/machine";
+import * as routes from "@/core/communities/routes";
+import type { Context } from "../context";
+import { serve } from "../http/serve";
+import { requireAdmin, requireEntryAccess, todayIn } from "./access";
+import { actOnMany, actOnOne } from "./actions";
+import { editEntry } from "./edits";
+import { pageOfHistory } from "./history";
+import { followCode, inviteOf, replaceCode } from "./invites";
+import { join } from "./joining";
+import { changeSettings, dissolveCommunity, foundCommunity } from "./lifecycle";
+import { countByStanding, pageOfMembers } from "./members";
+import { toMembership } from "./rows";
+import {
+  soleAdminships,
+  viewCommunity,
+  viewListed,
+  viewOwnCommunities,
+} from "./views";
+
+export function communityRoutes(app: FastifyInstance, context: Context): void {
+  const { db, now } = context;
+
+  serve(app, routes.createCommunity, async ({ caller: { userId }, body }) =>
+    viewCommunity(
+      db,
+      await foundCommunity(context, userId, body),
+      userId,
+      now(),
+    ),
+  );
+
+  serve(app, routes.discoverCommunities, ({ query }) =>
+    viewListed(db, query, now()),
+  );
+
+  serve(app, routes.listMyCommunities, async ({ caller }) => ({
+    items: await viewOwnCommunities(db, caller.userId, now()),
+    nextCursor: null,
+  }));
+
+  serve(app, routes.listSoleAdminships, async ({ caller }) => ({
+    items: await soleAdminships(db, caller.userId),
+    nextCursor: null,
+  }));
+
+  serve(app, routes.getCommunity, ({ caller, params }) =>
+    viewCommunity(db, params.id, caller.userId, now()),
+  );
+
+  serve(app, routes.updateCommunity, async ({ caller, params, body }) => {
+    await changeSettings(context, params.id, caller.userId, body);
+    return viewCommunity(db, params.id, caller.userId, now());
+  });
+
+  serve(app, routes.deleteCommunity, ({ caller, params, query }) =>
+    dissolveCommunity(context, params.id, caller.userId, query.confirm),
+  );
+
+  serve(app, routes.getInvite, async ({ caller, params }) => {
+    const { community } = await requireAdmin(db, params.id, caller.userId);
+    return inviteOf(context, community.inviteCode);
+  });
+
+  serve(app, routes.replaceInvite, async ({ caller, params, body }) =>
+    inviteOf(
+      context,
+      await replaceCode(context, params.id, caller.userId, body.requestId),
+    ),
+  );
+
+  serve(app, routes.followInvite, async ({ caller: { userId }, params }) =>
+    viewCommunity(
+      db,
+      await followCode(context, params.code, userId),
+      userId,
+      now(),
+    ),
+  );
+
+  serve(app, routes.listHistory, async ({ caller, params, query }) => {
+    await requireAdmin(db, params.id, caller.userId);
+    return pageOfHistory(db, params.id, query);
+  });
+}
+
+export function membershipRoutes(app: FastifyInstance, context: Context): void {
+  const { db, now } = context;
+
+  serve(app, routes.joinCommunity, ({ caller, params, body }) =>
+    join(context, params.id, caller.userId, body),
+  );
+
+  serve(app, routes.listMembers, async ({ caller, params, query }) => {
+    const { community } = await requireAdmin(db, params.id, caller.userId);
+    return pageOfMembers(db, params.id, query, todayIn(community, now()));
+  });
+
+  serve(app, routes.countMembers, async ({ caller, params }) => {
+    const { community } = await requireAdmin(db, params.id, caller.userId);
+    return countByStanding(db, params.id, todayIn(community, now()));
+  });
+
+  serve(app, routes.getMembership, async ({ caller, params }) => {
+    const { community, entry } = await requireEntryAccess(
+      db,
+      params.id,
+      caller.userId,
+      "either",
+    );
+    return toMembership(entry, todayIn(community, now()));
+  });
+
+  serve(app, routes.editMembership, ({ caller, params, body }) =>
+    editEntry(context, params.id, caller.userId, "admin", body),
+  );
+
+  serve(app, routes.editOwnDetails, ({ caller, params, body }) =>
+    editEntry(context, params.id, caller.userId, "self", body),
+  );
+
+  for (const action of ACTIONS)
+    serve(app, routes.membershipAction(action), ({ caller, params, body }) =>
+      actOnOne(context, params.id, caller.userId, action, body),
+    );
+
+  serve(app, routes.actOnMembers, ({ caller, params, body }) =>
+    actOnMany(context, params.id, caller.userId, body),
+  );
+}

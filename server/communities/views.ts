@@ -1,0 +1,133 @@
+import { sql } from "kysely";
+import { z } from "zod";
+import type { Community, Listing } from "@/core/communities/community";
+import { isAdmin } from "@/core/communities/status";
+import { DAY_MS } from "@/core/dates";
+import { text } from "@/core/fields";
+import { Problem } from "@/core/problems";
+import type { Page } from "@/core/route";
+import { readCursor, toPage } from "../database/paging";
+import type { Database } from "../database/types";
+import { communityToday, findMembership, todayIn, visibleTo } from "./access";
+import { toMembership, toSettings } from "./rows";
+import { searchPatterns } from "./search";
+import type { CommunityRow, MembershipRow } from "./tables";
+
+const PAGE = 30;
+/** How long a rejection or a removal stays in a person's list, so that they learn of it. */
+const NOTICE_MS = 30 * DAY_MS;
+
+// Two ranges of the status index; with `or` in one count, every entry would be tested.
+const memberCount = (now: number) =>
+  sql<number>`(select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" is null)
+    + (select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" >= ${communityToday(now)})`.as(
+    "memberCount",
+  );
+
+const waitingCount =
+  sql<number>`(select count(*) from "memberships" where "communityId" = "communities"."id" and "requestedAt" is not null)`.as(
+    "waitingCount",
+  );
+
+const visibleCommunities = (db: Database, userId: string, now: number) =>
+  db
+    .selectFrom("communities")
+    .selectAll()
+    .select([memberCount(now), waitingCount])
+    .where(visibleTo(userId));
+
+const toCommunity = (
+  row: CommunityRow & { memberCount: number; waitingCount: number },
+  own: MembershipRow | undefined,
+  now: number,
+): Community => ({
+  ...toSettings(row),
+  memberCount: row.memberCount,
+  waitingCount: isAdmin(own) ? row.waitingCount : 0,
+  membership: own ? toMembership(own, todayIn(row, now)) : null,
+});
+
+export async function viewCommunity(
+  db: Database,
+  communityId: string,
+  userId: string,
+  now: number,
+): Promise<Community> {
+  const row = await visibleCommunities(db, userId, now)
+    .where("id", "=", communityId)
+    .executeTakeFirst();
+  if (!row) throw new Problem("notFound");
+  return toCommunity(row, await findMembership(db, communityId, userId), now);
+}
+
+/** Two queries, however many there are. */
+export async function viewOwnCommunities(
+  db: Database,
+  userId: string,
+  now: number,
+): Promise<Community[]> {
+  const entries = await db
+    .selectFrom("memberships")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where((eb) =>
+      eb.or([
+        eb("status", "in", ["pending", "active", "suspended"]),
+        eb.and([
+          eb("status", "in", ["rejected", "removed", "banned"]),
+          eb("updatedAt", ">", new Date(now - NOTICE_MS).toISOString()),
+        ]),
+      ]),
+    )
+    .execute();
+  if (entries.length === 0) return [];
+  const own = new Map(entries.map((entry) => [entry.communityId, entry]));
+  const rows = await visibleCommunities(db, userId, now)
+    .where("id", "in", [...own.keys()])
+    .orderBy("sortName")
+    .orderBy("id")
+    .execute();
+  return rows.map((row) => toCommunity(row, own.get(row.id), now));
+}
+
+export const sortKey = z.tuple([text(200), text(36)]);
+
+export async function viewListed(
+  db: Database,
+  { q, cursor }: { q?: string; cursor?: string },
+  now: number,
+): Promise<Page<Listing>> {
+  let query = db
+    .selectFrom("communities")
+    .selectAll()
+    .select(memberCount(now))
+    .where("listed", "=", 1)
+    .orderBy("sortName")
+    .orderBy("id")
+    .limit(PAGE + 1);
+  for (const pattern of q ? searchPatterns(q) : [])
+    query = query.where("search", "like", pattern);
+  const after = readCursor(cursor, sortKey);
+  if (after)
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple("sortName", "id"), ">", tuple(...after)),
+    );
+  const rows = (await query.execute()).map((row) => ({
+    ...row,
+    cardEnabled: row.cardEnabled === 1,
+  }));
+  return toPage(rows, PAGE, (row) => [row.sortName, row.id]);
+}
+
+export const soleAdminships = (db: Database, userId: string) =>
+  db
+    .selectFrom("memberships as own")
+    .innerJoin("communities", "communities.id", "own.communityId")
+    .select(["communities.id", "communities.name"])
+    .where("own.userId", "=", userId)
+    .where("own.role", "=", "admin")
+    .where(
+      sql<boolean>`not exists (select 1 from "memberships" where "communityId" = "own"."communityId" and "role" = 'admin' and "userId" <> "own"."userId")`,
+    )
+    .orderBy("communities.sortName")
+    .execute();
