@@ -1,0 +1,19 @@
+module.exports = {
+  preset: "jest-expo",
+  testMatch: ["<rootDir>/src/**/*.test.tsx"],
+  modulePathIgnorePatterns: ["<rootDir>/dist"],
+  setupFiles: ["<rootDir>/src/testing/nativeModules.js"],
+  testTimeout: 60_000,
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(@?react-native|@?expo|standard-navigation|nativewind|@noble|@scure|@shopify|@gorhom|@sentry|lucide|cborg|uuid|p-queue|p-timeout|eventemitter3))",
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper: {
+    "\\.css$": "<rootDir>/src/testing/empty.js",
+    "^@/(.*)$": "<rootDir>/$1",
+    "^lucide-react-native/icons/(.*)$":
+      "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1",
+  },
+};

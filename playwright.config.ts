@@ -1,0 +1,12 @@
+import { defineConfig } from "@playwright/test";
+import { launchOptions, PHONE } from "./e2e/support/browser";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  workers: "50%",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: { ...PHONE, launchOptions, actionTimeout: 20_000 },
+});

@@ -1,0 +1,17 @@
+import { View } from "react-native";
+import { ErrorState } from "@/src/components/ui/States";
+
+/** Takes the place of a screen that cannot be drawn. */
+export function Breakdown({
+  error,
+  retry,
+}: {
+  error: unknown;
+  retry: () => unknown;
+}) {
+  return (
+    <View role="main" className="flex-1 justify-center bg-canvas">
+      <ErrorState error={error} onRetry={retry} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { router, useIsFocused, useUnstableGlobalHref } from "expo-router";
+import { useEffect, type PropsWithChildren } from "react";
+import { LoadingState } from "@/src/components/ui/States";
+import { openDevice, useDevice } from "@/src/services/device";
+import { usePreferences } from "@/store/preferences";
+import { statusOf, useSession } from "@/store/session";
+import { Breakdown } from "./Breakdown";
+
+const ENTRANCES = ["sign-in", "welcome"];
+
+function Detour({ to }: { to: string | undefined }) {
+  const focused = useIsFocused();
+  const href = useUnstableGlobalHref();
+  useEffect(() => {
+    if (!focused) return;
+    if (!to) return router.dismissTo(usePreferences.getState().returnTo ?? "/");
+    // Kept on the device, since a phone may close the app while the person fetches their code.
+    if (!/^\/($|sign-in|welcome|settings)/.test(href))
+      usePreferences.setState({ returnTo: href });
+    router.replace(`/${to}`);
+    // The detour is taken once, from the address at which it was met.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [focused, to]);
+  return null;
+}
+
+/** Stands before every screen: sends people through Sign-in and back, and waits for their database. */
+export function Gate({
+  screen,
+  children,
+}: PropsWithChildren<{ screen: string }>) {
+  const status = useSession(statusOf);
+  const user = useSession((session) => session.user);
+  const { openFor, error } = useDevice();
+  const entrance =
+    status !== "active" ? "sign-in" : user?.displayName ? undefined : "welcome";
+  const mayShow = entrance
+    ? screen === entrance || (status === "lapsed" && screen.startsWith("card/"))
+    : !ENTRANCES.includes(screen);
+
+  const arrived = mayShow && !entrance;
+  useEffect(() => {
+    if (arrived && usePreferences.getState().returnTo)
+      setTimeout(() => usePreferences.setState({ returnTo: null }));
+  }, [arrived]);
+
+  if (!mayShow) return <Detour to={entrance} />;
+  if (error) return <Breakdown error={error} retry={openDevice} />;
+  return user && openFor !== user.id ? <LoadingState /> : children;
+}

@@ -1,0 +1,101 @@
+import { cva } from "class-variance-authority";
+import type { LucideIcon } from "lucide-react-native";
+import {
+  ActivityIndicator,
+  Pressable,
+  type PressableProps,
+} from "react-native";
+import { cn } from "@/src/lib/cn";
+import { useColors } from "@/src/theme/useColors";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const buttonVariants = cva(
+  "flex-row items-center justify-center gap-2 border active:opacity-70",
+  {
+    variants: {
+      variant: {
+        primary: "border-accent bg-accent",
+        secondary: "border-line bg-input",
+        danger: "border-danger/25 bg-danger/[0.12]",
+        ghost: "border-transparent",
+      },
+      shape: {
+        block: "min-h-12 rounded-md px-4 py-2",
+        pill: "min-h-11 rounded-full px-4 py-1",
+        round: "h-11 w-11 rounded-full",
+      },
+    },
+  },
+);
+
+const INK = {
+  primary: "onAccent",
+  secondary: "ink",
+  danger: "danger",
+  ghost: "success",
+} as const;
+
+export interface ButtonProps extends Omit<
+  PressableProps,
+  "children" | "onPress"
+> {
+  label: string;
+  onPress: () => unknown;
+  icon?: LucideIcon;
+  variant?: keyof typeof INK;
+  /** A round button shows only its icon; the label is for screen readers. */
+  shape?: "block" | "pill" | "round";
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = "primary",
+  shape = "block",
+  busy,
+  disabled,
+  className,
+  ...props
+}: ButtonProps) {
+  const ink = INK[variant];
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={cn(
+        buttonVariants({ variant, shape }),
+        disabled && "opacity-40",
+        className,
+      )}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size="small" color={colors[ink]} />
+      ) : (
+        icon && (
+          <Icon icon={icon} size={shape === "round" ? 20 : 18} color={ink} />
+        )
+      )}
+      {shape !== "round" && (
+        <Text
+          variant={shape === "pill" ? "smallLabel" : "label"}
+          tone={ink}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+export function IconButton(props: ButtonProps & { icon: LucideIcon }) {
+  return <Button variant="secondary" shape="round" {...props} />;
+}

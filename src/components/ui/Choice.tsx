@@ -1,0 +1,151 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import { Pressable, ScrollView, View } from "react-native";
+import { cn } from "@/src/lib/cn";
+import { Icon, tint } from "./Icon";
+import { Text } from "./Text";
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+interface ChipProps {
+  label: string;
+  icon?: LucideIcon;
+  /** Left out for a chip that acts, such as a suggestion. */
+  selected?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, icon, selected, onPress }: ChipProps) {
+  const ink = selected ? "success" : "secondary";
+  return (
+    <Pressable
+      role={selected === undefined ? "button" : "radio"}
+      aria-checked={selected}
+      onPress={onPress}
+      className={cn(
+        tint({ tone: selected ? "success" : "neutral" }),
+        "min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-sm px-3 active:opacity-70",
+      )}
+    >
+      {icon && <Icon icon={icon} size={16} color={ink} />}
+      <Text variant="smallLabel" tone={ink} className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export interface ChipsProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** One line that scrolls sideways, in place of wrapping. */
+  scroll?: boolean;
+}
+
+/** One choice out of a few. */
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+}: ChipsProps<Value>) {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={cn("flex-row gap-2", scroll ? "px-4" : "flex-wrap")}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scroll) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+export function CheckMark({ checked }: { checked: boolean }) {
+  return (
+    <View
+      className={cn(
+        "h-6 w-6 items-center justify-center rounded-sm border-2",
+        checked ? "border-accent bg-accent" : "border-muted",
+      )}
+    >
+      {checked && <Icon icon={Check} size={16} color="onAccent" />}
+    </View>
+  );
+}
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+  /** A tick box, for consent and selection, in place of a switch. */
+  checkbox?: boolean;
+}
+
+/** The whole line is the target, not only the switch. */
+export function Toggle({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+  checkbox,
+}: ToggleProps) {
+  return (
+    <Pressable
+      role={checkbox ? "checkbox" : "switch"}
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={cn(
+        "min-h-11 flex-row items-center gap-3 active:opacity-70",
+        disabled && "opacity-40",
+      )}
+    >
+      {checkbox && <CheckMark checked={value} />}
+      <View className="flex-1">
+        <Text variant="label">{label}</Text>
+        {hint ? <Text variant="meta">{hint}</Text> : null}
+      </View>
+      {!checkbox && (
+        <View
+          className={cn(
+            "h-7 w-12 justify-center rounded-full px-0.5",
+            value ? "items-end bg-accent" : "items-start bg-muted",
+          )}
+        >
+          <View className="h-6 w-6 rounded-full bg-paper" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import {
+  isRefused,
+  Loaded,
+  LoadingState,
+  StaleNotice,
+  type QueryLike,
+} from "./States";
+
+interface PagedQuery extends QueryLike<unknown> {
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "getItemType" | "extraData"
+> {
+  /** Gives the loading, error and offline states, and the next page. */
+  query: PagedQuery;
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement | null;
+  header?: ReactNode;
+  empty: ReactNode;
+}
+
+const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 };
+// New rows arrive at the top, and should show there.
+const FROM_TOP = { disabled: true };
+const Gap = () => <View className="h-2.5" />;
+
+/** A virtualised list that fills a `Screen` with `layout="fill"`, or a tall `Sheet`. */
+export function List<Item>({
+  query,
+  items,
+  keyOf,
+  renderItem,
+  header,
+  empty,
+  ...props
+}: ListProps<Item>) {
+  return (
+    <FlashList
+      data={isRefused(query) ? undefined : items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <View className={header || query.error ? "gap-4 pb-3" : undefined}>
+          <StaleNotice query={query} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+      onEndReached={() =>
+        query.hasNextPage &&
+        !query.isFetchingNextPage &&
+        query.fetchNextPage?.()
+      }
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={FROM_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PADDING}
+      {...props}
+    />
+  );
+}

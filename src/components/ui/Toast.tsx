@@ -1,0 +1,61 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { showToast, useFeedback } from "@/store/feedback";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+// Clear of the header, and at the top so that the keyboard never hides it.
+const BELOW_HEADER = 64;
+
+/** Draws the message that `showToast` set. Taps pass through all but its button. */
+export function Toast() {
+  const toast = useFeedback((feedback) => feedback.toast);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => showToast(null),
+      toast.action || toast.tone === "danger" ? 8000 : 2500,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+  if (!toast) return null;
+  const { message, tone = "success", action } = toast;
+  return (
+    <View
+      pointerEvents={action ? "box-none" : "none"}
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + BELOW_HEADER }}
+    >
+      <View
+        role="alert"
+        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-lg border border-line bg-pressed px-4 py-1.5"
+      >
+        <Icon
+          icon={tone === "danger" ? CircleAlert : CircleCheck}
+          color={tone}
+        />
+        <Text variant="smallLabel" className="max-w-md shrink">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            variant="ghost"
+            shape="pill"
+            className="-mr-2 px-2"
+            label={action.label}
+            onPress={() => {
+              showToast(null);
+              action.run();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

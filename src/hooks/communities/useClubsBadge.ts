@@ -1,0 +1,1 @@
+export const useClubsBadge = (): number => 0;

@@ -1,0 +1,29 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { goBack } from "@/src/lib/navigation";
+import { confirm } from "@/store/feedback";
+
+/** Asks before typed text is lost. Returns the way out for after a save or a delete. */
+export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const finished = useRef(false);
+  usePreventRemove(dirty, async ({ data }) => {
+    const mayLeave =
+      finished.current ||
+      (await confirm({
+        title: t("common.leaveTitle"),
+        message: t("common.leaveMessage"),
+        confirmLabel: t("common.discard"),
+        cancelLabel: t("common.keepEditing"),
+        destructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+  return (navigate = goBack) => {
+    finished.current = true;
+    navigate();
+  };
+}

@@ -1,0 +1,52 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { PropsWithChildren } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useColors } from "@/src/theme/useColors";
+
+export type SheetPanelProps = PropsWithChildren<{
+  tall?: boolean;
+  onClose: () => void;
+}>;
+
+const FILL = { flex: 1 };
+const TALL = ["92%"];
+
+export function SheetPanel({ tall, onClose, children }: SheetPanelProps) {
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={FILL}
+      pointerEvents="box-none"
+    >
+      <GestureHandlerRootView style={FILL} pointerEvents="box-none">
+        <BottomSheet
+          accessible={false}
+          snapPoints={tall ? TALL : undefined}
+          enableDynamicSizing={!tall}
+          enablePanDownToClose
+          // A tall sheet holds a list that scrolls by itself, so only its grabber drags.
+          enableContentPanningGesture={!tall}
+          topInset={top}
+          onClose={onClose}
+          backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
+          handleIndicatorStyle={{ backgroundColor: colors.line, width: 40 }}
+        >
+          {tall ? (
+            <View style={[FILL, { paddingBottom: bottom }]}>{children}</View>
+          ) : (
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: bottom }}
+            >
+              {children}
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,4 @@
+import { preventAutoHideAsync } from "expo-splash-screen";
+
+// The splash stays until the fonts are in.
+void preventAutoHideAsync();

@@ -1,0 +1,27 @@
+type Service = () => Promise<{ start: () => () => void }>;
+
+/** These run for whoever's records are on the device, even after their session has lapsed. */
+export const deviceServices: Service[] = [() => import("./reminders")];
+
+/** These need a session. */
+export const sessionServices: Service[] = [
+  () => import("./sync"),
+  () => import("./media"),
+  () => import("./realtime"),
+  () => import("./cards"),
+];
+
+/** Loads and starts the services. Returns the way to stop them. */
+export function startServices(services: Service[]): () => void {
+  const stops: (() => void)[] = [];
+  let stopped = false;
+  for (const load of services) {
+    load()
+      .then(({ start }) => stopped || stops.push(start()))
+      .catch(console.error);
+  }
+  return () => {
+    stopped = true;
+    stops.forEach((stop) => stop());
+  };
+}
