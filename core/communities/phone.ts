@@ -5,7 +5,9 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/min";
  * country code are Indonesian. The library is large, so screens leave this to the server.
  */
 export function normalisePhone(typed: string): string | null {
-  const phone = parsePhoneNumberFromString(typed.trim(), {
+  // A number copied from a chat or an address book comes wrapped in invisible direction marks.
+  const visible = typed.replace(/\p{Cf}/gu, "").trim();
+  const phone = parsePhoneNumberFromString(visible, {
     defaultCountry: "ID",
     extract: false,
   });

@@ -8,6 +8,7 @@ import {
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
+import { claimByEmail } from "../roster/claims";
 import { lockCommunity, lockPerson, requireVisible, todayIn } from "./access";
 import { grantTerm } from "./actions";
 import { cleanDetails } from "./edits";
@@ -65,20 +66,44 @@ async function submit(
   return after;
 }
 
+/** A ban or suspension of an imported entry holds for the owner of its address, claimed or not. */
+async function barredAs(trx: Database, communityId: string, email: string) {
+  const entries = await trx
+    .selectFrom("memberships")
+    .select(["communityId", "userId", "status"])
+    .where("email", "=", email)
+    .execute();
+  return entries.find(
+    (entry) =>
+      entry.communityId === communityId &&
+      entry.userId === null &&
+      (entry.status === "banned" || entry.status === "suspended"),
+  )?.status;
+}
+
 /** Asking again while pending or admitted changes nothing, so a retry is safe. */
 export async function join(
-  context: Context,
+  { db, bus, now }: Context,
   communityId: string,
   userId: string,
   application: Application,
 ): Promise<Membership> {
-  const { db, bus, now } = context;
   const { community, entry } = await db.transaction().execute(async (trx) => {
     const person = await lockPerson(trx, userId);
     const community = await lockCommunity(trx, communityId);
+    const claimed = await claimByEmail(trx, community, userId, now());
     const { membership } = await requireVisible(trx, communityId, userId);
-    if (membership?.status === "banned" || membership?.status === "suspended")
-      throw new Problem(membership.status);
+    if (claimed && !canApply(claimed)) {
+      const photoUrl = application.photoUrl ?? claimed.photoUrl;
+      await holdPhoto(trx, claimed.id, photoUrl, userId);
+      const entry = await updateEntry(trx, claimed, { photoUrl }, now());
+      return { community, entry };
+    }
+
+    const status =
+      membership?.status ?? (await barredAs(trx, communityId, person.email));
+    if (status === "banned" || status === "suspended")
+      throw new Problem(status);
     if (membership && !canApply(membership))
       return { community, entry: membership };
     const blank =

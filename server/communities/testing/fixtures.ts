@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS, type Settings } from "@/core/communities/community";
+import { addDays, dateInZone } from "@/core/dates";
+import { batches } from "../../database/batches";
 import type { Context } from "../../context";
 import { allocateNumber, reserveNumber } from "../numbers";
 import { newInviteCode, settingsColumns } from "../rows";
@@ -74,4 +76,76 @@ export async function seedMember(
     .where("id", "=", row.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+const GIVEN = [
+  "Agus",
+  "Budi",
+  "Citra",
+  "Déwi",
+  "Eko",
+  "Fajar",
+  "Gita",
+  "Hadi",
+  "Indra",
+  "Joko",
+  "Rina",
+  "Siti",
+  "Wayan",
+];
+const FAMILY = [
+  "Santoso",
+  "Wijaya",
+  "Lestari",
+  "Pratama",
+  "Siregar",
+  "Nugroho",
+  "Hidayat",
+  "Putri",
+  "Saputra",
+  "Wenda",
+  "Halim",
+];
+
+/** Many imported entries, numbered from 10001, of which about a quarter have expired. */
+export async function seedCrowd(
+  { context: { db, now } }: Server,
+  communityId: string,
+  count: number,
+) {
+  const at = new Date(now()).toISOString();
+  const today = dateInZone(now(), "Asia/Jakarta");
+  const rows = Array.from({ length: count }, (_, index) => {
+    const details = {
+      name: `${GIVEN[index % GIVEN.length]} ${FAMILY[index % FAMILY.length]}`,
+      memberNo: String(10_001 + index),
+      plate: `B${1000 + (index % 9000)}XY${"ABC"[index % 3]}`,
+      phone: `+62812${String(index).padStart(8, "0")}`,
+    };
+    return {
+      ...details,
+      ...searchColumns(details),
+      id: randomUUID(),
+      communityId,
+      status: "active" as const,
+      validUntil: addDays(today, (index % 480) - 120),
+      createdAt: at,
+      updatedAt: at,
+    };
+  });
+  await db.transaction().execute(async (trx) => {
+    for (const batch of batches(rows)) {
+      await trx.insertInto("memberships").values(batch).execute();
+      await trx
+        .insertInto("memberNumbers")
+        .values(
+          batch.map(({ id, memberNo }) => ({
+            communityId,
+            numberKey: memberNo,
+            membershipId: id,
+          })),
+        )
+        .execute();
+    }
+  });
 }

@@ -1,0 +1,135 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, test } from "vitest";
+import { deleteMe } from "@/core/accounts/routes";
+import { MAX_FOUNDED } from "@/core/communities/community";
+import * as routes from "@/core/communities/routes";
+import { canSeePicture, uploadPicture } from "../media/testing/pictures";
+import { adminIds } from "./access";
+import { act, clubServer, codeOf } from "./testing/club";
+
+const site = clubServer();
+
+test("a retried creation makes one community, and an id cannot be taken over", async () => {
+  const founder = await site.server.signIn();
+  const body = { id: randomUUID(), name: "Once" };
+  await Promise.all(
+    [1, 2].map(() => founder.call(routes.createCommunity, { body })),
+  );
+  expect((await founder.call(routes.listMyCommunities)).items).toMatchObject([
+    { name: "Once", memberCount: 1, membership: { role: "admin" } },
+  ]);
+  const other = await site.server.signIn();
+  expect(await codeOf(other.call(routes.createCommunity, { body }))).toBe(
+    "invalid",
+  );
+});
+
+test("the limit on founding holds for requests made at once", async () => {
+  const founder = await site.server.signIn();
+  const codes = await Promise.all(
+    Array.from({ length: MAX_FOUNDED + 2 }, () =>
+      codeOf(founder.call(routes.createCommunity, { body: { name: "Many" } })),
+    ),
+  );
+  expect(codes.filter((code) => code !== "ok")).toEqual([
+    "tooManyCommunities",
+    "tooManyCommunities",
+  ]);
+});
+
+test("listed communities are found by name or city, without their invite code", async () => {
+  const { community } = await site.found({
+    name: "Véspa Klasik",
+    city: "Solo",
+  });
+  const stranger = await site.server.signIn();
+  const found = await stranger.call(routes.discoverCommunities, {
+    query: { q: "solo vespa" },
+  });
+  expect(found.items).toMatchObject([{ id: community.id, memberCount: 1 }]);
+  const seen = await stranger.call(routes.getCommunity, { params: community });
+  expect(JSON.stringify([found, seen])).not.toContain("invite");
+});
+
+test("a change of settings touches only what was sent, and turning cards off revokes them", async () => {
+  const club = await site.found({ city: "Solo", termMonths: 12 });
+  const { params } = club;
+  const changed = await club.admin.call(routes.updateCommunity, {
+    params,
+    body: { cardEnabled: false, city: "Solo" },
+  });
+  expect(changed).toEqual({ ...club.community, cardEnabled: false });
+  expect((await club.history())[0]).toMatchObject({
+    action: "settings",
+    details: { fields: ["cardEnabled"] },
+  });
+  const revocations = await site.server.context.db
+    .selectFrom("cardRevocations")
+    .select("prefix")
+    .where("communityId", "=", params.id)
+    .execute();
+  expect(revocations).toHaveLength(1);
+});
+
+test("deleting needs the name, takes the pictures and tells the applicants", async () => {
+  const club = await site.found();
+  const { admin, params } = club;
+  const person = await site.server.signIn();
+  const logoUrl = await uploadPicture(site.server, admin);
+  const photoUrl = await uploadPicture(site.server, person);
+  await admin.call(routes.updateCommunity, { params, body: { logoUrl } });
+  await club.apply(person, { photoUrl });
+
+  const remove = (confirm: string) =>
+    codeOf(admin.call(routes.deleteCommunity, { params, query: { confirm } }));
+  expect(await remove("Vario")).toBe("confirmationMismatch");
+  expect(await remove(" vario  riders")).toBe("ok");
+  expect(site.server.published.at(-1)).toMatchObject({
+    audience: { users: expect.arrayContaining([person.user.id]) },
+  });
+  expect((await person.call(routes.listMyCommunities)).items).toEqual([]);
+  expect(await canSeePicture(site.server, admin, logoUrl)).toBe(false);
+  expect(await canSeePicture(site.server, person, photoUrl)).toBe(false);
+});
+
+describe("deleting an account", () => {
+  test("waits until a sole admin has named a successor", async () => {
+    const club = await site.found();
+    const { admin, params } = club;
+    expect((await admin.call(routes.listSoleAdminships)).items).toEqual([
+      { id: params.id, name: "Vario Riders" },
+    ]);
+    expect(await codeOf(admin.call(deleteMe))).toBe("lastAdmin");
+    const successor = await club.secondAdmin();
+    expect((await admin.call(routes.listSoleAdminships)).items).toEqual([]);
+    await admin.call(deleteMe);
+
+    const members = await successor.call(routes.listMembers, { params });
+    const history = await successor.call(routes.listHistory, { params });
+    expect(members.items).toHaveLength(1);
+    expect(history.items[0]).toMatchObject({
+      action: "promote",
+      actorName: null,
+    });
+  });
+
+  test("by two admins at once leaves one", async () => {
+    const club = await site.found();
+    const admins = [club.admin, await club.secondAdmin()];
+    const codes = await Promise.all(
+      admins.map(({ call }) => codeOf(call(deleteMe))),
+    );
+    expect(codes.sort()).toEqual(["lastAdmin", "ok"]);
+    expect(await adminIds(site.server.context.db, club.params.id)).toHaveLength(
+      1,
+    );
+  });
+
+  test("does not free the number", async () => {
+    const club = await site.found();
+    await (await club.member()).call(deleteMe);
+    const { entry } = await club.applicant();
+    const taking = act(club.admin, "approve", entry, { memberNo: "0002" });
+    expect(await codeOf(taking)).toBe("memberNoTaken");
+  });
+});
