@@ -1,6 +1,7 @@
 import type { Settings } from "@/core/communities/community";
 import type { Route, RouteInput } from "@/core/route";
-import type { CallerKind, World } from "./world";
+import type { Person } from "../server";
+import { CALLERS, type CallerKind, type World } from "./world";
 
 /** For an upload, or for a URL that no route definition spells out. */
 export interface RawRequest {
@@ -15,6 +16,11 @@ export interface CallerRow<R extends Route = Route> {
   settings?: Partial<Settings>;
   /** These get a success. All others get a refusal that changes nothing. */
   allowed: CallerKind[];
+  /** Sends in the caller's place, where a success would end a session that other rows need. */
+  sender?: (
+    world: World,
+    caller: Exclude<CallerKind, "anonymous">,
+  ) => Promise<Person>;
   /** Sets up what the request needs and returns it. It runs in a new world for each caller. */
   request: (
     world: World,
@@ -24,3 +30,11 @@ export interface CallerRow<R extends Route = Route> {
 
 export const callerRow = <R extends Route>(row: CallerRow<R>) =>
   row as unknown as CallerRow;
+
+/** For a page or file that anyone may fetch. */
+export const publicRow = (path: string) =>
+  callerRow({
+    route: { method: "GET", path, summary: "" },
+    allowed: [...CALLERS],
+    request: () => ({ url: path }),
+  });
