@@ -25,7 +25,8 @@ export function attendanceRefusal(
 /** A day ahead to prepare, and two hours ahead to set out. */
 const REMINDER_LEADS = { day: DAY_MS, soon: 2 * HOUR_MS } as const;
 
-export const activityReminders = (eventAt: string, now: number) =>
-  (["day", "soon"] as const)
-    .map((lead) => ({ lead, at: Date.parse(eventAt) - REMINDER_LEADS[lead] }))
-    .filter(({ at }) => at > now);
+export const activityReminders = (eventAt: string) =>
+  (["day", "soon"] as const).map((lead) => ({
+    lead,
+    at: Date.parse(eventAt) - REMINDER_LEADS[lead],
+  }));
