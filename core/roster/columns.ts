@@ -28,7 +28,7 @@ const TITLES: [RosterField, string][] = [
   ["phone", `^(${NUMBER} ?)?(kontak|contact)( ?${NUMBER})?$`],
   ["plate", "\\b(no ?pol(isi)?|polisi|p(e)?lat(e|no|nomor)?|tnkb|nrkb)\\b"],
   ["plate", `^${NUMBER} ?kendaraan$|^licen[cs]e ?plate$`],
-  ["validUntil", "berlaku|^valid|\\bexp(\\b|ir)|\\bkad?e?[ad]+luw?arsa"],
+  ["validUntil", "berlaku|^valid|\\bexp(\\b|ir)|\\bk[ae]daluw?arsa"],
   ["validUntil", "masa aktif|aktif (sampai|hingga|s d)|berakhir|^end date$"],
   ["name", `^(nama|name|nama ?lengkap|full ?name|${MEMBER} ?name)$`],
   ["name", `^nama ?(lengkap|asli|sesuai|${MEMBER})|^(full|your) name\\b`],

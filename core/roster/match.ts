@@ -121,10 +121,12 @@ export function matchRows(
     const { memberNo, name } = values;
     if (memberNo === undefined) return undefined;
     const id = roster.numbers.get(numberKey(memberNo));
-    if (id === undefined)
-      return byFigure(withoutZeros(memberNo)).find((entry) =>
+    if (id === undefined) {
+      const alike = byFigure(withoutZeros(memberNo)).find((entry) =>
         namesAlike(name, entry.name),
       );
+      return alike && checkHolder(values, alike);
+    }
     const holder = id === null ? undefined : byId.get(id);
     return holder
       ? checkHolder(values, holder)
@@ -149,9 +151,12 @@ export function matchRows(
   pass(({ phone, name, memberNo, email }) =>
     byPhone(phone).find(
       (entry) =>
-        !taken.has(entry) &&
-        (namesAlike(name, entry.name) ||
-          !(differ(memberNo, entry.memberNo) || differ(email, entry.email))),
+        namesAlike(name, entry.name) ||
+        !(
+          taken.has(entry) ||
+          differ(memberNo, entry.memberNo) ||
+          differ(email, entry.email)
+        ),
     ),
   );
   return matches;

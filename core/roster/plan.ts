@@ -100,9 +100,9 @@ function identitiesOf({ values }: Row, entry: Entry | undefined): string[] {
   return [
     entry && `entry ${entry.id}`,
     memberNo && `number ${numberKey(memberNo)}`,
-    // Where both are entries already, the address has been accepted before.
+    // What an entry has already may be shared: it was accepted before.
     email && email !== entry?.email && `email ${email}`,
-    !entry && person && `person ${person}`,
+    person && person !== (entry && phoneAndName(entry)) && `person ${person}`,
   ].filter((identity) => typeof identity === "string");
 }
 

@@ -1,0 +1,105 @@
+import * as routes from "@/core/roster/routes";
+import { claimEntry } from "../../../roster/claims";
+import { importRequest } from "../../../roster/testing/roster";
+import { callerRow } from "../row";
+import { ADMINS, SIGNED_IN, type CallerKind, type World } from "../world";
+
+const ofCommunity = ({ community }: World) => ({
+  params: { id: community.id },
+});
+
+const ofUnclaimed = async ({ seed }: World) => ({
+  params: { id: (await seed(null)).id },
+});
+
+async function ofClaimed({ server, people, seed }: World) {
+  const { db, now } = server.context;
+  const { id } = await claimEntry(
+    db,
+    await seed(null),
+    people.subject.user,
+    null,
+    now(),
+  );
+  return { params: { id } };
+}
+
+async function withOffer(world: World, caller: CallerKind) {
+  await world.seed(null, { email: `${caller.toLowerCase()}@example.com` });
+  return ofCommunity(world);
+}
+
+async function withCode(world: World) {
+  const { code } = await world.people.founder.call(
+    routes.issueClaimCode,
+    await ofUnclaimed(world),
+  );
+  return { body: { code } };
+}
+
+const CLAIMERS = SIGNED_IN.filter((caller) => caller !== "suspended");
+const FILE = "memberNo,name\n900,Sukarni";
+
+export const rows = [
+  ...(["true", "false"] as const).map((dryRun) =>
+    callerRow({
+      route: routes.importRoster,
+      when: `dryRun=${dryRun}`,
+      allowed: ADMINS,
+      request: ({ community }) => importRequest(community.id, FILE, { dryRun }),
+    }),
+  ),
+  ...[routes.exportRoster, routes.listUnclaimed, routes.getClaimProgress].map(
+    (route) => callerRow({ route, allowed: ADMINS, request: ofCommunity }),
+  ),
+  callerRow({
+    route: routes.issueClaimCodes,
+    allowed: ADMINS,
+    request: (world) => ({ ...ofCommunity(world), body: {} }),
+  }),
+  callerRow({
+    route: routes.issueClaimCode,
+    allowed: ADMINS,
+    request: ofUnclaimed,
+  }),
+  callerRow({
+    route: routes.getClaimState,
+    allowed: ADMINS,
+    request: ofClaimed,
+  }),
+  callerRow({ route: routes.undoClaim, allowed: ADMINS, request: ofClaimed }),
+  callerRow({
+    route: routes.listClaimOffers,
+    allowed: SIGNED_IN,
+    request: () => ({}),
+  }),
+  callerRow({
+    route: routes.acceptClaimOffer,
+    allowed: CLAIMERS,
+    request: withOffer,
+  }),
+  callerRow({
+    route: routes.acceptClaimOffer,
+    when: "of another's address",
+    allowed: [],
+    async request(world) {
+      await world.seed(null, { email: "another@example.com" });
+      return ofCommunity(world);
+    },
+  }),
+  callerRow({
+    route: routes.declineClaimOffer,
+    allowed: SIGNED_IN,
+    request: withOffer,
+  }),
+  callerRow({
+    route: routes.previewClaimCode,
+    allowed: SIGNED_IN,
+    request: withCode,
+  }),
+  callerRow({
+    route: routes.redeemClaimCode,
+    allowed: CLAIMERS,
+    request: withCode,
+  }),
+];
