@@ -54,6 +54,16 @@ export const accountsProblems = {
     en: "This device already has a passkey for your account.",
     id: "Perangkat ini sudah punya kunci sandi untuk akun Anda.",
   },
+  badServer: {
+    status: 400,
+    en: "Enter an address like garasi.example.org.",
+    id: "Masukkan alamat seperti garasi.contoh.id.",
+  },
+  noServerThere: {
+    status: 400,
+    en: "No Garasi server answers at this address.",
+    id: "Tidak ada server Garasi yang menjawab di alamat ini.",
+  },
   tooDeep: {
     status: 400,
     en: "The request is nested more than {{max}} levels deep.",

@@ -1,5 +1,203 @@
-const en = {};
+const en = {
+  tagline: "Your vehicles, their upkeep and your clubs, in one place.",
+  email: "E-mail",
+  emailHint: "New here? The same code starts your account.",
+  sendCode: "Send code",
+  code: "Code",
+  codeTitle: "Enter your code",
+  codeSent:
+    "Six digits were sent to {{email}}. They work for {{minutes}} minutes.",
+  codePrinted: "The six digits for {{email}} work for {{minutes}} minutes.",
+  terminal: "This server sends no mail. The code appears in its terminal.",
+  signIn: "Sign in",
+  resend: "Send a new code",
+  resent: "A new code is on its way",
+  otherEmail: "Use another address",
+  withPasskey: "Use a passkey",
+  lapsed: "Sign in again to go on. Your records are still on this device.",
+  forget: "Remove my records from this device",
+  serverIs: "Server: {{host}}",
+  serverAddress: "Server address",
+  serverHint: "Your club, or whoever runs Garasi for you, has this address.",
+  welcomeTitle: "What should we call you?",
+  welcomeHint:
+    "This name shows on your Stories and is offered when you join a club.",
+  name: "Your name",
+  continue: "Continue",
 
-const id: typeof en = {};
+  profile: "Profile",
+  photo: "Photo",
+  garage: "Garage",
+  leadDays: "Service reminders",
+  leadDaysHint: "A service counts as due soon this many days ahead.",
+  days: "{{days}} days",
+  otherDays: "Other",
+  daysAhead: "Days ahead",
+  units: "Units",
+  km: "Kilometres",
+  mi: "Miles",
+  thisDevice: "This device",
+  language: "Language",
+  theme: "Theme",
+  system: "Automatic",
+  light: "Light",
+  dark: "Dark",
+  account: "Account",
+  version: "Garasi {{version}}",
+
+  passkeys: "Passkeys",
+  passkeysHint: "Sign in with your fingerprint, face or screen lock",
+  noPasskeys: "No passkeys yet",
+  noPasskeysHint:
+    "With a passkey you sign in by fingerprint, face or screen lock, with no code to wait for.",
+  addPasskey: "Add a passkey",
+  passkey: "Passkey",
+  passkeyAdded: "Passkey added",
+  added: "Added {{date}}",
+  lastUsed: "Last used {{date}}",
+  remove: "Remove",
+  removeNamed: "Remove {{name}}",
+  removePasskeyTitle: "Remove this passkey?",
+  removePasskeyMessage:
+    "It will no longer sign you in. A code by e-mail always works.",
+
+  devices: "Devices",
+  devicesHint: "Where you are signed in",
+  unknownDevice: "Unnamed device",
+  signedInOn: "Signed in {{date}}",
+  signOutNamed: "Sign out {{name}}",
+  signOutDeviceTitle: "Sign out {{name}}?",
+  signOutDeviceMessage:
+    "It stops syncing at once, and the membership cards on it become invalid.",
+
+  signOut: "Sign out",
+  signOutTitle: "Sign out?",
+  signOutMessage:
+    "Your records and cards leave this device. They come back when you sign in again.",
+  unsyncedTitle_one: "{{count}} change has not synced",
+  unsyncedTitle_other: "{{count}} changes have not synced",
+  unsyncedMessage:
+    "What has not synced is only on this device, and is lost if you sign out now.",
+  signOutAnyway: "Sign out anyway",
+
+  deleteAccount: "Delete account",
+  deleteWarning: "This cannot be undone.",
+  deleteNow: "At once",
+  deleteNowHint:
+    "You are signed out everywhere, leave your clubs, and your cards and Stories are withdrawn.",
+  deleteSoon: "Within 30 days",
+  deleteSoonHint:
+    "Your vehicles, services, costs, trips and photos are erased from the server.",
+  deleteKept: "What stays",
+  deleteKeptHint:
+    "Posts that you wrote as an admin stay with the club, without your name.",
+  soleAdmin: "First, your clubs",
+  soleAdminHint:
+    "You are their only admin. Make another member an admin, or delete the community.",
+  deleteTitle: "Delete your account?",
+  deleteMessage: "Everything saved for {{email}} will be erased.",
+  deleted: "Your account was deleted",
+};
+
+const id: typeof en = {
+  tagline: "Kendaraan, perawatan, dan klub Anda di satu tempat.",
+  email: "E-mail",
+  emailHint: "Baru di sini? Kode yang sama membuat akun Anda.",
+  sendCode: "Kirim kode",
+  code: "Kode",
+  codeTitle: "Masukkan kode Anda",
+  codeSent: "Enam angka telah dikirim ke {{email}}, berlaku {{minutes}} menit.",
+  codePrinted: "Enam angka untuk {{email}} berlaku {{minutes}} menit.",
+  terminal: "Server ini tidak mengirim e-mail. Kode muncul di terminalnya.",
+  signIn: "Masuk",
+  resend: "Kirim kode baru",
+  resent: "Kode baru sedang dikirim",
+  otherEmail: "Pakai alamat lain",
+  withPasskey: "Pakai kunci sandi",
+  lapsed:
+    "Masuk lagi untuk melanjutkan. Catatan Anda masih ada di perangkat ini.",
+  forget: "Hapus catatan saya dari perangkat ini",
+  serverIs: "Server: {{host}}",
+  serverAddress: "Alamat server",
+  serverHint: "Tanyakan alamat ini kepada klub atau pengelola Garasi Anda.",
+  welcomeTitle: "Siapa nama Anda?",
+  welcomeHint:
+    "Nama ini tampil di Cerita Anda dan disarankan saat Anda bergabung dengan klub.",
+  name: "Nama Anda",
+  continue: "Lanjut",
+
+  profile: "Profil",
+  photo: "Foto",
+  garage: "Garasi",
+  leadDays: "Pengingat servis",
+  leadDaysHint: "Servis ditandai segera jatuh tempo sekian hari sebelumnya.",
+  days: "{{days}} hari",
+  otherDays: "Lainnya",
+  daysAhead: "Hari sebelumnya",
+  units: "Satuan",
+  km: "Kilometer",
+  mi: "Mil",
+  thisDevice: "Perangkat ini",
+  language: "Bahasa",
+  theme: "Tema",
+  system: "Otomatis",
+  light: "Terang",
+  dark: "Gelap",
+  account: "Akun",
+  version: "Garasi {{version}}",
+
+  passkeys: "Kunci sandi",
+  passkeysHint: "Masuk dengan sidik jari, wajah, atau kunci layar",
+  noPasskeys: "Belum ada kunci sandi",
+  noPasskeysHint:
+    "Dengan kunci sandi Anda masuk lewat sidik jari, wajah, atau kunci layar, tanpa menunggu kode.",
+  addPasskey: "Tambah kunci sandi",
+  passkey: "Kunci sandi",
+  passkeyAdded: "Kunci sandi ditambahkan",
+  added: "Ditambahkan {{date}}",
+  lastUsed: "Terakhir dipakai {{date}}",
+  remove: "Hapus",
+  removeNamed: "Hapus {{name}}",
+  removePasskeyTitle: "Hapus kunci sandi ini?",
+  removePasskeyMessage:
+    "Kunci ini tidak bisa lagi dipakai untuk masuk. Kode lewat e-mail tetap bisa.",
+
+  devices: "Perangkat",
+  devicesHint: "Tempat Anda sedang masuk",
+  unknownDevice: "Perangkat tanpa nama",
+  signedInOn: "Masuk {{date}}",
+  signOutNamed: "Keluarkan {{name}}",
+  signOutDeviceTitle: "Keluarkan {{name}}?",
+  signOutDeviceMessage:
+    "Sinkronisasinya langsung berhenti, dan kartu anggota di perangkat itu tidak berlaku lagi.",
+
+  signOut: "Keluar",
+  signOutTitle: "Keluar?",
+  signOutMessage:
+    "Catatan dan kartu Anda dihapus dari perangkat ini, dan kembali saat Anda masuk lagi.",
+  unsyncedTitle_one: "{{count}} perubahan belum tersinkron",
+  unsyncedTitle_other: "{{count}} perubahan belum tersinkron",
+  unsyncedMessage:
+    "Yang belum tersinkron hanya ada di perangkat ini, dan akan hilang jika Anda keluar sekarang.",
+  signOutAnyway: "Tetap keluar",
+
+  deleteAccount: "Hapus akun",
+  deleteWarning: "Ini tidak dapat dibatalkan.",
+  deleteNow: "Saat itu juga",
+  deleteNowHint:
+    "Anda keluar dari semua perangkat dan klub, lalu kartu dan Cerita Anda ditarik.",
+  deleteSoon: "Dalam 30 hari",
+  deleteSoonHint:
+    "Kendaraan, servis, biaya, perjalanan, dan foto Anda dihapus dari server.",
+  deleteKept: "Yang tetap ada",
+  deleteKeptHint:
+    "Kiriman yang Anda tulis sebagai admin tetap milik klub, tanpa nama Anda.",
+  soleAdmin: "Urus klub Anda dahulu",
+  soleAdminHint:
+    "Anda satu-satunya admin. Jadikan anggota lain admin, atau hapus komunitasnya.",
+  deleteTitle: "Hapus akun Anda?",
+  deleteMessage: "Semua yang tersimpan untuk {{email}} akan dihapus.",
+  deleted: "Akun Anda telah dihapus",
+};
 
 export const accounts = { en, id };

@@ -1,0 +1,20 @@
+import { useState } from "react";
+import { CodeStep } from "@/src/components/account/CodeStep";
+import { EmailStep } from "@/src/components/account/EmailStep";
+import { stopAwaitingCode } from "@/src/services/account/signIn";
+import { useSignIn } from "@/store/signIn";
+
+export default function SignIn() {
+  const email = useSignIn(({ awaited }) => awaited?.email);
+  const [lastTyped, setLastTyped] = useState<string>();
+  if (!email) return <EmailStep lastTyped={lastTyped} />;
+  return (
+    <CodeStep
+      email={email}
+      onBack={() => {
+        setLastTyped(email);
+        stopAwaitingCode();
+      }}
+    />
+  );
+}

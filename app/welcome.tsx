@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { displayName } from "@/core/accounts/user";
+import { Entrance } from "@/src/components/account/Entrance";
+import { Button } from "@/src/components/ui/Button";
+import { FormText } from "@/src/components/ui/Form";
+import { useAction } from "@/src/hooks/useAction";
+import { useZodForm } from "@/src/hooks/useZodForm";
+import { saveProfile } from "@/src/services/account/signIn";
+
+const schema = z.object({ displayName });
+
+export default function Welcome() {
+  const { t } = useTranslation();
+  const { form, submit } = useZodForm(schema, { displayName: "" });
+  const save = useAction(saveProfile);
+  return (
+    <Entrance
+      title={t("accounts.welcomeTitle")}
+      hint={t("accounts.welcomeHint")}
+    >
+      <FormText
+        control={form.control}
+        name="displayName"
+        label={t("accounts.name")}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submit(save.run)}
+      />
+      <Button
+        label={t("accounts.continue")}
+        busy={save.busy}
+        onPress={submit(save.run)}
+      />
+    </Entrance>
+  );
+}
