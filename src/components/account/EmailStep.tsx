@@ -9,13 +9,14 @@ import { useServerInfo } from "@/src/hooks/account/useServerInfo";
 import { useAction } from "@/src/hooks/useAction";
 import { useZodForm } from "@/src/hooks/useZodForm";
 import { canChooseServer } from "@/src/platform/server";
-import { signInWithPasskey } from "@/src/services/account/passkeys";
 import { sendCode } from "@/src/services/account/signIn";
 import { useSession } from "@/store/session";
 import { Entrance } from "./Entrance";
 import { ServerChoice } from "./ServerChoice";
 
 const schema = requestCode.body.pick({ email: true });
+const signInWithPasskey = async () =>
+  (await import("@/src/services/account/passkeys")).signInWithPasskey();
 
 export function EmailStep({ lastTyped }: { lastTyped?: string }) {
   const { t } = useTranslation();
