@@ -1,1 +1,3 @@
-export const useClubsBadge = (): number => 0;
+import { useWaitingCount } from "@/src/services/communities/waiting";
+
+export const useClubsBadge = (): number => useWaitingCount();

@@ -1,7 +1,8 @@
 import type { PlannedNotification } from "@/core/notifications";
+import { planExpiryReminders } from "../communities/planner";
 
 /** Lists one feature's notifications from what is on the device, with no network call. */
 export type Planner = (now: number) => Promise<PlannedNotification[]>;
 
 /** All features share the system's slots. A notification that none of these lists is cancelled. */
-export const planners: Planner[] = [];
+export const planners: Planner[] = [planExpiryReminders];

@@ -1,0 +1,19 @@
+import { addDays } from "../dates";
+import type { State } from "./machine";
+import { EXPIRING_DAYS, isAdmitted } from "./status";
+
+const DAYS_BEFORE = [EXPIRING_DAYS, 7];
+
+/** The days on which a member hears that their validity ends. Asking to renew silences them. */
+export function expiryReminders(
+  entry: Pick<State, "status" | "validUntil" | "renewal"> | null,
+): { date: string; daysLeft: number; validUntil: string }[] {
+  if (!entry?.validUntil || !isAdmitted(entry) || entry.renewal === "requested")
+    return [];
+  const { validUntil } = entry;
+  return DAYS_BEFORE.map((daysLeft) => ({
+    date: addDays(validUntil, -daysLeft),
+    daysLeft,
+    validUntil,
+  }));
+}

@@ -1,0 +1,66 @@
+import type { InfiniteData } from "@tanstack/react-query";
+import type { Community } from "@/core/communities/community";
+import { isWaiting } from "@/core/communities/machine";
+import type { Membership } from "@/core/communities/membership";
+import * as routes from "@/core/communities/routes";
+import type { Page, RouteInput } from "@/core/route";
+import { queryClient, serverKey } from "../queryClient";
+
+// Whole paths: as prefixes they would also refetch every community's posts.
+const PATHS = new Set<unknown>(
+  [
+    routes.discoverCommunities,
+    routes.listMyCommunities,
+    routes.listSoleAdminships,
+    routes.getCommunity,
+    routes.getInvite,
+    routes.listMembers,
+    routes.countMembers,
+    routes.getMembership,
+    routes.listHistory,
+  ].map(({ path }) => path),
+);
+
+export const refreshCommunities = (): Promise<void> =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey: [path] }) => PATHS.has(path),
+  });
+
+const communityKey = (id: string) =>
+  serverKey(routes.getCommunity, { params: { id } });
+
+export function showCommunity(community: Community): void {
+  queryClient.setQueryData(communityKey(community.id), community);
+}
+
+export function showOwnMembership(
+  community: Community,
+  membership: Membership,
+): void {
+  showCommunity({ ...community, membership });
+}
+
+/** Puts an action's answer on screen at once, without waiting for the lists to load again. */
+export function showMembers(changed: Membership[]): void {
+  const byId = new Map(changed.map((entry) => [entry.id, entry]));
+  for (const entry of changed)
+    queryClient.setQueryData<Membership>(
+      serverKey(routes.getMembership, { params: { id: entry.id } }),
+      (shown) => shown && entry,
+    );
+
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Membership>>>({
+    queryKey: [routes.listMembers.path],
+  });
+  for (const [key, list] of lists) {
+    if (!list) continue;
+    const { query } = key[1] as RouteInput<typeof routes.listMembers>;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items
+        .map((entry) => byId.get(entry.id) ?? entry)
+        .filter((entry) => query?.status !== "waiting" || isWaiting(entry)),
+    }));
+    queryClient.setQueryData(key, { ...list, pages });
+  }
+}
