@@ -1,0 +1,143 @@
+import { and, between, desc, eq, max, min, sql } from "drizzle-orm";
+import {
+  chartRange,
+  includes,
+  monthsIn,
+  type MonthRange,
+} from "@/core/costs/months";
+import { monthOf } from "@/core/dates";
+import { database } from "../client";
+import { budgets, expenses, services } from "../schema";
+
+/** A null vehicle is all of them. */
+export interface CostsFilter {
+  vehicleId: string | null;
+  range?: MonthRange;
+}
+
+const matching = ({ vehicleId, range }: CostsFilter) =>
+  and(
+    vehicleId ? eq(expenses.vehicleId, vehicleId) : undefined,
+    range && between(expenses.date, `${range.from}-01`, `${range.to}-31`),
+  );
+
+const totalIdr = sql<number>`sum(${expenses.amountIdr})`;
+
+export async function readSummary(vehicleId: string | null, range: MonthRange) {
+  const byCategory = await database()
+    .select({
+      category: expenses.category,
+      totalIdr,
+      count: sql<number>`count(*)`,
+    })
+    .from(expenses)
+    .where(matching({ vehicleId, range }))
+    .groupBy(expenses.category)
+    .orderBy(desc(totalIdr));
+
+  const month = sql<string>`substr(${expenses.date}, 1, 7)`;
+  const charted = chartRange(range);
+  const byMonth = await database()
+    .select({ month, totalIdr })
+    .from(expenses)
+    .where(matching({ vehicleId, range: charted }))
+    .groupBy(month);
+  const totals = new Map(byMonth.map((row) => [row.month, row.totalIdr]));
+
+  return {
+    range,
+    totalIdr: byCategory.reduce((sum, row) => sum + row.totalIdr, 0),
+    count: byCategory.reduce((sum, row) => sum + row.count, 0),
+    byCategory,
+    byMonth: monthsIn(charted).map((each) => ({
+      month: each,
+      totalIdr: totals.get(each) ?? 0,
+      inRange: includes(range, each),
+    })),
+  };
+}
+export type CostsSummary = Awaited<ReturnType<typeof readSummary>>;
+
+/** From the first month that has an expense to the last, or null. */
+export async function readExtent(
+  vehicleId: string | null,
+): Promise<MonthRange | null> {
+  const [row] = await database()
+    .select({ first: min(expenses.date), last: max(expenses.date) })
+    .from(expenses)
+    .where(matching({ vehicleId }));
+  return row?.first && row.last
+    ? { from: monthOf(row.first), to: monthOf(row.last) }
+    : null;
+}
+
+type Position = Pick<typeof expenses.$inferSelect, "date" | "updatedAt" | "id">;
+
+/** Newest first. A service's expense comes with that service's items. */
+export const listExpenses = (
+  filter: CostsFilter,
+  after: Position | null,
+  limit: number,
+) =>
+  database()
+    .select({
+      id: expenses.id,
+      updatedAt: expenses.updatedAt,
+      vehicleId: expenses.vehicleId,
+      date: expenses.date,
+      category: expenses.category,
+      amountIdr: expenses.amountIdr,
+      note: expenses.note,
+      serviceId: expenses.serviceId,
+      items: services.items,
+    })
+    .from(expenses)
+    .leftJoin(services, eq(services.id, expenses.serviceId))
+    .where(
+      and(
+        matching(filter),
+        after
+          ? sql`(${expenses.date}, ${expenses.updatedAt}, ${expenses.id}) < (${after.date}, ${after.updatedAt}, ${after.id})`
+          : undefined,
+      ),
+    )
+    .orderBy(desc(expenses.date), desc(expenses.updatedAt), desc(expenses.id))
+    .limit(limit);
+export type ListedExpense = Awaited<ReturnType<typeof listExpenses>>[number];
+
+export async function readExpense(id: string) {
+  const [row] = await database()
+    .select()
+    .from(expenses)
+    .where(eq(expenses.id, id));
+  return row ?? null;
+}
+export type Expense = typeof expenses.$inferSelect;
+
+export const listBudgets = (vehicleId: string | null, month: string) =>
+  database()
+    .select({
+      id: budgets.id,
+      vehicleId: budgets.vehicleId,
+      category: budgets.category,
+      limitIdr: budgets.limitIdr,
+      spentIdr: sql<number>`coalesce(${totalIdr}, 0)`,
+    })
+    .from(budgets)
+    .leftJoin(
+      expenses,
+      and(
+        eq(expenses.vehicleId, budgets.vehicleId),
+        matching({ vehicleId: null, range: { from: month, to: month } }),
+        sql`${budgets.category} in ('all', ${expenses.category})`,
+      ),
+    )
+    .where(
+      and(
+        eq(budgets.month, month),
+        vehicleId ? eq(budgets.vehicleId, vehicleId) : undefined,
+      ),
+    )
+    .groupBy(budgets.id)
+    .orderBy(budgets.vehicleId, budgets.category);
+export type ListedBudget = Awaited<ReturnType<typeof listBudgets>>[number];
