@@ -3,11 +3,12 @@ import swagger from "@fastify/swagger";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { parseOrRefuse } from "@/core/problems/fromIssue";
 import { route } from "@/core/route";
 import type { Context } from "./context";
 import { sendError } from "./http/errors";
 import { registerGuards } from "./http/guards";
+import { logSerializers } from "./http/logging";
+import { registerSchemas } from "./http/schemas";
 import { serve } from "./http/serve";
 import { registerWebApp } from "./http/webApp";
 
@@ -19,31 +20,28 @@ const health = route({
   response: z.object({ status: z.literal("ok") }),
 });
 
+/** Time for the largest upload on a poor mobile connection. */
+const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+
 export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const { logLevel, trustProxy } = context.config;
   const app = Fastify({
-    logger: { level: context.config.logLevel },
-    trustProxy: context.config.trustProxy,
+    logger: { level: logLevel, serializers: logSerializers },
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    // A request that arrives during shutdown on an open connection is still answered.
+    return503OnClosing: false,
   });
   app.setErrorHandler(sendError);
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (value) => {
-    try {
-      // A POST with no body means the same as one with `{}`.
-      return {
-        value: parseOrRefuse(
-          schema,
-          httpPart === "body" ? (value ?? {}) : value,
-        ),
-      };
-    } catch (error) {
-      return { error: error as Error };
-    }
-  });
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (value) =>
-        JSON.stringify(schema.parse(value)),
-  );
+  registerSchemas(app);
+  if (logLevel === "debug") {
+    app.addHook("onResponse", async (req, { statusCode, elapsedTime }) => {
+      const ms = Math.round(elapsedTime);
+      req.log.debug({ req, ip: req.ip, statusCode, ms }, "request");
+    });
+  }
 
   await registerGuards(app, context);
   await app.register(multipart);

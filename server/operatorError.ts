@@ -1,2 +1,19 @@
 /** Something for whoever runs the server to put right. It is printed without a stack. */
 export class OperatorError extends Error {}
+
+/** Runs a step that depends on a setting, and names that setting if the step fails. */
+export async function explained<Result>(
+  failure: string,
+  step: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await step();
+  } catch (cause) {
+    if (cause instanceof OperatorError || !(cause instanceof Error))
+      throw cause;
+    // Node gives no message of its own when every address of a host refuses.
+    const [first = cause] =
+      cause instanceof AggregateError ? (cause.errors as Error[]) : [];
+    throw new OperatorError(`${failure}: ${first.message}`, { cause });
+  }
+}

@@ -1,16 +1,19 @@
-import { mkdirSync } from "node:fs";
 import type { AddressInfo } from "node:net";
-import path from "node:path";
+import type { FastifyInstance } from "fastify";
 import { buildApp } from "./app";
 import type { Config } from "./config";
 import type { Context } from "./context";
 import { migrate } from "./database/migrate";
-import { openPostgres, openSqlite } from "./database/open";
+import { openDatabase } from "./database/open";
 import type { Database } from "./database/types";
 import { features } from "./features";
 import { startJobs } from "./jobs";
 import { openStore } from "./media/stores";
+import { explained } from "./operatorError";
 import { createLocalBus } from "./realtime/bus";
+import { createPostgresBus } from "./realtime/postgresBus";
+
+const GRACE_MS = 8000;
 
 export interface ServerOptions {
   /** In place of the one that the settings name. The server migrates it, and closes it. */
@@ -18,33 +21,39 @@ export interface ServerOptions {
   now?: () => number;
 }
 
+/** Takes no new connections, and gives the requests under way time to finish. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 /** The whole server, neither listening nor running jobs. */
 export async function createServer(
   config: Config,
   options: ServerOptions = {},
 ) {
-  mkdirSync(config.dataDir, { recursive: true });
-  const db =
-    options.db ??
-    (config.databaseUrl
-      ? openPostgres(config.databaseUrl)
-      : openSqlite(path.join(config.dataDir, "garasi.db")));
+  const store = await openStore(config);
+  const db = options.db ?? (await openDatabase(config));
   await migrate(db);
-  const context: Context = {
-    config,
-    db,
-    bus: createLocalBus(),
-    store: openStore(config),
-    features,
-    now: options.now ?? Date.now,
-  };
-  const app = await buildApp(context);
+  let app: FastifyInstance | undefined;
+  const bus = config.databaseUrl
+    ? await createPostgresBus(config.databaseUrl, {
+        onLoss: (err) =>
+          app?.log.warn({ err }, "lost PostgreSQL, reconnecting"),
+      })
+    : createLocalBus();
+  const now = options.now ?? Date.now;
+  const context: Context = { config, db, bus, store, features, now };
+  const built = (app = await buildApp(context));
   return {
-    app,
+    app: built,
     context,
     async close(): Promise<void> {
-      await app.close();
-      await context.bus.close();
+      await drain(built);
+      await bus.close();
       await db.destroy();
     },
   };
@@ -53,7 +62,13 @@ export async function createServer(
 /** Listens and runs the jobs. With port 0, `url` names the port that the system chose. */
 export async function startServer(config: Config, options?: ServerOptions) {
   const { app, context, close } = await createServer(config, options);
-  await app.listen({ port: config.port, host: config.host });
+  await app.ready();
+  await explained("Cannot listen (HOST, PORT)", () =>
+    app.listen({ port: config.port, host: config.host }),
+  ).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
   const { port } = app.server.address() as AddressInfo;
   config.publicUrl = config.publicUrl.replace(/:0$/, `:${port}`);
   const stopJobs = startJobs(context, app.log);

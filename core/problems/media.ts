@@ -21,8 +21,8 @@ export const mediaProblems = {
   },
   storageFull: {
     status: 413,
-    en: "Your photos fill the {{megabytes}} MB that this server allows. Remove some to add more.",
-    id: "Foto Anda sudah memenuhi batas {{megabytes}} MB di server ini. Hapus sebagian untuk menambah lagi.",
+    en: "Your photos fill the {{megabytes}} MB that this server allows. Those that you remove free their room after 30 days.",
+    id: "Foto Anda sudah memenuhi batas {{megabytes}} MB di server ini. Foto yang Anda hapus membebaskan ruang setelah 30 hari.",
   },
   foreignMedia: {
     status: 403,

@@ -1,4 +1,10 @@
-import { Migrator, type Migration } from "kysely";
+import {
+  DEFAULT_MIGRATION_LOCK_TABLE,
+  DEFAULT_MIGRATION_TABLE,
+  Migrator,
+  sql,
+  type Migration,
+} from "kysely";
 import { accountsMigration } from "../accounts/tables";
 import { mediaMigration } from "../media/tables";
 import { syncMigration } from "../sync/tables";
@@ -7,6 +13,7 @@ import { rosterMigration } from "../roster/tables";
 import { cardsMigration } from "../cards/tables";
 import { announcementsMigration } from "../announcements/tables";
 import { storiesMigration } from "../stories/tables";
+import { OperatorError } from "../operatorError";
 import { secretsMigration } from "./secrets";
 import type { Database } from "./types";
 
@@ -23,11 +30,37 @@ const migrations: Record<string, Migration> = {
   "009-stories": storiesMigration,
 };
 
-export async function migrate(db: Database): Promise<void> {
+export const MIGRATION_TABLES = [
+  DEFAULT_MIGRATION_TABLE,
+  DEFAULT_MIGRATION_LOCK_TABLE,
+];
+
+/** The name of the last migration that has run, or undefined for a database that is not ours. */
+export async function schemaVersion(db: Database): Promise<string | undefined> {
+  const tables = await db.introspection.getTables({
+    withInternalKyselyTables: true,
+  });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return;
+  const { rows } = await sql<{ name: string | null }>`
+    select max(name) as name from ${sql.id(DEFAULT_MIGRATION_TABLE)}
+  `.execute(db);
+  return rows[0]?.name ?? undefined;
+}
+
+/** Safe in several processes at once: on PostgreSQL they take turns under a lock. */
+export async function migrate(db: Database, upTo?: string): Promise<void> {
+  const version = upTo ?? (await schemaVersion(db));
+  if (version && !(version in migrations)) {
+    throw new OperatorError(
+      "This data is from a newer version of Garasi. Upgrade the program.",
+    );
+  }
   const migrator = new Migrator({
     db,
     provider: { getMigrations: async () => migrations },
   });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (upTo
+    ? migrator.migrateTo(upTo)
+    : migrator.migrateToLatest());
   if (error) throw error;
 }

@@ -63,3 +63,14 @@ export async function preparePicture(upload: Buffer): Promise<Picture> {
       : new Problem("notAPicture", {}, { cause });
   }
 }
+
+const PORTRAIT_SIDE = 224;
+
+/** A small square, for a page that carries its picture inline. */
+export async function toPortrait(thumb: Buffer): Promise<Buffer> {
+  const sharp = await (loaded ??= loadSharp());
+  return sharp(thumb)
+    .resize(PORTRAIT_SIDE, PORTRAIT_SIDE)
+    .jpeg({ quality: 70 })
+    .toBuffer();
+}

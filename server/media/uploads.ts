@@ -64,6 +64,12 @@ export async function savePicture(
   await Promise.all([store.put(keys.full, full), store.put(keys.thumb, thumb)]);
 
   await db.transaction().execute(async (trx) => {
+    // Locks the account, so that uploads at once cannot all count the same free room.
+    await trx
+      .updateTable("users")
+      .set((eb) => ({ createdAt: eb.ref("createdAt") }))
+      .where("id", "=", ownerId)
+      .execute();
     await claimMedia(trx, [url], ownerId);
     if (!(await needsFile(trx, id, ownerId))) return;
     await requireRoom(trx, ownerId, bytes, config.storageLimitMb);
