@@ -124,9 +124,3 @@ export function bestTable([first, ...rest]: [Sheet, ...Sheet[]]): Table {
       findTable(first),
     );
 }
-
-/** Whether rows can be told apart by what the columns hold. */
-export const hasKeyColumn = (columns: ColumnMap): boolean =>
-  columns.some(
-    (each) => each === "memberNo" || each === "email" || each === "phone",
-  );

@@ -27,3 +27,9 @@ export const MAX_ROSTER_ROWS = 25_000;
 export const MAX_ROSTER_COLUMNS = 100;
 /** Counts empty rows too: a spreadsheet saves those that merely have a border. */
 export const MAX_SHEET_ROWS = 4 * MAX_ROSTER_ROWS;
+
+/** Whether rows can be told apart by what the columns hold. */
+export const hasKeyColumn = (columns: ColumnMap): boolean =>
+  columns.some(
+    (each) => each === "memberNo" || each === "email" || each === "phone",
+  );

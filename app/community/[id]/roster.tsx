@@ -1,0 +1,80 @@
+import { router, useLocalSearchParams } from "expo-router";
+import Download from "lucide-react-native/icons/download";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Upload from "lucide-react-native/icons/upload";
+import { useTranslation } from "react-i18next";
+import { getClaimProgress } from "@/core/roster/routes";
+import { counted } from "@/src/components/roster/values";
+import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
+import { ProgressBar } from "@/src/components/ui/ProgressBar";
+import { Row } from "@/src/components/ui/Row";
+import { Screen } from "@/src/components/ui/Screen";
+import { Section } from "@/src/components/ui/Section";
+import { Loaded, StaleNotice } from "@/src/components/ui/States";
+import { Text } from "@/src/components/ui/Text";
+import { useCommunity } from "@/src/hooks/communities/useCommunity";
+import { useAction } from "@/src/hooks/useAction";
+import { useServerQuery } from "@/src/hooks/useServerQuery";
+import { formatNumber } from "@/src/lib/format";
+import { shareRoster } from "@/src/services/roster/files";
+
+export default function Roster() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const name = useCommunity(id).data?.name ?? "";
+  const progress = useServerQuery(getClaimProgress, { params: { id } });
+  const exporting = useAction<void>(() =>
+    shareRoster(id, `${name} ${t("roster.exportName")}`),
+  );
+  return (
+    <Screen title={t("roster.title")} subtitle={name}>
+      <StaleNotice query={progress} />
+      <Loaded query={progress}>
+        {({ claimed, unclaimed, withoutCode }) => (
+          <>
+            <Row
+              icon={Upload}
+              tone="success"
+              title={t("roster.import")}
+              meta={t("roster.importHint")}
+              onPress={() => router.push(`/community/${id}/import`)}
+            />
+            <Row
+              icon={Download}
+              title={t("roster.export")}
+              meta={t(exporting.busy ? "common.loading" : "roster.exportHint")}
+              onPress={() => exporting.busy || exporting.run()}
+            />
+            {claimed + unclaimed > 0 && (
+              <Section title={t("roster.claims")}>
+                <Card>
+                  <Text variant="label">
+                    {t("roster.claimedOf", {
+                      claimed: formatNumber(claimed),
+                      total: formatNumber(claimed + unclaimed),
+                    })}
+                  </Text>
+                  <ProgressBar
+                    label={t("roster.claims")}
+                    fraction={claimed / (claimed + unclaimed)}
+                  />
+                  <Text variant="meta">
+                    {t("roster.claimsHint")}{" "}
+                    {t("roster.withoutCode", counted(withoutCode))}.
+                  </Text>
+                  <Button
+                    variant="secondary"
+                    icon={KeyRound}
+                    label={t("roster.handOut")}
+                    onPress={() => router.push(`/community/${id}/claim-codes`)}
+                  />
+                </Card>
+              </Section>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

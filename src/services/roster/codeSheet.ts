@@ -1,0 +1,32 @@
+import { toCsv } from "@/core/roster/csv";
+import { issueClaimCodes } from "@/core/roster/routes";
+import type { RouteInput } from "@/core/route";
+import { t } from "@/src/i18n";
+import { api } from "../api/client";
+import { ROSTER_TIMEOUT_MS, shareCsv } from "./files";
+import { invitation } from "./invitation";
+
+/** Makes many claim codes and hands them over as a spreadsheet, fit for a mail merge. */
+export async function shareCodeSheet(
+  input: RouteInput<typeof issueClaimCodes>,
+  community: string,
+) {
+  const { items } = await api(issueClaimCodes, input, {
+    timeoutMs: ROSTER_TIMEOUT_MS,
+  });
+  const csv = toCsv([
+    ["memberNo", "name", "phone", "email", "code", "link", "whatsApp"],
+    ...items.map((item) =>
+      [
+        item.memberNo,
+        item.name,
+        item.phone,
+        item.email,
+        item.code,
+        item.link,
+        invitation(item, community).whatsApp,
+      ].map((cell) => cell ?? ""),
+    ),
+  ]);
+  await shareCsv(`${community} ${t("roster.bulkName")}`, csv);
+}

@@ -1,0 +1,73 @@
+import { localDate } from "@/core/dates";
+import { MEGABYTE } from "@/core/media/limits";
+import { Problem } from "@/core/problems";
+import { MAX_ROSTER_MB } from "@/core/roster/fields";
+import { exportRoster, importRoster, type Report } from "@/core/roster/routes";
+import { routeUrl, type RouteInput } from "@/core/route";
+import type { NamedFile } from "@/src/platform/files.types";
+import { formFile } from "@/src/platform/formFile";
+import { pickDocument } from "@/src/platform/pickDocument";
+import { shareFile } from "@/src/platform/share";
+import { apiFetch } from "../api/client";
+
+export const ROSTER_TIMEOUT_MS = 120_000;
+
+export type ImportOptions = NonNullable<
+  RouteInput<typeof importRoster>["query"]
+>;
+
+export const pickRoster = () =>
+  pickDocument({
+    // Android and Windows give a CSV file any of the first four.
+    types: [
+      "text/csv",
+      "text/comma-separated-values",
+      "application/csv",
+      "application/vnd.ms-excel",
+      "text/tab-separated-values",
+      "text/plain",
+      "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    ],
+    maxBytes: MAX_ROSTER_MB * MEGABYTE,
+  });
+
+function cutOff(cause: unknown): never {
+  throw new Problem("unreachable", {}, { cause });
+}
+
+export async function sendRoster(
+  id: string,
+  file: NamedFile,
+  query: ImportOptions,
+): Promise<Report> {
+  const body = new FormData();
+  body.append("file", formFile(file));
+  const response = await apiFetch(
+    routeUrl(importRoster, { params: { id }, query }),
+    {
+      method: importRoster.method,
+      body,
+      timeoutMs: ROSTER_TIMEOUT_MS,
+    },
+  );
+  return response.json().catch(cutOff);
+}
+
+export const shareCsv = (
+  title: string,
+  content: string | Uint8Array<ArrayBuffer>,
+) =>
+  shareFile({
+    name: `${title} ${localDate(Date.now())}.csv`,
+    type: "text/csv",
+    content,
+  });
+
+export async function shareRoster(id: string, title: string): Promise<void> {
+  const response = await apiFetch(routeUrl(exportRoster, { params: { id } }));
+  // As bytes: reading it as text would drop the mark by which Excel knows the encoding.
+  await shareCsv(
+    title,
+    new Uint8Array(await response.arrayBuffer().catch(cutOff)),
+  );
+}

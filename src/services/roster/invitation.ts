@@ -1,0 +1,16 @@
+import type { IssuedCode } from "@/core/roster/routes";
+import { t } from "@/src/i18n";
+import { formatDate } from "@/src/lib/format";
+
+/** The message that carries a claim code, and the link that opens it in that member's chat. */
+export function invitation(
+  { name, phone, code, link, codeExpiresAt }: IssuedCode,
+  community: string,
+) {
+  const date = formatDate(codeExpiresAt);
+  const message = t("roster.message", { name, community, date, link, code });
+  const whatsApp =
+    phone &&
+    `https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(message)}`;
+  return { message, whatsApp };
+}
