@@ -1,1 +1,48 @@
-export const start = () => () => {};
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { isProblem } from "@/core/problems";
+import { onRecordsChanged } from "@/src/database/changes";
+import { clearSharedFiles } from "@/src/platform/share";
+import { onRealtime } from "../realtime/listeners";
+import { shelvesOf } from "./shelves";
+import { fetchVehiclePhotos, removeUnusedFiles, resendMissing } from "./upkeep";
+import { flush, retryRefused, stopRetrying } from "./uploads";
+
+export { countPending, flush } from "./uploads";
+
+const TIDY_AFTER_MS = 30_000;
+
+/** Upkeep that a refusal or a lost signal cuts short is done at its next occasion. */
+const attempt = (work: () => Promise<void>) =>
+  void work().catch(
+    (error: unknown) => isProblem(error) || console.warn(error),
+  );
+
+export function start(): () => void {
+  const resume = (present: boolean) => present && void flush();
+  const tidy = setTimeout(() => attempt(removeUnusedFiles), TIDY_AFTER_MS);
+  const stops = [
+    onlineManager.subscribe(resume),
+    focusManager.subscribe(resume),
+    onRealtime(({ type }) => {
+      if (type !== "connected") return;
+      attempt(resendMissing);
+      attempt(fetchVehiclePhotos);
+    }),
+    onRecordsChanged((entities, origin) => {
+      if (origin === "sync" && entities.includes("vehicle")) {
+        attempt(fetchVehiclePhotos);
+      }
+    }),
+    () => clearTimeout(tidy),
+    stopRetrying,
+  ];
+  // Room may have been made since they were refused.
+  attempt(retryRefused);
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Removes every file that the app keeps for this person. */
+export async function clearMedia(userId: string): Promise<void> {
+  for (const shelf of Object.values(shelvesOf(userId))) await shelf.clear();
+  clearSharedFiles();
+}

@@ -1,0 +1,32 @@
+import {
+  routeUrl,
+  type Route,
+  type RouteAnswer,
+  type RouteInput,
+} from "@/core/route";
+import type { NamedFile } from "@/src/platform/files.types";
+import { formFile } from "@/src/platform/formFile";
+import { Problem } from "@/core/problems";
+import { apiFetch } from "./client";
+
+const TIMEOUT_MS = 3 * 60 * 1000;
+
+/** Calls a route that takes a multipart `file`. Throws a `Problem`, as `api` does. */
+export async function apiUpload<R extends Route>(
+  route: R,
+  { file, fields = {} }: { file: NamedFile; fields?: Record<string, string> },
+  input?: RouteInput<R>,
+): Promise<RouteAnswer<R>> {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) body.append(name, value);
+  body.append("file", formFile(file));
+  const response = await apiFetch(routeUrl(route, input), {
+    method: route.method,
+    body,
+    timeoutMs: TIMEOUT_MS,
+  });
+  // A Wi-Fi login page answers 200 too, and must not pass for the server.
+  return response.json().catch((cause: unknown) => {
+    throw new Problem("unreachable", {}, { cause });
+  });
+}
