@@ -33,6 +33,7 @@ export interface Row {
 type Reading = string | null | Fault;
 
 const NOTHING = /^(-*|n\/?a|null|none|tidak (ada|punya)|belum ada)$/i;
+const TOTAL = /^\s*(total|jumlah)( anggota| members)?\s*(:.*)?$/i;
 const SHEET_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
 
@@ -98,6 +99,7 @@ export function readRows({
         // Lists made for printing repeat their titles on each page.
         cells.some((cell, n) => cell !== titles[read[n]?.at ?? 0]),
     );
+  if (lines.at(-1)?.all.some((cell) => TOTAL.test(cell))) lines.pop();
   if (lines.length > MAX_ROSTER_ROWS)
     throw new Problem("rosterTooManyRows", { max: MAX_ROSTER_ROWS });
 

@@ -12,9 +12,14 @@ import { readXlsx } from "./workbook";
 const ZIP = Buffer.from("PK\x03\x04");
 /** A PDF, a picture or an old xls, as against text with a stray control character. */
 const BINARY = /^%PDF|^(?:[^\0-\b]{0,200}[\0-\b]){4}/;
+/** What spreadsheets in Indonesia save. Left free, the library takes some name lists for Baltic. */
+const ENCODINGS = /^(UTF-|windows-1252$|ISO-8859-1$)/;
 
 function readCsv(bytes: Buffer): Sheet {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? "utf8");
+  const likeliest = chardet
+    .analyse(bytes)
+    .find(({ name }) => ENCODINGS.test(name));
+  const text = iconv.decode(bytes, likeliest?.name ?? "utf8");
   if (BINARY.test(text)) throw new Problem("rosterUnreadable");
   const sheet = parseCsv(text);
   if (sheet.grid.length > MAX_SHEET_ROWS)

@@ -50,6 +50,7 @@ test.each(
     "a separator line and a title": `sep=;\nAnggota, per 1 Januari\n${indonesian}`,
     "spaces after separators": clean.replace(/,(?! )/g, ", "),
     "titles repeated": clean.replace("\n101", `\n${clean.split("\n")[0]}\n101`),
+    "a total below": `${indonesian};Jumlah anggota;6`,
     "dates with dots": clean.replace(/(\d{4})-(\d\d)-(\d\d)/g, "$3.$2.$1"),
     "phones with a country code and no plus": clean.replaceAll("+62", "62"),
     "a number that only its format pads": workbookWith({
