@@ -89,7 +89,7 @@ export const isAdminAction = (action: Action): action is AdminAction =>
   ADMIN_ACTIONS.some((each) => each === action);
 
 /** Those that go against a person, who is shown the admin's reason. */
-export const takesReason = (action: Action): boolean =>
+export const takesReason = (action: string): boolean =>
   ["reject", "suspend", "remove", "ban"].includes(action);
 
 export type Verdict = "allowed" | "done" | "refused";

@@ -8,6 +8,10 @@ const numberText = (max: number) =>
   z.string().trim().max(max).regex(PRINTABLE_ASCII, "badMemberNo");
 
 export const memberNo = numberText(MAX_MEMBER_NO).min(1);
+/** In a form, where empty means the next one. */
+export const optionalMemberNo = numberText(MAX_MEMBER_NO).transform(
+  (number) => number || undefined,
+);
 export const numberPrefix = numberText(12);
 export const MAX_NEXT_NUMBER = 999_999_999;
 

@@ -6,7 +6,7 @@ import { MAX_QUESTIONS, termMonths, type Settings } from "./community";
 import { memberName, type Answer } from "./membership";
 import { memberNo } from "./numbers";
 
-export const MAX_ANSWER = 1000;
+const MAX_ANSWER = 1000;
 
 /** What members keep up to date themselves. Empty text clears a field. */
 export const ownDetailsSchema = z
@@ -24,7 +24,9 @@ export const applicationSchema = ownDetailsSchema.extend({
   name: memberName,
   acceptsRules: z.boolean().optional(),
   answers: z
-    .array(z.object({ questionId: text(40), value: text(MAX_ANSWER) }))
+    .array(
+      z.object({ questionId: text(40), value: text(MAX_ANSWER).nullable() }),
+    )
     .max(MAX_QUESTIONS)
     .optional(),
 });
@@ -39,7 +41,12 @@ export const memberEditSchema = ownDetailsSchema
     /** Null for lifetime. */
     validUntil: calendarDate.nullable(),
     /** Only while the entry is unclaimed. */
-    email: email.nullable(),
+    email: z
+      .string()
+      .trim()
+      .transform((typed) => typed || null)
+      .nullable()
+      .pipe(email.nullable()),
   })
   .partial();
 export type MemberEdit = z.infer<typeof memberEditSchema>;
@@ -64,10 +71,6 @@ type Asking = Pick<Settings, "form" | "rules">;
 
 export const mustAcceptRules = ({ form, rules }: Asking): boolean =>
   form.mustAcceptRules && rules !== "";
-
-/** Whether a name alone is a complete application. */
-export const asksOnlyName = (community: Asking): boolean =>
-  applicationFaults(community, { name: "" }).length === 0;
 
 const answerTo = ({ answers = [] }: Application, questionId: string) =>
   answers.find((answer) => answer.questionId === questionId)?.value ?? "";
@@ -122,3 +125,17 @@ export const answersOf = (
       value: answerTo(application, questionId),
     }))
     .filter(({ value }) => value !== "");
+
+/** The schema of one community's form. */
+export const applicationFor = (community: Asking) =>
+  applicationSchema.superRefine((application, context) => {
+    for (const { code, params } of applicationFaults(community, application))
+      context.addIssue({
+        code: "custom",
+        message: code,
+        path: String(params.field).split("."),
+      });
+  });
+
+export const answerPictures = (answers: Answer[]): string[] =>
+  answers.filter(({ kind }) => kind === "photo").map(({ value }) => value);

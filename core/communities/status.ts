@@ -74,9 +74,18 @@ export const renewedUntil = (
 export const isShorter = (next: string | null, current: string | null) =>
   next !== null && (current === null || next < current);
 
-/** The last day of a first term. */
-export const termFrom = (today: string, months: number | null) =>
-  renewedUntil(today, months, today);
+/** The last valid day after an approval or a renewal. Null is lifetime. */
+export function grantedUntil(
+  entry: Dated,
+  months: number | null,
+  today: string,
+): string | null {
+  if (isAdmitted(entry)) return renewedUntil(entry.validUntil, months, today);
+  // Someone who comes back keeps the time that they had paid for.
+  const fresh = renewedUntil(today, months, today);
+  const paidFor = entry.validUntil ?? fresh;
+  return isShorter(fresh, paidFor) ? paidFor : fresh;
+}
 
 type CardFace = Dated & { name: string; memberNo: string | null };
 

@@ -44,6 +44,11 @@ export const communitiesProblems = {
     en: "Use only plain letters, digits and punctuation.",
     id: "Gunakan hanya huruf biasa, angka, dan tanda baca.",
   },
+  badTerm: {
+    status: 400,
+    en: "Enter a number of months from 1 to 120.",
+    id: "Masukkan jumlah bulan dari 1 sampai 120.",
+  },
   badPhone: {
     status: 400,
     en: "Enter a phone number like 0812 3456 7890.",

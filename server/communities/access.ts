@@ -2,6 +2,7 @@ import { sql, type SqlBool } from "kysely";
 import { hasAccess, isAdmin } from "@/core/communities/status";
 import { dateInZone, TIME_ZONES } from "@/core/dates";
 import { Problem } from "@/core/problems";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import type { CommunityRow, MembershipRow } from "./tables";
 
@@ -35,17 +36,22 @@ export const accessQuery = (db: Database, now: number) =>
     .innerJoin("communities", "communities.id", "memberships.communityId")
     .where(withAccess(now));
 
-export const findMembership = (
-  db: Database,
-  communityId: string,
-  userId: string,
-): Promise<MembershipRow | undefined> =>
+type PersonIn = { communityId: string; userId: string };
+
+const membershipOf = prepared((db, { communityId, userId }: PersonIn) =>
   db
     .selectFrom("memberships")
     .selectAll()
     .where("userId", "=", userId)
-    .where("communityId", "=", communityId)
-    .executeTakeFirst();
+    .where("communityId", "=", communityId),
+);
+
+export const findMembership = async (
+  db: Database,
+  communityId: string,
+  userId: string,
+): Promise<MembershipRow | undefined> =>
+  (await membershipOf(db, { communityId, userId }))[0];
 
 /** Whether a person may know that the community exists, in a query that has `communities`. */
 export const visibleTo = (userId: string) =>
@@ -53,17 +59,20 @@ export const visibleTo = (userId: string) =>
     or exists (select 1 from "memberships" as "own" where "own"."communityId" = "communities"."id" and "own"."userId" = ${userId} and "own"."status" in ('pending', 'active', 'suspended', 'rejected'))
     or exists (select 1 from "invitees" where "invitees"."communityId" = "communities"."id" and "invitees"."userId" = ${userId}))`;
 
-export const findVisible = (
-  db: Database,
-  communityId: string,
-  userId: string,
-): Promise<CommunityRow | undefined> =>
+const visibleCommunity = prepared((db, { communityId, userId }: PersonIn) =>
   db
     .selectFrom("communities")
     .selectAll()
     .where("id", "=", communityId)
-    .where(visibleTo(userId))
-    .executeTakeFirst();
+    .where(visibleTo(userId)),
+);
+
+export const findVisible = async (
+  db: Database,
+  communityId: string,
+  userId: string,
+): Promise<CommunityRow | undefined> =>
+  (await visibleCommunity(db, { communityId, userId }))[0];
 
 /** To those without an invite, an invite-only community answers as one that does not exist. */
 export async function requireVisible(

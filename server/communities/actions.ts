@@ -9,12 +9,7 @@ import {
 } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import type { ActionOptions } from "@/core/communities/requests";
-import {
-  effectiveStatus,
-  renewedUntil,
-  termFrom,
-  isShorter,
-} from "@/core/communities/status";
+import { effectiveStatus, grantedUntil } from "@/core/communities/status";
 import { MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
@@ -51,19 +46,10 @@ export async function grantTerm(
     (await allocateNumber(trx, community.id, entry.id));
   if (validUntil !== undefined) return { memberNo: number, validUntil };
 
-  const today = todayIn(community, now);
   const term = months ?? community.termMonths;
-  if (entry.status === "active")
-    return {
-      memberNo: number,
-      validUntil: renewedUntil(entry.validUntil, term, today),
-    };
-  // Someone who comes back keeps the time that they had paid for.
-  const fresh = termFrom(today, term);
-  const paidFor = entry.validUntil ?? fresh;
   return {
     memberNo: number,
-    validUntil: isShorter(fresh, paidFor) ? paidFor : fresh,
+    validUntil: grantedUntil(entry, term, todayIn(community, now)),
   };
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
 import type { User } from "@/core/accounts/user";
+import { changesOf } from "@/core/communities/changes";
 import { isWaiting } from "@/core/communities/machine";
 import { outdatesCards } from "@/core/communities/status";
 import { revokeCards } from "../cards/revoke";
@@ -11,10 +11,7 @@ import type { MembershipRow } from "./tables";
 export const changedFields = <Values extends object>(
   before: Values,
   changes: Partial<Values>,
-): string[] =>
-  (Object.keys(changes) as (keyof Values & string)[]).filter(
-    (field) => !isDeepStrictEqual(before[field], changes[field]),
-  );
+): string[] => Object.keys(changesOf(before, changes));
 
 /** A person's first entry in a community. It has no standing until `updateEntry` gives it one. */
 export function insertEntry(

@@ -6,6 +6,7 @@ import * as routes from "@/core/communities/routes";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
 import { adminIds } from "./access";
 import { act, clubServer, codeOf } from "./testing/club";
+import { viewOwnCommunities } from "./views";
 
 const site = clubServer();
 
@@ -49,6 +50,22 @@ test("listed communities are found by name or city, without their invite code", 
   expect(found.items).toMatchObject([{ id: community.id, memberCount: 1 }]);
   const seen = await stranger.call(routes.getCommunity, { params: community });
   expect(JSON.stringify([found, seen])).not.toContain("invite");
+});
+
+test("a person's list takes two queries however many communities it holds", async () => {
+  const person = await site.server.signIn();
+  for (let count = 0; count < 5; count++)
+    await (await site.found({ joinMode: "open" })).apply(person);
+  let queries = 0;
+  const counting = site.server.context.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      queries++;
+      return result;
+    },
+  });
+  const list = await viewOwnCommunities(counting, person.user.id, Date.now());
+  expect([list.length, queries]).toEqual([5, 2]);
 });
 
 test("a change of settings touches only what was sent, and turning cards off revokes them", async () => {

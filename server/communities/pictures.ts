@@ -1,4 +1,5 @@
 import type { Answer } from "@/core/communities/membership";
+import { answerPictures } from "@/core/communities/requests";
 import { isAdmin, isAdmitted } from "@/core/communities/status";
 import type { Database } from "../database/types";
 import type { MediaReader } from "../feature";
@@ -38,7 +39,7 @@ export const holdAnswers = (
   setHeldMedia(
     trx,
     { kind: ANSWERS, id: membershipId },
-    answers.filter(({ kind }) => kind === "photo").map(({ value }) => value),
+    answerPictures(answers),
     userId,
   );
 

@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
 import type { ApplicationForm, Settings } from "@/core/communities/community";
 import type { Answer, Membership } from "@/core/communities/membership";
+import { fold } from "@/core/communities/search";
 import { effectiveStatus } from "@/core/communities/status";
-import { fold, sortNameOf } from "./search";
+import { sortNameOf } from "./search";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 export const toMembership = (

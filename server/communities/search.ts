@@ -1,13 +1,5 @@
+import { fold } from "@/core/communities/search";
 import type { MembershipRow } from "./tables";
-
-/** Lower case, without accents or punctuation. No LIKE wildcard survives it. */
-export const fold = (text: string): string =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}\s]/gu, "")
-    .replace(/\s+/g, " ")
-    .trim();
 
 /** Short, since a page's cursor carries it. */
 export const sortNameOf = (name: string): string =>

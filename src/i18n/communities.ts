@@ -166,8 +166,7 @@ const en = {
     },
     invite: "Invite link and QR code",
     inviteHint: "Share it, or replace it",
-    roster: "Import and export",
-    rosterHint: "Spreadsheets and claim codes",
+    rosterHint: "Import, export and claim codes",
     settingsHint: "Profile, joining, numbers and questions",
     delete: "Delete community",
     deleteMessage:
@@ -479,8 +478,7 @@ const id: typeof en = {
     },
     invite: "Tautan undangan dan kode QR",
     inviteHint: "Bagikan atau ganti",
-    roster: "Impor dan ekspor",
-    rosterHint: "Spreadsheet dan kode klaim",
+    rosterHint: "Impor, ekspor, dan kode klaim",
     settingsHint: "Profil, cara bergabung, nomor, dan pertanyaan",
     delete: "Hapus komunitas",
     deleteMessage:

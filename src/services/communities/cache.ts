@@ -3,6 +3,11 @@ import type { Community } from "@/core/communities/community";
 import { isWaiting } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import * as routes from "@/core/communities/routes";
+import {
+  getClaimProgress,
+  getClaimState,
+  listUnclaimed,
+} from "@/core/roster/routes";
 import type { Page, RouteInput } from "@/core/route";
 import { queryClient, serverKey } from "../queryClient";
 
@@ -18,6 +23,9 @@ const PATHS = new Set<unknown>(
     routes.countMembers,
     routes.getMembership,
     routes.listHistory,
+    listUnclaimed,
+    getClaimProgress,
+    getClaimState,
   ].map(({ path }) => path),
 );
 
@@ -40,6 +48,11 @@ export function showOwnMembership(
   showCommunity({ ...community, membership });
 }
 
+const memberLists = () =>
+  queryClient.getQueriesData<InfiniteData<Page<Membership>>>({
+    queryKey: [routes.listMembers.path],
+  });
+
 /** Puts an action's answer on screen at once, without waiting for the lists to load again. */
 export function showMembers(changed: Membership[]): void {
   const byId = new Map(changed.map((entry) => [entry.id, entry]));
@@ -49,10 +62,7 @@ export function showMembers(changed: Membership[]): void {
       (shown) => shown && entry,
     );
 
-  const lists = queryClient.getQueriesData<InfiniteData<Page<Membership>>>({
-    queryKey: [routes.listMembers.path],
-  });
-  for (const [key, list] of lists) {
+  for (const [key, list] of memberLists()) {
     if (!list) continue;
     const { query } = key[1] as RouteInput<typeof routes.listMembers>;
     const pages = list.pages.map((page) => ({
@@ -64,3 +74,10 @@ export function showMembers(changed: Membership[]): void {
     queryClient.setQueryData(key, { ...list, pages });
   }
 }
+
+/** A member as some loaded list has them. */
+export const listedMember = (id: string): Membership | undefined =>
+  memberLists()
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((entry) => entry.id === id);

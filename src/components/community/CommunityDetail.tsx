@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import Info from "lucide-react-native/icons/info";
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import type { Community } from "@/core/communities/community";
+import { canApply } from "@/core/communities/machine";
+import { hasAccess, isAdmin } from "@/core/communities/status";
+import { todayIn } from "@/src/services/communities/mine";
+import { ClaimCodeEntry } from "../roster/ClaimCodeEntry";
+import { Banner } from "../ui/Banner";
+import { Button, IconButton } from "../ui/Button";
+import { Screen } from "../ui/Screen";
+import { StaleNotice, type QueryLike } from "../ui/States";
+import { OwnMembership, Profile } from "./About";
+import { Standing } from "./Standing";
+import { placeAndSize } from "./words";
+
+export function CommunityDetail({
+  community,
+  query,
+}: {
+  community: Community;
+  query: QueryLike<Community>;
+}) {
+  const { t } = useTranslation();
+  const { id, name, membership } = community;
+  const header = { title: name, subtitle: placeAndSize(t, community) };
+  const standing = membership &&
+    membership.status !== "withdrawn" &&
+    membership.status !== "left" && (
+      <Standing community={community} membership={membership} />
+    );
+
+  if (hasAccess(membership, todayIn(community)))
+    return (
+      <Screen
+        {...header}
+
+        actions={
+          <IconButton
+            icon={Info}
+            label={t("communities.detail.more")}
+            onPress={() => router.push(`/community/${id}/about`)}
+          />
+        }
+      >
+        {standing}
+      </Screen>
+    );
+
+  const mayJoin = canApply(membership);
+  return (
+    <Screen
+      {...header}
+      footer={
+        mayJoin && (
+          <Button
+            label={t(
+              standing
+                ? "communities.detail.applyAgain"
+                : "communities.detail.join",
+            )}
+            onPress={() => router.push(`/community/${id}/join`)}
+          />
+        )
+      }
+    >
+      <StaleNotice query={query} />
+      {standing}
+      <Profile community={community} />
+      <Banner icon={Lock} message={t("communities.detail.membersOnly")} />
+      {(mayJoin || membership?.status === "pending") && <ClaimCodeEntry />}
+      <OwnMembership community={community} />
+    </Screen>
+  );
+}

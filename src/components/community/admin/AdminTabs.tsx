@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { cn } from "@/src/lib/cn";
+import { CountBadge } from "../../ui/Badge";
+import { Text } from "../../ui/Text";
+
+export const ADMIN_TABS = ["requests", "members", "history", "manage"] as const;
+export type AdminTab = (typeof ADMIN_TABS)[number];
+
+export function AdminTabs({
+  current,
+  waiting,
+  onChange,
+}: {
+  current: AdminTab;
+  waiting: number;
+  onChange: (tab: AdminTab) => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="tablist"
+      className="mx-4 mb-1 flex-row border-b border-hairline"
+    >
+      {ADMIN_TABS.map((tab) => (
+        <Pressable
+          key={tab}
+          role="tab"
+          aria-selected={tab === current}
+          onPress={() => onChange(tab)}
+          className={cn(
+            "min-h-11 shrink grow flex-row items-center justify-center gap-1 border-b-2 px-1 active:opacity-70",
+            tab === current ? "border-success" : "border-transparent",
+          )}
+        >
+          <Text
+            variant="smallLabel"
+            tone={tab === current ? "ink" : "secondary"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className="shrink"
+          >
+            {t(`communities.manage.tabs.${tab}`)}
+          </Text>
+          {tab === "requests" && <CountBadge count={waiting} />}
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import type { Community } from "@/core/communities/community";
+import type { Membership } from "@/core/communities/membership";
+import { getMembership } from "@/core/communities/routes";
+import { useServerQuery } from "@/src/hooks/useServerQuery";
+import { listedMember } from "@/src/services/communities/cache";
+import { Screen } from "../../ui/Screen";
+import { isRefused, Loaded, type QueryLike } from "../../ui/States";
+import { WithCommunity } from "../WithCommunity";
+
+/** Hands an admin's screen the member that its address names. One tapped in a list shows at once. */
+export function WithMember({
+  title,
+  children,
+}: {
+  title: string;
+  children: (
+    community: Community,
+    member: Membership,
+    query: QueryLike<Membership>,
+  ) => ReactNode;
+}) {
+  const { membershipId: id } = useLocalSearchParams<{ membershipId: string }>();
+  const query = useServerQuery(getMembership, { params: { id } });
+  const member = isRefused(query)
+    ? undefined
+    : (query.data ?? listedMember(id));
+  return (
+    <WithCommunity adminsOnly title={title}>
+      {(community) =>
+        member ? (
+          children(community, member, query)
+        ) : (
+          <Screen title={title}>
+            <Loaded query={query}>{() => null}</Loaded>
+          </Screen>
+        )
+      }
+    </WithCommunity>
+  );
+}
