@@ -1,5 +1,5 @@
-import type { Page } from "@playwright/test";
-import { freshEmail, type RunningServer } from "./support/server";
+import { askForCode, enterCode } from "./steps/accounts";
+import { freshEmail } from "./support/server";
 import {
   button,
   expect,
@@ -9,23 +9,6 @@ import {
   test,
   text,
 } from "./support/test";
-
-async function askForCode(
-  page: Page,
-  server: RunningServer,
-  email: string,
-  typed = email,
-) {
-  const code = server.nextCode(email);
-  await field(page, "E-mail").fill(typed);
-  await button(page, "Send code").click();
-  return code;
-}
-
-async function enterCode(page: Page, code: string) {
-  await field(page, "Code").fill(code);
-  await button(page, "Sign in").click();
-}
 
 test("a new person signs in with a code, gives a name once, and opens the app offline", async ({
   visitor,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { email, mediaUrl, text } from "../fields";
+import { email, id, instant, mediaUrl, text } from "../fields";
 import { idParams, pageOf, route } from "../route";
 import {
   deviceSchema,
@@ -38,7 +38,13 @@ export const verifyCode = route({
   path: "/auth/otp/verify",
   summary: "Sign in with a one-time code",
   public: true,
-  body: z.object({ email, code: signInCode, deviceName }),
+  body: z.object({
+    email,
+    code: signInCode,
+    deviceName,
+    /** The account whose records the device still holds, in case a restore has lost it. */
+    formerAccount: z.object({ id, createdAt: instant }).optional(),
+  }),
   response: signedInSchema,
 });
 

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { CompiledQuery } from "kysely";
+
 import type { SignedIn, User } from "@/core/accounts/user";
 import { Problem } from "@/core/problems";
 import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
 import { DAY, MINUTE } from "./durations";
@@ -90,7 +91,8 @@ export async function renewSession(
       const [lastUsed, ...successors] = JSON.parse(
         session.refreshHashes,
       ) as string[];
-      if (hash !== lastUsed && !successors.includes(hash)) {
+      // After a restore none is known, and any token of the family is taken.
+      if (lastUsed && hash !== lastUsed && !successors.includes(hash)) {
         return { endedSessions: await endSessions(trx, caller, now) };
       }
       const refreshToken = `${family}.${newToken()}`;
@@ -143,26 +145,22 @@ export async function endSessions(
   return sessionIds;
 }
 
-const callerQueries = new WeakMap<Database, CompiledQuery<Caller>>();
+const callersWith = prepared((db, token: { hash: string; now: number }) =>
+  db
+    .selectFrom("accessTokens")
+    .select(["sessionId", "userId"])
+    .where("hash", "=", token.hash)
+    .where("expiresAt", ">", token.now),
+);
 
-/** Runs on every request: one read by primary key, compiled once. Uncached, so revocation is immediate. */
+/** Runs on every request: one read by primary key. Uncached, so that revocation is immediate. */
 export async function findCaller(
   { db, now }: Context,
   accessToken: string,
 ): Promise<Caller | null> {
-  let query = callerQueries.get(db);
-  if (!query) {
-    query = db
-      .selectFrom("accessTokens")
-      .select(["sessionId", "userId"])
-      .where("hash", "=", "")
-      .where("expiresAt", ">", 0)
-      .compile();
-    callerQueries.set(db, query);
-  }
-  const { rows } = await db.executeQuery<Caller>({
-    ...query,
-    parameters: [hashToken(accessToken), now()],
+  const [caller] = await callersWith(db, {
+    hash: hashToken(accessToken),
+    now: now(),
   });
-  return rows[0] ?? null;
+  return caller ?? null;
 }

@@ -11,6 +11,7 @@ import { createCodes } from "./codes";
 import { createCodeSender } from "./mail";
 import { networkOf } from "./network";
 import { passkeyOrigin } from "./passkeys/attempts";
+import { lostAccountId } from "./restore";
 import { renewSession, startSession } from "./sessions";
 import { findOrCreateUser } from "./users";
 
@@ -34,18 +35,15 @@ export async function signInRoutes(
     await sendCode(email, code, language);
   });
 
-  serve(
-    app,
-    verifyCode,
-    async ({ body: { email, code, deviceName }, request }) => {
-      await codes.redeem({ email, network: networkOf(request) }, code);
-      return startSession(
-        context,
-        await findOrCreateUser(context, email),
-        deviceName,
-      );
-    },
-  );
+  serve(app, verifyCode, async ({ body, request }) => {
+    await codes.redeem(
+      { email: body.email, network: networkOf(request) },
+      body.code,
+    );
+    const id = await lostAccountId(context.db, body.formerAccount);
+    const user = await findOrCreateUser(context, body.email, "", id);
+    return startSession(context, user, body.deviceName);
+  });
 
   serve(app, refreshSession, ({ body }) =>
     renewSession(context, body.refreshToken),

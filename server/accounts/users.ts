@@ -37,11 +37,12 @@ export function findOrCreateUser(
   { db, now }: Context,
   email: string,
   displayName = "",
+  id: string = randomUUID(),
 ): Promise<User> {
   return db
     .insertInto("users")
     .values({
-      id: randomUUID(),
+      id,
       email,
       displayName,
       createdAt: new Date(now()).toISOString(),

@@ -28,8 +28,15 @@ export async function signInWithCode(body: {
   email: string;
   code: string;
 }): Promise<void> {
+  const { user, revoked } = useSession.getState();
+  const formerAccount =
+    user?.email === body.email && !revoked
+      ? { id: user.id, createdAt: user.createdAt }
+      : undefined;
   beginSession(
-    await api(verifyCode, { body: { ...body, deviceName: deviceName() } }),
+    await api(verifyCode, {
+      body: { ...body, deviceName: deviceName(), formerAccount },
+    }),
   );
   stopAwaitingCode();
 }

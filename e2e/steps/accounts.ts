@@ -1,0 +1,39 @@
+import type { Page } from "@playwright/test";
+import { freshEmail, type RunningServer } from "../support/server";
+import { button, field } from "../support/test";
+
+export async function askForCode(
+  page: Page,
+  server: RunningServer,
+  email: string,
+  typed = email,
+) {
+  const code = server.nextCode(email);
+  await field(page, "E-mail").fill(typed);
+  await button(page, "Send code").click();
+  return code;
+}
+
+export async function enterCode(page: Page, code: string) {
+  await field(page, "Code").fill(code);
+  await button(page, "Sign in").click();
+}
+
+/** From the Sign-in screen, for a person who has an account. */
+export const signIn = async (
+  page: Page,
+  server: RunningServer,
+  email: string,
+) => enterCode(page, await askForCode(page, server, email));
+
+/** From the Sign-in screen, for a new person. Answers with their address. */
+export async function signUp(
+  page: Page,
+  server: RunningServer,
+  { name = "Ana", email = freshEmail() } = {},
+) {
+  await signIn(page, server, email);
+  await field(page, "Your name").fill(name);
+  await button(page, "Continue").click();
+  return email;
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+import { afterAll, expect, test } from "vitest";
+import { refreshSession, verifyCode } from "@/core/accounts/routes";
+import { createTestServer } from "../testing/server";
+import { createCodes } from "./codes";
+import { DAY, HOUR } from "./durations";
+import { prepareRestoredAccounts } from "./restore";
+
+const server = await createTestServer();
+const { db, now } = server.context;
+afterAll(() => server.close());
+
+const refresh = ({ refreshToken }) =>
+  server.anonymous.call(refreshSession, { body: { refreshToken } });
+
+test("a device whose token is newer than the backup stays signed in, and reuse is noticed again", async () => {
+  const ana = await server.signIn();
+  const backup = await db
+    .selectFrom("sessions")
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  const newer = await refresh(await refresh(ana));
+  await db.updateTable("sessions").set(backup).execute();
+  await prepareRestoredAccounts(db, now());
+
+  expect((await refresh(newer)).user).toEqual(ana.user);
+  await expect(refresh(ana)).rejects.toMatchObject({ code: "deviceSignedOut" });
+});
+
+test("only an account that the backup lacked gets its id back", async () => {
+  const kept = await server.signIn();
+  const backedUpAt = now();
+  server.setTime(backedUpAt + DAY);
+  await prepareRestoredAccounts(db, now());
+  const codes = await createCodes(server.context);
+  async function getsBack(createdAt: number, id: string = randomUUID()) {
+    const email = `${randomUUID()}@example.com`;
+    const code = await codes.issue({ email, network: "" });
+    const formerAccount = { id, createdAt: new Date(createdAt).toISOString() };
+    const { user } = await server.anonymous.call(verifyCode, {
+      body: { email, code, formerAccount },
+    });
+    return user.id === id;
+  }
+
+  expect(await getsBack(backedUpAt + HOUR)).toBe(true);
+  expect(await getsBack(backedUpAt + HOUR, kept.user.id)).toBe(false);
+  expect(await getsBack(backedUpAt - HOUR)).toBe(false);
+  expect(await getsBack(now() + HOUR)).toBe(false);
+});
