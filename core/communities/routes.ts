@@ -18,7 +18,8 @@ import {
 } from "./requests";
 import { STATUSES } from "./status";
 
-const searchQuery = cursorQuery.extend({ q: text(100).optional() });
+export const MAX_SEARCH = 100;
+const searchQuery = cursorQuery.extend({ q: text(MAX_SEARCH).optional() });
 
 export const createCommunity = route({
   method: "POST",

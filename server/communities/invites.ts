@@ -1,3 +1,4 @@
+import { invitePath } from "@/core/communities/invite";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import { lockAsAdmin, lockCommunity } from "./access";
@@ -6,7 +7,7 @@ import { newInviteCode } from "./rows";
 
 export const inviteOf = ({ config }: Context, code: string) => ({
   code,
-  url: new URL(`/invite/${code}`, config.publicUrl).href,
+  url: new URL(invitePath(code), config.publicUrl).href,
 });
 
 /** Answers with the new code. Those who followed the old link and did not join lose what it gave. */

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import type { ApplicationForm, Settings } from "@/core/communities/community";
+import { INVITE_BYTES } from "@/core/communities/invite";
 import type { Answer, Membership } from "@/core/communities/membership";
 import { fold } from "@/core/communities/search";
 import { effectiveStatus } from "@/core/communities/status";
@@ -32,4 +33,5 @@ export const settingsColumns = (settings: Settings) => ({
 });
 
 /** Hexadecimal, since chat apps drop a dash or an underscore from the end of a link. */
-export const newInviteCode = (): string => randomBytes(10).toString("hex");
+export const newInviteCode = (): string =>
+  randomBytes(INVITE_BYTES).toString("hex");

@@ -7,7 +7,8 @@ const en = {
   noneTitle: "No communities yet",
   noneHint: "Start one for your club, or open an invite link from its admin.",
   noMatchTitle: "No community found",
-  noMatchHint: "An invite-only community opens only through its invite link.",
+  noMatchHint:
+    "An invite-only community is not listed. Paste its invite link in the search field.",
   start: "Start a community",
   members_one: "{{n}} member",
   members_other: "{{n}} members",
@@ -179,12 +180,14 @@ const en = {
     emptyTitle: "No requests waiting",
     emptyHint: "New applications and requests to renew appear here at once.",
     invite: "Invite people",
+    renewsTo: "If approved: {{validity}}",
     asked: "Asked {{time}}",
     pictures_one: "{{count}} picture attached",
     pictures_other: "{{count}} pictures attached",
   },
   list: {
     search: "Name, number, plate or phone",
+    searchShort: "Name, no., plate, phone",
     filter: "Show",
     filters: {
       current: "All",
@@ -204,7 +207,6 @@ const en = {
     selectOne: "Select {{name}}",
     selected: "{{count}} selected",
     limit: "Up to {{max}} at a time.",
-    more: "More actions",
   },
   member: {
     title: "Member",
@@ -315,7 +317,7 @@ const id: typeof en = {
     "Buat satu untuk klub Anda, atau buka tautan undangan dari adminnya.",
   noMatchTitle: "Komunitas tidak ditemukan",
   noMatchHint:
-    "Komunitas khusus undangan hanya terbuka lewat tautan undangannya.",
+    "Komunitas khusus undangan tidak terdaftar. Tempel tautan undangannya di kolom pencarian.",
   start: "Buat komunitas",
   members_one: "{{n}} anggota",
   members_other: "{{n}} anggota",
@@ -492,12 +494,14 @@ const id: typeof en = {
     emptyHint:
       "Pendaftaran dan permintaan perpanjangan langsung muncul di sini.",
     invite: "Undang orang",
+    renewsTo: "Jika disetujui: {{validity}}",
     asked: "Diajukan {{time}}",
     pictures_one: "{{count}} gambar terlampir",
     pictures_other: "{{count}} gambar terlampir",
   },
   list: {
     search: "Nama, nomor, pelat, telepon",
+    searchShort: "Nama, no., pelat, HP",
     filter: "Tampilkan",
     filters: {
       current: "Semua",
@@ -517,7 +521,6 @@ const id: typeof en = {
     selectOne: "Pilih {{name}}",
     selected: "{{count}} dipilih",
     limit: "Paling banyak {{max}} sekaligus.",
-    more: "Tindakan lain",
   },
   member: {
     title: "Anggota",

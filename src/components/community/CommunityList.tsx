@@ -5,7 +5,8 @@ import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Community, Listing } from "@/core/communities/community";
-import { discoverCommunities } from "@/core/communities/routes";
+import { inviteCodeIn, invitePath } from "@/core/communities/invite";
+import { discoverCommunities, MAX_SEARCH } from "@/core/communities/routes";
 import { fold } from "@/core/communities/search";
 import { useMyCommunities } from "@/src/hooks/communities/useMyCommunities";
 import { useDebounced } from "@/src/hooks/useDebounced";
@@ -20,6 +21,7 @@ import { JoinedRow, ListingRow } from "./CommunityRows";
 
 type Item =
   | { kind: "heading"; id: "yours" | "discover" }
+  | { kind: "claim"; id: "claim" }
   | { kind: "joined"; id: string; community: Community }
   | { kind: "listed"; id: string; listing: Listing };
 
@@ -39,13 +41,15 @@ function arrange(mine: Community[], listed: Listing[], search: string): Item[] {
     .map((listing): Item => ({ kind: "listed", id: listing.id, listing }));
   const under = (id: "yours" | "discover", items: Item[]): Item[] =>
     items.length > 0 ? [{ kind: "heading", id }, ...items] : [];
-  return [...under("yours", joined), ...under("discover", others)];
+  if (joined.length + others.length === 0) return [];
+  const claim: Item[] = search ? [] : [{ kind: "claim", id: "claim" }];
+  return [...under("yours", joined), ...claim, ...under("discover", others)];
 }
 
 export function CommunityList() {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const q = useDebounced(search.trim());
+  const q = useDebounced(search.trim().slice(0, MAX_SEARCH));
   const mine = useMyCommunities();
   const listed = useServerPages(
     discoverCommunities,
@@ -54,10 +58,19 @@ export function CommunityList() {
   );
   const unread: Record<string, number> = {};
 
+  // On a phone a link opens in the browser, so pasting it here is the way into the app.
+  function type(text: string) {
+    const code = inviteCodeIn(text);
+    setSearch(code ? "" : text);
+    if (code) router.push(invitePath(code));
+  }
+
   function renderItem(item: Item) {
     switch (item.kind) {
       case "heading":
         return <Section title={t(`communities.${item.id}`)} />;
+      case "claim":
+        return <ClaimCodeEntry />;
       case "joined":
         return (
           <JoinedRow community={item.community} unread={unread[item.id] ?? 0} />
@@ -91,37 +104,38 @@ export function CommunityList() {
         <>
           <SearchField
             label={t("communities.search")}
-            maxLength={100}
             value={search}
-            onChangeText={setSearch}
+            onChangeText={type}
           />
           <ClaimOffers />
-          <ClaimCodeEntry />
         </>
       }
       empty={
-        <Loaded query={listed.query}>
-          {() =>
-            q ? (
-              <EmptyState
-                icon={SearchX}
-                title={t("communities.noMatchTitle")}
-                hint={t("communities.noMatchHint")}
-              />
-            ) : (
-              <EmptyState
-                icon={Users}
-                title={t("communities.noneTitle")}
-                hint={t("communities.noneHint")}
-                action={{
-                  label: t("communities.start"),
-                  icon: Plus,
-                  onPress: () => router.push("/community/new"),
-                }}
-              />
-            )
-          }
-        </Loaded>
+        <>
+          <Loaded query={listed.query}>
+            {() =>
+              q ? (
+                <EmptyState
+                  icon={SearchX}
+                  title={t("communities.noMatchTitle")}
+                  hint={t("communities.noMatchHint")}
+                />
+              ) : (
+                <EmptyState
+                  icon={Users}
+                  title={t("communities.noneTitle")}
+                  hint={t("communities.noneHint")}
+                  action={{
+                    label: t("communities.start"),
+                    icon: Plus,
+                    onPress: () => router.push("/community/new"),
+                  }}
+                />
+              )
+            }
+          </Loaded>
+          <ClaimCodeEntry />
+        </>
       }
     />
   );

@@ -37,12 +37,14 @@ export function JoinedRow({
           <Text variant="label" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="meta" numberOfLines={1}>
-            {placeAndSize(t, community)}
-          </Text>
+          <Text variant="meta">{placeAndSize(t, community)}</Text>
           <View className="mt-1 flex-row flex-wrap gap-1.5">
             {membership && (
-              <StatusBadge membership={membership} today={todayIn(community)} />
+              <StatusBadge
+                quiet={membership.role === "admin"}
+                membership={membership}
+                today={todayIn(community)}
+              />
             )}
             {waitingCount > 0 && (
               <Badge

@@ -13,7 +13,6 @@ import { useOwnActions } from "@/src/hooks/communities/useOwnActions";
 import { formatDate } from "@/src/lib/format";
 import { todayIn } from "@/src/services/communities/mine";
 import { Avatar } from "../media/Avatar";
-import { CountBadge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Row";
@@ -111,7 +110,6 @@ export function Standing({
           icon={ShieldCheck}
           tone={waitingCount > 0 ? "warning" : "neutral"}
           title={t("communities.manage.title")}
-          badge={<CountBadge count={waitingCount} />}
           meta={
             waitingCount > 0
               ? t("communities.requests", counted(waitingCount))

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { useTranslation } from "react-i18next";
 import type { HistoryEntry } from "@/core/communities/history";
-import { takesReason } from "@/core/communities/machine";
+import { OWN_ACTIONS, takesReason } from "@/core/communities/machine";
 import { listHistory } from "@/core/communities/routes";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { formatDateTime, formatNumber } from "@/src/lib/format";
@@ -34,6 +34,7 @@ function detailsOf(t: TFunction, { details }: HistoryEntry): string {
   );
 }
 
+const OWN_DOING: string[] = [...OWN_ACTIONS, "apply", "join", "claim"];
 const GRANTING = ["approve", "renew", "restore", "join", "claim"];
 
 export function HistoryCard({
@@ -73,9 +74,10 @@ export function HistoryCard({
       <Text variant="meta">
         {dotted(
           formatDateTime(entry.createdAt),
-          t("communities.history.by", {
-            name: actorName ?? t("communities.history.deletedAccount"),
-          }),
+          !OWN_DOING.includes(action) &&
+            t("communities.history.by", {
+              name: actorName ?? t("communities.history.deletedAccount"),
+            }),
         )}
       </Text>
     </Card>

@@ -28,7 +28,14 @@ export function MemberSummary({
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Avatar url={member.photoUrl} name={name} size={72} />
+        {member.photoUrl ? (
+          <PhotoCarousel
+            urls={[member.photoUrl]}
+            className="aspect-square w-24"
+          />
+        ) : (
+          <Avatar name={name} size={72} />
+        )}
         <View className="flex-1 gap-1.5">
           <Text selectable variant="subheading">
             {name}

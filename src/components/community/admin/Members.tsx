@@ -7,7 +7,11 @@ import { Pressable, View } from "react-native";
 import type { Community } from "@/core/communities/community";
 import { can } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
-import { countMembers, listMembers } from "@/core/communities/routes";
+import {
+  countMembers,
+  listMembers,
+  MAX_SEARCH,
+} from "@/core/communities/routes";
 import { useSelection } from "@/src/hooks/communities/useSelection";
 import { useDebounced } from "@/src/hooks/useDebounced";
 import { useServerPages, useServerQuery } from "@/src/hooks/useServerQuery";
@@ -98,6 +102,7 @@ function MemberRow({
       <Row
         {...row}
         leading={<Avatar url={entry.photoUrl} name={entry.name} />}
+        trailing={false}
         onPress={() => openMember(entry)}
       />
     );
@@ -140,7 +145,8 @@ export function Members({ community }: { community: Community }) {
           <View className="flex-1">
             <SearchField
               label={t("communities.list.search")}
-              maxLength={100}
+              placeholder={t("communities.list.searchShort")}
+              maxLength={MAX_SEARCH}
               value={search}
               onChangeText={setSearch}
             />

@@ -52,6 +52,7 @@ export function Queue({ community }: { community: Community }) {
         }
         renderItem={(entry) => (
           <RequestCard
+            community={community}
             entry={entry}
             ticked={selection.ticked.has(entry.id)}
             selecting={count > 0}

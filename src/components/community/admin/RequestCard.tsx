@@ -3,10 +3,13 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import type { Community } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
+import { grantedUntil } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { formatDateTime } from "@/src/lib/format";
 import { newId } from "@/src/platform/random";
+import { todayIn } from "@/src/services/communities/mine";
 import { Avatar } from "../../media/Avatar";
 import { Badge } from "../../ui/Badge";
 import { Button } from "../../ui/Button";
@@ -14,7 +17,7 @@ import { Card } from "../../ui/Card";
 import { CheckMark } from "../../ui/Choice";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
-import { dotted, numberAndValidity } from "../words";
+import { dotted, numberAndValidity, validity } from "../words";
 
 export const openMember = ({ communityId, id }: Membership) =>
   router.push(`/community/${communityId}/member/${id}`);
@@ -66,12 +69,14 @@ function Decision({
 }
 
 export function RequestCard({
+  community,
   entry,
   ticked,
   selecting,
   onTick,
   onReject,
 }: {
+  community: Community;
   entry: Membership;
   ticked: boolean;
   selecting: boolean;
@@ -84,6 +89,13 @@ export function RequestCard({
   const pictures = answers.filter(({ kind }) => kind === "photo").length;
   const lines = [
     numberAndValidity(t, entry),
+    !applying &&
+      t("communities.queue.renewsTo", {
+        validity: validity(
+          t,
+          grantedUntil(entry, community.termMonths, todayIn(community)),
+        ),
+      }),
     dotted(entry.vehicle, entry.plate),
     entry.phone,
     ...answers

@@ -1,0 +1,87 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DEFAULT_SETTINGS } from "@/core/communities/community";
+import { Problem } from "@/core/problems";
+import { api } from "@/src/services/api/client";
+import { asOfToday } from "@/src/services/communities/mine";
+import { renderScreen } from "@/src/testing/renderScreen";
+import { ActionSheet } from "./admin/ActionSheet";
+import { InviteScreen } from "./InviteScreen";
+import { Standing } from "./Standing";
+
+jest.mock("@/src/services/api/client", () => ({
+  ...jest.requireActual("@/src/services/api/client"),
+  api: jest.fn(),
+}));
+jest.mock("@/src/platform/random", () => {
+  let count = 0;
+  return { newId: () => `id-${++count}` };
+});
+
+const membership = {
+  id: "budi",
+  communityId: "club",
+  userId: "user",
+  role: "member",
+  status: "active",
+  name: "Budi",
+  memberNo: "007",
+  validUntil: "2020-01-31",
+  renewal: null,
+  reason: null,
+};
+const community = {
+  ...DEFAULT_SETTINGS,
+  id: "club",
+  name: "Vario Riders",
+  membership,
+};
+
+test("a kept membership that has run out since offers renewal and no card", () => {
+  const kept = asOfToday(community);
+  renderScreen(<Standing community={kept} membership={kept.membership} />);
+  expect(
+    screen.getByText("Your membership ended on 31 Jan 2020."),
+  ).toBeTruthy();
+  expect(screen.getByRole("button", { name: "Ask to renew" })).toBeTruthy();
+  expect(screen.queryByRole("button", { name: "Card" })).toBeNull();
+});
+
+test("pressing Renew again after a lost answer sends the same request", async () => {
+  api
+    .mockReset()
+    .mockRejectedValueOnce(new Problem("unreachable"))
+    .mockResolvedValue(membership);
+  const onClose = jest.fn();
+  renderScreen(
+    <ActionSheet
+      community={community}
+      intent={{ action: "renew", members: [membership] }}
+      onClose={onClose}
+    />,
+  );
+  const renew = () =>
+    fireEvent.press(screen.getByRole("button", { name: "Renew" }));
+  fireEvent.press(screen.getByRole("radio", { name: "24 months" }));
+  renew();
+  await screen.findByText("No connection to the server.");
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: "Renew" })).toBeEnabled(),
+  );
+  renew();
+  await screen.findByText("Renewed: Budi");
+  const [first, second] = api.mock.calls;
+  expect(first[1].body).toMatchObject({
+    months: 24,
+    requestId: expect.any(String),
+  });
+  expect(second).toEqual(first);
+  expect(onClose).toHaveBeenCalled();
+});
+
+test("the invite draws its link and QR code", async () => {
+  const url = "https://klub.example.org/invite/0123456789abcdef0123";
+  api.mockReset().mockResolvedValue({ url });
+  renderScreen(<InviteScreen community={community} />);
+  expect(await screen.findByText(url)).toBeTruthy();
+  expect(screen.getByLabelText("QR code of the invite link")).toBeTruthy();
+});
