@@ -1,5 +1,6 @@
 import "@/src/platform/startup";
 import "expo-router/entry";
+import "@/src/services/announcements/task";
 import { watchDevice } from "@/src/services/device";
 
 // The database opens while the first screen is still loading.

@@ -2,8 +2,10 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { HOUR_MS } from "../dates";
 import { activityReminders } from "./activities";
+import { sectionsOf } from "./board";
+import { draftOf, draftSchema } from "./draft";
 import { splitLinks } from "./text";
-import { clockInZone, parseTime, readersClock } from "./times";
+import { clockInZone, readersClock } from "./times";
 
 describe("times", () => {
   const instant = "2031-02-28T16:30:00.000Z";
@@ -26,23 +28,6 @@ describe("times", () => {
     expect(readersClock(instant, "Asia/Makassar", hours * HOUR_MS)).toEqual(
       expected,
     );
-  });
-
-  test.each([
-    ["7", "07:00"],
-    ["19", "19:00"],
-    ["7.30", "07:30"],
-    [" 07:30 ", "07:30"],
-    ["0730", "07:30"],
-    ["130", "01:30"],
-    ["19,00", "19:00"],
-    ["0", "00:00"],
-    ["24:00", undefined],
-    ["7.5", undefined],
-    ["7 pm", undefined],
-    ["", undefined],
-  ])("typed as %j are %s", (typed, expected) => {
-    expect(parseTime(typed)).toBe(expected);
   });
 });
 
@@ -85,4 +70,73 @@ describe("links", () => {
       { seed: 5 },
     );
   });
+});
+
+describe("the form", () => {
+  const now = () => Date.parse("2031-03-01T00:00:00Z");
+  const activity = {
+    ...draftOf(),
+    kind: "activity",
+    title: "Sunmori",
+    date: "2031-03-02",
+    time: "07:00",
+    place: "Losari",
+  };
+  const check = (draft, edited?) =>
+    draftSchema("Asia/Makassar", now, edited).safeParse(draft);
+  const faults = (draft) =>
+    check(draft).error?.issues.map(({ path, message }) => `${path} ${message}`);
+
+  test("reads date and time in the community's zone", () => {
+    expect(check(activity).data.eventAt).toBe("2031-03-01T23:00:00.000Z");
+  });
+
+  test("drops an activity's fields when the kind is changed back", () => {
+    expect(check({ ...activity, kind: "announcement" }).data).toMatchObject({
+      eventAt: null,
+      place: null,
+    });
+  });
+
+  test("names every missing field at once, and a time that has passed", () => {
+    expect(faults({ ...draftOf(), kind: "activity" })).toEqual([
+      expect.stringMatching(/^title /),
+      "date required",
+      "time required",
+      "place required",
+    ]);
+    expect(faults({ ...activity, date: "2031-03-01" })).toEqual([
+      "date activityInPast",
+    ]);
+  });
+
+  test("lets a past activity be edited without moving it", () => {
+    const eventAt = "2020-01-01T00:00:30.000Z";
+    const post = { ...activity, eventAt, timeZone: "Asia/Makassar" };
+    expect(check(draftOf(post), post).data.eventAt).toBe(eventAt);
+  });
+});
+
+test("Community Detail shows no post twice, and folds a long calendar", () => {
+  const post = (id, eventAt = "2031-03-02T00:00:00.000Z") => ({ id, eventAt });
+  const page = {
+    pinned: [post("a")],
+    upcoming: [
+      post("over", "2031-02-01T00:00:00.000Z"),
+      ...[..."abcde"].map((id) => post(id)),
+    ],
+    items: ["notice", ..."edcba", "over"].map((id) => post(id)),
+  };
+  const idsOf = (unfolded) => {
+    const { pinned, upcoming, feed, foldedUpcoming } = sectionsOf(
+      [page],
+      Date.parse("2031-03-01"),
+      unfolded,
+    );
+    return [pinned, upcoming, feed]
+      .map((posts) => posts.map(({ id }) => id).join())
+      .concat(foldedUpcoming);
+  };
+  expect(idsOf(false)).toEqual(["a", "b,c,d", "notice,e,over", 1]);
+  expect(idsOf(true)).toEqual(["a", "b,c,d,e", "notice,over", 0]);
 });

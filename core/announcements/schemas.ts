@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { RENEWALS } from "../communities/machine";
+import { STORED_STATUSES } from "../communities/status";
 import { TIME_ZONES } from "../dates";
 import { id, instant, mediaUrl, requiredText, text } from "../fields";
 
@@ -85,6 +87,7 @@ export const attendeeSchema = z.object({
   membershipId: z.string(),
   name: z.string(),
   memberNo: z.string().nullable(),
+  photoUrl: z.string().nullable(),
 });
 export type Attendee = z.infer<typeof attendeeSchema>;
 
@@ -93,11 +96,24 @@ export const inboxSchema = z.object({
   communities: z.array(
     z.object({
       communityId: z.string(),
-      name: z.string(),
+      /** When the caller's validity ends, and their access with it. */
+      accessEndsAt: z.string().nullable(),
       muted: z.boolean(),
+      lastPosition: z.number(),
       /** Changes whenever a post does, so a device knows which of its copies are old. */
       revision: z.number(),
       unread: z.number(),
+    }),
+  ),
+  /** Each of the caller's memberships, so that a device can tell what was decided since it last asked. */
+  standings: z.array(
+    z.object({
+      communityId: z.string(),
+      name: z.string(),
+      open: z.boolean(),
+      status: z.enum(STORED_STATUSES),
+      renewal: z.enum(RENEWALS).nullable(),
+      validUntil: z.string().nullable(),
     }),
   ),
   /** Upcoming activities that the caller is going to, less the cancelled. */
@@ -117,7 +133,6 @@ export type Inbox = z.infer<typeof inboxSchema>;
 export const unreadPostSchema = z.object({
   id: z.string(),
   communityId: z.string(),
-  communityName: z.string(),
   position: z.number(),
   title: z.string(),
 });

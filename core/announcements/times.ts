@@ -39,10 +39,3 @@ export const readersClock = (
   readerOffsetMs === ZONES[zone].offsetMs
     ? undefined
     : wallClock(instant, readerOffsetMs);
-
-/** Reads a 24-hour time as people type it (`7`, `7.30`, `07:30`, `0730`) into `HH:mm`. */
-export function parseTime(typed: string): string | undefined {
-  const [, hour, minute = "00"] =
-    /^([01]?\d|2[0-3])(?:[:., ]?([0-5]\d))?$/.exec(typed.trim()) ?? [];
-  return hour && `${hour.padStart(2, "0")}:${minute}`;
-}

@@ -39,9 +39,4 @@ export const announcementsProblems = {
     en: "This activity was cancelled.",
     id: "Kegiatan ini dibatalkan.",
   },
-  badTime: {
-    status: 400,
-    en: "Enter a time like 07:30 or 19.00.",
-    id: "Masukkan jam seperti 07.30 atau 19.00.",
-  },
 } as const;

@@ -42,6 +42,7 @@ test("the count and the list hold current members who are going", async () => {
       membershipId: club.membership.id,
       name: club.membership.name,
       memberNo: club.membership.memberNo,
+      photoUrl: null,
     },
   ]);
 

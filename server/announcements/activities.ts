@@ -72,6 +72,7 @@ export function activityRoutes(app: FastifyInstance, context: Context): void {
         "memberships.id as membershipId",
         "memberships.name",
         "memberNo",
+        "photoUrl",
         "answeredAt",
       ])
       .where("announcementId", "=", params.id)

@@ -84,7 +84,7 @@ test("a muted community keeps its count and raises no notifications", async () =
   const club = await seedClub(server);
   const { id } = await club.post();
   expect((await club.member.call(listUnreadPosts)).items).toMatchObject([
-    { id, communityName: "Vario Riders", title: "Dues" },
+    { id, communityId: club.id, title: "Dues" },
   ]);
   await club.member.call(setMuted, { ...club, body: { muted: true } });
   expect((await club.member.call(listUnreadPosts)).items).toEqual([]);
@@ -126,6 +126,9 @@ test("a membership that ends at midnight stops reading then", async () => {
   server.setTime("2031-03-31T23:59:00+08:00");
   const member = await server.signIn(club.member.user.email);
   expect((await member.send(listAnnouncements, club)).statusCode).toBe(200);
+  expect((await member.call(getInbox)).communities).toMatchObject([
+    { accessEndsAt: "2031-03-31T16:00:00.000Z" },
+  ]);
   server.setTime("2031-04-01T00:00:00+08:00");
   expect((await member.send(listAnnouncements, club)).statusCode).toBe(403);
 });

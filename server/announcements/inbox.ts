@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 import { upcomingFrom } from "@/core/announcements/activities";
+import { accessEndsAt } from "@/core/announcements/inbox";
 import {
   getInbox,
   listUnreadPosts,
@@ -9,20 +10,24 @@ import {
 } from "@/core/announcements/routes";
 import { requireMember } from "../communities/access";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
-import { prepared } from "./prepared";
+import { hourly } from "./hourly";
 import { boardsOf, isNew, postsOf } from "./view";
 
 const UNREAD_POSTS = 20;
 
-const unreadByCommunity = prepared<{ userId: string }>()((db, slot, now) =>
-  boardsOf(db, slot("userId"), now)
+const unreadByCommunity = hourly((db, values: { userId: string }, now) =>
+  boardsOf(db, values.userId, now)
     .leftJoin("boards", "boards.communityId", "memberships.communityId")
     .select([
       "memberships.communityId",
-      "communities.name",
+      "role",
+      "validUntil",
+      "timeZone",
       "muted",
+      "lastPosition",
       "revision",
       sql<number>`(select count(*) from "announcements"
         where "announcements"."communityId" = "memberships"."communityId" and ${isNew})`.as(
@@ -32,9 +37,25 @@ const unreadByCommunity = prepared<{ userId: string }>()((db, slot, now) =>
     .orderBy("memberships.communityId"),
 );
 
-const activitiesGoingTo = prepared<{ userId: string; from: string }>()(
-  (db, slot, now) =>
-    postsOf(db, slot("userId"), now)
+const standingsOf = prepared((db, values: { userId: string }) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("communities", "communities.id", "communityId")
+    .select([
+      "communityId",
+      "communities.name",
+      "joinMode",
+      "status",
+      "renewal",
+      "validUntil",
+    ])
+    .where("userId", "=", values.userId)
+    .where("status", "not in", ["left", "withdrawn"]),
+);
+
+const activitiesGoingTo = hourly(
+  (db, values: { userId: string; from: string }, now) =>
+    postsOf(db, values.userId, now)
       .innerJoin("attendances", (join) =>
         join
           .onRef("announcementId", "=", "announcements.id")
@@ -49,18 +70,17 @@ const activitiesGoingTo = prepared<{ userId: string; from: string }>()(
         "timeZone",
       ])
       .where("going", "=", 1)
-      .where("eventAt", ">=", slot("from"))
+      .where("eventAt", ">=", values.from)
       .where("cancelledAt", "is", null)
       .orderBy("eventAt")
       .$narrowType<{ eventAt: string }>(),
 );
 
-const unreadPosts = prepared<{ userId: string }>()((db, slot, now) =>
-  postsOf(db, slot("userId"), now)
+const unreadPosts = hourly((db, values: { userId: string }, now) =>
+  postsOf(db, values.userId, now)
     .select([
       "announcements.id",
       "announcements.communityId",
-      "communities.name as communityName",
       "position",
       "title",
     ])
@@ -133,12 +153,19 @@ export function inboxRoutes(
 
   serve(app, getInbox, async ({ caller: { userId } }) => {
     const communities = await unreadByCommunity(db, { userId }, now());
+    const standings = await standingsOf(db, { userId });
     const from = upcomingFrom(now());
     return {
       communities: communities.map((row) => ({
         ...row,
+        accessEndsAt: accessEndsAt(row),
         muted: row.muted === 1,
+        lastPosition: row.lastPosition ?? 0,
         revision: row.revision ?? 0,
+      })),
+      standings: standings.map((row) => ({
+        ...row,
+        open: row.joinMode === "open",
       })),
       going: await activitiesGoingTo(db, { userId, from }, now()),
     };

@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import type { Feature } from "../feature";
 import { deleteMedia } from "../media/holders";
 import { activityRoutes } from "./activities";
@@ -17,7 +16,7 @@ export const announcements: Feature = {
 
   mediaReaders: {
     async [POSTER_HOLDER]({ db, now }, userId, postId) {
-      const post = await postsOf(db, sql.val(userId), now())
+      const post = await postsOf(db, userId, now())
         .select("announcements.id")
         .where("announcements.id", "=", postId)
         .executeTakeFirst();

@@ -15,7 +15,7 @@ import type { Context } from "../context";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
-import { prepared, type Slots } from "./prepared";
+import { hourly } from "./hourly";
 import type { PostRow } from "./tables";
 import { toAnnouncement, viewOf } from "./view";
 
@@ -30,41 +30,41 @@ interface Reader {
   communityId: string;
 }
 
-const boardView = (db: Database, slot: Slots<Reader>, now: number) =>
-  viewOf(db, slot("userId"), now).where(
+const boardView = (db: Database, values: Reader, now: number) =>
+  viewOf(db, values.userId, now).where(
     "memberships.communityId",
     "=",
-    slot("communityId"),
+    values.communityId,
   );
 
-const feedPage = prepared<Reader & { before: number }>()((db, slot, now) =>
-  boardView(db, slot, now)
-    .where("position", "<", slot("before"))
+const feedPage = hourly((db, values: Reader & { before: number }, now) =>
+  boardView(db, values, now)
+    .where("position", "<", values.before)
     .orderBy("position", "desc")
     .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
-const pinnedPosts = prepared<Reader>()((db, slot, now) =>
-  boardView(db, slot, now)
+const pinnedPosts = hourly((db, values: Reader, now) =>
+  boardView(db, values, now)
     .where("pinnedAt", "is not", null)
     .orderBy("pinnedAt", "desc"),
 );
 
-const upcomingPosts = prepared<Reader & { from: string }>()((db, slot, now) =>
-  boardView(db, slot, now)
-    .where("eventAt", ">=", slot("from"))
+const upcomingPosts = hourly((db, values: Reader & { from: string }, now) =>
+  boardView(db, values, now)
+    .where("eventAt", ">=", values.from)
     .orderBy("eventAt")
     .orderBy("position"),
 );
 
-const pastPage = prepared<Reader & { eventAt: string; position: number }>()(
-  (db, slot, now) =>
-    boardView(db, slot, now)
+const pastPage = hourly(
+  (db, values: Reader & { eventAt: string; position: number }, now) =>
+    boardView(db, values, now)
       .where(({ eb, refTuple, tuple }) =>
         eb(
           refTuple("eventAt", "position"),
           "<",
-          tuple(slot("eventAt"), slot("position")),
+          tuple(values.eventAt, values.position),
         ),
       )
       .where("eventAt", "is not", null)
@@ -73,8 +73,8 @@ const pastPage = prepared<Reader & { eventAt: string; position: number }>()(
       .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
-const onePost = prepared<{ userId: string; id: string }>()((db, slot, now) =>
-  viewOf(db, slot("userId"), now).where("announcements.id", "=", slot("id")),
+const onePost = hourly((db, values: { userId: string; id: string }, now) =>
+  viewOf(db, values.userId, now).where("announcements.id", "=", values.id),
 );
 
 /** The stored post, whoever asks. */

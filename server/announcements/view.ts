@@ -1,14 +1,10 @@
-import { sql, type Expression, type InferResult, type SqlBool } from "kysely";
+import { sql, type InferResult, type SqlBool } from "kysely";
 import { POST_LIMITS, type Announcement } from "@/core/announcements/schemas";
 import { accessQuery, withAccess } from "../communities/access";
 import type { Database } from "../database/types";
 
 /** The communities whose posts a person may read, with what is kept of them as a reader. */
-export const boardsOf = (
-  db: Database,
-  userId: Expression<string>,
-  now: number,
-) =>
+export const boardsOf = (db: Database, userId: string, now: number) =>
   accessQuery(db, now)
     .where("memberships.userId", "=", userId)
     .leftJoin("boardReaders", (join) =>
@@ -59,7 +55,7 @@ const authorName = sql<
 >`(select "displayName" from "users" where "users"."id" = "announcements"."authorId")`;
 
 /** Posts as one person sees them. Rows go through `toAnnouncement`. */
-export const viewOf = (db: Database, userId: Expression<string>, now: number) =>
+export const viewOf = (db: Database, userId: string, now: number) =>
   postsOf(db, userId, now).select([
     "announcements.id",
     "announcements.communityId",

@@ -67,11 +67,13 @@ test("a post shows in the inbox of members only", async () => {
     params: { id: community.id },
     body: POST,
   });
-  for (const caller of CALLERS.filter((kind) => kind !== "anonymous"))
-    for (const route of [getInbox, listUnreadPosts]) {
-      const { body } = await people[caller].send(route);
-      expect(body.includes(community.id), caller).toBe(
-        MEMBERS.includes(caller),
-      );
-    }
+  for (const caller of CALLERS.filter((kind) => kind !== "anonymous")) {
+    const { communities } = await people[caller].call(getInbox);
+    const { items } = await people[caller].call(listUnreadPosts);
+    for (const list of [communities, items])
+      expect(
+        list.some(({ communityId }) => communityId === community.id),
+        caller,
+      ).toBe(MEMBERS.includes(caller));
+  }
 });

@@ -1,0 +1,148 @@
+import { router } from "expo-router";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Plus from "lucide-react-native/icons/plus";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  postsIn,
+  sectionsOf,
+  type BoardPage,
+} from "@/core/announcements/board";
+import type { Announcement } from "@/core/announcements/schemas";
+import { Button } from "@/src/components/ui/Button";
+import { List } from "@/src/components/ui/List";
+import { EmptyState } from "@/src/components/ui/States";
+import { Text } from "@/src/components/ui/Text";
+import { useBoard } from "@/src/hooks/announcements/useBoard";
+import { useReadOnSight } from "@/src/hooks/announcements/useReadOnSight";
+import { serverNow } from "@/src/services/clock";
+import { LatestHeading, UpcomingHeading } from "./FeedHeadings";
+import { PostCard } from "./PostCard";
+
+type Row =
+  | { type: "post" | "compact"; post: Announcement }
+  | { type: "upcoming"; post?: never; any: boolean }
+  | { type: "more"; post?: never; count: number }
+  | { type: "latest" | "empty" | "cutOff"; post?: never };
+
+function rowsOf(pages: BoardPage[], unfolded: boolean, cutOff: boolean): Row[] {
+  const { pinned, upcoming, anyUpcoming, foldedUpcoming, feed } = sectionsOf(
+    pages,
+    serverNow(),
+    unfolded,
+  );
+  const compact = (post: Announcement): Row => ({ type: "compact", post });
+  const rows = pinned.map(compact);
+  if (pages[0]?.items.length) {
+    rows.push({ type: "upcoming", any: anyUpcoming }, ...upcoming.map(compact));
+  }
+  if (foldedUpcoming > 0) rows.push({ type: "more", count: foldedUpcoming });
+  rows.push(
+    { type: "latest" },
+    ...feed.map((post): Row => ({ type: "post", post })),
+  );
+  if (!pages[0]?.items.length) rows.push({ type: "empty" });
+  if (cutOff && pages.at(-1)?.nextCursor) rows.push({ type: "cutOff" });
+  return rows;
+}
+
+/** A post keeps its "New" mark for the whole visit, though resting on screen has made it read. */
+function useNewThisVisit(pages: BoardPage[] | undefined) {
+  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
+  const added = (pages ?? [])
+    .flatMap(postsIn)
+    .filter(({ id, isNew }) => isNew && !ids.has(id));
+  if (added.length > 0) setIds(new Set([...ids, ...added.map(({ id }) => id)]));
+  return [ids, () => setIds(new Set())] as const;
+}
+
+interface CommunityFeedProps {
+  communityId: string;
+  isAdmin: boolean;
+  /** Scrolls with the posts, above them. */
+  header: ReactNode;
+}
+
+/** Community Detail's list, for those who may read the posts. */
+export function CommunityFeed({
+  communityId,
+  isAdmin,
+  header,
+}: CommunityFeedProps) {
+  const { t } = useTranslation();
+  const board = useBoard(communityId);
+  const [unfolded, setUnfolded] = useState(false);
+  const [newIds, clearNew] = useNewThisVisit(board.data);
+  const failed = board.error !== null;
+  const rows = useMemo(
+    () => board.data && rowsOf(board.data, unfolded, failed),
+    [board.data, unfolded, failed],
+  );
+
+  function renderRow(row: Row) {
+    switch (row.type) {
+      case "post":
+      case "compact":
+        return (
+          <PostCard
+            post={row.post}
+            isNew={newIds.has(row.post.id)}
+            compact={row.type === "compact"}
+          />
+        );
+      case "upcoming":
+        return <UpcomingHeading communityId={communityId} any={row.any} />;
+      case "more":
+        return (
+          <Button
+            variant="secondary"
+            label={t("announcements.moreUpcoming", { count: row.count })}
+            onPress={() => setUnfolded(true)}
+          />
+        );
+      case "latest":
+        return <LatestHeading communityId={communityId} onCleared={clearNew} />;
+      case "cutOff":
+        return (
+          <Text variant="meta" className="py-4 text-center">
+            {t("announcements.noOlderOffline")}
+          </Text>
+        );
+      case "empty":
+        return (
+          <EmptyState
+            icon={Megaphone}
+            title={t("announcements.noPosts")}
+            hint={t(
+              `announcements.${isAdmin ? "noPostsAdminHint" : "noPostsHint"}`,
+            )}
+          />
+        );
+    }
+  }
+
+  return (
+    <List
+      query={board}
+      items={rows}
+      keyOf={(row) => row.post?.id ?? row.type}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      extraData={newIds}
+      empty={null}
+      header={
+        <>
+          {header}
+          {isAdmin && (
+            <Button
+              icon={Plus}
+              label={t("announcements.newPost")}
+              onPress={() => router.push(`/community/${communityId}/compose`)}
+            />
+          )}
+        </>
+      }
+      {...useReadOnSight(communityId, rows)}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import Eye from "lucide-react-native/icons/eye";
+import Users from "lucide-react-native/icons/users";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { postPath } from "@/core/announcements/links";
+import { Photo } from "@/src/components/media/Photo";
+import { Card } from "@/src/components/ui/Card";
+import { Icon } from "@/src/components/ui/Icon";
+import { Text } from "@/src/components/ui/Text";
+import { cn } from "@/src/lib/cn";
+import { formatEventClock, formatEventDay } from "@/src/lib/eventTime";
+import { Byline, DateTile, PostBadges, type PostProps } from "./PostParts";
+
+function Count({ icon, label }: { icon: LucideIcon; label: string }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon icon={icon} size={14} color="muted" />
+      <Text figure variant="meta" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function ActivityLines({ post: { eventAt, timeZone, place } }: PostProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="meta">
+        {eventAt
+          ? `${formatEventDay({ eventAt, timeZone }, "ddd, D MMM YYYY")} · ${formatEventClock({ eventAt, timeZone })}`
+          : t("announcements.undated")}
+      </Text>
+      {place ? (
+        <Text variant="meta" numberOfLines={1}>
+          {place}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+interface PostCardProps extends PostProps {
+  isNew?: boolean;
+  /** Leaves out the poster and most of the text, for the sections above the feed. */
+  compact?: boolean;
+}
+
+export const PostCard = memo(function PostCard({
+  post,
+  isNew,
+  compact,
+}: PostCardProps) {
+  const { t } = useTranslation();
+  const activity = post.kind === "activity";
+  return (
+    <Card
+      onPress={() => router.push(postPath(post))}
+      className={cn("gap-2.5", isNew && "border-success/40")}
+    >
+      <View className="flex-row gap-3">
+        <DateTile post={post} />
+        <View className="flex-1 gap-1">
+          <PostBadges post={post} isNew={isNew} />
+          <Text
+            variant="strong"
+            numberOfLines={3}
+            tone={post.cancelled ? "secondary" : "ink"}
+            className={cn(post.cancelled && "line-through")}
+          >
+            {post.title}
+          </Text>
+          {activity ? (
+            <ActivityLines post={post} />
+          ) : post.body ? (
+            <Text tone="secondary" numberOfLines={compact ? 2 : 6}>
+              {post.body}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {post.posterUrl && !compact && (
+        <Photo url={post.posterUrl} className="aspect-video rounded-md" />
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        {activity ? (
+          <Count
+            icon={Users}
+            label={t("announcements.goingCount", { count: post.goingCount })}
+          />
+        ) : (
+          <Byline post={post} className="shrink grow" />
+        )}
+        {post.readCount !== null && (
+          <Count
+            icon={Eye}
+            label={t("announcements.readBy", { count: post.readCount })}
+          />
+        )}
+        {activity && post.editedAt && (
+          <Text variant="meta" tone="muted">
+            {t("announcements.edited")}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,174 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import FileClock from "lucide-react-native/icons/file-clock";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Send from "lucide-react-native/icons/send";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { Announcement } from "@/core/announcements/schemas";
+import { isAdmin } from "@/core/communities/status";
+import { ZONES } from "@/core/dates";
+import { Problem } from "@/core/problems";
+import { FormPhoto } from "@/src/components/media/PhotoField";
+import { Banner } from "@/src/components/ui/Banner";
+import { Button } from "@/src/components/ui/Button";
+import { FieldPair } from "@/src/components/ui/Field";
+import {
+  FormChips,
+  FormDate,
+  FormText,
+  FormToggle,
+} from "@/src/components/ui/Form";
+import { Screen } from "@/src/components/ui/Screen";
+import { ErrorState, LoadingState } from "@/src/components/ui/States";
+import {
+  usePostForm,
+  useSavedDraft,
+  type PostFormOptions,
+} from "@/src/hooks/announcements/usePostForm";
+import { useCommunity } from "@/src/hooks/communities/useCommunity";
+import { goBack } from "@/src/lib/navigation";
+import { confirm } from "@/store/feedback";
+
+function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
+  const { t } = useTranslation();
+  const { form, send, busy, restored, discard } = usePostForm(props);
+  const { control } = form;
+  const kind = useWatch({ control, name: "kind" });
+  const isNew = !props.post;
+
+  async function askToDiscard() {
+    const title = t("announcements.form.discardTitle");
+    const confirmLabel = t("common.discard");
+    if (await confirm({ title, confirmLabel, destructive: true })) discard();
+  }
+
+  return (
+    <Screen
+      layout="form"
+      title={props.title}
+      subtitle={props.subtitle}
+      footer={
+        <Button
+          icon={isNew ? Send : undefined}
+          label={t(isNew ? "announcements.form.send" : "common.save")}
+          busy={busy}
+          onPress={send}
+        />
+      }
+    >
+      {restored && (
+        <Banner
+          icon={FileClock}
+          message={t("announcements.form.restored")}
+          action={{ label: t("common.discard"), onPress: askToDiscard }}
+        />
+      )}
+      {isNew && (
+        <FormChips
+          control={control}
+          name="kind"
+          label={t("announcements.form.kind")}
+          options={[
+            {
+              value: "announcement",
+              label: t("announcements.announcement"),
+              icon: Megaphone,
+            },
+            {
+              value: "activity",
+              label: t("announcements.activity"),
+              icon: CalendarDays,
+            },
+          ]}
+        />
+      )}
+      <FormText
+        control={control}
+        name="title"
+        label={t("announcements.form.title")}
+      />
+      {kind === "activity" && (
+        <>
+          <FieldPair>
+            <FormDate
+              control={control}
+              name="date"
+              label={t("announcements.form.date")}
+              className="flex-1"
+            />
+            <FormDate
+              control={control}
+              name="time"
+              mode="time"
+              label={t("announcements.form.time", {
+                zone: ZONES[props.timeZone].label,
+              })}
+              className="flex-1"
+            />
+          </FieldPair>
+          <FormText
+            control={control}
+            name="place"
+            label={t("announcements.form.place")}
+          />
+        </>
+      )}
+      <FormText
+        multiline
+        control={control}
+        name="body"
+        label={t("announcements.form.body")}
+        hint={t("announcements.form.bodyHint")}
+        inputClassName="min-h-40"
+      />
+      <FormPhoto
+        control={control}
+        name="posterUrl"
+        label={t("announcements.poster")}
+      />
+      {isNew && (
+        <FormToggle
+          control={control}
+          name="pinned"
+          label={t("announcements.form.pin")}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** The Announcement Form, for a new post or for `post`. */
+export function PostForm(props: { communityId: string; post?: Announcement }) {
+  const { t } = useTranslation();
+  const community = useCommunity(props.communityId);
+  const draft = useSavedDraft(props.communityId, props.post?.id);
+  const title = t(`announcements.${props.post ? "editPost" : "newPost"}`);
+  const allowed = isAdmin(community.data?.membership);
+
+  if (community.data && allowed && draft.data !== undefined) {
+    return (
+      <Fields
+        {...props}
+        title={title}
+        subtitle={community.data.name}
+        timeZone={community.data.timeZone}
+        saved={draft.data}
+        onSent={goBack}
+      />
+    );
+  }
+  const error = community.data
+    ? allowed
+      ? draft.error
+      : new Problem("adminsOnly")
+    : community.error;
+  return (
+    <Screen title={title}>
+      {error ? (
+        <ErrorState error={error} onRetry={community.refetch} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

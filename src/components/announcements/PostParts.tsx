@@ -1,0 +1,84 @@
+import Check from "lucide-react-native/icons/check";
+import Pin from "lucide-react-native/icons/pin";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { isOver } from "@/core/announcements/activities";
+import type { Announcement } from "@/core/announcements/schemas";
+import { Badge } from "@/src/components/ui/Badge";
+import { tint } from "@/src/components/ui/Icon";
+import { Text } from "@/src/components/ui/Text";
+import { cn } from "@/src/lib/cn";
+import { formatEventDay, formatPostedAt } from "@/src/lib/eventTime";
+import { serverNow } from "@/src/services/clock";
+
+export interface PostProps {
+  post: Announcement;
+}
+
+export const joined = (...parts: (string | false | null)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
+  const { t } = useTranslation();
+  const { pinned, cancelled } = post;
+  const over = !cancelled && isOver(post.eventAt, serverNow());
+  const going = post.going && !cancelled && !over;
+  if (!(isNew || pinned || cancelled || over || going)) return null;
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {isNew && <Badge tone="success" label={t("announcements.new")} />}
+      {pinned && <Badge icon={Pin} label={t("announcements.pinned")} />}
+      {cancelled && (
+        <Badge tone="danger" label={t("announcements.cancelled")} />
+      )}
+      {over && <Badge label={t("announcements.over")} />}
+      {going && (
+        <Badge
+          tone="success"
+          icon={Check}
+          label={t("announcements.youAreGoing")}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A leaf from a calendar. The line beside it gives the date to screen readers. */
+export function DateTile({ post }: PostProps) {
+  const { eventAt, timeZone, cancelled } = post;
+  if (!eventAt) return null;
+  const ahead = !cancelled && !isOver(eventAt, serverNow());
+  const tone = ahead ? "success" : "secondary";
+  return (
+    <View
+      aria-hidden
+      className={cn(
+        tint({ tone: ahead ? "success" : "neutral" }),
+        "min-w-14 items-center self-start rounded-md px-1 py-1.5",
+      )}
+    >
+      <Text variant="caption" tone={tone}>
+        {formatEventDay({ eventAt, timeZone }, "MMM")}
+      </Text>
+      <Text figure variant="heading">
+        {formatEventDay({ eventAt, timeZone }, "D")}
+      </Text>
+    </View>
+  );
+}
+
+export function Byline({
+  post,
+  className,
+}: PostProps & { className?: string }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="meta" tone="muted" className={className}>
+      {joined(
+        post.authorName,
+        formatPostedAt(post.createdAt),
+        post.editedAt && t("announcements.edited"),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,110 @@
+import { useTranslation } from "react-i18next";
+import { postPath } from "@/core/announcements/links";
+import {
+  changeAnnouncement,
+  deleteAnnouncement,
+  getCalendarFile,
+  markRead,
+  setGoing,
+  setMuted,
+} from "@/core/announcements/routes";
+import type { Announcement } from "@/core/announcements/schemas";
+import { routeUrl } from "@/core/route";
+import { formatEventDay, formatZoneClock } from "@/src/lib/eventTime";
+import { shareFile, shareText } from "@/src/platform/share";
+import { changePosts } from "@/src/services/announcements/boards";
+import { refreshInbox } from "@/src/services/announcements/inbox";
+import { changeInboxEntry } from "@/src/services/announcements/storedInbox";
+import { api, apiFetch, serverUrl } from "@/src/services/api/client";
+import { showToast } from "@/store/feedback";
+import { useAction } from "../useAction";
+
+export const POST_PATHS = ["/communities/:id/announcements", "/announcements"];
+
+/** Shows the server's answer everywhere at once. The inbox holds the reminders, so it follows. */
+export async function keepPost(saved: Announcement): Promise<void> {
+  await changePosts(saved.communityId, (post) =>
+    post.id === saved.id ? saved : post,
+  );
+  refreshInbox().catch(() => {});
+}
+
+export const useGoing = ({ id }: Announcement) =>
+  useAction(
+    (going: boolean) => api(setGoing, { params: { id }, body: { going } }),
+    { onSuccess: keepPost, invalidates: POST_PATHS },
+  );
+
+export const useFlagPost = ({ id }: Announcement) =>
+  useAction(
+    (body: { pinned: boolean } | { cancelled: boolean }) =>
+      api(changeAnnouncement, { params: { id }, body }),
+    { onSuccess: keepPost, invalidates: POST_PATHS },
+  );
+
+export function useDeletePost(
+  { id, communityId }: Announcement,
+  leave: () => void,
+) {
+  const { t } = useTranslation();
+  function finish() {
+    leave();
+    showToast({ message: t("announcements.deleted") });
+    return changePosts(communityId, (post) => (post.id === id ? null : post));
+  }
+  return useAction(() => api(deleteAnnouncement, { params: { id } }), {
+    onSuccess: finish,
+    // An earlier try, whose answer was lost, has done it.
+    onProblem: ({ code }) => code === "notFound" && Boolean(finish()),
+    invalidates: ["/communities/:id/announcements"],
+  });
+}
+
+export function useSharePost(post: Announcement) {
+  const { t } = useTranslation();
+  return useAction(async () => {
+    const { title, eventAt, timeZone, place } = post;
+    const when =
+      eventAt &&
+      `${formatEventDay({ eventAt, timeZone }, "ddd, D MMM YYYY")}, ${formatZoneClock({ eventAt, timeZone })}`;
+    const lines = [
+      post.cancelled ? `${title} (${t("announcements.cancelled")})` : title,
+      when,
+      place,
+      serverUrl() + postPath(post),
+    ];
+    if ((await shareText(lines.filter(Boolean).join("\n"))) === "copied")
+      showToast({ message: t("announcements.linkCopied") });
+  });
+}
+
+export const useAddToCalendar = ({ id, title }: Announcement) =>
+  useAction(async () => {
+    const file = await apiFetch(routeUrl(getCalendarFile, { params: { id } }));
+    await shareFile({
+      name: `${title}.ics`,
+      type: "text/calendar",
+      content: await file.text(),
+    });
+  });
+
+export function useMute(id: string) {
+  const { t } = useTranslation();
+  return useAction(async (muted: boolean) => {
+    await api(setMuted, { params: { id }, body: { muted } });
+    await changeInboxEntry(id, () => ({ muted }));
+    showToast({
+      message: t(`announcements.${muted ? "mutedToast" : "unmutedToast"}`),
+    });
+  });
+}
+
+export const useMarkAllRead = (id: string, onCleared: () => void) =>
+  useAction(async (through: number) => {
+    await api(markRead, { params: { id }, body: { through } });
+    await changePosts(id, (post) =>
+      post.position > through ? post : { ...post, isNew: false },
+    );
+    await refreshInbox();
+    onCleared();
+  });

@@ -1,0 +1,2 @@
+/** Browsers close their sockets when the network changes. */
+export const onNetworkSwitch = () => (): void => {};

@@ -1,0 +1,22 @@
+import { activityReminders } from "@/core/announcements/activities";
+import { postPath } from "@/core/announcements/links";
+import type { PlannedNotification } from "@/core/notifications";
+import { t } from "@/src/i18n";
+import { formatEventClock } from "@/src/lib/eventTime";
+import { readInbox } from "./storedInbox";
+
+/** The reminders before each activity that the person is going to. Muting does not stop them. */
+export async function planActivityReminders(): Promise<PlannedNotification[]> {
+  const { going = [] } = (await readInbox()) ?? {};
+  return going.flatMap((activity) =>
+    activityReminders(activity.eventAt).map(({ lead, at }) => ({
+      id: `activity:${activity.id}:${lead}`,
+      at,
+      title: t(`announcements.reminder.${lead}`, { title: activity.title }),
+      body: [formatEventClock(activity), activity.place]
+        .filter(Boolean)
+        .join(" · "),
+      path: postPath(activity),
+    })),
+  );
+}
