@@ -44,6 +44,7 @@ describe("renewal", () => {
     ["2027-03-31", 12, "2027-03-31", "2028-03-31"],
     ["2027-03-31", 12, "2027-06-05", "2028-06-05"],
     ["2027-03-31", null, "2027-01-01", null],
+    ["9999-06-30", 12, "2027-01-01", "9999-12-31"],
     [null, 12, "2027-01-01", null],
   ])("%s plus %s months on %s is %s", (current, months, today, result) => {
     expect(renewedUntil(current, months, today)).toBe(result);

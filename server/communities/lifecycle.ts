@@ -3,7 +3,6 @@ import {
   DEFAULT_SETTINGS,
   MAX_FOUNDED,
   namesCommunity,
-  settingsSchema,
   type NewCommunity,
   type Settings,
 } from "@/core/communities/community";
@@ -77,7 +76,7 @@ export async function changeSettings(
 ): Promise<void> {
   await db.transaction().execute(async (trx) => {
     const { community } = await lockAsAdmin(trx, communityId, userId);
-    const before = settingsSchema.parse(toSettings(community));
+    const before = toSettings(community);
     const fields = changedFields(before, changes);
     if (fields.length === 0) return;
 

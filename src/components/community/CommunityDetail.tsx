@@ -6,6 +6,7 @@ import type { Community } from "@/core/communities/community";
 import { canApply } from "@/core/communities/machine";
 import { hasAccess, isAdmin } from "@/core/communities/status";
 import { todayIn } from "@/src/services/communities/mine";
+import { CommunityFeed } from "../announcements/CommunityFeed";
 import { ClaimCodeEntry } from "../roster/ClaimCodeEntry";
 import { Banner } from "../ui/Banner";
 import { Button, IconButton } from "../ui/Button";
@@ -35,7 +36,7 @@ export function CommunityDetail({
     return (
       <Screen
         {...header}
-
+        layout="fill"
         actions={
           <IconButton
             icon={Info}
@@ -44,7 +45,11 @@ export function CommunityDetail({
           />
         }
       >
-        {standing}
+        <CommunityFeed
+          communityId={id}
+          isAdmin={isAdmin(membership)}
+          header={standing}
+        />
       </Screen>
     );
 

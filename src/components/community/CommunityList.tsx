@@ -8,6 +8,10 @@ import type { Community, Listing } from "@/core/communities/community";
 import { inviteCodeIn, invitePath } from "@/core/communities/invite";
 import { discoverCommunities, MAX_SEARCH } from "@/core/communities/routes";
 import { fold } from "@/core/communities/search";
+import {
+  usePullInboxOnFocus,
+  useUnreadCounts,
+} from "@/src/hooks/announcements/useInbox";
 import { useMyCommunities } from "@/src/hooks/communities/useMyCommunities";
 import { useDebounced } from "@/src/hooks/useDebounced";
 import { useServerPages } from "@/src/hooks/useServerQuery";
@@ -56,7 +60,8 @@ export function CommunityList() {
     { query: { q } },
     { keepPrevious: true },
   );
-  const unread: Record<string, number> = {};
+  const unread = useUnreadCounts().byCommunity;
+  usePullInboxOnFocus();
 
   // On a phone a link opens in the browser, so pasting it here is the way into the app.
   function type(text: string) {

@@ -1,4 +1,7 @@
 import { useWaitingCount } from "@/src/services/communities/waiting";
 
+import { useUnreadCounts } from "../announcements/useInbox";
+
 /** Requests that wait for this admin, plus unread posts. */
-export const useClubsBadge = (): number => useWaitingCount();
+export const useClubsBadge = (): number =>
+  useWaitingCount() + useUnreadCounts().total;

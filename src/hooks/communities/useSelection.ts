@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import type { Membership } from "@/core/communities/membership";
 import { MAX_BULK, type listMembers } from "@/core/communities/routes";
 import type { useServerPages } from "../useServerQuery";
@@ -20,6 +20,16 @@ export function useSelection({ query, items = [] }: Pages) {
         if (after.size < MAX_BULK) after.set(entry.id, entry);
       return after;
     });
+  const toggle = useCallback(
+    (entry: Membership) =>
+      setTicked((before) => {
+        const after = new Map(before);
+        if (!after.delete(entry.id) && after.size < MAX_BULK)
+          after.set(entry.id, entry);
+        return after;
+      }),
+    [],
+  );
   return {
     ticked,
     members: [...ticked.values()].map((each) => current.get(each.id) ?? each),
@@ -27,11 +37,7 @@ export function useSelection({ query, items = [] }: Pages) {
       items.length > 0 &&
       (ticked.size === MAX_BULK || items.every(({ id }) => ticked.has(id))),
     clear: () => setTicked(new Map()),
-    toggle(entry: Membership) {
-      const without = new Map(ticked);
-      if (without.delete(entry.id)) setTicked(without);
-      else add([entry]);
-    },
+    toggle,
     /** Also those on pages that have not been scrolled to. */
     async selectAll() {
       let loaded = items;

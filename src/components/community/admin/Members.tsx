@@ -1,7 +1,7 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Community } from "@/core/communities/community";
@@ -79,7 +79,7 @@ function FilterChips({
   );
 }
 
-function MemberRow({
+const MemberRow = memo(function MemberRow({
   entry,
   today,
   ticked,
@@ -89,7 +89,7 @@ function MemberRow({
   today: string;
   /** Left out unless members are being selected. */
   ticked?: boolean;
-  onTick: () => void;
+  onTick: (entry: Membership) => void;
 }) {
   const { t } = useTranslation();
   const row = {
@@ -110,13 +110,13 @@ function MemberRow({
     <Pressable
       role="checkbox"
       aria-checked={ticked}
-      onPress={onTick}
+      onPress={() => onTick(entry)}
       className="active:opacity-70"
     >
       <Row {...row} leading={<CheckMark checked={ticked} />} />
     </Pressable>
   );
-}
+});
 
 export function Members({ community }: { community: Community }) {
   const { t } = useTranslation();
@@ -177,7 +177,7 @@ export function Members({ community }: { community: Community }) {
             entry={entry}
             today={today}
             ticked={selecting ? selection.ticked.has(entry.id) : undefined}
-            onTick={() => selection.toggle(entry)}
+            onTick={selection.toggle}
           />
         )}
         empty={
