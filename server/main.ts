@@ -1,6 +1,22 @@
-import { readConfig } from "./config";
-import { startServer } from "./start";
+#!/usr/bin/env node
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import { runCommand } from "./cli";
+import { OperatorError } from "./operatorError";
 
-void startServer(readConfig(process.env)).then(({ url }) =>
-  console.log(`Garasi is running at ${url}`),
+// The build puts the web app in dist/web, beside this program's dist/server.
+const webDir = fileURLToPath(new URL("../web", import.meta.url));
+
+runCommand(process.argv.slice(2), process.env, {
+  WEB_DIR: existsSync(webDir) ? webDir : undefined,
+}).then(
+  (output) => output && console.log(output),
+  (error: unknown) => {
+    // A failure of the system, such as a full disk, needs no stack either.
+    const plain =
+      error instanceof OperatorError ||
+      (error instanceof Error && "syscall" in error);
+    console.error(plain ? error.message : error);
+    process.exit(1);
+  },
 );

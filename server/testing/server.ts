@@ -19,11 +19,16 @@ import { createPostgresDatabase, postgresUrl } from "./database";
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 export type Person = Awaited<ReturnType<TestServer["signIn"]>>;
 
-/** The real app on a database of its own: PostgreSQL if `TEST_DATABASE_URL` is set, else SQLite. */
+/**
+ * The real app on a database of its own: PostgreSQL if `TEST_DATABASE_URL` is set, else SQLite.
+ * With a `DATA_DIR`, it keeps its data where the settings say, and leaves it there.
+ */
 export async function createTestServer(env: Record<string, string> = {}) {
   const dataDir = mkdtempSync(path.join(tmpdir(), "garasi-test-"));
-  const postgres = postgresUrl ? await createPostgresDatabase() : undefined;
-  const db = postgres ? openPostgres(postgres.url) : openSqlite(":memory:");
+  const postgres =
+    postgresUrl && !env.DATA_DIR ? await createPostgresDatabase() : undefined;
+  const openOwn = () =>
+    postgres ? openPostgres(postgres.url) : openSqlite(":memory:");
 
   let clockOffset = 0;
   const config = readConfig({
@@ -33,7 +38,7 @@ export async function createTestServer(env: Record<string, string> = {}) {
     ...env,
   });
   const { app, context, close } = await createServer(config, {
-    db,
+    db: env.DATA_DIR ? undefined : openOwn(),
     now: () => Date.now() + clockOffset,
   });
   const published: BusMessage[] = [];

@@ -1,0 +1,19 @@
+import type { Config } from "../config";
+import { startServer } from "../start";
+
+const SIGNALS = ["SIGINT", "SIGTERM"] as const;
+const GIVE_UP_MS = 15_000;
+
+/** Serves until a signal comes, then finishes the requests under way. */
+export async function serveUntilStopped(config: Config): Promise<void> {
+  const { app, url, close } = await startServer(config);
+  // Under `npm start` one Ctrl-C arrives several times, so later signals must not cut this short.
+  const stopped = new Promise((resolve) => {
+    for (const signal of SIGNALS) process.on(signal, resolve);
+  });
+  console.log(`Garasi is running at ${url}`);
+
+  app.log.info({ signal: await stopped }, "stopping");
+  setTimeout(() => process.exit(1), GIVE_UP_MS).unref();
+  await close();
+}
