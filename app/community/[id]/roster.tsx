@@ -1,10 +1,12 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Upload from "lucide-react-native/icons/upload";
 import { useTranslation } from "react-i18next";
+import type { Community } from "@/core/communities/community";
 import { getClaimProgress } from "@/core/roster/routes";
-import { counted } from "@/src/components/roster/values";
+import { WithCommunity } from "@/src/components/community/WithCommunity";
+import { counted } from "@/src/components/community/words";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
@@ -13,16 +15,13 @@ import { Screen } from "@/src/components/ui/Screen";
 import { Section } from "@/src/components/ui/Section";
 import { Loaded, StaleNotice } from "@/src/components/ui/States";
 import { Text } from "@/src/components/ui/Text";
-import { useCommunity } from "@/src/hooks/communities/useCommunity";
 import { useAction } from "@/src/hooks/useAction";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { formatNumber } from "@/src/lib/format";
 import { shareRoster } from "@/src/services/roster/files";
 
-export default function Roster() {
+function Roster({ community: { id, name } }: { community: Community }) {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const name = useCommunity(id).data?.name ?? "";
   const progress = useServerQuery(getClaimProgress, { params: { id } });
   const exporting = useAction<void>(() =>
     shareRoster(id, `${name} ${t("roster.exportName")}`),
@@ -52,7 +51,7 @@ export default function Roster() {
                   <Text variant="label">
                     {t("roster.claimedOf", {
                       claimed: formatNumber(claimed),
-                      total: formatNumber(claimed + unclaimed),
+                      n: formatNumber(claimed + unclaimed),
                     })}
                   </Text>
                   <ProgressBar
@@ -76,5 +75,14 @@ export default function Roster() {
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+export default function RosterPage() {
+  const { t } = useTranslation();
+  return (
+    <WithCommunity adminsOnly title={t("roster.title")}>
+      {(community) => <Roster community={community} />}
+    </WithCommunity>
   );
 }

@@ -20,7 +20,7 @@ export function Total({
   const { t } = useTranslation();
   const amount = formatIdr(totalIdr);
   const months = lengthOf(range);
-  const facts = [t("costs.count", { count, total: formatNumber(count) })];
+  const facts = [t("costs.count", { count, n: formatNumber(count) })];
   if (months > 1 && count > 0)
     facts.push(t("costs.average", { amount: formatIdr(totalIdr / months) }));
   return (

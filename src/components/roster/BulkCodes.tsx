@@ -11,7 +11,7 @@ import { confirm } from "@/store/feedback";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
-import { counted } from "./values";
+import { counted } from "../community/words";
 
 export function BulkCodes({ communityId: id }: { communityId: string }) {
   const { t } = useTranslation();

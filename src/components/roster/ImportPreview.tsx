@@ -16,7 +16,7 @@ import { ColumnChoices } from "./ColumnChoices";
 import { ImportProgress } from "./ImportProgress";
 import { OutcomeTabs } from "./OutcomeTabs";
 import { PreviewRow } from "./PreviewRow";
-import { counted } from "./values";
+import { counted } from "../community/words";
 
 const MOST_PRESSING = ["bad", "added", "updated"] as const;
 
@@ -104,7 +104,7 @@ export function ImportPreview({ flow, reading }: PreviewProps) {
           <Text variant="meta">
             {t("roster.someListed", {
               listed: formatNumber(rows.length),
-              total: formatNumber(counts[outcome]),
+              n: formatNumber(counts[outcome]),
             })}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { counted } from "./values";
+import { counted } from "../community/words";
 
 const TICK_MS = 100;
 

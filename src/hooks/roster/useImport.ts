@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { isProblem, type Problem } from "@/core/problems";
 import type { RosterField } from "@/core/roster/fields";
-import { writeColumns, type Report } from "@/core/roster/routes";
+import { importRoster, writeColumns, type Report } from "@/core/roster/routes";
+import type { RouteInput } from "@/core/route";
 import type { NamedFile } from "@/src/platform/files.types";
 import { isTransient } from "@/src/services/api/client";
-import {
-  pickRoster,
-  sendRoster,
-  type ImportOptions,
-} from "@/src/services/roster/files";
+import { apiUpload } from "@/src/services/api/multipart";
+import { pickRoster } from "@/src/services/roster/files";
 import { useClubAction } from "../communities/useClubAction";
 import { useAction } from "../useAction";
+
+type ImportOptions = RouteInput<typeof importRoster>["query"];
 
 export interface Reading {
   file: NamedFile;
@@ -44,7 +44,11 @@ export function useImport(communityId: string) {
   }) {
     const start = Date.now();
     setRefusal(null);
-    const report = await sendRoster(communityId, file, options);
+    const report = await apiUpload(
+      importRoster,
+      { file },
+      { params: { id: communityId }, query: options },
+    );
     setReading({ file, report, tookMs: Date.now() - start });
   }
 

@@ -3,8 +3,10 @@ import { issueClaimCodes } from "@/core/roster/routes";
 import type { RouteInput } from "@/core/route";
 import { t } from "@/src/i18n";
 import { api } from "../api/client";
-import { ROSTER_TIMEOUT_MS, shareCsv } from "./files";
+import { shareCsv } from "./files";
 import { invitation } from "./invitation";
+
+const TIMEOUT_MS = 120_000;
 
 /** Makes many claim codes and hands them over as a spreadsheet, fit for a mail merge. */
 export async function shareCodeSheet(
@@ -12,7 +14,7 @@ export async function shareCodeSheet(
   community: string,
 ) {
   const { items } = await api(issueClaimCodes, input, {
-    timeoutMs: ROSTER_TIMEOUT_MS,
+    timeoutMs: TIMEOUT_MS,
   });
   const csv = toCsv([
     ["memberNo", "name", "phone", "email", "code", "link", "whatsApp"],

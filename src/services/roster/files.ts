@@ -2,19 +2,11 @@ import { localDate } from "@/core/dates";
 import { MEGABYTE } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
 import { MAX_ROSTER_MB } from "@/core/roster/fields";
-import { exportRoster, importRoster, type Report } from "@/core/roster/routes";
-import { routeUrl, type RouteInput } from "@/core/route";
-import type { NamedFile } from "@/src/platform/files.types";
-import { formFile } from "@/src/platform/formFile";
+import { exportRoster } from "@/core/roster/routes";
+import { routeUrl } from "@/core/route";
 import { pickDocument } from "@/src/platform/pickDocument";
 import { shareFile } from "@/src/platform/share";
 import { apiFetch } from "../api/client";
-
-export const ROSTER_TIMEOUT_MS = 120_000;
-
-export type ImportOptions = NonNullable<
-  RouteInput<typeof importRoster>["query"]
->;
 
 export const pickRoster = () =>
   pickDocument({
@@ -33,24 +25,6 @@ export const pickRoster = () =>
 
 function cutOff(cause: unknown): never {
   throw new Problem("unreachable", {}, { cause });
-}
-
-export async function sendRoster(
-  id: string,
-  file: NamedFile,
-  query: ImportOptions,
-): Promise<Report> {
-  const body = new FormData();
-  body.append("file", formFile(file));
-  const response = await apiFetch(
-    routeUrl(importRoster, { params: { id }, query }),
-    {
-      method: importRoster.method,
-      body,
-      timeoutMs: ROSTER_TIMEOUT_MS,
-    },
-  );
-  return response.json().catch(cutOff);
 }
 
 export const shareCsv = (
