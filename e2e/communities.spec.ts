@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS } from "@/core/communities/community";
 import { listMembers } from "@/core/communities/routes";
 import { addDays, addMonths, dateInZone } from "@/core/dates";
+import { plainPicture } from "@/server/media/testing/pictures";
 import { signUp } from "./steps/accounts";
 import {
   admit,
@@ -185,6 +186,9 @@ test("an application asks what the community requires and keeps what was typed, 
       ...DEFAULT_SETTINGS.form,
       vehicle: "required",
       mustAcceptRules: true,
+      questions: [
+        { id: "dues", label: "Proof of dues", kind: "photo", required: true },
+      ],
     },
   });
   const { page, goOffline, goOnline } = await person({
@@ -193,11 +197,23 @@ test("an application asks what the community requires and keeps what was typed, 
   });
   await button(page, "Join").click();
   await button(page, "Send request").click();
-  await expect(text(page, "This is required.")).toBeVisible();
+  await expect(text(page, "This is required.")).toHaveCount(2);
   await expect(
     text(page, "Accept the community's rules to join."),
   ).toBeVisible();
   await field(page, "Plate").fill("b 1234 xyz");
+  const chooser = page.waitForEvent("filechooser");
+  await page
+    .getByRole("group", { name: "Proof of dues" })
+    .getByRole("button")
+    .click();
+  await (
+    await chooser
+  ).setFiles({
+    name: "dues.jpg",
+    mimeType: "image/jpeg",
+    buffer: await plainPicture().jpeg().toBuffer(),
+  });
   await page.getByRole("checkbox", { name: "I accept the rules" }).click();
   await goOffline();
   await button(page, "Send request").click();
@@ -209,6 +225,9 @@ test("an application asks what the community requires and keeps what was typed, 
 
   await admin.page.goto(`/community/${club.id}/admin`);
   await expect(text(admin.page, "B1234XYZ")).toBeVisible();
+  await button(admin.page, /^Budi.*1 picture attached/).click();
+  await expect(admin.page.locator("img[src^='blob:']")).toBeVisible();
+  await button(admin.page, "Back").click();
   await tab(admin.page, "Manage").click();
   await expectAccessible(admin.page);
   await button(admin.page, "Delete community").click();

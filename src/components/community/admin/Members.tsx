@@ -3,7 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import type { Community } from "@/core/communities/community";
 import { can } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
@@ -55,6 +55,8 @@ function FilterChips({
   onChange: (filter: Filter) => void;
 }) {
   const { t } = useTranslation();
+  // A mouse cannot swipe, so on a laptop the chips wrap.
+  const narrow = useWindowDimensions().width < 640;
   const { data } = useServerQuery(countMembers, { params: { id } });
   const counts: Partial<Record<Filter, number>> | undefined = data && {
     ...data,
@@ -70,7 +72,7 @@ function FilterChips({
   });
   return (
     <Chips
-      scroll
+      scroll={narrow}
       label={t("communities.list.filter")}
       options={options}
       value={value}
