@@ -15,7 +15,7 @@ const byDay = (changes) =>
     plan(changes).map(({ at, body }) => [localDate(at), body]),
   );
 const reminder = (rule, state = {}) =>
-  reminderOf(rule, undefined, {
+  reminderOf(rule, null, {
     today: "2027-02-10",
     currentKm: 12_000,
     leadDays: 14,

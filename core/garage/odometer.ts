@@ -70,8 +70,8 @@ export interface Usage {
 
 /** How far the vehicle goes in a day, or null while its readings say too little. */
 export function usageBetween(
-  earlier: Reading | undefined,
-  latest: Reading | undefined,
+  earlier: Reading | null,
+  latest: Reading | null,
 ): Usage | null {
   if (!earlier || !latest) return null;
   const days = daysBetween(earlier.date, latest.date);

@@ -25,7 +25,7 @@ describe("a reminder", () => {
     [13_001, "overdue"],
   ])("due at 13,000 km is at %i %s", (currentKm, status) => {
     const rule = { ...oil, lastDoneKm: 10_000 };
-    expect(reminderOf(rule, undefined, { ...now, currentKm })).toMatchObject({
+    expect(reminderOf(rule, null, { ...now, currentKm })).toMatchObject({
       status,
       dueKm: 13_000,
       kmLeft: 13_000 - currentKm,
@@ -47,12 +47,12 @@ describe("a reminder", () => {
         lastDoneDate: "2026-08-31",
         lastDoneKm: 12_000,
       };
-      expect(
-        reminderOf(rule, undefined, { ...now, today, leadDays }),
-      ).toMatchObject({
-        status,
-        dueDate: "2027-02-28",
-      });
+      expect(reminderOf(rule, null, { ...now, today, leadDays })).toMatchObject(
+        {
+          status,
+          dueDate: "2027-02-28",
+        },
+      );
     },
   );
 
@@ -78,10 +78,8 @@ describe("a reminder", () => {
   });
 
   test("last done at 0 km has a due point; never done has none", () => {
-    expect(reminderOf({ ...oil, lastDoneKm: 0 }, undefined, now).dueKm).toBe(
-      3000,
-    );
-    expect(reminderOf(oil, undefined, now)).toMatchObject({
+    expect(reminderOf({ ...oil, lastDoneKm: 0 }, null, now).dueKm).toBe(3000);
+    expect(reminderOf(oil, null, now)).toMatchObject({
       dueKm: null,
       used: 0,
     });
@@ -94,7 +92,7 @@ describe("a reminder", () => {
     );
     const rule = { ...oil, lastDoneKm: 10_000, lastDoneDate: "2027-01-01" };
     const estimate = (changes) =>
-      reminderOf({ ...rule, ...changes }, undefined, { ...now, usage })
+      reminderOf({ ...rule, ...changes }, null, { ...now, usage })
         .estimatedDate;
     expect(estimate({})).toBe("2027-03-02");
     expect(estimate({ intervalMonths: 2 })).toBeNull();

@@ -63,7 +63,7 @@ const later = <Value extends string | number>(
  */
 export function reminderOf(
   rule: Rule,
-  lastService: Reading | undefined,
+  lastService: Reading | null,
   { today, currentKm, leadDays, usage }: VehicleNow,
 ): Reminder {
   const { intervalKm, intervalMonths } = rule;
