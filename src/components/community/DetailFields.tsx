@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { ApplicationForm, Ask } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
 import type { OwnDetails } from "@/core/communities/requests";
+import { vehicleName } from "@/core/garage/vehicle";
+import { useVehicles } from "@/src/hooks/garage/useVehicles";
 import { FormPhoto } from "../media/PhotoField";
 import { Chips } from "../ui/Choice";
 import { Field } from "../ui/Field";
@@ -21,6 +23,33 @@ export function useAskedLabel() {
   const { t } = useTranslation();
   return (label: string, required: boolean) =>
     required ? label : t("communities.apply.optional", { label });
+}
+
+/** Copies the plate and the model, and nothing else of the vehicle, into the form. */
+function GarageChoice({ control }: { control: DetailsControl }) {
+  const { t } = useTranslation();
+  const vehicles = useVehicles().data ?? [];
+  const plate = useController({ control, name: "plate" }).field;
+  const model = useController({ control, name: "vehicle" }).field;
+  if (vehicles.length === 0) return null;
+  const label = t("communities.apply.fromGarage");
+  return (
+    <Field label={label}>
+      <Chips
+        label={label}
+        options={vehicles.map((each) => ({
+          value: each,
+          label: `${each.model} · ${each.plate}`,
+        }))}
+        value={vehicles.find((each) => each.plate === plate.value)}
+        onChange={(chosen) => {
+          if (!chosen) return;
+          plate.onChange(chosen.plate);
+          model.onChange(vehicleName(chosen));
+        }}
+      />
+    </Field>
+  );
 }
 
 /** The photo, phone number and vehicle, as far as the community asks for them. */
@@ -60,6 +89,7 @@ export function DetailFields<Values extends OwnDetails>({
       )}
       {asks.vehicle !== "off" && (
         <>
+          {!forAnother && <GarageChoice control={control} />}
           <FormText
             control={control}
             name="plate"
