@@ -156,7 +156,7 @@ const trip = z.object({
 });
 
 const settings = z.object({
-  id: z.string().max(36),
+  id: requiredText(36),
   leadDays: z.int().min(0).max(365).default(DEFAULT_LEAD_DAYS),
   units: z.enum(["km", "mi"]).default("km"),
 });
@@ -174,6 +174,7 @@ export const recordSchemas = {
 };
 
 export type Entity = keyof typeof recordSchemas;
+export const ENTITIES = Object.keys(recordSchemas) as [Entity, ...Entity[]];
 export type RecordOf<E extends Entity> = z.output<(typeof recordSchemas)[E]>;
 export type RecordInput<E extends Entity> = z.input<(typeof recordSchemas)[E]>;
 export type ServiceItem = z.output<typeof serviceItem>;

@@ -83,6 +83,7 @@ CREATE TABLE `reminderRules` (
 	`updatedAt` integer NOT NULL,
 	`vehicleId` text NOT NULL,
 	`component` text NOT NULL,
+	`componentKey` text NOT NULL,
 	`intervalKm` integer,
 	`intervalMonths` integer,
 	`lastDoneDate` text,

@@ -5,7 +5,7 @@ import type { Database } from "./connection";
 // Lists travel as one JSON parameter: the statement is the same for any length, and
 // thousands of values cross to SQLite as a single string.
 
-export const among = (column: Column, values: string[]): SQL =>
+export const among = (column: Column | SQL, values: string[]): SQL =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
 /** Inserts the rows, replacing any with the same key. */

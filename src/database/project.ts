@@ -70,7 +70,14 @@ export async function show(tx: Database, versions: Version[]): Promise<void> {
   const trips = all("trip");
 
   await putRows(tx, schema.vehicles, all("vehicle"));
-  await putRows(tx, schema.reminderRules, all("reminderRule"));
+  await putRows(
+    tx,
+    schema.reminderRules,
+    all("reminderRule").map((rule) => ({
+      ...rule,
+      componentKey: componentKey(rule.component),
+    })),
+  );
   await putRows(tx, schema.budgets, all("budget"));
   await putRows(tx, schema.settings, all("settings"));
   await putRows(tx, schema.trips, trips);

@@ -120,6 +120,7 @@ export const serviceItems = sqliteTable(
 export const reminderRules = sqliteTable("reminderRules", {
   ...ofVehicle(),
   component: text().notNull(),
+  componentKey: text().notNull(),
   intervalKm: integer(),
   intervalMonths: integer(),
   lastDoneDate: text(),
