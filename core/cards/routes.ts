@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { id } from "../fields";
 import { idParams, route } from "../route";
-import { publicKey, verdictSchema, walletSchema } from "./schemas";
+import { publicKey, trustSchema, verdictSchema, walletSchema } from "./schemas";
 
 export const CHECK_PAGE_PATH = "/c";
 
@@ -33,14 +33,7 @@ export const getCardTrust = route({
   path: "/communities/:id/card-revocations",
   summary: "What a phone needs to check a community's cards offline",
   params: idParams,
-  query: z.object({ version: z.string().max(60).optional() }),
-  response: z.object({
-    keys: z.array(publicKey),
-    version: z.string(),
-    /** Null if the caller already has this version. */
-    revocations: z.record(z.string(), z.number()).nullable(),
-    asOf: z.string(),
-  }),
+  response: trustSchema,
 });
 
 export const checkCard = route({

@@ -40,9 +40,19 @@ export type NoCardReason = z.infer<typeof noCardReason>;
 export const walletSchema = z.object({
   cards: z.array(cardSchema),
   withheld: z.record(z.string(), noCardReason),
+  /** The communities whose cards this person may check, each with its current trust version. */
+  checkable: z.record(z.string(), z.string()),
   updatedAt: z.string(),
 });
 export type Wallet = z.infer<typeof walletSchema>;
+
+export const trustSchema = z.object({
+  keys: z.array(publicKey),
+  revocations: z.record(z.string(), z.number()),
+  version: z.string(),
+  asOf: z.string(),
+});
+export type SyncedTrust = z.infer<typeof trustSchema>;
 
 const memberSchema = z.object({
   name: z.string(),

@@ -1,6 +1,6 @@
 import { effectiveStatus, type Standing } from "../communities/status";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../dates";
-import type { NoCardReason } from "./schemas";
+import type { Card, NoCardReason, Wallet } from "./schemas";
 
 export const CODE_RENEWAL_MS = 30_000;
 /** How far the time in a code may be from the checker's, either way. */
@@ -32,4 +32,17 @@ export function whyNoCard(
     default:
       return "notMember";
   }
+}
+
+/** The card to show for a community, or why there is none. Expiry needs no server. */
+export function cardIn(
+  wallet: Wallet,
+  communityId: string,
+  now: number,
+): Card | NoCardReason {
+  const card = wallet.cards.find(
+    ({ community }) => community.id === communityId,
+  );
+  if (!card) return wallet.withheld[communityId] ?? "notMember";
+  return hasExpired(card, now) ? "expired" : card;
 }

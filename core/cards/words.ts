@@ -23,7 +23,7 @@ export const VERDICTS: Record<Verdict["kind"], Wording> = {
     },
     id: {
       title: "Berlaku per",
-      hint: "Diperiksa luring. Pencabutan sesudahnya belum terlihat.",
+      hint: "Diperiksa offline. Pencabutan sesudahnya belum terlihat.",
     },
   },
   expired: {

@@ -160,18 +160,20 @@ describe("revocations", () => {
     }
   });
 
-  test("are sent again only when they have changed", async () => {
-    const { admin, entry, community } = await seedClub(server);
-    const fetch = (version?) =>
-      admin.call(getCardTrust, {
-        params: { id: community.id },
-        query: { version },
-      });
-    const { version, revocations } = await fetch();
-    expect(revocations).toEqual({});
-    expect((await fetch(version)).revocations).toBeNull();
+  test("have a version that changes only with them or with the keys", async () => {
+    const { admin, member, entry, community } = await seedClub(server);
+    const version = async () => (await member.wallet()).checkable[community.id];
+    const trust = await admin.call(getCardTrust, {
+      params: { id: community.id },
+    });
+    expect(await version()).toBe(trust.version);
+
     await revoke({ membershipIds: [entry.id] });
-    expect(Object.keys((await fetch(version)).revocations)).toHaveLength(1);
+    const afterRevoking = await version();
+    await rotateCardKey(server.context.db);
+    expect(new Set([trust.version, afterRevoking, await version()]).size).toBe(
+      3,
+    );
   });
 
   test("a card of which a restored server has no record verifies, and can be revoked", async () => {

@@ -3,6 +3,7 @@ import type { Verdict } from "@/core/cards/schemas";
 import { serialOf } from "@/core/cards/serial";
 import { judge } from "@/core/cards/verdict";
 import type { Context } from "../context";
+import { readPortrait } from "../media/portrait";
 import { publicKeys } from "./keys";
 import { revocationsOf } from "./trust";
 
@@ -32,8 +33,6 @@ async function currentDetails(context: Context, claims: Claims) {
     }),
   };
 }
-const readPortrait = async (_: Context, __: string): Promise<Buffer | null> =>
-  null;
 
 /** Only signatures and revocations decide, so a card issued after the last backup still passes. */
 export async function liveVerdict(

@@ -13,7 +13,7 @@ import { walletFor } from "./issue";
 import { ensureCardKeys, publicKeys } from "./keys";
 import { checkPageRoutes } from "./page/routes";
 import { reissue } from "./reissue";
-import { revocationsOf, revocationsVersion } from "./trust";
+import { trustOf } from "./trust";
 
 export const cards: Feature = {
   async routes(app, context) {
@@ -30,14 +30,9 @@ export const cards: Feature = {
 
     serve(app, getCardKeys, async () => ({ keys: await publicKeys(db) }));
 
-    serve(app, getCardTrust, async ({ caller, params, query }) => {
+    serve(app, getCardTrust, async ({ caller, params }) => {
       await requireMember(db, params.id, caller.userId, now());
-      // In this order, the list is never older than its version and its time.
-      const asOf = new Date(now()).toISOString();
-      const version = await revocationsVersion(db, params.id);
-      const revocations =
-        version === query.version ? null : await revocationsOf(db, params.id);
-      return { keys: await publicKeys(db), version, revocations, asOf };
+      return trustOf(context, params.id);
     });
 
     serve(app, checkCard, ({ body }) =>

@@ -9,6 +9,7 @@ import { CHECK_PAGE_PATH } from "@/core/cards/routes";
 import type { NoCardReason, Wallet } from "@/core/cards/schemas";
 import { holderOf, revokedUpTo, serialOf } from "@/core/cards/serial";
 import { whyNoCard } from "@/core/cards/validity";
+import { hasAccess } from "@/core/communities/status";
 import { HOUR_MS, ZONES } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import { lockCommunity, todayIn } from "../communities/access";
@@ -18,7 +19,7 @@ import type { Caller } from "../http/serve";
 import { entriesOf, type Entry } from "./entries";
 import { signingKey } from "./keys";
 import { revokeCards } from "./revoke";
-import { revocationsOf } from "./trust";
+import { revocationsOf, trustVersion } from "./trust";
 
 interface Request {
   caller: Caller;
@@ -120,9 +121,12 @@ export async function walletFor(
   if (due.length > 0) entries = await entriesOf(db, caller).execute();
 
   const updatedAt = new Date(request.now).toISOString();
-  const wallet: Wallet = { cards: [], withheld: {}, updatedAt };
+  const wallet: Wallet = { cards: [], withheld: {}, checkable: {}, updatedAt };
   for (const entry of entries) {
     const { communityId: id, communityName: name, logoUrl, credential } = entry;
+    if (entry.cardEnabled && hasAccess(entry, todayIn(entry, request.now))) {
+      wallet.checkable[id] = await trustVersion(db, id, request.key.keyId);
+    }
     const reason = reasonFor(entry, request.now);
     if (reason || !credential) {
       wallet.withheld[id] = reason ?? "revoked";

@@ -1,6 +1,6 @@
 import { isAdmitted } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
-import { lockCommunity, requireAdmin } from "../communities/access";
+import { lockEntry } from "../communities/access";
 import { publishMemberships } from "../communities/events";
 import { writeHistory } from "../communities/history";
 import type { Context } from "../context";
@@ -18,23 +18,17 @@ export async function reissue(
   membershipId: string,
 ): Promise<void> {
   const member = await db.transaction().execute(async (trx) => {
-    const find = () =>
-      trx
-        .selectFrom("memberships")
-        .select(["id", "communityId", "userId"])
-        .where("id", "=", membershipId)
-        .executeTakeFirstOrThrow(() => new Problem("notFound"));
-    const { id: communityId } = await lockCommunity(
+    const { entry } = await lockEntry(
       trx,
-      (await find()).communityId,
+      membershipId,
+      caller.userId,
+      "either",
     );
-    const member = await find();
     const own = await entriesOf(trx, caller)
       .where("memberships.id", "=", membershipId)
       .executeTakeFirst();
-    if (!own) await requireAdmin(trx, communityId, caller.userId);
-    else if (!isAdmitted(own)) throw new Problem("membersOnly");
-    else if (own.signedInBeforeReissue) {
+    if (own && !isAdmitted(own)) throw new Problem("membersOnly");
+    if (own?.signedInBeforeReissue) {
       throw new Problem("cardReissuedElsewhere");
     }
 
@@ -49,14 +43,14 @@ export async function reissue(
     await writeHistory(
       trx,
       {
-        communityId,
+        communityId: entry.communityId,
         actorId: caller.userId,
         action: "reissue-card",
         membershipId,
       },
       at,
     );
-    return member;
+    return entry;
   });
   publishMemberships(bus, member.communityId, [member]);
 }

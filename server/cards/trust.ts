@@ -1,5 +1,8 @@
+import type { SyncedTrust } from "@/core/cards/schemas";
 import { prefixesOf, type Revocations } from "@/core/cards/serial";
+import type { Context } from "../context";
 import type { Database } from "../database/types";
+import { publicKeys, signingKey } from "./keys";
 
 /** A community's revocations: all of them, or only those that could apply to one serial. */
 export async function revocationsOf(
@@ -17,14 +20,28 @@ export async function revocationsOf(
 }
 
 /** Taken from the content, so that it also changes when a restore takes the list back. */
-export async function revocationsVersion(
+export async function trustVersion(
   db: Database,
   communityId: string,
+  signingKeyId: string,
 ): Promise<string> {
   const { count, sum } = await db
     .selectFrom("cardRevocations")
     .select(({ fn }) => [fn.countAll().as("count"), fn.sum("upTo").as("sum")])
     .where("communityId", "=", communityId)
     .executeTakeFirstOrThrow();
-  return `${count}-${sum ?? 0}`;
+  return `${signingKeyId}-${count}-${sum ?? 0}`;
+}
+
+export async function trustOf(
+  { db, now }: Context,
+  communityId: string,
+): Promise<SyncedTrust> {
+  // Read in this order, the content is never older than its time and its version.
+  return {
+    asOf: new Date(now()).toISOString(),
+    version: await trustVersion(db, communityId, (await signingKey(db)).keyId),
+    keys: await publicKeys(db),
+    revocations: await revocationsOf(db, communityId),
+  };
 }

@@ -66,7 +66,7 @@ body {
 header { display: flex; align-items: center; justify-content: space-between; gap: 1rem; margin-bottom: 1rem; }
 header b { display: block; font-size: 1.25rem; line-height: 1.2; }
 button {
-  min-height: 44px; padding: 0 1rem; border: 1px solid var(--line); border-radius: 22px;
+  flex: none; min-height: 44px; padding: 0 1rem; border: 1px solid var(--line); border-radius: 22px;
   background: var(--card); color: inherit; font: inherit; font-size: .875rem; font-weight: 600; cursor: pointer;
 }
 button:active { background: var(--line); }

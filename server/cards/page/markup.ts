@@ -18,7 +18,7 @@ export const PAGE = `<!doctype html>
 <script defer src="${CHECK_PAGE_PATH}.js"></script>
 <header>
 <p><b>Garasi</b><small>${both("Membership card check", "Pemeriksaan kartu anggota")}</small></p>
-<button id="language">${both("Bahasa Indonesia", "English")}</button>
+<button id="language">${both("Indonesia", "English")}</button>
 </header>
 <main aria-live="polite">
 <article id="checking" class="verdict" hidden><h1>${both("Checking…", "Memeriksa…")}</h1></article>

@@ -46,7 +46,7 @@ export async function seedClub(server: TestServer, membership = {}) {
     });
     return (code: string) =>
       judge(readCode(code), {
-        trust: { ...trust, revocations: trust.revocations! },
+        trust,
         communityId: community.id,
         now: server.context.now(),
       });

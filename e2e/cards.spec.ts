@@ -1,0 +1,230 @@
+import { rmSync } from "node:fs";
+import sharp from "sharp";
+import {
+  editMembership,
+  editOwnDetails,
+  membershipAction,
+  updateCommunity,
+} from "@/core/communities/routes";
+import { addDays, dateInZone, DAY_MS, MINUTE_MS } from "@/core/dates";
+import { cardKept, qrOn, readQr } from "./steps/cards";
+import { admit, applyTo, foundClub, openAdmin } from "./steps/communities";
+import { launchOptions } from "./support/browser";
+import { fakeCamera } from "./support/camera";
+import {
+  button,
+  dialogButton,
+  expect,
+  expectAccessible,
+  tab,
+  test,
+  text,
+} from "./support/test";
+
+const camera = fakeCamera();
+test.use({
+  launchOptions: {
+    ...launchOptions,
+    args: [...launchOptions.args, ...camera.args],
+  },
+});
+test.afterAll(() => rmSync(camera.file, { force: true }));
+
+const SETTINGS = {
+  joinMode: "approval",
+  cardEnabled: true,
+  numberPrefix: "VR-",
+  numberDigits: 4,
+} as const;
+const UNAVAILABLE = "Card not available in this community";
+
+async function uploadPhoto(server, { headers }) {
+  const create = {
+    width: 64,
+    height: 64,
+    channels: 3,
+    background: "teal",
+  } as const;
+  const body = new FormData();
+  body.append("file", new Blob([await sharp({ create }).jpeg().toBuffer()]));
+  const response = await fetch(`${server.url}/media`, {
+    method: "POST",
+    headers,
+    body,
+  });
+  return (await response.json()).url;
+}
+
+test("check 11: an approved member's card shows its number and QR, and opens in airplane mode", async ({
+  person,
+}) => {
+  const admin = await person();
+  const club = await foundClub(admin, SETTINGS);
+  const budi = await person({ name: "Budi" });
+  await applyTo(budi, club);
+  const { page } = budi;
+  await page.goto(`/card/${club.id}`);
+  await expect(text(page, UNAVAILABLE)).toBeVisible();
+  await expect(text(page, /waiting for an admin/)).toBeVisible();
+
+  await admin.page.goto(`/community/${club.id}`);
+  await openAdmin(admin.page);
+  await button(admin.page, "Approve Budi").click();
+  await expect(text(page, "VR-0002")).toBeVisible();
+  await expect(qrOn(page)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto("/clubs");
+  const card = button(page, "Membership card of Vario Riders");
+  await card.waitFor();
+  await budi.goOffline();
+  await page.goto("/");
+  await tab(page, "Communities").click();
+  await card.click();
+  await expect(text(page, "VR-0002")).toBeVisible();
+  await expect(text(page, /^last updated /)).toBeVisible();
+  expect(await readQr(page)).toContain("/c#");
+});
+
+test("with both phones offline a live card is valid, its picture goes stale, and removal revokes it", async ({
+  person,
+}) => {
+  const checker = await person({ permissions: ["camera"] });
+  const club = await foundClub(checker, SETTINGS);
+  const name = "Ráden Ayu Désirée Añindyaswári Kusumaningtyás Purnámasári Né";
+  const holder = await person({ name });
+  const { id } = await admit(checker, holder, club);
+  await cardKept(holder.page);
+  await holder.goOffline();
+  await holder.page.goto(`/card/${club.id}`);
+
+  const { page } = checker;
+  async function scan() {
+    await qrOn(holder.page).waitFor();
+    await camera.pointAt(await holder.page.screenshot());
+    await page.goto(`/scan/${club.id}`);
+  }
+  await scan();
+  await expect(text(page, "Valid")).toBeVisible();
+  await expect(text(page, name)).toBeVisible();
+  await expect(text(page, /^Synced /)).toBeVisible();
+
+  await checker.goOffline();
+  await scan();
+  await expect(text(page, "Valid as of")).toBeVisible();
+  await expect(text(page, /^Ráden Ayu .*…$/)).toBeVisible();
+  await expect(text(page, "VR-0002")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.clock.setSystemTime(Date.now() + 3 * MINUTE_MS);
+  await button(page, "Next").click();
+  await expect(text(page, "Old code or wrong clock")).toBeVisible();
+  await expect(text(page, "VR-0002")).toBeHidden();
+  await page.clock.setSystemTime(Date.now());
+  await button(page, "Next").click();
+  await expect(text(page, "Valid as of")).toBeVisible();
+
+  await checker.call(membershipAction("remove"), { params: { id }, body: {} });
+  await checker.goOnline();
+  // Stored by the time that the verdict from the server shows, or the next scan fails.
+  const synced = page.waitForResponse(/card-revocations/);
+  await page.reload();
+  await (await synced).finished();
+  await expect(text(page, "Revoked")).toBeVisible();
+  await checker.goOffline();
+  await scan();
+  await expect(text(page, "Revoked")).toBeVisible();
+
+  await holder.goOnline();
+  await expect(text(holder.page, UNAVAILABLE)).toBeVisible();
+  expect(await holder.page.evaluate("localStorage.wallet")).not.toContain(
+    "credential",
+  );
+});
+
+test("a card that was never opened shows weeks later, offline, with its photo and a lapsed session, until it expires", async ({
+  person,
+  server,
+}) => {
+  const admin = await server.signIn();
+  const club = await foundClub(admin, SETTINGS);
+  const holder = await person({ name: "Sukarni" });
+  const { page } = holder;
+  const validUntil = addDays(dateInZone(Date.now(), "Asia/Jakarta"), 40);
+  const { id } = await admit(admin, holder, club, { validUntil });
+  const photoUrl = await uploadPhoto(server, holder);
+  await holder.call(editOwnDetails, { params: { id }, body: { photoUrl } });
+  await expect
+    .poll(() =>
+      page.evaluate(async () => {
+        const shelves = await Promise.all(
+          (await caches.keys())
+            .filter((name) => name.endsWith("-kept"))
+            .map((name) => caches.open(name)),
+        );
+        return (await Promise.all(shelves.map((shelf) => shelf.keys()))).flat()
+          .length;
+      }),
+    )
+    .toBeGreaterThan(0);
+
+  await holder.goOffline();
+  await page.evaluate(() => {
+    const session = JSON.parse(localStorage.session);
+    session.state.tokens = null;
+    localStorage.session = JSON.stringify(session);
+  });
+  await page.clock.setSystemTime(Date.now() + 21 * DAY_MS);
+  await page.goto("/");
+  await button(page, /Vario Riders/).click();
+  await expect(text(page, "Sukarni")).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]').last()).toBeVisible();
+  const first = await readQr(page);
+  expect(first).toContain("/c#");
+
+  await page.clock.setSystemTime(Date.now() + 21 * DAY_MS + MINUTE_MS);
+  await expect.poll(() => readQr(page)).not.toBe(first);
+
+  await page.clock.setSystemTime(Date.now() + 42 * DAY_MS);
+  await expect(text(page, UNAVAILABLE)).toBeVisible();
+  await expect(text(page, /has expired/)).toBeVisible();
+});
+
+test("changes reach an open card at once, and any browser checks its link", async ({
+  person,
+  visitor,
+  server,
+}) => {
+  const admin = await server.signIn();
+  const club = await foundClub(admin, SETTINGS);
+  const holder = await person({ name: "Budi" });
+  const { page } = holder;
+  const { id } = await admit(admin, holder, club);
+  await page.goto(`/card/${club.id}`);
+  const first = await readQr(page);
+
+  const { page: workshop } = await visitor({ path: first, locale: "id-ID" });
+  await expect(text(workshop, "Berlaku")).toBeVisible();
+  await button(workshop, "English").click();
+  for (const words of ["Valid", "Budi", "VR-0002", "Vario Riders"]) {
+    await expect(text(workshop, words)).toBeVisible();
+  }
+  await expectAccessible(workshop);
+
+  await button(page, "Lost a phone? Reissue card").click();
+  await dialogButton(page, "Reissue").click();
+  await expect(text(page, "Card reissued")).toBeVisible();
+  await workshop.reload();
+  await expect(text(workshop, "Dicabut")).toBeVisible();
+
+  await admin.call(editMembership, {
+    params: { id },
+    body: { name: "Budi Santoso" },
+  });
+  await expect(text(page, "Budi Santoso")).toBeVisible();
+  await admin.call(updateCommunity, {
+    params: { id: club.id },
+    body: { cardEnabled: false },
+  });
+  await expect(text(page, UNAVAILABLE)).toBeVisible();
+});

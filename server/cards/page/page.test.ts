@@ -1,0 +1,72 @@
+import { randomBytes } from "node:crypto";
+import sharp from "sharp";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { cardLink } from "@/core/cards/format";
+import { checkCardForPage } from "@/core/cards/routes";
+import { editOwnDetails, membershipAction } from "@/core/communities/routes";
+import { MINUTE_MS } from "@/core/dates";
+import { uploadPicture } from "../../media/testing/pictures";
+import { createTestServer } from "../../testing/server";
+import { seedClub } from "../testing/holder";
+
+let server, club;
+beforeAll(async () => {
+  server = await createTestServer();
+  club = await seedClub(server, { name: "Sari <b>&</b>", memberNo: "VR-77" });
+  // Noise is the worst case for a JPEG's size.
+  const raw = { width: 256, height: 256, channels: 3 } as const;
+  const bytes = await sharp(randomBytes(256 * 256 * 3), { raw })
+    .png()
+    .toBuffer();
+  await club.member.call(editOwnDetails, {
+    params: { id: club.entry.id },
+    body: { photoUrl: await uploadPicture(server, club.member, { bytes }) },
+  });
+});
+afterAll(() => server.close());
+
+const markupFor = async (code) =>
+  (await server.anonymous.send(checkCardForPage, { body: { code } })).body;
+
+test("a fresh code shows the member in both languages, and the whole page stays under 50 KB", async () => {
+  const markup = await markupFor(club.card.show());
+  for (const part of [
+    ">Valid<",
+    ">Berlaku<",
+    "VR-77",
+    "Vario Riders",
+    "data:image/jpeg",
+  ]) {
+    expect(markup).toContain(part);
+  }
+  expect(markup).toContain("Sari &lt;b&gt;&amp;&lt;/b&gt;");
+  expect(markup).not.toContain("<b>");
+
+  let size = Buffer.byteLength(markup);
+  for (const url of ["/c", "/c.js", "/c.css"]) {
+    size += (await server.app.inject({ url })).rawPayload.length;
+  }
+  expect(size).toBeLessThan(50_000);
+});
+
+test.each([
+  ["an old", 3 * MINUTE_MS, undefined, "Old code or wrong clock"],
+  ["a forged", 0, "05".repeat(32), "Not a card"],
+])("%s code shows nothing about the person", async (_, age, secret, title) => {
+  const at = server.context.now() - age;
+  const markup = await markupFor(
+    cardLink(club.card, secret ?? club.member.secret, at),
+  );
+  expect(markup).toContain(title);
+  expect(markup).not.toMatch(/Sari|VR-77|Vario|data:image/);
+});
+
+test("a revoked card shows no photo", async () => {
+  await club.admin.call(membershipAction("remove"), {
+    params: { id: club.entry.id },
+    body: {},
+  });
+  const markup = await markupFor(club.card.show());
+  expect(markup).toContain("Revoked");
+  expect(markup).not.toContain("data:image");
+});

@@ -1,0 +1,30 @@
+import { useQuery } from "@tanstack/react-query";
+import type { Card, NoCardReason } from "@/core/cards/schemas";
+import { cardIn } from "@/core/cards/validity";
+import { dropIfRevoked } from "@/src/services/cards/wallet";
+import { statusOf, useSession } from "@/store/session";
+import { useFromClock } from "./useFromClock";
+import { useWallet, useWalletRefresh } from "./useWallet";
+
+/** A community's card, or the reason for none. Neither, while the device has yet to find out. */
+export function useCard(communityId: string) {
+  const wallet = useWallet();
+  const refresh = useWalletRefresh();
+  const lapsed = useSession(statusOf) === "lapsed";
+  const found = useFromClock(
+    (now) => wallet && cardIn(wallet, communityId, now),
+  );
+  const card: Card | null = typeof found === "string" ? null : found;
+
+  useQuery({
+    queryKey: ["cardRevoked", card?.credential],
+    queryFn: () => card && dropIfRevoked(card),
+    enabled: lapsed && card !== null,
+  });
+
+  let reason: NoCardReason | null = typeof found === "string" ? found : null;
+  if (lapsed && !wallet) reason = "revoked";
+  // Someone who has just joined is not in the kept wallet yet.
+  if (reason === "notMember" && refresh.isFetching) reason = null;
+  return { card, reason, wallet, lapsed, refresh };
+}

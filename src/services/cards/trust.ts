@@ -1,0 +1,51 @@
+import { queryOptions } from "@tanstack/react-query";
+import { getCardTrust } from "@/core/cards/routes";
+import type { SyncedTrust } from "@/core/cards/schemas";
+import { putCache, readCache, removeCacheByPrefix } from "@/src/database/cache";
+import { transaction } from "@/src/database/client";
+import { useKeptWallet } from "@/store/wallet";
+import { api } from "../api/client";
+import { localKey, queryClient } from "../queryClient";
+
+const keyOf = (communityId: string) => `cardTrust:${communityId}`;
+// Kept apart, so that a routine refresh need not read a long list to learn that it is current.
+const versionKeyOf = (communityId: string) => `${keyOf(communityId)}:version`;
+
+export const forgetTrust = (communityId: string): Promise<void> =>
+  removeCacheByPrefix(keyOf(communityId));
+
+/** Downloads a community's keys and revocations, unless the device has that version. */
+export async function syncTrust(
+  id: string,
+  version: string,
+  signal: AbortSignal,
+): Promise<void> {
+  if ((await readCache(versionKeyOf(id))) === version) return;
+  const trust = await api(getCardTrust, { params: { id } });
+  if (signal.aborted) return;
+  await transaction(async (tx) => {
+    await putCache(tx, keyOf(id), JSON.stringify(trust));
+    await putCache(tx, versionKeyOf(id), trust.version);
+  });
+  await queryClient.invalidateQueries(trustQuery(id));
+}
+
+/** Null on a phone that has never synced this community. */
+export const trustQuery = (id: string) =>
+  queryOptions({
+    queryKey: localKey([keyOf(id)]),
+    queryFn: async (): Promise<SyncedTrust | null> =>
+      JSON.parse((await readCache(keyOf(id))) ?? "null"),
+    structuralSharing: false,
+  });
+
+/** What `trustQuery` has loaded. It is as fresh as the last contact that found it unchanged. */
+export function currentTrust(id: string): SyncedTrust | null {
+  const trust = queryClient.getQueryData(trustQuery(id).queryKey);
+  if (!trust) return null;
+  const { wallet } = useKeptWallet.getState();
+  return wallet?.checkable[id] === trust.version &&
+    wallet.updatedAt > trust.asOf
+    ? { ...trust, asOf: wallet.updatedAt }
+    : trust;
+}

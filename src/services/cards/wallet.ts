@@ -1,0 +1,80 @@
+import { queryOptions } from "@tanstack/react-query";
+import { checkCard, issueCards } from "@/core/cards/routes";
+import type { Card, Wallet } from "@/core/cards/schemas";
+import { useSession } from "@/store/session";
+import { useKeptWallet } from "@/store/wallet";
+import { api } from "../api/client";
+import { noteServerTime } from "../clock";
+import { forgetMedia, keepOffline } from "../media/files";
+import { queryClient, serverKey } from "../queryClient";
+import { deviceKey, forgetDeviceKey, makeCode } from "./deviceKey";
+import { forgetTrust, syncTrust } from "./trust";
+
+const picturesOf = (wallet: Wallet | null) =>
+  (wallet?.cards ?? []).flatMap((card) => [
+    card.photoUrl,
+    card.community.logoUrl,
+  ]);
+
+/** Replaces the kept wallet, and drops whatever only the old one needed. */
+async function keepWallet(userId: string | null, wallet: Wallet) {
+  const before = useKeptWallet.getState().wallet;
+  useKeptWallet.setState({ userId, wallet });
+  const pictures = picturesOf(wallet);
+  for (const url of pictures) void keepOffline(url);
+  for (const url of picturesOf(before)) {
+    if (!pictures.includes(url)) await forgetMedia(url);
+  }
+  for (const id of Object.keys(before?.checkable ?? {})) {
+    if (!(id in wallet.checkable)) await forgetTrust(id);
+  }
+}
+
+async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
+  const userId = useSession.getState().user?.id ?? null;
+  const kept = useKeptWallet.getState();
+  if (kept.wallet && kept.userId !== userId) await clearCards();
+
+  const { publicKey } = await deviceKey();
+  const wallet = await api(issueCards, { body: { deviceKey: publicKey } });
+  // A newer request, or a sign-out, has overtaken this answer.
+  if (signal.aborted) return wallet;
+  noteServerTime(wallet.updatedAt);
+  await keepWallet(userId, wallet);
+  for (const [id, version] of Object.entries(wallet.checkable)) {
+    await syncTrust(id, version, signal);
+  }
+  return wallet;
+}
+
+/** Every reader shares this query. The cards themselves are read from the kept wallet. */
+export const walletQuery = queryOptions({
+  queryKey: serverKey(issueCards),
+  queryFn: ({ signal }) => refreshWallet(signal),
+});
+
+/** Asks again even if a request is under way, since its answer may predate the change. */
+export async function refetchWallet(): Promise<void> {
+  await queryClient.cancelQueries(walletQuery);
+  await queryClient.invalidateQueries(walletQuery);
+}
+
+/** Without a session, the public check is the only way to learn that a card was revoked. */
+export async function dropIfRevoked(card: Card): Promise<boolean> {
+  const code = await makeCode(card);
+  const { kind } = await api(checkCard, { body: { code } });
+  const { userId, wallet } = useKeptWallet.getState();
+  if (kind !== "revoked" || !wallet) return false;
+  await keepWallet(userId, {
+    ...wallet,
+    cards: wallet.cards.filter((each) => each.credential !== card.credential),
+    withheld: { ...wallet.withheld, [card.community.id]: "revoked" },
+  });
+  return true;
+}
+
+/** Removes the cards and their key. What a scanner keeps goes with the person's database. */
+export async function clearCards(): Promise<void> {
+  useKeptWallet.setState({ userId: null, wallet: null });
+  await forgetDeviceKey();
+}
