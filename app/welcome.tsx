@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { displayName } from "@/core/accounts/user";
 import { Entrance } from "@/src/components/account/Entrance";
+import { SignOutLink } from "@/src/components/account/SignOutLink";
 import { Button } from "@/src/components/ui/Button";
 import { FormText } from "@/src/components/ui/Form";
 import { useAction } from "@/src/hooks/useAction";
@@ -34,6 +35,7 @@ export default function Welcome() {
         busy={save.busy}
         onPress={submit(save.run)}
       />
+      <SignOutLink label={t("accounts.signOut")} />
     </Entrance>
   );
 }

@@ -1,7 +1,13 @@
-import { askForCode, enterCode } from "./steps/accounts";
+import { getMe, listDevices } from "@/core/accounts/routes";
+import { askForCode, enterCode, signIn, signUp } from "./steps/accounts";
+import { admit, foundClub } from "./steps/communities";
+import { membershipAction } from "@/core/communities/routes";
+import { plainPicture } from "@/server/media/testing/pictures";
 import { freshEmail } from "./support/server";
 import {
   button,
+  choice,
+  dialogButton,
   expect,
   expectAccessible,
   field,
@@ -45,4 +51,160 @@ test("a new person signs in with a code, gives a name once, and opens the app of
   await goOffline();
   await page.reload();
   await expect(tab(page, "Garage")).toBeVisible();
+});
+
+test("profile and garage settings follow the person; language and theme stay with the device", async ({
+  person,
+}) => {
+  const { page, email } = await person({ path: "/settings" });
+  await button(page, /^Ana/).click();
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Add photo").click();
+  await (
+    await chooser
+  ).setFiles({
+    name: "me.jpg",
+    mimeType: "image/jpeg",
+    buffer: await plainPicture().jpeg().toBuffer(),
+  });
+  await expect(button(page, /^Remove/)).toBeVisible();
+  await field(page, "Your name").fill("Ana Wijaya");
+  await expectAccessible(page);
+  await button(page, "Save").click();
+  await expect(button(page, /^Ana Wijaya/)).toBeVisible();
+
+  await choice(page, "30").click();
+  await choice(page, "Miles").click();
+  await choice(page, "Light").click();
+  await expectAccessible(page);
+  await choice(page, "Indonesia").click();
+  await expect(text(page, "Pengaturan")).toBeVisible();
+
+  const second = await person({ email, path: "/settings" });
+  await expect(choice(second.page, "Miles")).toBeChecked();
+  await expect(choice(second.page, "30")).toBeChecked();
+  await expect(choice(second.page, "Light")).not.toBeChecked();
+  await expect(button(second.page, /^Ana Wijaya/).locator("img")).toBeVisible();
+});
+
+test("signing out asks before losing a change, and leaves nothing on the device", async ({
+  person,
+  server,
+}) => {
+  const { page, email, user, goOffline, goOnline } = await person({
+    path: "/settings",
+  });
+  await goOffline();
+  await choice(page, "Miles").click();
+  await expect(choice(page, "Miles")).toBeChecked();
+  await button(page, "Sign out").click();
+  await expect(text(page, "1 change has not synced")).toBeVisible();
+  await dialogButton(page, "Sign out anyway").click();
+  await expect(field(page, "E-mail")).toHaveValue("");
+  const stored = () =>
+    page.evaluate(async () =>
+      JSON.stringify([{ ...localStorage }, await caches.keys()]),
+    );
+  await expect.poll(stored).not.toMatch(new RegExp(`${user.id}|${email}`));
+
+  await goOnline();
+  await signIn(page, server, email);
+  await button(page, "Settings").click();
+  await expect(choice(page, "Kilometres")).toBeChecked();
+
+  // With a connection the change is sent first, so there is nothing to lose.
+  await choice(page, "Miles").click();
+  await button(page, "Sign out").click();
+  await dialogButton(page, "Sign out").click();
+  await signIn(page, server, email);
+  await button(page, "Settings").click();
+  await expect(choice(page, "Miles")).toBeChecked();
+});
+
+test("a device that is signed out from another returns to Sign-in, and loses nothing", async ({
+  person,
+  server,
+}) => {
+  const phone = await person({ path: "/settings" });
+  await phone.goOffline();
+  await choice(phone.page, "Miles").click();
+
+  const laptop = await person({
+    email: phone.email,
+    path: "/settings/devices",
+  });
+  await expect(text(laptop.page, "This device")).toBeVisible();
+  await expectAccessible(laptop.page);
+  await button(laptop.page, "Sign out Unnamed device").click();
+  await dialogButton(laptop.page, "Sign out").click();
+  await expect(text(laptop.page, "Unnamed device")).toHaveCount(1);
+
+  await phone.goOnline();
+  await expect(field(phone.page, "E-mail")).toHaveValue(phone.email);
+  await signIn(phone.page, server, phone.email);
+  await expect(tab(phone.page, "Garage")).toBeVisible();
+  expect((await laptop.call(listDevices)).items[0]?.name).toMatch(/^Chrome · /);
+  await laptop.page.goto("/settings");
+  await expect(choice(laptop.page, "Miles")).toBeChecked();
+});
+
+test("a sole admin names a successor, then deletes the account", async ({
+  person,
+  server,
+}) => {
+  const ana = await person({ path: "/settings" });
+  const club = await foundClub(ana);
+  const successor = await admit(
+    ana,
+    await server.signIn({ name: "Budi" }),
+    club,
+  );
+  const { page } = ana;
+  await button(page, "Delete account").click();
+  await expect(button(page, "Delete account")).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, club.name).click();
+  await expect(page).toHaveURL(/\/admin/);
+  await ana.call(membershipAction("promote"), {
+    params: { id: successor.id },
+    body: {},
+  });
+  await button(page, "Back").click();
+
+  await button(page, "Delete account").click();
+  await dialogButton(page, "Delete").click();
+  await expect(field(page, "E-mail")).toHaveValue("");
+  await expect(ana.call(getMe)).rejects.toMatchObject({ code: "unauthorized" });
+  await signUp(page, server, { email: ana.email });
+  await expect(tab(page, "Garage")).toBeVisible();
+});
+
+test("a forgotten tab does not sign the device out with its old token", async ({
+  person,
+}) => {
+  const {
+    page: forgotten,
+    context,
+    call,
+  } = await person({ path: "/settings" });
+  await expect(button(forgotten, /^Ana/)).toBeVisible();
+  const current = await context.newPage();
+  /** Opens the device list with an access token that has run out. */
+  async function refreshIn(page: typeof current) {
+    await page.route(
+      "/me/devices",
+      (route) => route.fulfill({ status: 401, json: { code: "unauthorized" } }),
+      { times: 1 },
+    );
+    await button(page, /^Devices/).click();
+    await expect(text(page, /^Signed in /)).toBeVisible();
+    await button(page, "Back").click();
+  }
+  await current.goto("/settings");
+  await refreshIn(current);
+  await refreshIn(current);
+  await current.close();
+
+  await refreshIn(forgotten);
+  expect((await call(listDevices)).items).toHaveLength(1);
 });

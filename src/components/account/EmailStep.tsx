@@ -1,6 +1,7 @@
 import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
 import { useTranslation } from "react-i18next";
 import { requestCode } from "@/core/accounts/routes";
+import { CachedCards } from "@/src/components/card/CachedCards";
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
 import { FormText } from "@/src/components/ui/Form";
@@ -13,6 +14,7 @@ import { sendCode } from "@/src/services/account/signIn";
 import { useSession } from "@/store/session";
 import { Entrance } from "./Entrance";
 import { ServerChoice } from "./ServerChoice";
+import { SignOutLink } from "./SignOutLink";
 
 const schema = requestCode.body.pick({ email: true });
 const signInWithPasskey = async () =>
@@ -58,6 +60,8 @@ export function EmailStep({ lastTyped }: { lastTyped?: string }) {
           onPress={passkey.run}
         />
       )}
+      {lapsed && <CachedCards />}
+      {lapsed && <SignOutLink label={t("accounts.forget")} />}
       {canChooseServer && <ServerChoice address={address} />}
     </Entrance>
   );

@@ -1,0 +1,72 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
+import LogOut from "lucide-react-native/icons/log-out";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
+import { useTranslation } from "react-i18next";
+import { DeviceSettings } from "@/src/components/account/DeviceSettings";
+import { GarageSettings } from "@/src/components/account/GarageSettings";
+import { Avatar } from "@/src/components/media/Avatar";
+import { Button } from "@/src/components/ui/Button";
+import { Row } from "@/src/components/ui/Row";
+import { Screen } from "@/src/components/ui/Screen";
+import { Section } from "@/src/components/ui/Section";
+import { Text } from "@/src/components/ui/Text";
+import { useSignOut } from "@/src/hooks/account/useSignOut";
+import { useSession } from "@/store/session";
+
+export default function Settings() {
+  const { t } = useTranslation();
+  const user = useSession((session) => session.user);
+  const signOut = useSignOut();
+  if (!user) return null;
+  return (
+    <Screen title={t("common.settings")}>
+      <Row
+        leading={
+          <Avatar url={user.avatarUrl} name={user.displayName} size={56} />
+        }
+        title={user.displayName}
+        meta={user.email}
+        onPress={() => router.push("/settings/profile")}
+      />
+      <Section title={t("accounts.garage")}>
+        <GarageSettings />
+      </Section>
+      <Section title={t("accounts.thisDevice")}>
+        <DeviceSettings />
+      </Section>
+      <Section title={t("accounts.account")}>
+        <Row
+          icon={FingerprintPattern}
+          title={t("accounts.passkeys")}
+          meta={t("accounts.passkeysHint")}
+          onPress={() => router.push("/settings/passkeys")}
+        />
+        <Row
+          icon={MonitorSmartphone}
+          title={t("accounts.devices")}
+          meta={t("accounts.devicesHint")}
+          onPress={() => router.push("/settings/devices")}
+        />
+        <Row
+          icon={UserRoundX}
+          tone="danger"
+          title={t("accounts.deleteAccount")}
+          onPress={() => router.push("/settings/delete")}
+        />
+      </Section>
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label={t("accounts.signOut")}
+        busy={signOut.busy}
+        onPress={signOut.run}
+      />
+      <Text variant="meta" tone="muted" className="text-center">
+        {t("accounts.version", { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}
