@@ -12,20 +12,17 @@ const ofRecord = eq(outbox.id, records.id);
 /** Lookups start from the outbox, which is nearly always empty, never from `records`. */
 const isQueued = sql`${records.id} in (select id from ${outbox})`;
 
-const rejectedIds = sql`(select id from ${outbox} where problem is not null)`;
-
 /** The records of a rejected vehicle wait with it. */
-const isSendable = and(
-  isNull(outbox.problem),
-  sql`coalesce(${records.vehicleId}, '') not in ${rejectedIds}`,
-);
+export const hasNoRejectedVehicle = sql`coalesce(${records.vehicleId}, '') not in (select id from ${outbox} where problem is not null)`;
+
+const isSendable = and(isNull(outbox.problem), hasNoRejectedVehicle);
 
 export async function countOutbox(db: Database) {
   const [counts] = await db
     .select({
       all: sql<number>`count(*)`,
       sendable: sql<number>`count(*) filter (where ${isSendable})`,
-      rejected: sql<number>`count(${outbox.problem})`,
+      rejected: sql<number>`count(${outbox.problem}) filter (where ${hasNoRejectedVehicle})`,
     })
     .from(outbox)
     .leftJoin(records, ofRecord);
@@ -70,7 +67,7 @@ async function queuedVersions(tx: Database, versions: Version[]) {
 }
 
 /** These wait for some vehicle to change, so they get another try whenever one does. */
-async function retryAfterVehicles(tx: Database, settled: Version[]) {
+export async function retryAfterVehicles(tx: Database, settled: Version[]) {
   if (!settled.some(({ entity }) => entity === "vehicle")) return;
   await tx
     .update(outbox)

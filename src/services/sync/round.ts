@@ -37,6 +37,9 @@ const CURSOR = "sync/cursor";
 // Under the megabyte that proxies allow by default, and quick enough on a poor signal.
 const BATCH_BYTES = 700_000;
 
+const latestStamp = (serverTime: string) =>
+  Date.parse(serverTime) + MAX_STAMP_LEAD_MS;
+
 /** A page and its cursor commit together, so a restart neither skips nor repeats. */
 async function storePage(
   { connection }: Peers,
@@ -44,10 +47,9 @@ async function storePage(
   since?: string,
 ) {
   const versions = page.changes.map(versionOfChange);
-  const latest = Date.parse(page.serverTime) + MAX_STAMP_LEAD_MS;
   const changed = await connection.transaction(async (tx) => {
     if (page.reset) await queueEverything(tx);
-    const capped = await capStamps(tx, latest);
+    const capped = await capStamps(tx, latestStamp(page.serverTime));
     const pulled = await applyPulled(tx, versions);
     if (page.cursor !== since) await putCache(tx, CURSOR, page.cursor);
     return [...new Set([...capped, ...pulled])];
@@ -55,7 +57,8 @@ async function storePage(
   announceChanges(changed, "sync");
 }
 
-async function pull(peers: Peers): Promise<string> {
+/** Gives the last page. */
+async function pull(peers: Peers): Promise<PullPage> {
   async function fetchPage(since?: string) {
     const page = await (since
       ? peers.call(pullChanges, { query: { since } })
@@ -71,7 +74,7 @@ async function pull(peers: Peers): Promise<string> {
     const page = await fetchPage(since);
     await storePage(peers, page, since);
     since = page.cursor;
-    if (!page.more) return since;
+    if (!page.more) return page;
     total = Math.max(total, page.remaining);
     peers.onProgress?.(1 - page.remaining / total);
   }
@@ -90,12 +93,16 @@ function verdictOf(sent: Version, result: PushResult | undefined): Verdict {
 }
 
 /** Sends all that is queued. Says whether the server may now hold something that we lack. */
-async function push(peers: Peers, cursor: string): Promise<boolean> {
+async function push(peers: Peers, pulled: PullPage): Promise<boolean> {
   const { transaction } = peers.connection;
   const limits = { rows: MAX_PUSH_CHANGES, bytes: BATCH_BYTES };
-  let since: string | undefined = cursor;
+  let since: string | undefined = pulled.cursor;
+  let { serverTime } = pulled;
   for (;;) {
-    const batch = await transaction((tx) => nextBatch(tx, limits));
+    const batch = await transaction(async (tx) => {
+      await capStamps(tx, latestStamp(serverTime));
+      return nextBatch(tx, limits);
+    });
     if (batch.length === 0) return since === undefined;
     const changes = batch.map((version) => JSON.parse(changeText(version)));
     let verdicts: Verdict[];
@@ -104,6 +111,7 @@ async function push(peers: Peers, cursor: string): Promise<boolean> {
       const answer = await peers.call(pushChanges, { body });
       verdicts = batch.map((sent, at) => verdictOf(sent, answer.results[at]));
       since = answer.cursor;
+      serverTime = answer.serverTime;
     } catch (error) {
       // The request itself was refused. Halving finds the row to blame, and frees the rest.
       if (!isProblem(error) || ![400, 413].includes(error.status)) throw error;
@@ -116,6 +124,12 @@ async function push(peers: Peers, cursor: string): Promise<boolean> {
       await settle(tx, verdicts);
       if (reached) await putCache(tx, CURSOR, reached);
     });
+    // No table changed, but what needs attention has.
+    const refused = verdicts.filter(({ outcome }) => isProblem(outcome));
+    announceChanges(
+      [...new Set(refused.map(({ sent }) => sent.entity))],
+      "sync",
+    );
   }
 }
 
@@ -125,8 +139,8 @@ async function push(peers: Peers, cursor: string): Promise<boolean> {
  */
 export async function syncRound(peers: Peers): Promise<void> {
   for (let behind = true; behind;) {
-    const cursor = await pull(peers);
+    const pulled = await pull(peers);
     peers.onProgress?.(1);
-    behind = await push(peers, cursor);
+    behind = await push(peers, pulled);
   }
 }
