@@ -47,14 +47,13 @@ export function claimRefusal(
   return own.hasClaim ? "claimedAnother" : undefined;
 }
 
-/** One who joined before claiming keeps what they gave, and the longer of the two validities. */
+/** The roster's details win, so that importing it again changes nothing. So does the longer validity. */
 export function afterClaim({ entry, own }: ClaimSnapshot): Holding {
   const joined = own.status === "active";
   return {
     ...entry,
-    name: joined ? own.name : entry.name,
-    phone: own.phone ?? entry.phone,
-    plate: own.plate ?? entry.plate,
+    phone: entry.phone ?? own.phone,
+    plate: entry.plate ?? own.plate,
     validUntil:
       joined && isShorter(entry.validUntil, own.validUntil)
         ? own.validUntil

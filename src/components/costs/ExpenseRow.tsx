@@ -7,7 +7,6 @@ import { currentLanguage } from "@/src/i18n";
 import { formatDate, formatIdr } from "@/src/lib/format";
 import { CATEGORY_ICONS } from "@/src/registry/expenseCategories";
 import { Row } from "../ui/Row";
-import { Text } from "../ui/Text";
 
 export const ExpenseRow = memo(function ExpenseRow({
   expense: { id, serviceId, category, date, note, items, amountIdr },
@@ -27,11 +26,7 @@ export const ExpenseRow = memo(function ExpenseRow({
       icon={CATEGORY_ICONS[category]}
       title={t(`costs.categories.${category}`)}
       meta={[formatDate(date), plate, about].filter(Boolean).join(" · ")}
-      trailing={
-        <Text figure variant="label">
-          {formatIdr(amountIdr)}
-        </Text>
-      }
+      trailing={formatIdr(amountIdr)}
       onPress={() =>
         router.push(serviceId ? `/service/${serviceId}` : `/expense/${id}`)
       }

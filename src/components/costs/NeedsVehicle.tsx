@@ -1,13 +1,13 @@
 import { router } from "expo-router";
-import Bike from "lucide-react-native/icons/motorbike";
 import { useTranslation } from "react-i18next";
+import { VEHICLE_ICONS } from "../garage/icons";
 import { EmptyState } from "../ui/States";
 
 export function NeedsVehicle({ title }: { title?: string }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={Bike}
+      icon={VEHICLE_ICONS.motorcycle}
       title={title ?? t("costs.needsVehicle")}
       hint={t("costs.needsVehicleHint")}
       action={{

@@ -141,3 +141,12 @@ export const listBudgets = (vehicleId: string | null, month: string) =>
     .groupBy(budgets.id)
     .orderBy(budgets.vehicleId, budgets.category);
 export type ListedBudget = Awaited<ReturnType<typeof listBudgets>>[number];
+
+export async function readBudget(id: string) {
+  const [row] = await database()
+    .select()
+    .from(budgets)
+    .where(eq(budgets.id, id));
+  return row ?? null;
+}
+export type Budget = typeof budgets.$inferSelect;

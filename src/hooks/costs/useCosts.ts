@@ -2,6 +2,8 @@ import type { MonthRange } from "@/core/costs/months";
 import {
   listBudgets,
   listExpenses,
+  readBudget,
+  readExpense,
   readExtent,
   readSummary,
   type ListedExpense,
@@ -48,3 +50,9 @@ export const useExpenseExtent = (vehicleId: string | null) =>
   useLocalQuery(["expenseExtent", vehicleId], SPENDING, () =>
     readExtent(vehicleId),
   );
+
+export const useExpense = (id: string) =>
+  useLocalQuery(["expense", id], SPENDING, () => readExpense(id));
+
+export const useBudget = (id: string) =>
+  useLocalQuery(["budget", id], ["budget", "vehicle"], () => readBudget(id));
