@@ -5,6 +5,7 @@ import { api } from "@/src/services/api/client";
 import { asOfToday } from "@/src/services/communities/mine";
 import { renderScreen } from "@/src/testing/renderScreen";
 import { ActionSheet } from "./admin/ActionSheet";
+import { ApplicationScreen } from "./ApplicationScreen";
 import { InviteScreen } from "./InviteScreen";
 import { Standing } from "./Standing";
 
@@ -16,6 +17,16 @@ jest.mock("@/src/platform/random", () => {
   let count = 0;
   return { newId: () => `id-${++count}` };
 });
+jest.mock("@/src/services/media/uploads", () => ({
+  uploadNow: async () => {},
+}));
+jest.mock("@/src/hooks/garage/useVehicles", () => ({
+  useVehicles: () => ({
+    data: [
+      { make: "Honda", model: "Vario 125", plate: "B1234XYZ", vin: "MH1JM1" },
+    ],
+  }),
+}));
 
 const membership = {
   id: "budi",
@@ -84,4 +95,24 @@ test("the invite draws its link and QR code", async () => {
   renderScreen(<InviteScreen community={community} />);
   expect(await screen.findByText(url)).toBeTruthy();
   expect(screen.getByLabelText("QR code of the invite link")).toBeTruthy();
+});
+
+test("an application takes only the plate and the model from the garage", async () => {
+  api.mockReset().mockRejectedValue(new Problem("unreachable"));
+  renderScreen(
+    <ApplicationScreen community={{ ...community, membership: null }} />,
+  );
+  fireEvent.changeText(screen.getByLabelText("Name on your card"), "Budi");
+  fireEvent.press(screen.getByRole("radio", { name: "Vario 125 · B1234XYZ" }));
+  fireEvent.press(screen.getByRole("button", { name: "Send request" }));
+  await screen.findByText("No connection to the server.");
+  expect(api.mock.calls[0][1].body).toEqual({
+    name: "Budi",
+    plate: "B1234XYZ",
+    vehicle: "Honda Vario 125",
+    phone: "",
+    photoUrl: null,
+    acceptsRules: false,
+    answers: [],
+  });
 });
