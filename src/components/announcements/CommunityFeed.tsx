@@ -135,6 +135,7 @@ export function CommunityFeed({
           {header}
           {isAdmin && (
             <Button
+              variant="secondary"
               icon={Plus}
               label={t("announcements.newPost")}
               onPress={() => router.push(`/community/${communityId}/compose`)}

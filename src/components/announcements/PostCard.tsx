@@ -29,11 +29,18 @@ function ActivityLines({ post: { eventAt, timeZone, place } }: PostProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="meta">
-        {eventAt
-          ? `${formatEventDay({ eventAt, timeZone }, "ddd, D MMM YYYY")} · ${formatEventClock({ eventAt, timeZone })}`
-          : t("announcements.undated")}
-      </Text>
+      {eventAt ? (
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="meta">
+            {formatEventDay({ eventAt, timeZone }, "ddd, D MMM YYYY")}
+          </Text>
+          <Text variant="meta" tone="ink" className="shrink">
+            {formatEventClock({ eventAt, timeZone })}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="meta">{t("announcements.undated")}</Text>
+      )}
       {place ? (
         <Text variant="meta" numberOfLines={1}>
           {place}

@@ -1,13 +1,14 @@
+import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import FileClock from "lucide-react-native/icons/file-clock";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Send from "lucide-react-native/icons/send";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { postPath } from "@/core/announcements/links";
 import type { Announcement } from "@/core/announcements/schemas";
-import { isAdmin } from "@/core/communities/status";
 import { ZONES } from "@/core/dates";
-import { Problem } from "@/core/problems";
+import { WithCommunity } from "@/src/components/community/WithCommunity";
 import { FormPhoto } from "@/src/components/media/PhotoField";
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
@@ -19,14 +20,12 @@ import {
   FormToggle,
 } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
-import { ErrorState, LoadingState } from "@/src/components/ui/States";
+import { Loaded } from "@/src/components/ui/States";
 import {
   usePostForm,
   useSavedDraft,
   type PostFormOptions,
 } from "@/src/hooks/announcements/usePostForm";
-import { useCommunity } from "@/src/hooks/communities/useCommunity";
-import { goBack } from "@/src/lib/navigation";
 import { confirm } from "@/store/feedback";
 
 function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
@@ -140,35 +139,32 @@ function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
 /** The Announcement Form, for a new post or for `post`. */
 export function PostForm(props: { communityId: string; post?: Announcement }) {
   const { t } = useTranslation();
-  const community = useCommunity(props.communityId);
   const draft = useSavedDraft(props.communityId, props.post?.id);
   const title = t(`announcements.${props.post ? "editPost" : "newPost"}`);
-  const allowed = isAdmin(community.data?.membership);
-
-  if (community.data && allowed && draft.data !== undefined) {
-    return (
-      <Fields
-        {...props}
-        title={title}
-        subtitle={community.data.name}
-        timeZone={community.data.timeZone}
-        saved={draft.data}
-        onSent={goBack}
-      />
-    );
-  }
-  const error = community.data
-    ? allowed
-      ? draft.error
-      : new Problem("adminsOnly")
-    : community.error;
   return (
-    <Screen title={title}>
-      {error ? (
-        <ErrorState error={error} onRetry={community.refetch} />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <WithCommunity adminsOnly title={title}>
+      {({ name, timeZone }) =>
+        draft.data === undefined ? (
+          <Screen title={title} subtitle={name}>
+            <Loaded query={draft}>{() => null}</Loaded>
+          </Screen>
+        ) : (
+          <Fields
+            {...props}
+            title={title}
+            subtitle={name}
+            timeZone={timeZone}
+            saved={draft.data}
+            onSent={() =>
+              router.dismissTo(
+                props.post
+                  ? postPath(props.post)
+                  : `/community/${props.communityId}`,
+              )
+            }
+          />
+        )
+      }
+    </WithCommunity>
   );
 }

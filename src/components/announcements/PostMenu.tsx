@@ -70,6 +70,7 @@ export function PostMenu({ post }: PostProps) {
         <Row
           icon={pinned ? PinOff : Pin}
           title={t(`announcements.${pinned ? "unpin" : "pin"}`)}
+          trailing={false}
           onPress={choose(() => flag.run({ pinned: !pinned }))}
         />
         {post.kind === "activity" && (
@@ -78,6 +79,7 @@ export function PostMenu({ post }: PostProps) {
             title={t(
               `announcements.${cancelled ? "reinstate" : "cancelActivity"}`,
             )}
+            trailing={false}
             onPress={choose(
               () => flag.run({ cancelled: !cancelled }),
               cancelled ? undefined : "cancel",
@@ -88,6 +90,7 @@ export function PostMenu({ post }: PostProps) {
           icon={Trash2}
           tone="danger"
           title={t("common.delete")}
+          trailing={false}
           onPress={choose(remove.run, "delete")}
         />
       </Sheet>
