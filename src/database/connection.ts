@@ -1,4 +1,8 @@
-import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import {
+  drizzle,
+  RemotePreparedQuery,
+  type SqliteRemoteDatabase,
+} from "drizzle-orm/sqlite-proxy";
 import { Problem } from "@/core/problems";
 import type { SqliteDriver } from "@/src/platform/sqlite";
 
@@ -31,16 +35,19 @@ export interface Connection {
 // SQLite's and a browser's ways to say it.
 const DISK_FULL = /disk is full|quota|no space/i;
 
-/** Drizzle wraps a driver's error in one that quotes the values, which are people's records. */
-function unwrap(error: unknown): unknown {
-  const cause =
-    error instanceof Error && "query" in error ? error.cause : error;
-  return cause instanceof Error &&
-    !(cause instanceof Problem) &&
-    DISK_FULL.test(cause.message)
-    ? new Problem("deviceDiskFull", {}, { cause })
-    : cause;
-}
+const named = (error: unknown): unknown =>
+  error instanceof Error &&
+  !(error instanceof Problem) &&
+  DISK_FULL.test(error.message)
+    ? new Problem("deviceDiskFull", {}, { cause: error })
+    : error;
+
+// Drizzle would wrap every failure in an error that hides its cause and quotes the values,
+// which are people's records. It has no setting for that, and its query cache is unused.
+Object.assign(RemotePreparedQuery.prototype, {
+  queryWithCache: (_sql: string, _params: unknown[], run: () => unknown) =>
+    run(),
+});
 
 const over = (query: SqliteDriver["query"]): Database =>
   drizzle(async (sql, params, method) => {
@@ -72,7 +79,7 @@ export async function connect(
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     if (closed) return Promise.reject(new Error("The database is closed."));
     const result = last.then(task).catch((error: unknown) => {
-      throw unwrap(error);
+      throw named(error);
     });
     last = result.catch(() => {});
     return result;

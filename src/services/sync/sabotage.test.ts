@@ -1,0 +1,45 @@
+import { AssertionError } from "node:assert";
+import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
+import * as versions from "@/core/sync/versions";
+import { createTestServer } from "@/server/testing/server";
+import * as outbox from "@/src/database/outbox";
+import { runHistory } from "./testing/history";
+
+const SABOTAGE = {
+  "acknowledging by version": () => {
+    const { settle } = outbox;
+    vi.spyOn(outbox, "settle").mockImplementation(async (tx, verdicts) => {
+      await settle(tx, verdicts);
+      const applied = verdicts.filter(({ outcome }) => outcome === "applied");
+      await outbox.dequeue(
+        tx,
+        applied.map(({ sent }) => sent),
+      );
+    });
+  },
+  "stamping after the previous version": () =>
+    vi.spyOn(versions, "nextStamp").mockImplementation((now) => now),
+  "letting the last write win": () =>
+    vi.spyOn(versions, "supersedes").mockReturnValue(true),
+  "capping future stamps": () =>
+    vi.spyOn(outbox, "capStamps").mockResolvedValue([]),
+  "uploading again after a restore": () =>
+    vi.spyOn(outbox, "queueEverything").mockResolvedValue(),
+};
+
+let server;
+beforeAll(async () => void (server = await createTestServer()));
+afterAll(() => server.close());
+afterEach(() => vi.restoreAllMocks());
+
+async function runHistories() {
+  for (let seed = 1; seed <= 200; seed++) await runHistory(server, seed);
+}
+
+test.for(Object.keys(SABOTAGE))(
+  "the simulation fails without %s",
+  async (name) => {
+    SABOTAGE[name]();
+    await expect(runHistories()).rejects.toBeInstanceOf(AssertionError);
+  },
+);
