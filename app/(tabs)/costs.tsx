@@ -20,7 +20,7 @@ import { Button } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";
 import { Screen } from "@/src/components/ui/Screen";
 import { Section } from "@/src/components/ui/Section";
-import { EmptyState, Loaded } from "@/src/components/ui/States";
+import { EmptyState, ErrorState } from "@/src/components/ui/States";
 import { useCostsOverview, useExpenses } from "@/src/hooks/costs/useCosts";
 import { useVehicles } from "@/src/hooks/garage/useVehicles";
 import { useToday } from "@/src/hooks/useToday";
@@ -61,6 +61,7 @@ export default function Costs() {
       </Screen>
     );
 
+  const { data } = overview;
   const header = (
     <>
       {several && (
@@ -76,28 +77,29 @@ export default function Costs() {
         range={range}
         onChange={show}
       />
-      <Loaded query={overview}>
-        {(data) => (
-          <>
-            <Total
-              summary={data}
-              onStep={(direction) => show(stepRange(range, direction))}
-            />
-            <MonthChart months={data.byMonth} />
-            <CategoryChart
-              byCategory={data.byCategory}
-              totalIdr={data.totalIdr}
-            />
-            <Budgets
-              month={data.month}
-              vehicleId={vehicleId}
-              budgets={data.budgets}
-              plateOf={plateOf}
-            />
-            {data.count > 0 && <Section title={t("costs.expenses")} />}
-          </>
-        )}
-      </Loaded>
+      {data && (
+        <>
+          <Total
+            summary={data}
+            onStep={(direction) => show(stepRange(range, direction))}
+          />
+          <MonthChart months={data.byMonth} />
+          <CategoryChart
+            byCategory={data.byCategory}
+            totalIdr={data.totalIdr}
+          />
+          <Budgets
+            month={data.month}
+            vehicleId={vehicleId}
+            budgets={data.budgets}
+            plateOf={plateOf}
+          />
+          {data.count > 0 && <Section title={t("costs.expenses")} />}
+        </>
+      )}
+      {overview.error && (
+        <ErrorState error={overview.error} onRetry={overview.refetch} />
+      )}
     </>
   );
 
