@@ -104,5 +104,25 @@ export function reminderOf(
   };
 }
 
-export const mostUrgentFirst = (a: Reminder, b: Reminder): number =>
-  STATUSES.indexOf(b.status) - STATUSES.indexOf(a.status) || b.used - a.used;
+/** One vehicle's reminders out of everyone's rules, the most urgent first. */
+export const remindersOf = (
+  vehicle: { id: string; currentOdometer: number; usage: Usage | null },
+  rules: readonly (Rule & { lastService: Reading | null })[],
+  today: string,
+  leadDays: number,
+): Reminder[] =>
+  rules
+    .filter(({ vehicleId }) => vehicleId === vehicle.id)
+    .map((rule) =>
+      reminderOf(rule, rule.lastService, {
+        today,
+        leadDays,
+        currentKm: vehicle.currentOdometer,
+        usage: vehicle.usage,
+      }),
+    )
+    .sort(
+      (a, b) =>
+        STATUSES.indexOf(b.status) - STATUSES.indexOf(a.status) ||
+        b.used - a.used,
+    );

@@ -1,24 +1,24 @@
-import type { PresetId } from "@/core/garage/components";
+import { presetOf, type PresetId } from "@/core/garage/components";
 import type { RecordOf, ServiceItem } from "@/core/records";
 
 export interface Suggestion {
   preset: PresetId;
   action: ServiceItem["action"];
-  km: number | null;
-  months: number | null;
+  intervalKm: number | null;
+  intervalMonths: number | null;
 }
 
 const every =
   (action: Suggestion["action"]) =>
   (
     preset: PresetId,
-    km: number | null,
-    months: number | null = null,
+    intervalKm: number | null,
+    intervalMonths: number | null = null,
   ): Suggestion => ({
     preset,
     action,
-    km,
-    months,
+    intervalKm,
+    intervalMonths,
   });
 const replace = every("replace");
 const service = every("service");
@@ -85,3 +85,9 @@ export function suggestionsFor(
     fuel === "electric" ? "electricMotorcycle" : geared ? "geared" : "scooter"
   ];
 }
+
+export const suggestionOf = (
+  suggestions: readonly Suggestion[],
+  component: string,
+): Suggestion | undefined =>
+  suggestions.find(({ preset }) => preset === presetOf(component));

@@ -1,7 +1,6 @@
-import { and, desc, eq, gte, ne, sql } from "drizzle-orm";
-import type { Reading } from "@/core/garage/odometer";
+import { and, desc, eq, gte, sql } from "drizzle-orm";
 import { database } from "../../client";
-import { odometerReadings, serviceItems, services } from "../../schema";
+import { odometerReadings, services } from "../../schema";
 
 export type ReadingRow = typeof odometerReadings.$inferSelect;
 export type ServiceRow = typeof services.$inferSelect;
@@ -83,21 +82,4 @@ export async function dateOfReaching(
     .orderBy(odometerReadings.km)
     .limit(1);
   return reading?.date;
-}
-
-/** The newest service of each component, by its key. Inspections do not count. */
-export async function readLastServices(
-  vehicleId: string,
-): Promise<Record<string, Reading>> {
-  const { componentKey, date, odometer, action } = serviceItems;
-  const rows = await database()
-    .select({
-      key: componentKey,
-      date: sql<string>`max(${date})`,
-      km: sql<number>`max(${odometer})`,
-    })
-    .from(serviceItems)
-    .where(and(eq(serviceItems.vehicleId, vehicleId), ne(action, "inspect")))
-    .groupBy(componentKey);
-  return Object.fromEntries(rows.map(({ key, ...reading }) => [key, reading]));
 }

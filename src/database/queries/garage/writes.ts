@@ -1,4 +1,5 @@
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, max, ne } from "drizzle-orm";
+import { componentKey } from "@/core/garage/components";
 import {
   DOCUMENTS,
   dateAfterPaying,
@@ -7,8 +8,9 @@ import {
 import { Problem } from "@/core/problems";
 import { normalisePlate, type RecordInput } from "@/core/records";
 import { ruleId, SETTINGS_ID } from "@/core/sync/ids";
+import type { Database } from "../../client";
 import { readRecord, writeRecords, type Write } from "../../records";
-import { vehicles } from "../../schema";
+import { odometerReadings, serviceItems, vehicles } from "../../schema";
 import { readSettings, type Settings } from "../settings";
 import { checkOdometer } from "./odometerCheck";
 
@@ -26,7 +28,7 @@ export const saveVehicle = (
       .select({ id: vehicles.id })
       .from(vehicles)
       .where(and(eq(vehicles.plate, plate), ne(vehicles.id, vehicle.id)));
-    if (twin) throw new Problem("plateTaken", { plate, field: "plate" });
+    if (twin) throw new Problem("plateTaken", { plate });
     const writes: Write[] = [{ entity: "vehicle", row: vehicle }];
     if (firstReading)
       writes.push({
@@ -92,14 +94,45 @@ export const saveService = (
     return writes;
   });
 
+/** With no service to count from, what is missing of the baseline is taken as now. */
+async function withBaseline(
+  tx: Database,
+  rule: RuleInput,
+  today: string,
+): Promise<RuleInput> {
+  const [done] = await tx
+    .select({ date: serviceItems.date })
+    .from(serviceItems)
+    .where(
+      and(
+        eq(serviceItems.vehicleId, rule.vehicleId),
+        eq(serviceItems.componentKey, componentKey(rule.component)),
+        rule.inspection ? undefined : ne(serviceItems.action, "inspect"),
+      ),
+    )
+    .limit(1);
+  if (done) return rule;
+  const [odometer] = await tx
+    .select({ km: max(odometerReadings.km) })
+    .from(odometerReadings)
+    .where(eq(odometerReadings.vehicleId, rule.vehicleId));
+  return {
+    ...rule,
+    lastDoneDate: rule.lastDoneDate ?? (rule.intervalMonths ? today : null),
+    lastDoneKm:
+      rule.lastDoneKm ?? (rule.intervalKm ? (odometer?.km ?? 0) : null),
+  };
+}
+
 /** A rule's id comes from its component, so renaming one replaces `editedId`. */
-export const saveRule = (rule: RuleInput, editedId?: string) =>
+export const saveRule = (rule: RuleInput, today: string, editedId?: string) =>
   writeRecords(async (tx) => {
     const id = ruleId(rule.vehicleId, rule.component);
-    const writes: Write[] = [{ entity: "reminderRule", row: { ...rule, id } }];
+    const row = { ...(await withBaseline(tx, rule, today)), id };
+    const writes: Write[] = [{ entity: "reminderRule", row }];
     if (id === editedId) return writes;
     if (await readRecord("reminderRule", id, tx))
-      throw new Problem("ruleExists", { field: "component" });
+      throw new Problem("ruleExists");
     if (editedId) writes.push({ entity: "reminderRule", deleteId: editedId });
     return writes;
   });

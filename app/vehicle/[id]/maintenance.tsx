@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { vehicleName } from "@/core/garage/vehicle";
+import { WithVehicle } from "@/src/components/garage/Found";
+import { ReminderCard } from "@/src/components/garage/maintenance/ReminderCard";
+import { Suggestions } from "@/src/components/garage/maintenance/Suggestions";
+import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
+import { dotted } from "@/src/components/garage/words";
+import { Button } from "@/src/components/ui/Button";
+import { Row } from "@/src/components/ui/Row";
+import { Screen } from "@/src/components/ui/Screen";
+import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
+import { useDistance } from "@/src/hooks/garage/useSettings";
+import { useToday } from "@/src/hooks/useToday";
+
+function MaintenanceSummary({ vehicle }: { vehicle: GarageVehicle }) {
+  const { t } = useTranslation();
+  const distance = useDistance();
+  const today = useToday();
+  return (
+    <Screen
+      title={t("garage.maintenance")}
+      subtitle={dotted(
+        distance.format(vehicle.currentOdometer),
+        vehicleName(vehicle),
+      )}
+      actions={
+        <Button
+          shape="pill"
+          icon={Plus}
+          label={t("common.add")}
+          onPress={() => router.push(`/vehicle/${vehicle.id}/reminder`)}
+        />
+      }
+    >
+      {vehicle.status ? (
+        <View className="gap-2.5">
+          {vehicle.reminders.map((reminder) => (
+            <ReminderCard
+              key={reminder.rule.id}
+              reminder={reminder}
+              distance={distance}
+              today={today}
+            />
+          ))}
+          <NotificationPrompt always />
+        </View>
+      ) : (
+        <Row
+          icon={BellRing}
+          title={t("garage.status.notSet")}
+          meta={t("garage.summary.emptyHint")}
+        />
+      )}
+      <Suggestions vehicle={vehicle} />
+    </Screen>
+  );
+}
+
+export default function MaintenanceScreen() {
+  const { t } = useTranslation();
+  return (
+    <WithVehicle title={t("garage.maintenance")}>
+      {(vehicle) => <MaintenanceSummary vehicle={vehicle} />}
+    </WithVehicle>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from "expo-router";
+import Gauge from "lucide-react-native/icons/gauge";
+import Route from "lucide-react-native/icons/route";
+import Wrench from "lucide-react-native/icons/wrench";
+import { useTranslation } from "react-i18next";
+import { vehicleName } from "@/core/garage/vehicle";
+import { NewReading } from "@/src/components/garage/forms/ReadingForms";
+import { WithVehicle } from "@/src/components/garage/Found";
+import { ReminderProgress } from "@/src/components/garage/ReminderProgress";
+import { dotted } from "@/src/components/garage/words";
+import { Card } from "@/src/components/ui/Card";
+import { List } from "@/src/components/ui/List";
+import { Row } from "@/src/components/ui/Row";
+import { Screen } from "@/src/components/ui/Screen";
+import { Section } from "@/src/components/ui/Section";
+import { EmptyState } from "@/src/components/ui/States";
+import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
+import { useReadings, type ReadingRow } from "@/src/hooks/garage/useHistory";
+import { useDistance } from "@/src/hooks/garage/useSettings";
+import { formatDate } from "@/src/lib/format";
+
+const ICONS = { manual: Gauge, service: Wrench, trip: Route };
+
+/** A service's or a trip's reading is changed through that record, whose id it has. */
+const pathOf = ({ id, source, vehicleId }: ReadingRow) =>
+  source === "manual"
+    ? `/vehicle/${vehicleId}/reading/${id}`
+    : `/${source}/${id}`;
+
+function OdometerLog({ vehicle }: { vehicle: GarageVehicle }) {
+  const { t } = useTranslation();
+  const distance = useDistance();
+  const readings = useReadings(vehicle.id);
+  const [next] = vehicle.reminders;
+  return (
+    <Screen
+      layout="fill"
+      title={t("garage.log.title")}
+      subtitle={vehicleName(vehicle)}
+    >
+      <List
+        {...readings}
+        header={
+          <>
+            <NewReading vehicle={vehicle} />
+            {next && (
+              <Card
+                onPress={() =>
+                  router.push(`/vehicle/${vehicle.id}/maintenance`)
+                }
+              >
+                <ReminderProgress reminder={next} distance={distance} />
+              </Card>
+            )}
+            <Section title={t("garage.log.readings")} />
+          </>
+        }
+        keyOf={({ id }) => id}
+        renderItem={(reading) => (
+          <Row
+            icon={ICONS[reading.source]}
+            title={distance.format(reading.km)}
+            meta={dotted(
+              formatDate(reading.date),
+              t(`garage.source.${reading.source}`),
+            )}
+            onPress={() => router.push(pathOf(reading))}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Gauge}
+            title={t("garage.log.empty")}
+            hint={t("garage.log.emptyHint")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function OdometerScreen() {
+  const { t } = useTranslation();
+  return (
+    <WithVehicle title={t("garage.log.title")}>
+      {(vehicle) => <OdometerLog vehicle={vehicle} />}
+    </WithVehicle>
+  );
+}

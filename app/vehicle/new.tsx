@@ -1,0 +1,5 @@
+import { VehicleForm } from "@/src/components/garage/forms/VehicleForm";
+
+export default function NewVehicleScreen() {
+  return <VehicleForm />;
+}

@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import Wrench from "lucide-react-native/icons/wrench";
+import { Row } from "@/src/components/ui/Row";
+import type { ServiceRow as Service } from "@/src/hooks/garage/useHistory";
+import type { Distance } from "@/src/hooks/garage/useSettings";
+import { formatDate, formatIdr } from "@/src/lib/format";
+import { dotted, nameOf } from "./words";
+
+export const ServiceRow = ({
+  service,
+  distance,
+}: {
+  service: Service;
+  distance: Distance;
+}) => (
+  <Row
+    icon={Wrench}
+    title={service.items.map(({ component }) => nameOf(component)).join(", ")}
+    meta={dotted(
+      formatDate(service.date),
+      distance.format(service.odometer),
+      service.workshop,
+    )}
+    trailing={service.totalIdr > 0 ? formatIdr(service.totalIdr) : undefined}
+    onPress={() => router.push(`/service/${service.id}`)}
+  />
+);

@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import { vehicleName } from "@/core/garage/vehicle";
+import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
+import { FormDate } from "@/src/components/ui/Form";
+import { Screen } from "@/src/components/ui/Screen";
+import type { ReadingRow } from "@/src/hooks/garage/useHistory";
+import { useReadingForm } from "@/src/hooks/garage/useReadingForm";
+import { useDistance } from "@/src/hooks/garage/useSettings";
+import type { Vehicle } from "@/src/hooks/garage/useVehicles";
+import { DeleteButton } from "../DeleteButton";
+import { KmField } from "../NumberFields";
+
+export function NewReading({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useTranslation();
+  const { digits } = useDistance();
+  const { control, today, busy, save } = useReadingForm(vehicle);
+  return (
+    <Card>
+      <KmField
+        large
+        control={control}
+        name="km"
+        label={t("garage.log.new")}
+        placeholder={digits(vehicle.currentOdometer)}
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <FormDate
+        control={control}
+        name="date"
+        label={t("garage.field.date")}
+        max={today}
+      />
+      <Button label={t("garage.log.save")} busy={busy} onPress={save} />
+    </Card>
+  );
+}
+
+export function EditReading({
+  vehicle,
+  reading,
+}: {
+  vehicle: Vehicle;
+  reading: ReadingRow;
+}) {
+  const { t } = useTranslation();
+  const { control, today, leave, busy, save } = useReadingForm(
+    vehicle,
+    reading,
+  );
+  return (
+    <Screen
+      layout="form"
+      title={t("garage.log.edit")}
+      subtitle={vehicleName(vehicle)}
+      footer={<Button label={t("common.save")} busy={busy} onPress={save} />}
+    >
+      <KmField large control={control} name="km" label={t("garage.odometer")} />
+      <FormDate
+        control={control}
+        name="date"
+        label={t("garage.field.date")}
+        max={today}
+      />
+      <DeleteButton
+        entity="odometerReading"
+        id={reading.id}
+        onDeleted={leave}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMemo } from "react";
+import { documentsOf, type DocumentState } from "@/core/garage/documents";
+import {
+  remindersOf,
+  worstStatus,
+  type Reminder,
+  type Status,
+} from "@/core/garage/reminders";
+import { readRules } from "@/src/database/queries/garage/overview";
+import { useLocalQuery } from "../useLocalQuery";
+import { useToday } from "../useToday";
+import { useSettingsQuery } from "./useSettings";
+import { useVehicles, type Vehicle } from "./useVehicles";
+
+export interface GarageVehicle extends Vehicle {
+  documents: DocumentState[];
+  /** The most urgent first. */
+  reminders: Reminder[];
+  status: Status | null;
+}
+
+/** Every vehicle with what is due on it today. All garage screens share this one answer. */
+export function useGarage() {
+  const vehicles = useVehicles();
+  const rules = useLocalQuery(
+    ["rules"],
+    ["vehicle", "reminderRule", "service"],
+    readRules,
+  );
+  const settings = useSettingsQuery();
+  const today = useToday();
+
+  const data = useMemo(() => {
+    if (!rules.data || !settings.data) return undefined;
+    return vehicles.data?.map((vehicle): GarageVehicle => {
+      const reminders = remindersOf(
+        vehicle,
+        rules.data,
+        today,
+        settings.data.leadDays,
+      );
+      return {
+        ...vehicle,
+        documents: documentsOf(vehicle, today),
+        reminders,
+        status: worstStatus(reminders.map(({ status }) => status)),
+      };
+    });
+  }, [vehicles.data, rules.data, settings.data, today]);
+
+  const parts = [vehicles, rules, settings];
+  return {
+    data,
+    error: vehicles.error ?? rules.error ?? settings.error,
+    isStale: parts.some((part) => part.isStale),
+    dataUpdatedAt: 0,
+    refetch: () => parts.forEach((part) => void part.refetch()),
+  };
+}
