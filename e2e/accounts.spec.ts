@@ -143,7 +143,7 @@ test("a device that is signed out from another returns to Sign-in, and loses not
   await expect(field(phone.page, "E-mail")).toHaveValue(phone.email);
   await signIn(phone.page, server, phone.email);
   await expect(tab(phone.page, "Garage")).toBeVisible();
-  expect((await laptop.call(listDevices)).items[0]?.name).toMatch(/^Chrome · /);
+  expect((await laptop.call(listDevices)).items[1]?.name).toMatch(/^Chrome · /);
   await laptop.page.goto("/settings");
   await expect(choice(laptop.page, "Miles")).toBeChecked();
 });
@@ -186,7 +186,7 @@ test("a forgotten tab does not sign the device out with its old token", async ({
     page: forgotten,
     context,
     call,
-  } = await person({ path: "/settings" });
+  } = await person({ path: "/settings", serviceWorkers: "block" });
   await expect(button(forgotten, /^Ana/)).toBeVisible();
   const current = await context.newPage();
   /** Opens the device list with an access token that has run out. */
@@ -205,6 +205,7 @@ test("a forgotten tab does not sign the device out with its old token", async ({
   await refreshIn(current);
   await current.close();
 
+  await button(forgotten, "Retry").click();
   await refreshIn(forgotten);
   expect((await call(listDevices)).items).toHaveLength(1);
 });

@@ -90,7 +90,7 @@ export const deleteMe = route({
 export const listDevices = route({
   method: "GET",
   path: "/me/devices",
-  summary: "The signed-in devices, most recently used first",
+  summary: "The signed-in devices: this one, then the most recently used",
   response: pageOf(deviceSchema),
 });
 

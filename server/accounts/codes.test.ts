@@ -5,8 +5,8 @@ import {
   requestCode,
   verifyCode,
 } from "@/core/accounts/routes";
+import { DAY_MS, MINUTE_MS } from "@/core/dates";
 import { createTestServer } from "../testing/server";
-import { DAY, MINUTE } from "./durations";
 
 const server = await createTestServer({ RATE_LIMIT: "" });
 const terminal = vi.spyOn(console, "log").mockImplementation(() => {});
@@ -56,7 +56,7 @@ test("a code works once, for its own address, for ten minutes", async () => {
   const email = "once@example.com";
   const code = await ask(email);
   expect(await attempt("other@example.com", code)).toBe("wrongCode");
-  wait(9 * MINUTE);
+  wait(9 * MINUTE_MS);
   const both = await Promise.all([
     attempt(email, code),
     attempt(email, code, STRANGER),
@@ -64,7 +64,7 @@ test("a code works once, for its own address, for ten minutes", async () => {
   expect(both.sort()).toEqual(["signedIn", "wrongCode"]);
 
   const late = await ask(email);
-  wait(11 * MINUTE);
+  wait(11 * MINUTE_MS);
   expect(await attempt(email, late)).toBe("wrongCode");
 });
 
@@ -91,7 +91,7 @@ test("five wrong tries are all there are, sent at once or across resends", async
   );
   expect(answers.filter((answer) => answer === "wrongCode")).toHaveLength(5);
   expect(await attempt(email, await ask(email))).toBe("tooManyTries");
-  wait(11 * MINUTE);
+  wait(11 * MINUTE_MS);
   expect(await attempt(email, await ask(email))).toBe("signedIn");
 });
 
@@ -100,7 +100,7 @@ test("a stranger who keeps asking and guessing neither cancels the owner's code 
   let guesses = 0;
   let code;
   for (let round = 0; round < 16; round++) {
-    wait(11 * MINUTE);
+    wait(11 * MINUTE_MS);
     if (round === 0 || round === 15) code = await ask(email);
     for (let i = 0; i < 11; i++) {
       await post(requestCode, { email }, STRANGER);
@@ -119,7 +119,7 @@ test("guesses from many networks meet the address's daily cap", async () => {
   for (let i = 0; i < 105; i++)
     answers.push(await attempt(email, "000000", `203.0.113.${i}`));
   expect(answers.indexOf("tooManyTries")).toBe(100);
-  wait(DAY);
+  wait(DAY_MS);
   expect(await attempt(email, await ask(email))).toBe("signedIn");
 });
 

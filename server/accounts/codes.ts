@@ -1,11 +1,11 @@
 import { createHmac, randomInt } from "node:crypto";
 import { CODE_MINUTES } from "@/core/accounts/user";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import { loadSecret } from "../database/secrets";
 import type { Database } from "../database/types";
 import { addToCounter } from "./counters";
-import { DAY, HOUR, MINUTE } from "./durations";
 
 interface Limit {
   per: "addressAndNetwork" | "address" | "network";
@@ -15,16 +15,16 @@ interface Limit {
 
 // One network reaches only a fifth of an address's daily cap, so it cannot lock the owner out.
 const WRONG_TRIES: Limit[] = [
-  { per: "addressAndNetwork", max: 5, windowMs: 10 * MINUTE },
-  { per: "addressAndNetwork", max: 20, windowMs: DAY },
-  { per: "address", max: 100, windowMs: DAY },
+  { per: "addressAndNetwork", max: 5, windowMs: 10 * MINUTE_MS },
+  { per: "addressAndNetwork", max: 20, windowMs: DAY_MS },
+  { per: "address", max: 100, windowMs: DAY_MS },
 ];
 const REQUESTS: Limit[] = [
-  { per: "addressAndNetwork", max: 10, windowMs: 10 * MINUTE },
-  { per: "addressAndNetwork", max: 30, windowMs: DAY },
-  { per: "address", max: 150, windowMs: DAY },
+  { per: "addressAndNetwork", max: 10, windowMs: 10 * MINUTE_MS },
+  { per: "addressAndNetwork", max: 30, windowMs: DAY_MS },
+  { per: "address", max: 150, windowMs: DAY_MS },
   // Room for a whole meet on one Wi-Fi, resends included.
-  { per: "network", max: 2000, windowMs: HOUR },
+  { per: "network", max: 2000, windowMs: HOUR_MS },
 ];
 
 /** A resend replaces only its own network's code, so a stranger's request cancels nobody's. */
@@ -58,7 +58,7 @@ export async function createCodes({ db, now }: Context) {
       const counted = await addToCounter(trx, { key, windowMs }, amount, now());
       if (counted.count > max) {
         throw new Problem(refusal, {
-          minutes: Math.ceil((counted.resetsAt - now()) / MINUTE),
+          minutes: Math.ceil((counted.resetsAt - now()) / MINUTE_MS),
         });
       }
     }
@@ -69,7 +69,7 @@ export async function createCodes({ db, now }: Context) {
     const addressHash = keyedHash(applicant.email);
     const fresh = {
       codeHash: keyedHash(applicant.email, code),
-      expiresAt: now() + CODE_MINUTES * MINUTE,
+      expiresAt: now() + CODE_MINUTES * MINUTE_MS,
     };
     await db.transaction().execute(async (trx) => {
       await count(trx, "tooManyCodes", applicant, 1);

@@ -14,12 +14,12 @@ import {
   listSoleAdminships,
   membershipAction,
 } from "@/core/communities/routes";
+import { HOUR_MS } from "@/core/dates";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
 import { features, stage, titleOf } from "../testing/callers/table";
 import { signInCast } from "../testing/callers/world";
 import { createTestServer, type TestServer } from "../testing/server";
-import { HOUR } from "./durations";
 import { createAuthenticator } from "./testing/authenticator";
 
 // Sign-in codes go to the terminal.
@@ -158,7 +158,7 @@ test("after using every route, people who delete their accounts leave nothing in
     await person.call(deleteMe);
   }
   for (let run = 0; run < 2; run++) {
-    server.setTime(server.context.now() + HOUR);
+    server.setTime(server.context.now() + HOUR_MS);
     await server.runJobs();
   }
 

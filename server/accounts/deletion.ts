@@ -1,13 +1,13 @@
+import { MINUTE_MS } from "@/core/dates";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { deleteMedia } from "../media/holders";
 import type { BusMessage } from "../realtime/bus";
-import { MINUTE } from "./durations";
 import { endSessions } from "./sessions";
 import { AVATAR, lockUser } from "./users";
 
 /** Requests that were under way when the account closed have ended by then. */
-const ERASE_AFTER = 10 * MINUTE;
+const ERASE_AFTER = 10 * MINUTE_MS;
 
 /** Runs one hook of every feature in one transaction, and publishes their messages after it. */
 async function runHooks(

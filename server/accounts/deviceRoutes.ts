@@ -31,6 +31,7 @@ export function deviceRoutes(
       .select(["id", "deviceName", "createdAt", "lastSeenAt"])
       .where("userId", "=", caller.userId)
       .where("endedAt", "is", null)
+      .orderBy((eb) => eb("id", "=", caller.sessionId), "desc")
       .orderBy("lastSeenAt", "desc")
       .limit(MAX_LISTED)
       .execute();

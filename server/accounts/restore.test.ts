@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, expect, test } from "vitest";
 import { refreshSession, verifyCode } from "@/core/accounts/routes";
+import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { createTestServer } from "../testing/server";
 import { createCodes } from "./codes";
-import { DAY, HOUR } from "./durations";
 import { prepareRestoredAccounts } from "./restore";
 
 const server = await createTestServer();
@@ -30,7 +30,7 @@ test("a device whose token is newer than the backup stays signed in, and reuse i
 test("only an account that the backup lacked gets its id back", async () => {
   const kept = await server.signIn();
   const backedUpAt = now();
-  server.setTime(backedUpAt + DAY);
+  server.setTime(backedUpAt + DAY_MS);
   await prepareRestoredAccounts(db, now());
   const codes = await createCodes(server.context);
   async function getsBack(createdAt: number, id: string = randomUUID()) {
@@ -43,8 +43,8 @@ test("only an account that the backup lacked gets its id back", async () => {
     return user.id === id;
   }
 
-  expect(await getsBack(backedUpAt + HOUR)).toBe(true);
-  expect(await getsBack(backedUpAt + HOUR, kept.user.id)).toBe(false);
-  expect(await getsBack(backedUpAt - HOUR)).toBe(false);
-  expect(await getsBack(now() + HOUR)).toBe(false);
+  expect(await getsBack(backedUpAt + HOUR_MS)).toBe(true);
+  expect(await getsBack(backedUpAt + HOUR_MS, kept.user.id)).toBe(false);
+  expect(await getsBack(backedUpAt - HOUR_MS)).toBe(false);
+  expect(await getsBack(now() + HOUR_MS)).toBe(false);
 });

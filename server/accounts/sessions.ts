@@ -1,18 +1,18 @@
 import { randomUUID } from "node:crypto";
 
 import type { SignedIn, User } from "@/core/accounts/user";
+import { DAY_MS, MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
-import { DAY, MINUTE } from "./durations";
 import { hashToken, newToken } from "./tokens";
 import { lockUser, readUser } from "./users";
 
-const ACCESS_TOKEN_LIFE = 15 * MINUTE;
-export const SESSION_IDLE_LIFE = 365 * DAY;
+const ACCESS_TOKEN_LIFE = 15 * MINUTE_MS;
+export const SESSION_IDLE_LIFE = 365 * DAY_MS;
 /** Each retry of a refresh gets a successor of its own, and any of them may be the one that arrives. */
 const MAX_SUCCESSORS = 10;
 

@@ -4,7 +4,7 @@ import path from "node:path";
 import Fastify from "fastify";
 import { afterAll, describe, expect, test, vi } from "vitest";
 import { getMe, getServerInfo } from "@/core/accounts/routes";
-import { MINUTE } from "../accounts/durations";
+import { MINUTE_MS } from "@/core/dates";
 import { createTestServer } from "../testing/server";
 import { sendError } from "./errors";
 import { MAX_NESTING } from "./json";
@@ -26,7 +26,8 @@ afterAll(async () => {
   rmSync(webDir, { recursive: true });
 });
 
-const nextMinute = () => server.setTime(server.context.now() + MINUTE + 1000);
+const nextMinute = () =>
+  server.setTime(server.context.now() + MINUTE_MS + 1000);
 const times = (count, action) =>
   Promise.all(Array.from({ length: count }, (_, index) => action(index)));
 const passed = (responses) =>

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from "@/core/dates";
 import { addToCounter, type Count } from "../accounts/counters";
-import { MINUTE } from "../accounts/durations";
 import { hashToken } from "../accounts/tokens";
 import type { Context } from "../context";
 
@@ -28,11 +28,11 @@ export function createRateLimit({ config, db, now }: Context, limit: number) {
     return config.databaseUrl
       ? addToCounter(
           db,
-          { key: hashToken(key), windowMs: MINUTE },
+          { key: hashToken(key), windowMs: MINUTE_MS },
           share,
           now(),
         )
-      : { count: share, resetsAt: now() + MINUTE };
+      : { count: share, resetsAt: now() + MINUTE_MS };
   }
 
   async function refill(key: string, allowance: Allowance): Promise<void> {
@@ -43,13 +43,13 @@ export function createRateLimit({ config, db, now }: Context, limit: number) {
   }
 
   function open(key: string, time: number): Allowance {
-    if (time - sweptAt > MINUTE) {
+    if (time - sweptAt > MINUTE_MS) {
       sweptAt = time;
       for (const [other, { resetsAt }] of allowances) {
         if (resetsAt <= time) allowances.delete(other);
       }
     }
-    const allowance = { left: 0, last: false, resetsAt: time + MINUTE };
+    const allowance = { left: 0, last: false, resetsAt: time + MINUTE_MS };
     allowances.set(key, allowance);
     return allowance;
   }

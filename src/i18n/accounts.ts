@@ -1,7 +1,7 @@
 const en = {
   tagline: "Your vehicles, their upkeep and your clubs, in one place.",
   email: "E-mail",
-  emailHint: "New here? The same code starts your account.",
+  emailHint: "New here? Signing in creates your account.",
   sendCode: "Send code",
   code: "Code",
   codeTitle: "Enter your code",
@@ -46,7 +46,7 @@ const en = {
   passkeysHint: "Sign in with your fingerprint, face or screen lock",
   noPasskeys: "No passkeys yet",
   noPasskeysHint:
-    "With a passkey you sign in by fingerprint, face or screen lock, with no code to wait for.",
+    "Skip the code: sign in with your fingerprint, face or screen lock.",
   addPasskey: "Add a passkey",
   passkey: "Passkey",
   passkeyAdded: "Passkey added",
@@ -99,7 +99,7 @@ const en = {
 const id: typeof en = {
   tagline: "Kendaraan, perawatan, dan klub Anda di satu tempat.",
   email: "E-mail",
-  emailHint: "Baru di sini? Kode yang sama membuat akun Anda.",
+  emailHint: "Baru di sini? Akun dibuat saat Anda masuk.",
   sendCode: "Kirim kode",
   code: "Kode",
   codeTitle: "Masukkan kode Anda",

@@ -1,12 +1,12 @@
 import { isIP } from "node:net";
 import type { PasskeyAttempt } from "@/core/accounts/passkeys";
+import { MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Config } from "../../config";
 import type { Context } from "../../context";
-import { MINUTE } from "../durations";
 import { hashToken } from "../tokens";
 
-export const ATTEMPT_LIFE = 5 * MINUTE;
+export const ATTEMPT_LIFE = 5 * MINUTE_MS;
 
 /** Browsers offer passkeys only to a host name, on https or on localhost. */
 export function passkeyOrigin({ publicUrl }: Config): string | null {

@@ -9,8 +9,8 @@ import {
   showPasskeyPage,
   verifyPasskey,
 } from "@/core/accounts/passkeys";
+import { MINUTE_MS } from "@/core/dates";
 import { createTestServer } from "../../testing/server";
-import { MINUTE } from "../durations";
 import { createAuthenticator, pkce } from "../testing/authenticator";
 import { passkeyOrigin } from "./attempts";
 
@@ -61,7 +61,7 @@ test("an answer works once, for five minutes, and only with its verifier", async
   await expect(signInWith(answer)).rejects.toMatchObject(REFUSED);
 
   const late = await authenticator.get();
-  server.setTime(Date.now() + 6 * MINUTE);
+  server.setTime(Date.now() + 6 * MINUTE_MS);
   await expect(signInWith(late)).rejects.toMatchObject(REFUSED);
 });
 

@@ -4,7 +4,7 @@ import {
   randomBytes,
   sign,
 } from "node:crypto";
-import { encode } from "cborg";
+import { isoCBOR } from "@simplewebauthn/server/helpers";
 import {
   addPasskey,
   requestNewPasskey,
@@ -59,7 +59,7 @@ export function createAuthenticator(server: TestServer) {
       body: { codeChallenge },
     });
     const { x, y } = publicKey.export({ format: "jwk" });
-    const coseKey = new Map<number, unknown>([
+    const coseKey = new Map<number, number | Uint8Array>([
       [1, 2],
       [3, -7],
       [-1, 1],
@@ -71,11 +71,13 @@ export function createAuthenticator(server: TestServer) {
       Buffer.alloc(16),
       Buffer.of(0, rawId.length),
       rawId,
-      encode(coseKey),
+      isoCBOR.encode(coseKey),
     ]);
     const credential = credentialOf({
       clientDataJSON: clientData("webauthn.create", challenge),
-      attestationObject: encode({ fmt: "none", attStmt: {}, authData }),
+      attestationObject: isoCBOR.encode(
+        new Map(Object.entries({ fmt: "none", attStmt: new Map(), authData })),
+      ),
     });
     return { challenge, codeVerifier, credential };
   }

@@ -5,6 +5,7 @@ import {
   verifyCode,
 } from "@/core/accounts/routes";
 import { CODE_MINUTES } from "@/core/accounts/user";
+import { MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { RouteInput } from "@/core/route";
 import { currentLanguage } from "@/src/i18n";
@@ -17,7 +18,7 @@ import { api } from "../api/client";
 export async function sendCode(email: string): Promise<void> {
   await api(requestCode, { body: { email, language: currentLanguage() } });
   useSignIn.setState({
-    awaited: { email, until: Date.now() + CODE_MINUTES * 60_000 },
+    awaited: { email, until: Date.now() + CODE_MINUTES * MINUTE_MS },
   });
 }
 
