@@ -1,5 +1,7 @@
+import path from "node:path";
 import { rotateCardKey } from "../cards/keys";
 import type { Config } from "../config";
+import { backUp, moveToPostgres, restore } from "./backup";
 import { withExistingData } from "./data";
 import { serveUntilStopped } from "./serve";
 
@@ -15,6 +17,20 @@ export const commands: Record<string, Command> = {
   serve: {
     summary: "Serve the API and the web app (the default)",
     run: serveUntilStopped,
+  },
+  backup: {
+    argument: "FOLDER",
+    summary: "Copy the database, pictures and keys, also while serving",
+    run: (config, folder) => backUp(config, path.resolve(folder)),
+  },
+  restore: {
+    argument: "FOLDER",
+    summary: "Fill an empty server from a backup",
+    run: (config, folder) => restore(config, path.resolve(folder)),
+  },
+  "move-to-postgres": {
+    summary: "Copy the data in DATA_DIR to DATABASE_URL and the S3 store",
+    run: moveToPostgres,
   },
   "rotate-card-key": {
     summary: "Sign new cards with the next key; issued ones stay valid",

@@ -2,7 +2,8 @@ import { sql, type Kysely } from "kysely";
 import { MIGRATION_TABLES } from "./migrate";
 import type { Database } from "./types";
 
-const PAGE_ROWS = 200;
+// Few, since one row can be a trip of several megabytes.
+const PAGE_ROWS = 100;
 
 type Row = Record<string, unknown>;
 type AnyTables = Kysely<Record<string, Row>>;

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { isProblem } from "@/core/problems";
 import { onRecordsChanged } from "@/src/database/changes";
 import { clearSharedFiles } from "@/src/platform/share";
-import { onRealtime } from "../realtime/listeners";
+import { onSyncFinished } from "../sync/status";
 import { shelvesOf } from "./shelves";
 import { fetchVehiclePhotos, removeUnusedFiles, resendMissing } from "./upkeep";
 import { flush, retryRefused, stopRetrying } from "./uploads";
@@ -10,6 +10,7 @@ import { flush, retryRefused, stopRetrying } from "./uploads";
 export { countPending, flush } from "./uploads";
 
 const TIDY_AFTER_MS = 30_000;
+const UPKEEP_EVERY_MS = 30_000;
 
 /** Upkeep that a refusal or a lost signal cuts short is done at its next occasion. */
 const attempt = (work: () => Promise<void>) =>
@@ -20,20 +21,28 @@ const attempt = (work: () => Promise<void>) =>
 export function start(): () => void {
   const resume = (present: boolean) => present && void flush();
   const tidy = setTimeout(() => attempt(removeUnusedFiles), TIDY_AFTER_MS);
+  let upkeep: ReturnType<typeof setTimeout> | undefined;
+  let keptUpAt = 0;
+  function keepUp() {
+    upkeep = undefined;
+    keptUpAt = Date.now();
+    attempt(resendMissing);
+    attempt(fetchVehiclePhotos);
+  }
   const stops = [
     onlineManager.subscribe(resume),
     focusManager.subscribe(resume),
-    onRealtime(({ type }) => {
-      if (type !== "connected") return;
-      attempt(resendMissing);
-      attempt(fetchVehiclePhotos);
+    // Once records are on the server, it knows which of their photos it lacks.
+    onSyncFinished(() => {
+      const wait = Math.max(0, keptUpAt + UPKEEP_EVERY_MS - Date.now());
+      upkeep ??= setTimeout(keepUp, wait);
     }),
     onRecordsChanged((entities, origin) => {
       if (origin === "sync" && entities.includes("vehicle")) {
         attempt(fetchVehiclePhotos);
       }
     }),
-    () => clearTimeout(tidy),
+    () => [tidy, upkeep].forEach(clearTimeout),
     stopRetrying,
   ];
   // Room may have been made since they were refused.
