@@ -9,6 +9,7 @@ export const sessionServices: Service[] = [
   () => import("./media"),
   () => import("./realtime"),
   () => import("./cards"),
+  () => import("./communities"),
 ];
 
 /** Loads and starts the services. Returns the way to stop them. */

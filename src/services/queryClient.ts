@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { isProblem } from "@/core/problems";
 import type { Entity } from "@/core/records";
 import type { Route } from "@/core/route";
@@ -43,11 +43,16 @@ export const invalidatePaths = (...prefixes: string[]): Promise<void> =>
 export const localKey = (key: readonly unknown[]) => ["local", ...key] as const;
 
 /** Reads again the local queries that name one of these entities in `meta.reads`. */
-export function invalidateEntities(entities: Iterable<Entity>): void {
+export async function invalidateEntities(
+  entities: Iterable<Entity>,
+): Promise<void> {
   const changed = new Set(entities);
-  void queryClient.invalidateQueries({
+  const filters: QueryFilters = {
     predicate: ({ meta }) =>
       Array.isArray(meta?.reads) &&
       meta.reads.some((entity: Entity) => changed.has(entity)),
-  });
+  };
+  // A first read that is still under way would otherwise pass for the fresh one.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
