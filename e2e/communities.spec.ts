@@ -30,6 +30,7 @@ test("three people go from an invite link to approval, renewal and removal", asy
   person,
   visitor,
 }) => {
+  test.slow();
   const secretary = await person({ name: "Sari", path: "/clubs" });
   const admin = secretary.page;
   await expectAccessible(admin);

@@ -301,6 +301,7 @@ const en = {
     },
   },
   reminder: {
+    prompt: "Get a reminder before your membership ends.",
     title: "{{name}}: membership ends in {{days}} days",
     body: "It is valid until {{date}}. Tap to ask for a renewal.",
   },
@@ -616,6 +617,7 @@ const id: typeof en = {
     },
   },
   reminder: {
+    prompt: "Dapatkan pengingat sebelum keanggotaan Anda berakhir.",
     title: "{{name}}: keanggotaan berakhir dalam {{days}} hari",
     body: "Berlaku sampai {{date}}. Ketuk untuk meminta perpanjangan.",
   },

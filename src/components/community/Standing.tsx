@@ -12,6 +12,7 @@ import { hasAccess, isAdmin, isExpiringSoon } from "@/core/communities/status";
 import { useOwnActions } from "@/src/hooks/communities/useOwnActions";
 import { formatDate } from "@/src/lib/format";
 import { todayIn } from "@/src/services/communities/mine";
+import { NotificationPrompt } from "../garage/NotificationPrompt";
 import { Avatar } from "../media/Avatar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -105,6 +106,9 @@ export function Standing({
           </View>
         )}
       </Card>
+      {membership.status === "active" && membership.validUntil !== null && (
+        <NotificationPrompt reason={t("communities.reminder.prompt")} />
+      )}
       {isAdmin(membership) && (
         <Row
           icon={ShieldCheck}

@@ -12,11 +12,13 @@ import {
 } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import { listHistory } from "@/core/communities/routes";
+import { isAdmitted } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { goBack } from "@/src/lib/navigation";
 import { newId } from "@/src/platform/random";
 import { todayIn } from "@/src/services/communities/mine";
+import { ReissueCard } from "../../card/ReissueCard";
 import { MemberClaim } from "../../roster/MemberClaim";
 import { Button, IconButton } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
@@ -129,6 +131,16 @@ export function MemberScreen({
       <Contact member={member} />
       <MemberClaim membership={member} />
       <Section title={t("communities.member.actions")}>
+        {community.cardEnabled &&
+          member.userId !== null &&
+          isAdmitted(member) && (
+            <ReissueCard
+              membershipId={member.id}
+              name={
+                member.id === community.membership?.id ? undefined : member.name
+              }
+            />
+          )}
         <View className="flex-row flex-wrap gap-2.5">
           {waiting && (
             <Button
