@@ -1,1 +1,17 @@
-export const storiesProblems = {} as const;
+export const storiesProblems = {
+  storyAudience: {
+    status: 400,
+    en: "A Story is either public or for one community.",
+    id: "Cerita hanya bisa untuk umum atau untuk satu komunitas.",
+  },
+  tripNotSynced: {
+    status: 409,
+    en: "This trip has not reached the server yet. Try again in a moment.",
+    id: "Perjalanan ini belum sampai ke server. Coba lagi sebentar lagi.",
+  },
+  tooManyStories: {
+    status: 409,
+    en: "You can share {{max}} Stories a day.",
+    id: "Anda dapat membagikan {{max}} Cerita per hari.",
+  },
+} as const;
