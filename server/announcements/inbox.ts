@@ -88,7 +88,7 @@ const unreadPosts = hourly((db, values: { userId: string }, now) =>
     .where((eb) => eb.fn.coalesce("muted", eb.lit(0)), "=", 0)
     .orderBy("announcements.createdAt", "desc")
     .orderBy("position", "desc")
-    .limit(UNREAD_POSTS),
+    .limit(sql.lit(UNREAD_POSTS)),
 );
 
 interface Reader {

@@ -81,11 +81,26 @@ export const viewOf = (db: Database, userId: string, now: number) =>
 
 type ViewRow = InferResult<ReturnType<typeof viewOf>>[number];
 
+// Field by field: spreading the driver's rows took a fifth of a page's time.
 export const toAnnouncement = (row: ViewRow): Announcement => ({
-  ...row,
+  id: row.id,
+  communityId: row.communityId,
+  position: row.position,
+  kind: row.kind,
+  title: row.title,
+  body: row.body,
+  posterUrl: row.posterUrl,
+  eventAt: row.eventAt,
+  place: row.place,
+  timeZone: row.timeZone,
+  authorName: row.authorName,
+  createdAt: row.createdAt,
+  editedAt: row.editedAt,
   pinned: row.pinned !== null,
   cancelled: row.cancelled !== null,
   read: Boolean(row.read),
   isNew: Boolean(row.isNew),
+  readCount: row.readCount,
   going: row.going === null ? null : row.going === 1,
+  goingCount: row.goingCount,
 });

@@ -15,6 +15,7 @@ export default function PastActivitiesScreen() {
   return (
     <Screen layout="fill" title={t("announcements.past")}>
       <List
+        refreshable
         {...past}
         keyOf={(post) => post.id}
         renderItem={(post) => <PostCard compact post={post} />}

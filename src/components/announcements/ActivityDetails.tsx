@@ -10,6 +10,7 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { attendanceRefusal } from "@/core/announcements/activities";
+import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { IconTile } from "@/src/components/ui/Icon";
@@ -88,6 +89,9 @@ export function ActivityDetails({ post }: PostProps) {
           />
         )}
       </Card>
+      {post.going && open && (
+        <NotificationPrompt reason={t("announcements.notifyActivity")} />
+      )}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { List } from "@/src/components/ui/List";
 import { EmptyState } from "@/src/components/ui/States";
 import { Text } from "@/src/components/ui/Text";
 import { useBoard } from "@/src/hooks/announcements/useBoard";
+import { usePullInboxOnFocus } from "@/src/hooks/announcements/useInbox";
 import { useReadOnSight } from "@/src/hooks/announcements/useReadOnSight";
 import { serverNow } from "@/src/services/clock";
 import { LatestHeading, UpcomingHeading } from "./FeedHeadings";
@@ -71,6 +72,7 @@ export function CommunityFeed({
 }: CommunityFeedProps) {
   const { t } = useTranslation();
   const board = useBoard(communityId);
+  usePullInboxOnFocus();
   const [unfolded, setUnfolded] = useState(false);
   const [newIds, clearNew] = useNewThisVisit(board.data);
   const failed = board.error !== null;
@@ -123,6 +125,7 @@ export function CommunityFeed({
 
   return (
     <List
+      refreshable
       query={board}
       items={rows}
       keyOf={(row) => row.post?.id ?? row.type}

@@ -3,6 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { IconButton } from "@/src/components/ui/Button";
 import { Section } from "@/src/components/ui/Section";
 import { Text } from "@/src/components/ui/Text";
@@ -58,6 +59,9 @@ export function LatestHeading(props: {
           onPress={() => mute.run(!entry?.muted)}
         />
       </View>
+      {!entry?.muted && (
+        <NotificationPrompt reason={t("announcements.notifyNews")} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import {
   isRefused,
@@ -18,7 +18,7 @@ interface PagedQuery extends QueryLike<unknown> {
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  "getItemType" | "extraData"
+  "getItemType" | "extraData" | "onViewableItemsChanged" | "viewabilityConfig"
 > {
   /** Gives the loading, error and offline states, and the next page. */
   query: PagedQuery;
@@ -27,6 +27,8 @@ interface ListProps<Item> extends Pick<
   renderItem: (item: Item) => ReactElement | null;
   header?: ReactNode;
   empty: ReactNode;
+  /** Pulling down fetches again, for a list that comes from the server. */
+  refreshable?: boolean;
 }
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 };
@@ -42,8 +44,16 @@ export function List<Item>({
   renderItem,
   header,
   empty,
+  refreshable,
   ...props
 }: ListProps<Item>) {
+  // Its own state, so that fetches in the background show no spinner.
+  const [pulled, setPulled] = useState(false);
+  async function pull() {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
   return (
     <FlashList
       data={isRefused(query) ? undefined : items}
@@ -63,6 +73,8 @@ export function List<Item>({
         !query.isFetchingNextPage &&
         query.fetchNextPage?.()
       }
+      onRefresh={refreshable ? pull : undefined}
+      refreshing={pulled}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FROM_TOP}
       keyboardShouldPersistTaps="handled"

@@ -16,7 +16,10 @@ import { storedBoard, storedCommunityIds } from "@/src/database/queries/posts";
 import { openTestDatabase } from "@/src/database/testing/database";
 import { usePreferences } from "@/store/preferences";
 import { beginSession, endSession } from "@/store/session";
-import { forgetLostBoards, refreshInbox } from "./inbox";
+import { loadMyCommunities } from "../communities/mine";
+import { queryClient } from "../queryClient";
+import { fetchBoard } from "./boards";
+import { forgetExpiredBoards, refreshInbox } from "./inbox";
 import { checkForNews } from "./news";
 import { noteRead } from "./reads";
 import { readInbox } from "./storedInbox";
@@ -26,6 +29,7 @@ const phone = vi.hoisted(() => ({
   shown: [],
   scheduled: new Map(),
   posters: new Set(),
+  fetchCards: vi.fn(async () => null),
 }));
 vi.mock("expo-localization", () => ({ getLocales: () => [] }));
 vi.mock("@/src/platform/server", () => ({ defaultServerUrl: "" }));
@@ -33,6 +37,9 @@ vi.mock("@/src/platform/secureStorage", () => ({
   secureStorage: { getItem: () => null, setItem() {} },
 }));
 vi.mock("../device", () => ({ openDevice: async () => {} }));
+vi.mock("../cards/wallet", () => ({
+  walletQuery: { queryKey: ["cards"], queryFn: phone.fetchCards },
+}));
 vi.mock("../media/files", () => ({
   keepOffline: async (url) => phone.posters.add(url),
   forgetMedia: async (url) => phone.posters.delete(url),
@@ -135,7 +142,7 @@ test("a run that fails leaves its news for the next", async () => {
   expect(phone.shown).toHaveLength(1);
 });
 
-test("an applicant is notified of the decision once", async () => {
+test("an applicant is notified of the decision once, and has club and card without opening the app", async () => {
   const club = await seedClub(server);
   const applicant = await server.signIn();
   const { id } = await seedMember(server, club.id, applicant, {
@@ -152,6 +159,11 @@ test("an applicant is notified of the decision once", async () => {
       path: `/community/${club.id}`,
     },
   ]);
+  queryClient.clear();
+  expect(await loadMyCommunities()).toMatchObject([
+    { membership: { status: "active" } },
+  ]);
+  expect(phone.fetchCards).toHaveBeenCalledTimes(1);
 });
 
 test("reminders move with an activity and go when it is cancelled", async () => {
@@ -195,11 +207,20 @@ test.each(["removal", "expiry with no signal"])(
       loseSignal();
       const clockOffset = Date.parse("2090-01-02T00:00:00+07:00") - Date.now();
       usePreferences.setState({ clockOffset });
-      await forgetLostBoards();
+      await forgetExpiredBoards();
     }
     expect(await kept()).toEqual([0, 0, 0]);
   },
 );
+
+test("a community joined since the last look at the inbox is not taken for a lost one", async () => {
+  const club = await memberWithPhone();
+  const joined = await seedClub(server);
+  await seedMember(server, joined.id, club.member);
+  await fetchBoard(joined.id);
+  await forgetExpiredBoards();
+  expect(await storedCommunityIds()).toContain(joined.id);
+});
 
 test("a post read with no signal lowers the count at once, and reaches the admin later", async () => {
   const club = await memberWithPhone();

@@ -1,6 +1,6 @@
 import { getInbox } from "@/core/announcements/routes";
 import type { Inbox } from "@/core/announcements/schemas";
-import { storedCommunityIds } from "@/src/database/queries/posts";
+import { storedCommunityIds, storedInbox } from "@/src/database/queries/posts";
 import { api } from "../api/client";
 import { reconcileReminders } from "../reminders/reconcile";
 import { forgetBoard } from "./boards";
@@ -8,14 +8,18 @@ import { sendReads } from "./reads";
 import { forSamePerson } from "./samePerson";
 import { changeInbox, readInbox } from "./storedInbox";
 
-/** Clears the posts and reminders of communities that the stored inbox no longer admits to. */
-export async function forgetLostBoards(): Promise<void> {
-  const inbox = await readInbox();
-  if (!inbox) return;
-  const kept = new Set(inbox.communities.map((each) => each.communityId));
-  for (const id of await storedCommunityIds())
-    if (!kept.has(id)) await forgetBoard(id);
+/** Clears the posts and reminders of those of these communities that the stored inbox does not admit to. */
+async function forgetUnlessAdmitted(communityIds: string[]): Promise<void> {
+  const { communities = [] } = (await readInbox()) ?? {};
+  const admitted = new Set(communities.map((each) => each.communityId));
+  for (const id of communityIds) if (!admitted.has(id)) await forgetBoard(id);
   await reconcileReminders();
+}
+
+/** A validity runs out with no signal too. */
+export async function forgetExpiredBoards(): Promise<void> {
+  const { communities = [] } = (await storedInbox.read()) ?? {};
+  await forgetUnlessAdmitted(communities.map((each) => each.communityId));
 }
 
 let last: Promise<unknown> = Promise.resolve();
@@ -29,10 +33,12 @@ export function refreshInbox(
 ): Promise<void> {
   const turn = last.then(async () => {
     await sendReads();
+    // Listed first: a community joined during the request is missing from the answer, but not lost.
+    const stored = await storedCommunityIds();
     const inbox = await forSamePerson(api(getInbox));
     await beforeKeeping?.(inbox);
     await changeInbox(() => inbox);
-    await forgetLostBoards();
+    await forgetUnlessAdmitted(stored);
   });
   last = turn.catch(() => {});
   return turn;

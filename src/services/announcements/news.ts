@@ -2,11 +2,16 @@ import { decisionsBetween, postsBetween } from "@/core/announcements/inbox";
 import { postPath } from "@/core/announcements/links";
 import { listUnreadPosts } from "@/core/announcements/routes";
 import type { Inbox } from "@/core/announcements/schemas";
+import { listMyCommunities } from "@/core/communities/routes";
 import { t } from "@/src/i18n";
 import { notifier } from "@/src/platform/notifier";
 import { statusOf, useSession } from "@/store/session";
 import { api } from "../api/client";
+import { walletQuery } from "../cards/wallet";
+import { mineKey } from "../communities/mine";
 import { openDevice } from "../device";
+import { offlinePersister, queryClient } from "../queryClient";
+import { reconcileReminders } from "../reminders/reconcile";
 import { refreshCopies } from "./boards";
 import { refreshInbox } from "./inbox";
 import { forSamePerson } from "./samePerson";
@@ -33,10 +38,23 @@ async function notifyOfChanges(after: Inbox): Promise<void> {
     await show(`post:${post.id}`, post.communityId, post.title, postPath(post));
 }
 
+/** Someone who is told of their approval may next open the app where there is no signal. */
+async function keepMembershipAndCard(): Promise<void> {
+  const mine = await forSamePerson(api(listMyCommunities));
+  queryClient.setQueryData(mineKey, mine);
+  await offlinePersister.persistQueryByKey(mineKey, queryClient);
+  await reconcileReminders();
+  await queryClient.fetchQuery(walletQuery);
+}
+
 /** The periodic task's work. It may run with no screen, so it opens what it needs. */
 export async function checkForNews(): Promise<void> {
   if (statusOf(useSession.getState()) !== "active") return;
   await openDevice();
+  const before = await readInbox();
   await refreshInbox(notifyOfChanges);
+  const after = await readInbox();
+  if (before && after && decisionsBetween(before, after).length > 0)
+    await keepMembershipAndCard();
   await refreshCopies();
 }

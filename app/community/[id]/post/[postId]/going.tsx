@@ -29,6 +29,7 @@ export default function AttendeesScreen() {
       }
     >
       <List
+        refreshable
         {...attendees}
         keyOf={({ membershipId }) => membershipId}
         renderItem={({ name, memberNo, photoUrl }) => (
