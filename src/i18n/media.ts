@@ -47,7 +47,7 @@ const id: typeof en = {
   cameraBlockedTitle: "Kamera dimatikan untuk Garasi",
   cameraBlockedHint: "Izinkan di Pengaturan, atau pilih foto dari galeri.",
   refused: "Foto belum terkirim",
-  abandon: "Berhenti mencoba",
+  abandon: "Hentikan",
   abandonTitle: "Berhenti mengirim foto ini?",
   abandonMessage:
     "Foto tetap ada di perangkat ini sampai Anda keluar. Perangkat lain tidak akan menampilkannya.",
