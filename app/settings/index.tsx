@@ -7,6 +7,7 @@ import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useTranslation } from "react-i18next";
 import { DeviceSettings } from "@/src/components/account/DeviceSettings";
 import { GarageSettings } from "@/src/components/account/GarageSettings";
+import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { Avatar } from "@/src/components/media/Avatar";
 import { Button } from "@/src/components/ui/Button";
 import { Row } from "@/src/components/ui/Row";
@@ -33,6 +34,7 @@ export default function Settings() {
       />
       <Section title={t("accounts.garage")}>
         <GarageSettings />
+        <NotificationPrompt always />
       </Section>
       <Section title={t("accounts.thisDevice")}>
         <DeviceSettings />

@@ -50,6 +50,18 @@ describe("rate limits", () => {
     expect((await devices[0].send(getMe)).statusCode).toBe(200);
   });
 
+  test("looking at pictures does not use up the rest", async () => {
+    const { headers, send, user } = await server.signIn();
+    expect(
+      passed(
+        await times(8, () =>
+          server.app.inject({ url: `/media/${user.id}`, headers }),
+        ),
+      ),
+    ).toBe(5);
+    expect((await send(getMe)).statusCode).toBe(200);
+  });
+
   test("requests with no valid token count against their network, but the app's files do not", async () => {
     const stranger = server.client("no-such-token");
     expect(

@@ -26,7 +26,7 @@ export async function registerGuards(
   registerJsonParser(app);
   app.decorateRequest("caller", null);
   app.addHook("onRequest", async (request, reply) => {
-    const { config } = request.routeOptions;
+    const { config, url } = request.routeOptions;
     // The web app's files and screens touch no data, and one visit asks for dozens.
     if (request.is404 || "file" in config) {
       reply.headers(headers.page);
@@ -40,8 +40,10 @@ export async function registerGuards(
       ? undefined
       : request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     const caller = token ? await findCaller(context, token) : null;
+    // Counted apart, so that scrolling past a club's faces cannot hold up a save.
+    const picture = request.method === "GET" && url === "/media/:id";
     const wait = await (caller
-      ? spendForAccount(caller.userId)
+      ? spendForAccount(picture ? `pictures ${caller.userId}` : caller.userId)
       : spendForNetwork(networkOf(request)));
     if (wait > 0) {
       reply.header("retry-after", wait);
