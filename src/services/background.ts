@@ -1,7 +1,7 @@
 type Service = () => Promise<{ start: () => () => void }>;
 
 /** These run for whoever's records are on the device, even after their session has lapsed. */
-export const deviceServices: Service[] = [() => import("./reminders")];
+export const deviceServices: Service[] = [() => import("./reminders"), () => import("./tracking")];
 
 /** These need a session. */
 export const sessionServices: Service[] = [

@@ -15,6 +15,7 @@ import { WithVehicle } from "@/src/components/garage/Found";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { dotted } from "@/src/components/garage/words";
 import { PhotoCarousel } from "@/src/components/media/PhotoCarousel";
+import { RecentTrips } from "@/src/components/trips/RecentTrips";
 import { IconButton } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
@@ -46,6 +47,7 @@ function VehicleDetail({ vehicle }: { vehicle: GarageVehicle }) {
         <>
           <RecentServices vehicle={vehicle} />
           <RecentExpenses vehicleId={vehicle.id} />
+<RecentTrips vehicleId={vehicle.id} />
           <Details vehicle={vehicle} />
         </>
       )}

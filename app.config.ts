@@ -1,0 +1,10 @@
+import type { ConfigContext } from "expo/config";
+
+const mapsKey = process.env.ANDROID_MAPS_KEY;
+
+/** Adds to app.json what depends on the build's settings. */
+export default ({ config }: ConfigContext) => ({
+  ...config,
+  plugins: [...(config.plugins ?? []), ...(mapsKey ? [["react-native-maps", { androidGoogleMapsApiKey: mapsKey }]] : [])],
+  extra: { ...config.extra, hasAndroidMapsKey: !!mapsKey },
+});

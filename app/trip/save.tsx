@@ -1,0 +1,33 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { elapsedMs } from "@/core/trips/tracker";
+import { Found } from "@/src/components/garage/Found";
+import { dotted } from "@/src/components/garage/words";
+import { TripForm } from "@/src/components/trips/TripForm";
+import { useFinishedRecording } from "@/src/hooks/trips/useFinishedRecording";
+import { formatDuration, useTripFigures } from "@/src/hooks/trips/useTripFigures";
+import { formatDate } from "@/src/lib/format";
+import { discardTrip, saveTrip } from "@/src/services/tracking";
+
+export default function SaveTripScreen() {
+  const { t } = useTranslation();
+  const { length } = useTripFigures();
+  return (
+    <Found title={t("trips.saveTitle")} query={useFinishedRecording()}>
+      {({ id, tracker, vehicleId, startOdometer }) => (
+        <TripForm
+          title={t("trips.saveTitle")}
+          subtitle={dotted(length(tracker.distanceM), formatDuration(elapsedMs(tracker, tracker.aliveAt) / 1000))}
+          initial={{ title: t("trips.defaultTitle", { date: formatDate(tracker.startedAt) }), vehicleId, startOdometer }}
+          save={saveTrip}
+          afterSave={() => router.replace(`/trip/${id}`)}
+          removal={{
+            label: t("trips.discardTrip"),
+            question: { title: t("trips.discardTitle"), message: t("trips.discardMessage"), confirmLabel: t("common.discard"), destructive: true },
+            remove: discardTrip,
+          }}
+        />
+      )}
+    </Found>
+  );
+}
