@@ -1,8 +1,8 @@
 import * as Location from "expo-location";
-import { defineTask, isTaskRegisteredAsync } from "expo-task-manager";
+import { defineTask } from "expo-task-manager";
 import { locator } from "./location";
 
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-location", () => ({
   Accuracy: {},
   ActivityType: {},
@@ -10,16 +10,24 @@ jest.mock("expo-location", () => ({
   getBackgroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
 
 const NOTICE = { title: "Recording", body: "Garasi" };
-const LOCATION = { coords: { latitude: -6.2, longitude: 106.8, accuracy: 4 }, timestamp: 1000 };
+const LOCATION = {
+  coords: { latitude: -6.2, longitude: 106.8, accuracy: 4 },
+  timestamp: 1000,
+};
 const FIX = { lat: -6.2, lng: 106.8, accuracy: 4, t: 1000 };
 const received = jest.fn();
 
 function grant(foreground, background) {
-  const answer = (status) => ({ status, granted: status === "granted", canAskAgain: true });
+  const answer = (status) => ({
+    status,
+    granted: status === "granted",
+    canAskAgain: true,
+  });
   Location.getForegroundPermissionsAsync.mockResolvedValue(answer(foreground));
   Location.getBackgroundPermissionsAsync.mockResolvedValue(answer(background));
 }
@@ -43,10 +51,13 @@ test("with the background permission, fixes come through the task", async () => 
   grant("granted", "granted");
   await locator.start(NOTICE);
   const [name, run] = defineTask.mock.calls[0];
-  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(name, expect.objectContaining({ foregroundService: expect.anything() }));
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
+    name,
+    expect.objectContaining({ foregroundService: expect.anything() }),
+  );
   await run({ data: { locations: [LOCATION] }, error: null });
   expect(received).toHaveBeenCalledWith([FIX]);
-  isTaskRegisteredAsync.mockResolvedValue(true);
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
   await locator.stop();
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(name);
 });
