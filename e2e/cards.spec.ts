@@ -121,15 +121,18 @@ test("with both phones offline a live card is valid, its picture goes stale, and
   await expect(text(page, "Old code or wrong clock")).toBeVisible();
   await expect(text(page, "VR-0002")).toBeHidden();
   await page.clock.setSystemTime(Date.now());
-  await button(page, "Next").click();
+  await page.reload();
   await expect(text(page, "Valid as of")).toBeVisible();
 
   await checker.call(membershipAction("remove"), { params: { id }, body: {} });
+  // Without the live check, only the synced list can give this verdict.
+  await checker.context.route("**/cards/check", (route) => route.abort());
+  const liveCheckFailed = page.waitForEvent("requestfailed", (request) =>
+    request.url().endsWith("/cards/check"),
+  );
   await checker.goOnline();
-  // Stored by the time that the verdict from the server shows, or the next scan fails.
-  const synced = page.waitForResponse(/card-revocations/);
-  await page.reload();
-  await (await synced).finished();
+  await button(page, "Next").click();
+  await liveCheckFailed;
   await expect(text(page, "Revoked")).toBeVisible();
   await checker.goOffline();
   await scan();

@@ -1,17 +1,12 @@
 import { ed25519 } from "@noble/curves/ed25519.js";
 import { concatBytes } from "@noble/hashes/utils.js";
 import { base32nopad, hex, utf8 } from "@scure/base";
-import { decode, encode } from "cborg";
-import { z } from "zod";
-import { DAY_MS } from "../dates";
-import { HOLDER_BYTES } from "./serial";
 
-export const MAX_NAME_BYTES = 60;
+const MAX_NAME_BYTES = 60;
 /** Longer than any link that fits the QR. Anything past it is refused unread. */
-export const MAX_LINK_LENGTH = 1000;
+const MAX_LINK_LENGTH = 1000;
 
 const FORMAT = 1;
-const KEY_ID_BYTES = 4;
 const SIGNATURE_BYTES = 64;
 const TIME_BYTES = 4;
 
@@ -33,30 +28,27 @@ export interface Claims {
   deviceKey: string;
 }
 
-const bytes = (length: number) =>
-  z
-    .instanceof(Uint8Array)
-    .refine((value) => value.length === length)
-    .transform(hex.encode);
+/** Where each field of a credential starts. The name fills what the member number leaves. */
+const AT = {
+  keyId: 1,
+  communityId: 5,
+  holder: 21,
+  deviceKey: 29,
+  issuedAt: 61,
+  validUntil: 65,
+  utcOffsetHours: 69,
+  memberNoLength: 70,
+  memberNo: 71,
+};
 
-const claimsTuple = z.tuple([
-  z.literal(FORMAT),
-  bytes(KEY_ID_BYTES),
-  bytes(16),
-  bytes(HOLDER_BYTES),
-  z.int(),
-  z.string(),
-  z.string(),
-  z.int().nullable(),
-  z.int(),
-  bytes(32),
-]);
+const viewOf = (bytes: Uint8Array) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export const publicKeyOf = (secretKey: string): string =>
   hex.encode(ed25519.getPublicKey(hex.decode(secretKey)));
 
 export const keyIdOf = (publicKey: string): string =>
-  publicKey.slice(0, 2 * KEY_ID_BYTES);
+  publicKey.slice(0, 2 * (AT.communityId - AT.keyId));
 
 const sign = (context: Uint8Array, message: Uint8Array, secretKey: string) =>
   concatBytes(
@@ -84,35 +76,57 @@ export function shortName(name: string): string {
 
 /** The claims and the server's signature, in base 32. */
 export function signCredential(claims: Claims, secretKey: string): string {
-  const message = encode([
-    FORMAT,
-    hex.decode(claims.keyId),
-    hex.decode(claims.communityId.replaceAll("-", "")),
-    hex.decode(claims.holder),
-    claims.issuedAt,
-    claims.memberNo,
-    shortName(claims.name),
-    claims.validUntil === null ? null : Date.parse(claims.validUntil) / DAY_MS,
-    claims.utcOffsetHours,
-    hex.decode(claims.deviceKey),
-  ]);
+  const memberNo = utf8.decode(claims.memberNo);
+  const head = new Uint8Array(AT.memberNo);
+  head[0] = FORMAT;
+  head.set(hex.decode(claims.keyId), AT.keyId);
+  head.set(hex.decode(claims.communityId.replaceAll("-", "")), AT.communityId);
+  head.set(hex.decode(claims.holder), AT.holder);
+  head.set(hex.decode(claims.deviceKey), AT.deviceKey);
+  const view = viewOf(head);
+  view.setUint32(AT.issuedAt, claims.issuedAt);
+  view.setUint32(
+    AT.validUntil,
+    Number(claims.validUntil?.replaceAll("-", "") ?? 0),
+  );
+  view.setInt8(AT.utcOffsetHours, claims.utcOffsetHours);
+  view.setUint8(AT.memberNoLength, memberNo.length);
+  const message = concatBytes(
+    head,
+    memberNo,
+    utf8.decode(shortName(claims.name)),
+  );
   return base32nopad.encode(sign(CREDENTIAL_CONTEXT, message, secretKey));
 }
 
+/** Throws if the bytes are not laid out as a credential. */
 function readClaims(credential: Uint8Array): Claims {
-  const [, keyId, id, holder, issuedAt, memberNo, name, day, offset, device] =
-    claimsTuple.parse(decode(credential.subarray(0, -SIGNATURE_BYTES)));
+  const bytes = credential.subarray(0, -SIGNATURE_BYTES);
+  const view = viewOf(bytes);
+  const nameAt = AT.memberNo + view.getUint8(AT.memberNoLength);
+  if (bytes[0] !== FORMAT || nameAt > bytes.length) {
+    throw new RangeError("Not a credential");
+  }
+  const hexOf = (from: number, to: number) =>
+    hex.encode(bytes.subarray(from, to));
+  const day = view.getUint32(AT.validUntil);
   return {
-    keyId,
-    communityId: id.replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-"),
-    holder,
-    issuedAt,
-    memberNo,
-    name,
-    validUntil:
-      day === null ? null : new Date(day * DAY_MS).toISOString().slice(0, 10),
-    utcOffsetHours: offset,
-    deviceKey: device,
+    keyId: hexOf(AT.keyId, AT.communityId),
+    communityId: hexOf(AT.communityId, AT.holder).replace(
+      /^(.{8})(.{4})(.{4})(.{4})/,
+      "$1-$2-$3-$4-",
+    ),
+    holder: hexOf(AT.holder, AT.deviceKey),
+    deviceKey: hexOf(AT.deviceKey, AT.issuedAt),
+    issuedAt: view.getUint32(AT.issuedAt),
+    validUntil: day
+      ? String(day)
+          .padStart(8, "0")
+          .replace(/^(.{4})(.{2})/, "$1-$2-")
+      : null,
+    utcOffsetHours: view.getInt8(AT.utcOffsetHours),
+    memberNo: utf8.encode(bytes.subarray(AT.memberNo, nameAt)),
+    name: utf8.encode(bytes.subarray(nameAt)),
   };
 }
 
@@ -127,7 +141,7 @@ export function cardLink(
   now: number,
 ): string {
   const time = new Uint8Array(TIME_BYTES);
-  new DataView(time.buffer).setUint32(0, Math.floor(now / 1000));
+  viewOf(time).setUint32(0, Math.floor(now / 1000));
   const message = concatBytes(base32nopad.decode(card.credential), time);
   const code = sign(CODE_CONTEXT, message, deviceSecret);
   return `${card.checkUrl}#${base32nopad.encode(code)}`;
@@ -147,10 +161,9 @@ export function readCode(link: string): Code | null {
     const code = base32nopad.decode(link.slice(link.indexOf("#") + 1));
     const credential = code.subarray(0, -SIGNATURE_BYTES - TIME_BYTES);
     const claims = readClaims(credential);
-    const view = new DataView(code.buffer, code.byteOffset);
     return {
       claims,
-      shownAt: view.getUint32(credential.length) * 1000,
+      shownAt: viewOf(code).getUint32(credential.length) * 1000,
       isAuthentic: (serverKey) =>
         isSigned(CREDENTIAL_CONTEXT, credential, serverKey) &&
         isSigned(CODE_CONTEXT, code, claims.deviceKey),

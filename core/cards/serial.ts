@@ -1,7 +1,7 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
-export const HOLDER_BYTES = 8;
+const HOLDER_BYTES = 8;
 const DEVICE_TAG_LENGTH = 8;
 
 /** Stands for a membership in cards and revocations, which outlive the person's records. */

@@ -25,6 +25,7 @@ export function useCard(communityId: string) {
   let reason: NoCardReason | null = typeof found === "string" ? found : null;
   if (lapsed && !wallet) reason = "revoked";
   // Someone who has just joined is not in the kept wallet yet.
-  if (reason === "notMember" && refresh.isFetching) reason = null;
+  const unknown = !(communityId in (wallet?.withheld ?? {}));
+  if (reason === "notMember" && unknown && refresh.isFetching) reason = null;
   return { card, reason, wallet, lapsed, refresh };
 }

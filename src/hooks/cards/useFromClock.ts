@@ -7,8 +7,8 @@ function everySecond(listener: () => void): () => void {
   const wait = () => {
     timer = setTimeout(
       () => {
-        listener();
         wait();
+        listener();
       },
       1000 - (serverNow() % 1000),
     );

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
-import { useEffect, useState } from "react";
+import { useEffect, useId, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import type { Verdict } from "@/core/cards/schemas";
 import { VERDICTS } from "@/core/cards/words";
@@ -28,7 +28,7 @@ export function useScanner(communityId: string) {
   const [state, setState] = useState<ScanState>({ kind: "waiting" });
   const trust = useQuery(trustQuery(communityId));
   const tools = useQuery({
-    queryKey: localKey(["scanner", communityId]),
+    queryKey: localKey(["scanner", communityId, useId()]),
     async queryFn() {
       await prepareQrReader();
       return createScanner(communityId, {
@@ -42,5 +42,9 @@ export function useScanner(communityId: string) {
   });
   const scanner = tools.data;
   useEffect(() => scanner?.reset, [scanner]);
-  return { state, tools, syncedAt: currentTrust(communityId)?.asOf };
+  return {
+    state,
+    tools,
+    syncedAt: trust.data && currentTrust(communityId)?.asOf,
+  };
 }

@@ -2,6 +2,7 @@ import type { Card } from "@/core/cards/schemas";
 import { randomBytes } from "@/src/platform/random";
 import { secureStorage } from "@/src/platform/secureStorage";
 import { serverNow } from "../clock";
+import { loadCryptography } from "./loadCryptography";
 
 const NAME = "cardKey";
 
@@ -17,7 +18,7 @@ const readKey = (): DeviceKey | null =>
 export async function deviceKey(): Promise<DeviceKey> {
   const known = readKey();
   if (known) return known;
-  const { bytesToHex, publicKeyOf } = await import("./cryptography");
+  const { bytesToHex, publicKeyOf } = await loadCryptography();
   const secretKey = bytesToHex(randomBytes(32));
   // Another caller may have made one while the module loaded.
   const key = readKey() ?? { secretKey, publicKey: publicKeyOf(secretKey) };
@@ -30,7 +31,7 @@ export const forgetDeviceKey = (): Promise<void> =>
 
 /** The card's link, as this device vouches for it now. */
 export async function makeCode(card: Card): Promise<string> {
-  const { cardLink } = await import("./cryptography");
+  const { cardLink } = await loadCryptography();
   const { secretKey } = await deviceKey();
   return cardLink(card, secretKey, serverNow());
 }

@@ -5,6 +5,7 @@ import type { Verdict } from "@/core/cards/schemas";
 import { VERDICTS, type VerdictTone } from "@/core/cards/words";
 import { api } from "../api/client";
 import { serverNow } from "../clock";
+import { loadCryptography } from "./loadCryptography";
 import { currentTrust } from "./trust";
 
 /** How long a queue waits for the server before the phone judges by itself. */
@@ -38,7 +39,7 @@ export async function createScanner(
   communityId: string,
   { onState, onNews }: Listeners,
 ) {
-  const { judge, publicKeyOf, readCode } = await import("./cryptography");
+  const { judge, publicKeyOf, readCode } = await loadCryptography();
   // The curve builds its tables at first use: better now than with someone waiting.
   publicKeyOf("01".repeat(32));
 

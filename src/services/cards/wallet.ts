@@ -21,13 +21,14 @@ async function keepWallet(userId: string | null, wallet: Wallet) {
   const before = useKeptWallet.getState().wallet;
   useKeptWallet.setState({ userId, wallet });
   const pictures = picturesOf(wallet);
-  for (const url of pictures) void keepOffline(url);
+  const fetching = pictures.map((url) => keepOffline(url));
   for (const url of picturesOf(before)) {
     if (!pictures.includes(url)) await forgetMedia(url);
   }
   for (const id of Object.keys(before?.checkable ?? {})) {
     if (!(id in wallet.checkable)) await forgetTrust(id);
   }
+  await Promise.all(fetching);
 }
 
 async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
@@ -40,10 +41,12 @@ async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
   // A newer request, or a sign-out, has overtaken this answer.
   if (signal.aborted) return wallet;
   noteServerTime(wallet.updatedAt);
-  await keepWallet(userId, wallet);
-  for (const [id, version] of Object.entries(wallet.checkable)) {
-    await syncTrust(id, version, signal);
-  }
+  await Promise.all([
+    keepWallet(userId, wallet),
+    ...Object.entries(wallet.checkable).map(([id, version]) =>
+      syncTrust(id, version, signal),
+    ),
+  ]);
   return wallet;
 }
 
