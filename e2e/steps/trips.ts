@@ -11,17 +11,17 @@ export async function attachGps(page: Page) {
     Date.now = () => realNow() + Number(sessionStorage.ahead ?? 0);
     navigator.geolocation.watchPosition = (listener) => ((window.gps = listener), 1);
     navigator.geolocation.clearWatch = () => delete window.gps;
-    window.moveTo = (latitude, longitude, seconds) => {
+    window.arriveAt = (latitude, longitude, seconds) => {
       sessionStorage.ahead = Number(sessionStorage.ahead ?? 0) + seconds * 1000;
-      gps({ coords: { latitude, longitude, accuracy: 4 }, timestamp: Date.now() });
+      return gps({ coords: { latitude, longitude, accuracy: 4 }, timestamp: Date.now() });
     };`);
   await page.reload();
 }
 
 /** Walks north from one distance to another, with a fix every 50 m. */
 export async function walk(page: Page, fromM: number, toM: number) {
-  await page.waitForFunction("window.gps");
+  await page.waitForFunction(() => "gps" in window);
   await page.evaluate(
-    `for (let m = ${fromM}; m <= ${toM}; m += 50) moveTo(-6.2 + m / 111195, 106.8, m === ${fromM} ? 0 : 36)`,
+    `for (let m = ${fromM}; m <= ${toM}; m += 50) arriveAt(-6.2 + m / 111195, 106.8, m === ${fromM} ? 0 : 36)`,
   );
 }

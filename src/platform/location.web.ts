@@ -1,6 +1,10 @@
 import { toFix, type FixListener, type Locator } from "./location.types";
 
-const ACCESS = { granted: "whileOpen", prompt: "unasked", denied: "denied" } as const;
+const ACCESS = {
+  granted: "whileOpen",
+  prompt: "unasked",
+  denied: "denied",
+} as const;
 
 let receive: FixListener | undefined;
 let watchId: number | undefined;
@@ -11,7 +15,9 @@ export const locator: Locator = {
   isPhone: false,
 
   async readAccess() {
-    const { state } = await navigator.permissions.query({ name: "geolocation" });
+    const { state } = await navigator.permissions.query({
+      name: "geolocation",
+    });
     return ACCESS[state === "prompt" && allowedThisVisit ? "granted" : state];
   },
 
@@ -31,7 +37,11 @@ export const locator: Locator = {
 
   async start() {
     await locator.stop();
-    watchId = navigator.geolocation.watchPosition((position) => void receive?.([toFix(position)]), null, { enableHighAccuracy: true });
+    watchId = navigator.geolocation.watchPosition(
+      (position) => receive?.([toFix(position)]),
+      null,
+      { enableHighAccuracy: true },
+    );
   },
 
   async stop() {
