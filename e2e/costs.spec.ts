@@ -19,12 +19,13 @@ const rgb = (hex: string) =>
   `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(", ")})`;
 
 test("check 7: fuel of 420,000 fills a budget of 500,000 to 84%, in the warning colour", async ({
+  server,
   person,
 }) => {
-  const owner = await person({ path: "/costs" });
-  const { page } = owner;
+  const account = await server.signIn();
+  await pushRecords(account, { vehicle: [aVehicle()] });
+  const { page } = await person({ email: account.email, path: "/costs" });
   await expect(text(page, "No expenses recorded")).toBeVisible();
-  await pushRecords(owner, { vehicle: [aVehicle()] });
 
   await addBudget(page, "500.000", "Fuel");
   const bar = page.getByRole("progressbar", { name: "Fuel" });

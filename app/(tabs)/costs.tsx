@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import {
   budgetMonth,
@@ -8,18 +9,14 @@ import {
   type MonthRange,
 } from "@/core/costs/months";
 import { monthOf } from "@/core/dates";
-import { Budgets } from "@/src/components/costs/Budgets";
-import { CategoryChart } from "@/src/components/costs/CategoryChart";
 import { ExpenseRow } from "@/src/components/costs/ExpenseRow";
-import { MonthChart } from "@/src/components/costs/MonthChart";
+import { Figures } from "@/src/components/costs/Figures";
 import { NeedsVehicle } from "@/src/components/costs/NeedsVehicle";
 import { PeriodPicker } from "@/src/components/costs/PeriodPicker";
-import { Total } from "@/src/components/costs/Total";
-import { VehiclePicker } from "@/src/components/garage/VehiclePicker";
+import { VehicleFilter } from "@/src/components/costs/VehicleFilter";
 import { Button } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";
 import { Screen } from "@/src/components/ui/Screen";
-import { Section } from "@/src/components/ui/Section";
 import { EmptyState, ErrorState } from "@/src/components/ui/States";
 import { useCostsOverview, useExpenses } from "@/src/hooks/costs/useCosts";
 import { useVehicles } from "@/src/hooks/garage/useVehicles";
@@ -34,20 +31,39 @@ export default function Costs() {
   const vehicles = useVehicles().data;
   const view = useCostsView();
   const thisMonth = monthOf(useToday());
-  const range = view.range ?? lastMonths(thisMonth, 1);
-  const vehicleOf = (id: string | null) =>
-    vehicles?.find((vehicle) => vehicle.id === id);
-  const vehicleId = vehicleOf(view.vehicleId)?.id ?? null;
-  const overview = useCostsOverview(
+  const range = useMemo(
+    () => view.range ?? lastMonths(thisMonth, 1),
+    [view.range, thisMonth],
+  );
+  const vehicleId =
+    vehicles?.find(({ id }) => id === view.vehicleId)?.id ?? null;
+  const { data, error, refetch } = useCostsOverview(
     vehicleId,
     range,
     budgetMonth(range, thisMonth),
   );
-  const expenses = useExpenses(vehicleId, range);
+  // The list is below the figures, so it follows them and does not hold them up.
+  const listed = data ?? { vehicleId, range };
+  const expenses = useExpenses(listed.vehicleId, listed.range);
 
   const several = !!vehicles && vehicles.length > 1;
-  const plateOf = (id: string) =>
-    several && !vehicleId ? vehicleOf(id)?.plate : undefined;
+  const plateOf = useCallback(
+    (id: string) =>
+      several && !vehicleId
+        ? vehicles.find((each) => each.id === id)?.plate
+        : undefined,
+    [several, vehicleId, vehicles],
+  );
+  const step = useCallback(
+    (direction: -1 | 1) =>
+      show(
+        stepRange(
+          useCostsView.getState().range ?? lastMonths(thisMonth, 1),
+          direction,
+        ),
+      ),
+    [thisMonth],
+  );
   const add = () =>
     router.push({
       pathname: "/expense/new",
@@ -61,45 +77,17 @@ export default function Costs() {
       </Screen>
     );
 
-  const { data } = overview;
   const header = (
     <>
-      {several && (
-        <VehiclePicker
-          value={vehicleId}
-          noneLabel={t("costs.allVehicles")}
-          onChange={(chosen) => useCostsView.setState({ vehicleId: chosen })}
-        />
-      )}
+      {several && <VehicleFilter value={vehicleId} />}
       <PeriodPicker
         vehicleId={vehicleId}
         thisMonth={thisMonth}
         range={range}
         onChange={show}
       />
-      {data && (
-        <>
-          <Total
-            summary={data}
-            onStep={(direction) => show(stepRange(range, direction))}
-          />
-          <MonthChart months={data.byMonth} />
-          <CategoryChart
-            byCategory={data.byCategory}
-            totalIdr={data.totalIdr}
-          />
-          <Budgets
-            month={data.month}
-            vehicleId={vehicleId}
-            budgets={data.budgets}
-            plateOf={plateOf}
-          />
-          {data.count > 0 && <Section title={t("costs.expenses")} />}
-        </>
-      )}
-      {overview.error && (
-        <ErrorState error={overview.error} onRetry={overview.refetch} />
-      )}
+      {data && <Figures overview={data} plateOf={plateOf} onStep={step} />}
+      {error && <ErrorState error={error} onRetry={refetch} />}
     </>
   );
 

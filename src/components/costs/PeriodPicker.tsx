@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import {
@@ -113,7 +113,7 @@ function Periods({ vehicleId, thisMonth, range, onChange }: PeriodProps) {
 }
 
 /** The pill that names the period, and the sheet that changes it. */
-export function PeriodPicker(props: PeriodProps) {
+export const PeriodPicker = memo(function PeriodPicker(props: PeriodProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const period = formatRange(props.range);
@@ -143,4 +143,4 @@ export function PeriodPicker(props: PeriodProps) {
       </Sheet>
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
-import { Pressable, ScrollView, View } from "react-native";
+import { useRef } from "react";
+import { Pressable, ScrollView, View, type ViewProps } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { Icon, tint } from "./Icon";
 import { Text } from "./Text";
@@ -17,15 +18,17 @@ interface ChipProps {
   /** Left out for a chip that acts, such as a suggestion. */
   selected?: boolean;
   onPress: () => void;
+  onLayout?: ViewProps["onLayout"];
 }
 
-export function Chip({ label, icon, selected, onPress }: ChipProps) {
+export function Chip({ label, icon, selected, onPress, onLayout }: ChipProps) {
   const ink = selected ? "success" : "secondary";
   return (
     <Pressable
       role={selected === undefined ? "button" : "radio"}
       aria-checked={selected}
       onPress={onPress}
+      onLayout={onLayout}
       className={cn(
         tint({ tone: selected ? "success" : "neutral" }),
         "min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-sm px-3 active:opacity-70",
@@ -56,6 +59,13 @@ export function Chips<Value>({
   onChange,
   scroll,
 }: ChipsProps<Value>) {
+  const scroller = useRef<ScrollView>(null);
+  // The chosen chip may start out beyond the edge. A sliver of the one before it stays in sight.
+  const reveal: ViewProps["onLayout"] = ({ nativeEvent }) =>
+    scroller.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - 64),
+      animated: false,
+    });
   const group = (
     <View
       role="radiogroup"
@@ -69,6 +79,7 @@ export function Chips<Value>({
           icon={option.icon}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={scroll && option.value === value ? reveal : undefined}
         />
       ))}
     </View>
@@ -76,6 +87,7 @@ export function Chips<Value>({
   if (!scroll) return group;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

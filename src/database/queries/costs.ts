@@ -1,4 +1,4 @@
-import { and, between, desc, eq, max, min, sql } from "drizzle-orm";
+import { and, between, desc, eq, max, min, sql, type SQL } from "drizzle-orm";
 import {
   chartRange,
   includes,
@@ -23,26 +23,39 @@ const matching = ({ vehicleId, range }: CostsFilter) =>
 
 const totalIdr = sql<number>`sum(${expenses.amountIdr})`;
 
-export async function readSummary(vehicleId: string | null, range: MonthRange) {
-  const byCategory = await database()
+const sumsBy = (
+  kind: "category" | "month",
+  key: SQL<string>,
+  filter: CostsFilter,
+) =>
+  database()
     .select({
-      category: expenses.category,
+      kind: sql<string>`${kind}`,
+      key,
       totalIdr,
       count: sql<number>`count(*)`,
     })
     .from(expenses)
-    .where(matching({ vehicleId, range }))
-    .groupBy(expenses.category)
-    .orderBy(desc(totalIdr));
+    .where(matching(filter))
+    .groupBy(key);
 
-  const month = sql<string>`substr(${expenses.date}, 1, 7)`;
+export async function readSummary(vehicleId: string | null, range: MonthRange) {
   const charted = chartRange(range);
-  const byMonth = await database()
-    .select({ month, totalIdr })
-    .from(expenses)
-    .where(matching({ vehicleId, range: charted }))
-    .groupBy(month);
-  const totals = new Map(byMonth.map((row) => [row.month, row.totalIdr]));
+  // One statement, so that a sync cannot come between the two charts.
+  const sums = await sumsBy("category", sql<string>`${expenses.category}`, {
+    vehicleId,
+    range,
+  }).unionAll(
+    sumsBy("month", sql<string>`substr(${expenses.date}, 1, 7)`, {
+      vehicleId,
+      range: charted,
+    }),
+  );
+  const byCategory = sums
+    .filter(({ kind }) => kind === "category")
+    .map((row) => ({ ...row, category: row.key as Expense["category"] }))
+    .sort((a, b) => b.totalIdr - a.totalIdr);
+  const totals = new Map(sums.map((row) => [row.key, row.totalIdr]));
 
   return {
     range,

@@ -28,10 +28,14 @@ export const useCostsOverview = (
         readSummary(vehicleId, range),
         listBudgets(vehicleId, month),
       ]);
-      return { ...summary, month, budgets };
+      return { ...summary, vehicleId, month, budgets };
     },
     STEADY,
   );
+
+export type CostsOverview = NonNullable<
+  ReturnType<typeof useCostsOverview>["data"]
+>;
 
 export const useExpenses = (vehicleId: string | null, range: MonthRange) =>
   useLocalPages<ListedExpense>(
