@@ -6,9 +6,8 @@ import { spawnServer } from "@/server/testing/process";
 import { fillVehicle } from "./steps/garage";
 import { addPhotos, jpegFile, shownPictures } from "./steps/media";
 import { newDevice } from "./support/device";
+import { PROGRAM } from "./support/server";
 import { button, expect, expectAccessible, test, text } from "./support/test";
-
-const PROGRAM = "dist/server/main.mjs";
 
 test("photos added offline are upright, survive a reload and reach a second device", async ({
   person,

@@ -2,21 +2,11 @@
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { runCommand } from "./cli";
-import { OperatorError } from "./operatorError";
+import { exitWith } from "./operatorError";
 
 // The build puts the web app in dist/web, beside this program's dist/server.
 const webDir = fileURLToPath(new URL("../web", import.meta.url));
 
 runCommand(process.argv.slice(2), process.env, {
   WEB_DIR: existsSync(webDir) ? webDir : undefined,
-}).then(
-  (output) => output && console.log(output),
-  (error: unknown) => {
-    // A failure of the system, such as a full disk, needs no stack either.
-    const plain =
-      error instanceof OperatorError ||
-      (error instanceof Error && "syscall" in error);
-    console.error(plain ? error.message : error);
-    process.exit(1);
-  },
-);
+}).then((output) => output && console.log(output), exitWith);

@@ -17,3 +17,12 @@ export async function explained<Result>(
     throw new OperatorError(`${failure}: ${first.message}`, { cause });
   }
 }
+
+export function exitWith(error: unknown): never {
+  // A failure of the system, such as a full disk, needs no stack either.
+  const plain =
+    error instanceof OperatorError ||
+    (error instanceof Error && "syscall" in error);
+  console.error(plain ? error.message : error);
+  process.exit(1);
+}

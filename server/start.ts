@@ -6,7 +6,8 @@ import type { Context } from "./context";
 import { migrate } from "./database/migrate";
 import { openDatabase } from "./database/open";
 import type { Database } from "./database/types";
-import { features } from "./features";
+import type { Feature } from "./feature";
+import { features as allFeatures } from "./features";
 import { startJobs } from "./jobs";
 import { openStore } from "./media/stores";
 import { explained } from "./operatorError";
@@ -19,6 +20,7 @@ export interface ServerOptions {
   /** In place of the one that the settings name. The server migrates it, and closes it. */
   db?: Database;
   now?: () => number;
+  features?: Feature[];
 }
 
 /** Takes no new connections, and gives the requests under way time to finish. */
@@ -45,7 +47,7 @@ export async function createServer(
           app?.log.warn({ err }, "lost PostgreSQL, reconnecting"),
       })
     : createLocalBus();
-  const now = options.now ?? Date.now;
+  const { now = Date.now, features = allFeatures } = options;
   const context: Context = { config, db, bus, store, features, now };
   const built = (app = await buildApp(context));
   return {

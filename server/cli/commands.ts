@@ -1,8 +1,10 @@
 import path from "node:path";
 import { rotateCardKey } from "../cards/keys";
 import type { Config } from "../config";
+import { startServer } from "../start";
 import { backUp, moveToPostgres, restore } from "./backup";
 import { withExistingData } from "./data";
+import { describeReports, dismissReports, takeDown } from "./reports";
 import { serveUntilStopped } from "./serve";
 
 export interface Command {
@@ -16,7 +18,7 @@ export interface Command {
 export const commands: Record<string, Command> = {
   serve: {
     summary: "Serve the API and the web app (the default)",
-    run: serveUntilStopped,
+    run: async (config) => serveUntilStopped(await startServer(config)),
   },
   backup: {
     argument: "FOLDER",
@@ -38,5 +40,20 @@ export const commands: Record<string, Command> = {
       const { keyId } = await withExistingData(config, rotateCardKey);
       return `Cards are now signed with key ${keyId}. Make a new backup: older ones still sign with the retired key.`;
     },
+  },
+  reports: {
+    summary: "List the Stories that people have reported",
+    run: (config) => withExistingData(config, describeReports),
+  },
+  "take-down": {
+    argument: "STORY_ID",
+    summary: "Delete a Story with its photos and reports",
+    run: (config, id) => withExistingData(config, (db) => takeDown(db, id)),
+  },
+  dismiss: {
+    argument: "STORY_ID",
+    summary: "Keep a Story and drop its reports",
+    run: (config, id) =>
+      withExistingData(config, (db) => dismissReports(db, id)),
   },
 };

@@ -1,12 +1,14 @@
-import type { Config } from "../config";
-import { startServer } from "../start";
+import type { startServer } from "../start";
 
 const SIGNALS = ["SIGINT", "SIGTERM"] as const;
 const GIVE_UP_MS = 15_000;
 
 /** Serves until a signal comes, then finishes the requests under way. */
-export async function serveUntilStopped(config: Config): Promise<void> {
-  const { app, url, close } = await startServer(config);
+export async function serveUntilStopped({
+  app,
+  url,
+  close,
+}: Awaited<ReturnType<typeof startServer>>): Promise<void> {
   // Under `npm start` one Ctrl-C arrives several times, so later signals must not cut this short.
   const stopped = new Promise((resolve) => {
     for (const signal of SIGNALS) process.on(signal, resolve);

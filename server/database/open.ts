@@ -3,11 +3,13 @@ import path from "node:path";
 import Sqlite from "better-sqlite3";
 import {
   Kysely,
+  LimitNode,
   PostgresDialect,
   sql,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  ValueNode,
 } from "kysely";
 import type { Config } from "../config";
 import { explained } from "../operatorError";
@@ -18,6 +20,18 @@ import type { Database } from "./types";
 class TransactionalSqliteAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
+  }
+}
+
+/** SQLite plans a statement anew each time that its limit is bound, so limits go into the text. */
+class LiteralLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    const { limit } = node;
+    super.visitLimit(
+      ValueNode.is(limit) && Number.isInteger(limit.value)
+        ? LimitNode.create(ValueNode.createImmediate(limit.value))
+        : node,
+    );
   }
 }
 
@@ -34,7 +48,7 @@ export function openSqlite(file: string): Database {
     dialect: {
       createDriver: () => createSqliteDriver(database),
       createAdapter: () => new TransactionalSqliteAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new LiteralLimitCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });

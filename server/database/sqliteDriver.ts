@@ -12,6 +12,31 @@ const CACHED_STATEMENTS = 500;
 // Longer texts are bulk statements, which seldom repeat and are large once compiled.
 const LONGEST_CACHED_SQL = 4000;
 
+type Statement = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+function compile(database: Sqlite.Database, sql: string): Statement {
+  const statement = database.prepare<[readonly unknown[]], unknown[]>(sql);
+  if (!statement.reader) {
+    return (parameters) => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(parameters).changes),
+    });
+  }
+  // Filling copies of one object is much faster than the addon making each row's.
+  const names = statement
+    .raw()
+    .columns()
+    .map((column) => column.name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  return (parameters) => ({
+    rows: statement.all(parameters).map((values) => {
+      const row = { ...blank };
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    }),
+  });
+}
+
 /**
  * Kysely's SQLite driver, with two additions: statements are compiled once, and the
  * transactions of one turn of the event loop share one commit, hence one flush to disk.
@@ -20,7 +45,7 @@ const LONGEST_CACHED_SQL = 4000;
  * answer before the group is on disk, reads included.
  */
 export function createSqliteDriver(database: Sqlite.Database): Driver {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, Statement>();
   const waiting: (() => void)[] = [];
   let locked = false;
   /** The connection whose transaction holds the lock. */
@@ -39,12 +64,16 @@ export function createSqliteDriver(database: Sqlite.Database): Driver {
     next?.();
   }
 
-  function prepare(sql: string): Sqlite.Statement {
+  function prepare(sql: string): Statement {
     const cached = statements.get(sql);
     if (cached) return cached;
-    const statement = database.prepare(sql);
-    if (statements.size >= CACHED_STATEMENTS) statements.clear();
-    if (sql.length <= LONGEST_CACHED_SQL) statements.set(sql, statement);
+    const statement = compile(database, sql);
+    // A changed table changes the columns of `select *`.
+    const altersSchema = /^\s*(alter|drop)\b/i.test(sql);
+    if (altersSchema || statements.size >= CACHED_STATEMENTS)
+      statements.clear();
+    if (!altersSchema && sql.length <= LONGEST_CACHED_SQL)
+      statements.set(sql, statement);
     return statement;
   }
 
@@ -53,10 +82,7 @@ export function createSqliteDriver(database: Sqlite.Database): Driver {
     parameters: readonly unknown[] = [],
   ): QueryResult<Row> {
     try {
-      const statement = prepare(sql);
-      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-      const { changes } = statement.run(parameters);
-      return { rows: [], numAffectedRows: BigInt(changes) };
+      return prepare(sql)(parameters) as QueryResult<Row>;
     } catch (error) {
       // A full or failing disk makes SQLite roll back the whole group.
       if (group && !database.inTransaction) {

@@ -1,17 +1,11 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { Problem } from "@/core/problems";
-import {
-  routeUrl,
-  type Route,
-  type RouteAnswer,
-  type RouteInput,
-} from "@/core/route";
 import { startSession } from "../accounts/sessions";
 import { findOrCreateUser } from "../accounts/users";
 import { readConfig } from "../config";
 import { openPostgres, openSqlite } from "../database/open";
+import { localClient } from "../http/localClient";
 import type { BusMessage } from "../realtime/bus";
 import { createServer } from "../start";
 import { createPostgresDatabase, postgresUrl } from "./database";
@@ -44,33 +38,7 @@ export async function createTestServer(env: Record<string, string> = {}) {
   const published: BusMessage[] = [];
   context.bus.subscribe((message) => published.push(message));
 
-  function client(accessToken?: string) {
-    const headers = accessToken
-      ? { authorization: `Bearer ${accessToken}` }
-      : {};
-    /** The raw response, whatever its status. */
-    const send = (
-      route: Route,
-      input: { params?: unknown; query?: unknown; body?: unknown } = {},
-    ) =>
-      app.inject({
-        method: route.method,
-        url: routeUrl(route, input),
-        headers,
-        payload: input.body as object,
-      });
-    /** The answer, or the problem thrown. */
-    async function call<R extends Route>(
-      route: R,
-      input?: RouteInput<R>,
-    ): Promise<RouteAnswer<R>> {
-      const response = await send(route, input);
-      const body = response.body ? response.json() : undefined;
-      if (response.statusCode >= 400) throw new Problem(body.code, body.params);
-      return body;
-    }
-    return { headers, send, call };
-  }
+  const client = (accessToken?: string) => localClient(app, accessToken);
 
   let people = 0;
   return {
