@@ -10,6 +10,9 @@ const FORMAT = 1;
 const SIGNATURE_BYTES = 64;
 const TIME_BYTES = 4;
 
+// A phone signs twice a minute, so a small table that is quick to build serves it best.
+ed25519.Point.BASE.precompute(4);
+
 // A signature made for one purpose must not serve the other.
 const CREDENTIAL_CONTEXT = utf8.decode("garasi-credential");
 const CODE_CONTEXT = utf8.decode("garasi-code");
@@ -64,6 +67,13 @@ const isSigned = (context: Uint8Array, signed: Uint8Array, publicKey: string) =>
     hex.decode(publicKey),
     { zip215: false },
   );
+
+/** Builds the curve's tables, which the first check would otherwise have to wait for. */
+export function warmUp(): void {
+  const secretKey = "01".repeat(32);
+  const signed = sign(CODE_CONTEXT, CODE_CONTEXT, secretKey);
+  isSigned(CODE_CONTEXT, signed, publicKeyOf(secretKey));
+}
 
 /** The name as the QR carries it: cut between characters, with an ellipsis, if too long. */
 export function shortName(name: string): string {

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import type { Wallet } from "@/core/cards/schemas";
 import { walletQuery } from "@/src/services/cards/wallet";
+import { useDevice } from "@/src/services/device";
 import { statusOf, useSession } from "@/store/session";
 import { useKeptWallet } from "@/store/wallet";
 
@@ -16,7 +17,9 @@ export function useWallet(): Wallet | null {
 
 /** Asks the server for changes when the screen comes into view. */
 export function useWalletRefresh(refetchInterval?: number) {
-  const enabled = useSession(statusOf) === "active";
+  // The card shows before the database is open, but a refresh stores the scanner's lists there.
+  const { openFor } = useDevice();
+  const enabled = useSession(statusOf) === "active" && openFor !== undefined;
   return useQuery({
     ...walletQuery,
     enabled,

@@ -1,3 +1,3 @@
 export { bytesToHex } from "@noble/hashes/utils.js";
-export { cardLink, publicKeyOf, readCode } from "@/core/cards/format";
+export { cardLink, publicKeyOf, readCode, warmUp } from "@/core/cards/format";
 export { judge } from "@/core/cards/verdict";

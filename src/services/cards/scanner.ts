@@ -39,9 +39,8 @@ export async function createScanner(
   communityId: string,
   { onState, onNews }: Listeners,
 ) {
-  const { judge, publicKeyOf, readCode } = await loadCryptography();
-  // The curve builds its tables at first use: better now than with someone waiting.
-  publicKeyOf("01".repeat(32));
+  const { judge, readCode, warmUp } = await loadCryptography();
+  warmUp();
 
   let current: Scan | undefined;
   let linger: ReturnType<typeof setTimeout> | undefined;

@@ -6,7 +6,7 @@ import { useKeptWallet } from "@/store/wallet";
 import { api } from "../api/client";
 import { noteServerTime } from "../clock";
 import { forgetMedia, keepOffline } from "../media/files";
-import { queryClient, serverKey } from "../queryClient";
+import { queryClient } from "../queryClient";
 import { deviceKey, forgetDeviceKey, makeCode } from "./deviceKey";
 import { forgetTrust, syncTrust } from "./trust";
 
@@ -52,7 +52,8 @@ async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
 
 /** Every reader shares this query. The cards themselves are read from the kept wallet. */
 export const walletQuery = queryOptions({
-  queryKey: serverKey(issueCards),
+  // Spelled out, since naming the route would load its schemas before the card shows.
+  queryKey: ["/cards"],
   queryFn: ({ signal }) => refreshWallet(signal),
 });
 
