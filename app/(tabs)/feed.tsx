@@ -11,12 +11,29 @@ import { useFeed } from "@/src/hooks/stories/useStories";
 export default function StoriesScreen() {
   const { t } = useTranslation();
   return (
-    <Screen tab title={t("stories.title")} subtitle={t("stories.subtitle")} layout="fill" actions={<HiddenAuthors />}>
+    <Screen
+      tab
+      title={t("stories.title")}
+      subtitle={t("stories.subtitle")}
+      layout="fill"
+      actions={<HiddenAuthors />}
+    >
       <List
         {...useFeed()}
+        refreshable
         keyOf={({ id }) => id}
         renderItem={(story) => <StoryCard story={story} />}
-        empty={<EmptyState icon={Images} title={t("stories.empty")} hint={t("stories.emptyHint")} action={{ label: t("stories.toTrips"), onPress: () => router.navigate("/trips") }} />}
+        empty={
+          <EmptyState
+            icon={Images}
+            title={t("stories.empty")}
+            hint={t("stories.emptyHint")}
+            action={{
+              label: t("stories.toTrips"),
+              onPress: () => router.navigate("/trips"),
+            }}
+          />
+        }
       />
     </Screen>
   );

@@ -94,7 +94,7 @@ export async function readFeed(
     )
     .orderBy("stories.createdAt", "desc")
     .orderBy("stories.id", "desc")
-    .limit(PAGE_SIZE + 1)
+    .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
   const { items, nextCursor } = toPage(rows, PAGE_SIZE, (row) => [
     row.createdAt,
