@@ -14,7 +14,7 @@ import { formatDateTime } from "@/src/lib/format";
 export default function CardScreen() {
   const { t } = useTranslation();
   const { communityId } = useLocalSearchParams<{ communityId: string }>();
-  const { card, reason, wallet, lapsed, refresh } = useCard(communityId);
+  const { card, reason, wallet, lapsed, failure } = useCard(communityId);
 
   const scan = !lapsed && wallet?.checkable[communityId] && (
     <IconButton
@@ -29,8 +29,8 @@ export default function CardScreen() {
         <MembershipCard card={card} />
       ) : reason ? (
         <NoCard reason={reason} communityId={communityId} />
-      ) : refresh.error ? (
-        <ErrorState error={refresh.error} onRetry={refresh.refetch} />
+      ) : failure ? (
+        <ErrorState {...failure} />
       ) : (
         <LoadingState />
       )}

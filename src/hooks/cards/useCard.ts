@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { Card, NoCardReason } from "@/core/cards/schemas";
 import { cardIn } from "@/core/cards/validity";
 import { dropIfRevoked } from "@/src/services/cards/wallet";
+import { openDevice, useDevice } from "@/src/services/device";
 import { statusOf, useSession } from "@/store/session";
 import { useFromClock } from "./useFromClock";
 import { useWallet, useWalletRefresh } from "./useWallet";
@@ -10,6 +11,7 @@ import { useWallet, useWalletRefresh } from "./useWallet";
 export function useCard(communityId: string) {
   const wallet = useWallet();
   const refresh = useWalletRefresh();
+  const device = useDevice();
   const lapsed = useSession(statusOf) === "lapsed";
   const found = useFromClock(
     (now) => wallet && cardIn(wallet, communityId, now),
@@ -27,5 +29,8 @@ export function useCard(communityId: string) {
   // Someone who has just joined is not in the kept wallet yet.
   const unknown = !(communityId in (wallet?.withheld ?? {}));
   if (reason === "notMember" && unknown && refresh.isFetching) reason = null;
-  return { card, reason, wallet, lapsed, refresh };
+  const failure = device.error
+    ? { error: device.error, onRetry: openDevice }
+    : refresh.error && { error: refresh.error, onRetry: refresh.refetch };
+  return { card, reason, wallet, lapsed, failure };
 }
