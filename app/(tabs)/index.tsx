@@ -50,7 +50,9 @@ export default function GarageScreen() {
       tab
       title={t("common.tabs.index")}
       subtitle={count ? t("garage.vehicles", { count }) : undefined}
-      actions={count ? <IconButton variant="primary" {...add} /> : null}
+      actions={
+        count || arriving ? <IconButton variant="primary" {...add} /> : null
+      }
     >
       <SyncIndicator />
       <Loaded query={garage}>

@@ -103,6 +103,7 @@ const en = {
   log: {
     title: "Odometer Log",
     new: "New reading",
+    now: "now {{digits}}",
     save: "Save reading",
     edit: "Edit reading",
     readings: "Readings",
@@ -305,6 +306,7 @@ const id: typeof en = {
   log: {
     title: "Catatan Odometer",
     new: "Angka baru",
+    now: "kini {{digits}}",
     save: "Simpan angka",
     edit: "Ubah catatan",
     readings: "Riwayat",

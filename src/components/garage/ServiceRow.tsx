@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import Wrench from "lucide-react-native/icons/wrench";
 import { Row } from "@/src/components/ui/Row";
 import type { ServiceRow as Service } from "@/src/hooks/garage/useHistory";
 import type { Distance } from "@/src/hooks/garage/useSettings";
@@ -14,7 +13,7 @@ export const ServiceRow = ({
   distance: Distance;
 }) => (
   <Row
-    icon={Wrench}
+    className="px-4"
     title={service.items.map(({ component }) => nameOf(component)).join(", ")}
     meta={dotted(
       formatDate(service.date),

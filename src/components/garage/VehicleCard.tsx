@@ -9,6 +9,7 @@ import { Photo } from "@/src/components/media/Photo";
 import { Badge } from "@/src/components/ui/Badge";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
+import { IconTile } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import type { Distance } from "@/src/hooks/garage/useSettings";
@@ -86,12 +87,13 @@ export const VehicleCard = memo(function VehicleCard({
         )}
         <View className="gap-3 p-4">
           <View className="flex-row items-center gap-3">
-            {!cover && (
+            {!photo && <IconTile large icon={icon} tone="success" />}
+            {photo && !cover && (
               <Photo
                 thumb
                 url={photo}
                 icon={icon}
-                className="h-[68px] w-[68px] rounded-md"
+                className="h-16 w-16 rounded-lg"
               />
             )}
             <View className="flex-1 gap-1.5">

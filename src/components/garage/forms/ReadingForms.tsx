@@ -22,7 +22,9 @@ export function NewReading({ vehicle }: { vehicle: Vehicle }) {
         control={control}
         name="km"
         label={t("garage.log.new")}
-        placeholder={digits(vehicle.currentOdometer)}
+        placeholder={t("garage.log.now", {
+          digits: digits(vehicle.currentOdometer),
+        })}
         enterKeyHint="done"
         onSubmitEditing={save}
       />

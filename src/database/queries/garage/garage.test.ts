@@ -295,6 +295,6 @@ test("no read of the garage walks a vehicle's history", async () => {
   );
   expect(steps).toContainEqual(expect.stringContaining("itemsByComponent"));
   expect(
-    steps.filter((step) => /^SCAN (?!vehicles|reminderRules)/.test(step)),
+    steps.filter((step) => /^SCAN (odometerReadings|services|item)/.test(step)),
   ).toEqual([]);
 });

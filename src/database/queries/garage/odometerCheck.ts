@@ -1,11 +1,10 @@
-import { and, desc, eq, gt, lt, ne, sql, type SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import {
   checkReading,
   type Jump,
   type ReadingEntry,
 } from "@/core/garage/odometer";
 import { database } from "../../client";
-import { odometerReadings as readings } from "../../schema";
 
 export interface OdometerEntry extends Omit<ReadingEntry, "was"> {
   /** Of the reading or its service, which share one. */
@@ -13,32 +12,44 @@ export interface OdometerEntry extends Omit<ReadingEntry, "was"> {
   vehicleId: string;
 }
 
-/** Applies `checkReading` to what is stored. */
+type Place = "was" | "before" | "sameDay" | "after";
+
+/** Applies `checkReading` to what is stored, in one trip to the database. */
 export async function checkOdometer(
   entry: OdometerEntry,
   db = database(),
 ): Promise<Jump | null> {
   const { id, vehicleId, date } = entry;
-  const select = (where?: SQL) =>
-    db
-      .select({ date: readings.date, km: readings.km })
-      .from(readings)
-      .where(where);
-  const others = (when: SQL) =>
-    select(and(eq(readings.vehicleId, vehicleId), ne(readings.id, id), when));
+  const others = sql`vehicleId = ${vehicleId} and id <> ${id}`;
+  const part = (place: Place, where: SQL) =>
+    sql`select ${place}, * from (select date, km from odometerReadings where ${where})`;
 
-  const [was] = await select(eq(readings.id, id));
-  // The plus sends SQLite down the km index, where the answer for a recent date comes first.
-  const [highestBefore] = await others(lt(sql`+${readings.date}`, date))
-    .orderBy(desc(readings.km))
-    .limit(1);
-  const sameDay = await others(eq(readings.date, date));
-  // Here it sends it along the date index, which for today has nothing further.
-  const [lowestAfter] = await others(gt(readings.date, date))
-    .orderBy(sql`+${readings.km}`)
-    .limit(1);
+  // A plus keeps a column's index out of the plan. For a recent date, the highest earlier
+  // reading is at the top of the km index, and the date index has little that is later.
+  const rows = await db.values<[Place, string, number]>(
+    sql.join(
+      [
+        part("was", sql`id = ${id}`),
+        part(
+          "before",
+          sql`${others} and +date < ${date} order by km desc limit 1`,
+        ),
+        part("sameDay", sql`${others} and date = ${date}`),
+        part("after", sql`${others} and date > ${date} order by +km limit 1`),
+      ],
+      sql` union all `,
+    ),
+  );
+  const at = (wanted: Place) =>
+    rows
+      .filter(([place]) => place === wanted)
+      .map(([, day, km]) => ({ date: day, km }));
   return checkReading(
-    { ...entry, was },
-    { highestBefore, sameDay, lowestAfter },
+    { ...entry, was: at("was")[0] },
+    {
+      highestBefore: at("before")[0],
+      sameDay: at("sameDay"),
+      lowestAfter: at("after")[0],
+    },
   );
 }
