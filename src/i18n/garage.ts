@@ -156,6 +156,11 @@ const en = {
       "Leave this empty to count from the last service on record, or else from today. A later service always takes over.",
   },
   delete: {
+    expense: { label: "Delete expense", message: "This cannot be undone." },
+    budget: {
+      label: "Delete budget",
+      message: "Your expenses stay as they are.",
+    },
     vehicle: {
       label: "Delete vehicle",
       message:
@@ -360,6 +365,14 @@ const id: typeof en = {
       "Kosongkan untuk menghitung dari servis terakhir yang tercatat, atau dari hari ini. Servis yang lebih baru selalu dipakai.",
   },
   delete: {
+    expense: {
+      label: "Hapus pengeluaran",
+      message: "Ini tidak dapat dibatalkan.",
+    },
+    budget: {
+      label: "Hapus anggaran",
+      message: "Pengeluaran Anda tidak berubah.",
+    },
     vehicle: {
       label: "Hapus kendaraan",
       message:

@@ -1,12 +1,13 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
+import type { Entity } from "@/core/records";
 import { Button } from "@/src/components/ui/Button";
 import { deleteRecord } from "@/src/database/records";
 import { useAction } from "@/src/hooks/useAction";
 import { confirm } from "@/store/feedback";
 
 interface DeleteButtonProps {
-  entity: "vehicle" | "odometerReading" | "service" | "reminderRule";
+  entity: Exclude<Entity, "trip" | "settings">;
   id: string;
   onDeleted: () => void;
 }
