@@ -48,9 +48,14 @@ test("check 7: fuel of 420,000 fills a budget of 500,000 to 84%, in the warning 
   await button(page, "Save").click();
   await expectBar("105%", tokens.dark.danger);
 
+  await button(page, /^Fuel 105%/).click();
+  await choice(page, "All categories").click();
+  await button(page, "Save").click();
+  await expect(button(page, /^All categories 108%/)).toBeVisible();
+  await expect(bar).toBeHidden();
+
   await button(page, "Add budget").click();
   await field(page, "Limit").fill("1jt");
-  await choice(page, "Fuel").click();
   await button(page, "Save").click();
   await expect(text(page, /already has a budget/).first()).toBeVisible();
 });

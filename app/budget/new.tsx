@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { monthOf } from "@/core/dates";
 import { month as monthSchema } from "@/core/records";
 import { BudgetForm } from "@/src/components/costs/BudgetForm";
-import { WithVehicle } from "@/src/components/costs/FormGates";
+import { WithFirstVehicle } from "@/src/components/costs/WithFirstVehicle";
 import { useToday } from "@/src/hooks/useToday";
 
 export default function NewBudget() {
@@ -11,8 +11,8 @@ export default function NewBudget() {
   const wanted = useLocalSearchParams<{ vehicleId?: string; month?: string }>();
   const month = monthSchema.catch(monthOf(useToday())).parse(wanted.month);
   return (
-    <WithVehicle title={t("costs.addBudget")} wanted={wanted.vehicleId}>
+    <WithFirstVehicle title={t("costs.addBudget")} wanted={wanted.vehicleId}>
       {(vehicleId) => <BudgetForm start={{ vehicleId, month }} />}
-    </WithVehicle>
+    </WithFirstVehicle>
   );
 }

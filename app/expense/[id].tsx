@@ -1,21 +1,27 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ExpenseForm } from "@/src/components/costs/ExpenseForm";
-import { WithSaved } from "@/src/components/costs/FormGates";
+import { Found } from "@/src/components/garage/Found";
 import { useExpense } from "@/src/hooks/costs/useCosts";
+import { useSettingsQuery } from "@/src/hooks/garage/useSettings";
 
 export default function EditExpense() {
   const { t } = useTranslation();
   const query = useExpense(useLocalSearchParams<{ id: string }>().id);
+  // The odometer is first shown in the saved units.
+  const settings = useSettingsQuery();
+  const title = t("costs.editExpense");
   return (
-    <WithSaved title={t("costs.editExpense")} query={query}>
+    <Found title={title} query={query}>
       {(expense) =>
         expense.serviceId ? (
           <Redirect href={`/service/${expense.serviceId}`} />
         ) : (
-          <ExpenseForm start={expense} />
+          <Found title={title} query={settings}>
+            {() => <ExpenseForm start={expense} />}
+          </Found>
         )
       }
-    </WithSaved>
+    </Found>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { EXPENSE_CATEGORIES } from "@/core/records";
 import { ExpenseForm } from "@/src/components/costs/ExpenseForm";
-import { WithVehicle } from "@/src/components/costs/FormGates";
+import { WithFirstVehicle } from "@/src/components/costs/WithFirstVehicle";
 import { useToday } from "@/src/hooks/useToday";
 
 export default function NewExpense() {
@@ -15,8 +15,8 @@ export default function NewExpense() {
   const category =
     EXPENSE_CATEGORIES.find((each) => each === wanted.category) ?? "fuel";
   return (
-    <WithVehicle title={t("costs.addExpense")} wanted={wanted.vehicleId}>
+    <WithFirstVehicle title={t("costs.addExpense")} wanted={wanted.vehicleId}>
       {(vehicleId) => <ExpenseForm start={{ vehicleId, date, category }} />}
-    </WithVehicle>
+    </WithFirstVehicle>
   );
 }
