@@ -36,7 +36,8 @@ async function writeServiceWorker() {
     globDirectory: WEB,
     globPatterns: ["**/*"],
     // The default would skip SQLite's wasm, which lies under assets/node_modules.
-    globIgnores: ["metadata.json"],
+    // Sentry is fetched only where a DSN is set.
+    globIgnores: ["metadata.json", "**/sentry-*.js"],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: "/index.html",

@@ -1,3 +1,5 @@
+import { useSession } from "@/store/session";
+
 // The worker caches the whole app for offline use. It waits so as not to slow the first screen.
 if (!__DEV__ && "serviceWorker" in navigator) {
   addEventListener("load", () =>
@@ -8,4 +10,10 @@ if (!__DEV__ && "serviceWorker" in navigator) {
 // Asks the browser not to evict records that have not synced yet.
 void navigator.storage?.persist?.();
 
-export {};
+// All tabs are one device: a sign-in or sign-out in one holds in the others.
+addEventListener("storage", ({ key }) => {
+  if (key === "session") void useSession.persist.rehydrate();
+});
+
+// The page's policy forbids the eval that zod would probe for. Set here without loading zod.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });

@@ -4,6 +4,7 @@ import {
   sessionServices,
   startServices,
 } from "@/src/services/background";
+import { start as startCrashReports } from "@/src/services/crashReports";
 import { useDevice } from "@/src/services/device";
 import { statusOf, useSession } from "@/store/session";
 
@@ -12,6 +13,7 @@ export function BackgroundServices() {
   const active = useSession(
     (session) => statusOf(session) === "active" && session.user?.id === openFor,
   );
+  useEffect(startCrashReports, []);
   useEffect(
     () => (openFor ? startServices(deviceServices) : undefined),
     [openFor],

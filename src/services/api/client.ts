@@ -75,6 +75,8 @@ const readJson = async <Answer>(response: Response): Promise<Answer> =>
   (response.status === 204 ? undefined : response.json()) as Answer;
 
 async function renewTokens(): Promise<void> {
+  // Another browser tab may have rotated the token, and the old one would end the session.
+  await useSession.persist.rehydrate();
   const refreshToken = useSession.getState().tokens?.refreshToken;
   if (!refreshToken) throw new Problem("unauthorized");
   const isCurrent = () =>

@@ -3,6 +3,8 @@ import { isProblem } from "@/core/problems";
 import { usePreferences } from "@/store/preferences";
 import { api, serverUrl } from "../api/client";
 
+const AFTER_FIRST_SCREEN_MS = 1500;
+
 let sentry: Promise<typeof import("./sentry") | undefined> =
   Promise.resolve(undefined);
 
@@ -21,6 +23,12 @@ function connect(): void {
 }
 
 export function start(): () => void {
+  sentry = sentry.then(
+    (loaded) =>
+      new Promise((resolve) =>
+        setTimeout(resolve, AFTER_FIRST_SCREEN_MS, loaded),
+      ),
+  );
   connect();
   return usePreferences.subscribe((now, before) => {
     if (now.serverUrl !== before.serverUrl) connect();
