@@ -106,7 +106,7 @@ test("Costs follows the vehicle and the months, and an expense can be edited and
 
   await expenseRow(page, "Toll", "Rp12,000").click();
   await expect(field(page, "Note")).toHaveValue("Cipularang");
-  await button(page, "Delete").click();
+  await button(page, "Delete expense").click();
   await dialogButton(page, "Delete").click();
   await expect(text(page, "No expenses recorded")).toBeVisible();
 });

@@ -53,16 +53,6 @@ const en = {
   addBudget: "Add budget",
   editBudget: "Edit budget",
   budgetSaved: "Budget saved",
-  deleting: {
-    expense: {
-      title: "Delete this expense?",
-      message: "This cannot be undone.",
-    },
-    budget: {
-      title: "Delete this budget?",
-      message: "Your expenses stay as they are.",
-    },
-  },
   month: "Month",
   limit: "Limit",
   spentOf: "{{spent}} of {{limit}}",
@@ -126,16 +116,6 @@ const id: typeof en = {
   addBudget: "Tambah anggaran",
   editBudget: "Ubah anggaran",
   budgetSaved: "Anggaran tersimpan",
-  deleting: {
-    expense: {
-      title: "Hapus pengeluaran ini?",
-      message: "Tindakan ini tidak dapat dibatalkan.",
-    },
-    budget: {
-      title: "Hapus anggaran ini?",
-      message: "Pengeluaran Anda tidak berubah.",
-    },
-  },
   month: "Bulan",
   limit: "Batas",
   spentOf: "{{spent}} dari {{limit}}",

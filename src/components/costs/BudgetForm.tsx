@@ -12,13 +12,14 @@ import { useZodForm } from "@/src/hooks/useZodForm";
 import { formatNumber } from "@/src/lib/format";
 import { revealInCosts } from "@/store/costs";
 import { showToast } from "@/store/feedback";
+import { DeleteButton } from "../garage/DeleteButton";
 import { AmountField } from "../garage/NumberFields";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
 import { useField } from "../ui/Form";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { CategoryField, DeleteButton, VehicleField } from "./FormParts";
+import { CategoryField, VehicleField } from "./FormParts";
 import { formatMonth } from "./months";
 import { Stepper } from "./Stepper";
 
@@ -58,11 +59,6 @@ export function BudgetForm({ start }: { start: Start }) {
     <Screen
       layout="form"
       title={t(start.id ? "costs.editBudget" : "costs.addBudget")}
-      actions={
-        start.id && (
-          <DeleteButton entity="budget" id={start.id} onDeleted={leave} />
-        )
-      }
       footer={
         <Button
           label={t("common.save")}
@@ -94,6 +90,9 @@ export function BudgetForm({ start }: { start: Start }) {
         name="category"
         categories={CATEGORIES}
       />
+      {start.id && (
+        <DeleteButton entity="budget" id={start.id} onDeleted={leave} />
+      )}
     </Screen>
   );
 }

@@ -14,13 +14,14 @@ import { formatNumber } from "@/src/lib/format";
 import { newId } from "@/src/platform/random";
 import { revealInCosts } from "@/store/costs";
 import { showToast } from "@/store/feedback";
+import { DeleteButton } from "../garage/DeleteButton";
 import { AmountField, KmField } from "../garage/NumberFields";
 import { FormPhoto } from "../media/PhotoField";
 import { Button } from "../ui/Button";
 import { FieldPair } from "../ui/Field";
 import { FormDate, FormText } from "../ui/Form";
 import { Screen } from "../ui/Screen";
-import { CategoryField, DeleteButton, VehicleField } from "./FormParts";
+import { CategoryField, VehicleField } from "./FormParts";
 
 type Start = Pick<Expense, "vehicleId" | "date" | "category"> &
   Partial<Expense>;
@@ -58,9 +59,6 @@ export function ExpenseForm({ start }: { start: Start }) {
     <Screen
       layout="form"
       title={t(start.id ? "costs.editExpense" : "costs.addExpense")}
-      actions={
-        start.id && <DeleteButton entity="expense" id={id} onDeleted={leave} />
-      }
       footer={
         <Button
           label={t("common.save")}
@@ -108,6 +106,9 @@ export function ExpenseForm({ start }: { start: Start }) {
         name="receiptUrl"
         label={t("costs.receipt")}
       />
+      {start.id && (
+        <DeleteButton entity="expense" id={start.id} onDeleted={leave} />
+      )}
     </Screen>
   );
 }
