@@ -13,7 +13,8 @@ import { useGarage, type GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useSyncStatus } from "@/src/services/sync/status";
 
-const SCREENFUL = 3;
+const SCREENFUL = 5;
+const SMALL_GARAGE = 3;
 
 function Vehicles({ vehicles }: { vehicles: GarageVehicle[] }) {
   const distance = useDistance();
@@ -26,7 +27,7 @@ function Vehicles({ vehicles }: { vehicles: GarageVehicle[] }) {
           key={vehicle.id}
           vehicle={vehicle}
           distance={distance}
-          roomy={vehicles.length <= SCREENFUL}
+          roomy={vehicles.length <= SMALL_GARAGE}
         />
       ))}
     </View>
