@@ -1,3 +1,4 @@
+const defaults = require("tailwindcss/defaultTheme");
 const tokens = require("./src/theme/tokens.json");
 
 const mapValues = (object, change) =>
@@ -36,7 +37,13 @@ module.exports = {
         "3xl": [28, 36],
         "4xl": [44, 52],
       },
-      (sizes) => sizes.map((px) => `${px / 16}rem`),
+      // Text follows a browser's font size, but for the two largest, which would not fit a phone.
+      (sizes) =>
+        sizes.map((px) => (sizes[0] < 28 ? `${px / 16}rem` : `${px}px`)),
+    ),
+    // Large text needs the room, so gaps and targets stay as they are.
+    spacing: mapValues(defaults.spacing, (size) =>
+      size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
     ),
     extend: {
       colors: {
