@@ -29,6 +29,39 @@ const CHANGING = [
   "restamped",
 ] as const;
 
+const KNOWN = ["ownerId", "id", "entity", ...CHANGING] as const;
+
+/** The usual push is a row or two, for which prepared statements beat building a bulk one. */
+const FEW = 4;
+
+type Lookup = "id" | "plate" | "vehicleId";
+
+const selectWhere = (
+  db: Database,
+  ownerId: string,
+  column: Lookup,
+  values: string[],
+) =>
+  db
+    .selectFrom("syncRecords")
+    .select(KNOWN)
+    .where("ownerId", "=", ownerId)
+    .where(column, "in", values);
+
+const selectPair = prepared(
+  (db, key: { ownerId: string; first: string; second: string }) =>
+    selectWhere(db, key.ownerId, "id", [key.first, key.second]),
+);
+
+const selectStart = prepared(
+  (db, key: { ownerId: string; id: string; length: number }) =>
+    db
+      .selectFrom("syncRecords")
+      .select(sql<string>`substr(content, 1, ${key.length})`.as("start"))
+      .where("ownerId", "=", key.ownerId)
+      .where("id", "=", key.id),
+);
+
 /** Loads all that merging will look at. Content, which can be megabytes, is left empty. */
 async function loadAccount(
   trx: Database,
@@ -36,19 +69,14 @@ async function loadAccount(
   changes: Incoming[],
 ): Promise<Account> {
   const records = new Map<string, SyncRecord>();
-  const owned = trx
-    .selectFrom("syncRecords")
-    .where("ownerId", "=", head.ownerId);
-  async function load(
-    column: "id" | "plate" | "vehicleId",
-    values: (string | null)[],
-  ) {
+  const { ownerId } = head;
+  async function load(column: Lookup, values: (string | null)[]) {
     const wanted = [...new Set(values)].filter((value) => value !== null);
     for (const batch of batches(wanted)) {
-      const rows = await owned
-        .select(["ownerId", "id", "entity", ...CHANGING])
-        .where(column, "in", batch)
-        .execute();
+      const [first = "", second = first] = batch;
+      const rows = await (column === "id" && batch.length <= 2
+        ? selectPair(trx, { ownerId, first, second })
+        : selectWhere(trx, ownerId, column, batch).execute());
       for (const row of rows)
         records.set(row.id, { ...row, content: row.size > 0 ? "" : null });
     }
@@ -74,11 +102,8 @@ async function loadAccount(
     if (stored?.updatedAt !== updatedAt || !content || stored.content === null)
       continue;
     const length = Math.max(content.length, stored.content.length) + 1;
-    const { start } = await owned
-      .select(sql<string>`substr(content, 1, ${length})`.as("start"))
-      .where("id", "=", id)
-      .executeTakeFirstOrThrow();
-    stored.content = start;
+    const [row] = await selectStart(trx, { ownerId, id, length });
+    stored.content = row?.start ?? "";
   }
 
   const urls = changes.flatMap((change) => change.urls);
@@ -106,6 +131,14 @@ const upsertRecords = (db: Database, rows: SyncRecord[]) =>
         .doUpdateSet(excluded([...CHANGING, "content"])),
     );
 
+const upsertOne = prepared((db, row: SyncRecord) => {
+  const values = [...KNOWN, "content" as const].map((name) => [
+    name,
+    row[name],
+  ]);
+  return upsertRecords(db, [Object.fromEntries(values)]);
+});
+
 const lockHead = prepared((db, { ownerId }: { ownerId: string }) =>
   db
     .insertInto("syncHeads")
@@ -130,8 +163,11 @@ const saveHead = prepared((db, head: SyncTables["syncHeads"]) =>
 
 async function saveAccount(trx: Database, account: Account): Promise<void> {
   const { ownerId, written, pictures } = account;
-  for (const batch of batches([...written.values()]))
-    await upsertRecords(trx, batch).execute();
+  const rows = [...written.values()];
+  if (rows.length <= FEW) for (const row of rows) await upsertOne(trx, row);
+  else
+    for (const batch of batches(rows))
+      await upsertRecords(trx, batch).execute();
   await saveHead(trx, account);
   await holdClaimedMedia(
     trx,

@@ -53,6 +53,12 @@ export async function applyWrites(
     .update(outbox)
     .set({ problem: null, problemParams: null })
     .where(among(outbox.id, ids));
+  // Records that waited for a rejected vehicle follow it again.
+  if (versions.some(({ entity }) => entity === "vehicle"))
+    await tx
+      .update(outbox)
+      .set({ problem: null, problemParams: null })
+      .where(eq(outbox.problem, "vehicleMissing"));
   const changed = await storeVersions(tx, versions);
   if ((await deletedVehiclesOf(tx, versions)).size > 0)
     throw new Problem("notFound");

@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,7 +7,7 @@ import { View } from "react-native";
 import type { Rejection } from "@/src/database/attention";
 import { useResolutions } from "@/src/hooks/sync/useAttention";
 import { formatAs, formatDate, formatError, formatIdr } from "@/src/lib/format";
-import { Button } from "../ui/Button";
+import { Button, IconButton } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -31,6 +33,23 @@ function describe({ entity, record }: Rejection): string | undefined {
   }
 }
 
+/** Where what the server objected to can be corrected. */
+function screenOf({ id, entity, record }: Rejection): string | undefined {
+  if (!record) return undefined;
+  switch (entity) {
+    case "vehicle":
+      return `/vehicle/${id}/edit`;
+    case "odometerReading":
+      return `/vehicle/${record.vehicleId}/reading/${id}`;
+    case "reminderRule":
+      return `/vehicle/${record.vehicleId}/maintenance`;
+    case "settings":
+      return "/settings";
+    default:
+      return `/${entity}/${id}`;
+  }
+}
+
 export function RejectionCard({ rejection }: { rejection: Rejection }) {
   const { t } = useTranslation();
   const { merge, discard, retry } = useResolutions(rejection);
@@ -38,6 +57,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
   const { id, entity, record, problem, waiting } = rejection;
   const isTwin = problem.code === "plateConflict";
   const detail = record ? describe(rejection) : t("sync.deleted");
+  const screen = !isTwin && screenOf(rejection);
 
   return (
     <Card>
@@ -47,6 +67,13 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
           <Text variant="label">{t(`sync.entities.${entity}`)}</Text>
           {detail ? <Text variant="meta">{detail}</Text> : null}
         </View>
+        {screen && (
+          <IconButton
+            icon={Pencil}
+            label={t("common.edit")}
+            onPress={() => router.push(screen)}
+          />
+        )}
       </View>
       <Text>{formatError(problem)}</Text>
       {waiting > 0 && (

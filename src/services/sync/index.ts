@@ -99,6 +99,8 @@ export function start(): () => void {
   const schedule = new QueryObserver(queryClient, {
     queryKey: ["sync"],
     queryFn: () => flush().then(() => null),
+    // Without data, a refetch would join the round under way, which may have pulled already.
+    initialData: null,
     gcTime: 0,
     refetchOnMount: "always",
     refetchOnWindowFocus: "always",
