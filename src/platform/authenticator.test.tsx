@@ -6,7 +6,7 @@ import { askAuthenticator } from "./authenticator";
 
 jest.mock("expo-web-browser");
 jest.mock("expo-crypto", () => {
-  const crypto = require("node:crypto");
+  const crypto = jest.requireActual("node:crypto");
   return {
     CryptoDigestAlgorithm: {},
     CryptoEncoding: {},
