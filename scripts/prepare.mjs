@@ -5,8 +5,8 @@ import { existsSync, realpathSync } from "node:fs";
 import path from "node:path";
 import { root } from "./shell.mjs";
 
-const { npm_command: command, npm_config_local_prefix: project = root } =
-  process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix ?? root;
 const isPacked = command === "pack" || command === "publish";
 const isInstalledElsewhere = realpathSync(project) !== root;
 

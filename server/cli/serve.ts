@@ -1,7 +1,17 @@
+import { Session } from "node:inspector/promises";
 import type { startServer } from "../start";
 
 const SIGNALS = ["SIGINT", "SIGTERM"] as const;
 const GIVE_UP_MS = 15_000;
+
+/** Loading the libraries grows the heap by a quarter, which an idle process may never give back. */
+async function releaseStartUpMemory(): Promise<void> {
+  // A session inside the process: it opens no port.
+  const session = new Session();
+  session.connect();
+  await session.post("HeapProfiler.collectGarbage");
+  setImmediate(() => session.disconnect());
+}
 
 /** Serves until a signal comes, then finishes the requests under way. */
 export async function serveUntilStopped({
@@ -13,6 +23,7 @@ export async function serveUntilStopped({
   const stopped = new Promise((resolve) => {
     for (const signal of SIGNALS) process.on(signal, resolve);
   });
+  await releaseStartUpMemory();
   console.log(`Garasi is running at ${url}`);
 
   app.log.info({ signal: await stopped }, "stopping");
