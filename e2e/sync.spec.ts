@@ -123,3 +123,32 @@ test("a second tab takes the database over, and the first can take it back", asy
   await expect(card(page)).toBeVisible();
   await expect(text(second, "Garasi is open in another tab.")).toBeVisible();
 });
+
+test("a full browser names the cause, keeps the form, and saves once there is room", async ({
+  person,
+  server,
+}) => {
+  const phone = await person();
+  const { page, context } = phone;
+  await pushVehicle(phone);
+  await expect(card(page)).toBeVisible();
+  await phone.installed();
+  const devtools = await context.newCDPSession(page);
+  const origin = server.url;
+  await devtools.send("Storage.overrideQuotaForOrigin", {
+    origin,
+    quotaSize: 1,
+  });
+  await page.goto("/costs");
+
+  await button(page, "Add expense").click();
+  await field(page, "Amount").fill("50000");
+  await button(page, "Save").click();
+  await expect(text(page, /This device has run out of storage/)).toBeVisible();
+  await devtools.send("Storage.overrideQuotaForOrigin", { origin });
+  await button(page, "Retry").click();
+  await expect(expenseRow(page, "Fuel", "Rp50,000")).toBeVisible();
+  await expect.poll(() => liveOnServer(phone)).toEqual([PLATE, "expense"]);
+  await page.reload();
+  await expect(expenseRow(page, "Fuel", "Rp50,000")).toBeVisible();
+});

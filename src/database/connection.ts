@@ -32,8 +32,8 @@ export interface Connection {
   close: () => Promise<void>;
 }
 
-// SQLite's and a browser's ways to say it.
-const DISK_FULL = /disk is full|quota|no space/i;
+// A browser's quota reaches us only as SQLite's I/O error.
+const DISK_FULL = /disk is full|disk I\/O error|quota|no space/i;
 
 const named = (error: unknown): unknown =>
   error instanceof Error &&
