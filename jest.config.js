@@ -1,10 +1,24 @@
+const { transform } = require("jest-expo/jest-preset");
+
+const SOURCES = "\\.[jt]sx?$";
+
 module.exports = {
   preset: "jest-expo",
   testMatch: ["<rootDir>/src/**/*.test.tsx"],
   modulePathIgnorePatterns: ["<rootDir>/dist"],
   setupFiles: ["<rootDir>/src/testing/nativeModules.js"],
   testTimeout: 60_000,
-  transform: { "\\.mjs$": "babel-jest" },
+  transform: {
+    "\\.mjs$": "babel-jest",
+    // Metro resolves `import()` itself; Jest needs it turned into `require`.
+    [SOURCES]: [
+      "babel-jest",
+      {
+        ...transform[SOURCES][1],
+        plugins: ["@babel/plugin-transform-dynamic-import"],
+      },
+    ],
+  },
   transformIgnorePatterns: [
     "/node_modules/(?!(@?react-native|@?expo|standard-navigation|nativewind|@noble|@scure|@shopify|@gorhom|@sentry|lucide|cborg|uuid|p-queue|p-timeout|eventemitter3))",
     "/node_modules/react-native-reanimated/plugin/",

@@ -34,10 +34,13 @@ export function DateInput({
   const [openedAt] = useState(() => new Date());
   const emit = (picked: Date) =>
     onChange(dayjs(picked).format(mode === "date" ? "YYYY-MM-DD" : "HH:mm"));
+  const today = dayjs(openedAt).format("YYYY-MM-DD");
+  const limit = min && today < min ? min : max && today > max ? max : undefined;
   const picker = {
     mode,
     value:
       toDate(value && mode === "time" ? `2000-01-01T${value}` : value) ??
+      toDate(limit) ??
       openedAt,
     minimumDate: toDate(min),
     maximumDate: toDate(max),

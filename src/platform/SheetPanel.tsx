@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { PropsWithChildren } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/src/theme/useColors";
 
@@ -17,12 +18,15 @@ export function SheetPanel({ tall, onClose, children }: SheetPanelProps) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={FILL}
-      pointerEvents="box-none"
-    >
-      <GestureHandlerRootView style={FILL} pointerEvents="box-none">
+    // On Android the keyboard library takes a modal's window over, so its view does the avoiding.
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
+      <GestureHandlerRootView style={FILL}>
+        {/* Android's root of gestures lets no tap through to the backdrop behind it. */}
+        <Pressable
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
         <BottomSheet
           accessible={false}
           snapPoints={tall ? TALL : undefined}

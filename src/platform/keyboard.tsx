@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from "react";
+import type { ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -10,14 +11,13 @@ export { KeyboardProvider } from "react-native-keyboard-controller";
 const SAVE_BAR_HEIGHT = 110;
 
 /** Keeps the focused field above the keyboard and the save bar. */
-export function FormScroll({ children }: PropsWithChildren) {
+export function FormScroll(props: ScrollViewProps) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={SAVE_BAR_HEIGHT}
       keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </KeyboardAwareScrollView>
+      {...props}
+    />
   );
 }
 

@@ -1,13 +1,21 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { AppState } from "react-native";
 import { locator } from "./location";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock("expo-location", () => ({
   Accuracy: {},
   ActivityType: {},
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
@@ -34,6 +42,10 @@ function grant(foreground, background) {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  activateKeepAwakeAsync.mockResolvedValue();
+  deactivateKeepAwake.mockResolvedValue();
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  jest.spyOn(AppState, "addEventListener").mockReturnValue({ remove() {} });
   locator.listen(received);
 });
 
@@ -71,5 +83,27 @@ test("without it, fixes come from a watcher", async () => {
   await locator.stop();
   expect(received).toHaveBeenCalledWith([FIX]);
   expect(remove).toHaveBeenCalled();
+  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test("a permission given in the middle of a trip moves it to the task, and lets the screen sleep", async () => {
+  grant("granted", "denied");
+  const remove = jest.fn();
+  Location.watchPositionAsync.mockResolvedValue({ remove });
+  await locator.start(NOTICE);
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  grant("granted", "granted");
+  AppState.addEventListener.mock.calls[0][1]("active");
+  await new Promise((resolve) => setImmediate(resolve));
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  expect(remove).toHaveBeenCalled();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+});
+
+test("a trip does not start while location stays switched off", async () => {
+  grant("granted", "granted");
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  Location.enableNetworkProviderAsync.mockRejectedValue(new Error("Refused"));
+  await expect(locator.start(NOTICE)).rejects.toThrow("Refused");
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
 });

@@ -1,7 +1,10 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
-import { Linking } from "react-native";
+import { AppState, Linking } from "react-native";
 import { toFix, type FixListener, type Locator } from "./location.types";
+
+type Notice = Parameters<Locator["start"]>[0];
 
 const TASK = "trip-recording";
 
@@ -13,11 +16,59 @@ const EVERY_FIX = {
 };
 
 let receive: FixListener | undefined;
-let watching: Location.LocationSubscription | undefined;
+/** Set while fixes come only with the app open. */
+let watching: { notice: Notice; end: () => void } | undefined;
 
 // It rejects where the app was built without the permission, as Expo Go is.
 const readBackground = () =>
   Location.getBackgroundPermissionsAsync().catch(() => undefined);
+
+const startTask = ({ title, body }: Notice) =>
+  Location.startLocationUpdatesAsync(TASK, {
+    ...EVERY_FIX,
+    activityType: Location.ActivityType.AutomotiveNavigation,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: { notificationTitle: title, notificationBody: body },
+  });
+
+function endWatch(): void {
+  watching?.end();
+  watching = undefined;
+}
+
+/** The permission may be given in the middle of a trip, which must then outlast the screen. */
+async function moveToBackground(): Promise<void> {
+  const watch = watching;
+  if (!watch || (await locator.readAccess()) !== "always") return;
+  if (watching !== watch) return;
+  await startTask(watch.notice);
+  endWatch();
+}
+
+// Android refuses until the app is in front again. The watch goes on, and the return tries anew.
+const tryBackground = () => moveToBackground().catch(console.warn);
+
+async function startWatch(notice: Notice): Promise<void> {
+  const subscriptions = [
+    await Location.watchPositionAsync(
+      EVERY_FIX,
+      (location) => void receive?.([toFix(location)]),
+    ),
+    AppState.addEventListener("change", (state) => {
+      if (state === "active") void tryBackground();
+    }),
+  ];
+  // A screen that locks by itself would end the fixes.
+  activateKeepAwakeAsync(TASK).catch(console.warn);
+  watching = {
+    notice,
+    end() {
+      subscriptions.forEach((subscription) => subscription.remove());
+      deactivateKeepAwake(TASK).catch(console.warn);
+    },
+  };
+}
 
 export const locator: Locator = {
   isPhone: true,
@@ -34,7 +85,7 @@ export const locator: Locator = {
 
   askBackground: async () =>
     (await readBackground())?.canAskAgain
-      ? Location.requestBackgroundPermissionsAsync()
+      ? Location.requestBackgroundPermissionsAsync().then(tryBackground)
       : Linking.openSettings(),
 
   listen(listener) {
@@ -47,27 +98,17 @@ export const locator: Locator = {
     );
   },
 
-  async start({ title, body }) {
+  async start(notice) {
     await locator.stop();
-    if ((await locator.readAccess()) !== "always") {
-      watching = await Location.watchPositionAsync(
-        EVERY_FIX,
-        (location) => void receive?.([toFix(location)]),
-      );
-      return;
-    }
-    await Location.startLocationUpdatesAsync(TASK, {
-      ...EVERY_FIX,
-      activityType: Location.ActivityType.AutomotiveNavigation,
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
-      foregroundService: { notificationTitle: title, notificationBody: body },
-    });
+    // With location switched off, Android would start the task and deliver nothing.
+    if (!(await Location.hasServicesEnabledAsync()))
+      await Location.enableNetworkProviderAsync();
+    const always = (await locator.readAccess()) === "always";
+    await (always ? startTask(notice) : startWatch(notice));
   },
 
   async stop() {
-    watching?.remove();
-    watching = undefined;
+    endWatch();
     if (await Location.hasStartedLocationUpdatesAsync(TASK))
       await Location.stopLocationUpdatesAsync(TASK);
   },

@@ -12,6 +12,8 @@ export function watchPresence(): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
+    // The system may start the app for a background task, with nobody looking.
+    if (AppState.currentState === "background") setFocused(false);
     const subscription = AppState.addEventListener("change", (state) =>
       setFocused(state === "active"),
     );

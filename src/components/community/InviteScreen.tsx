@@ -64,6 +64,7 @@ export function InviteScreen({
           <>
             <Card className="items-center py-6">
               <View
+                accessible
                 role="img"
                 aria-label={t("communities.invite.qr")}
                 className="rounded-lg bg-paper p-5"

@@ -72,9 +72,9 @@ export function Chips<Value>({
       aria-label={label}
       className={cn("flex-row gap-2", scroll ? "px-4" : "flex-wrap")}
     >
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           label={option.label}
           icon={option.icon}
           selected={option.value === value}

@@ -1,7 +1,8 @@
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
+import { DialogLayer } from "@/src/platform/DialogLayer";
 import { useFeedback } from "@/store/feedback";
 import { Button } from "./Button";
 import { IconTile } from "./Icon";
@@ -21,13 +22,7 @@ export function Dialog() {
     answer,
   } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <DialogLayer label={title} onDismiss={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-print/70 p-6">
         <View className="max-h-full w-full max-w-sm gap-3 rounded-xl border border-line bg-card p-5">
           <IconTile
@@ -66,6 +61,6 @@ export function Dialog() {
           </View>
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }

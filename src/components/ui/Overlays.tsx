@@ -6,8 +6,8 @@ import { Toast } from "./Toast";
 const useHosts = create<string[]>(() => []);
 
 /**
- * Hosts the toast and the dialog. A native modal covers everything outside it, and iOS opens
- * a second one only from inside the first, so each modal has a host and the newest one draws.
+ * Hosts the toast and the dialog. A native modal covers everything outside it, so each
+ * modal has a host and the newest one draws.
  */
 export function Overlays() {
   const id = useId();

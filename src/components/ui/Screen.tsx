@@ -90,7 +90,7 @@ export function Screen({
       {layout === "fill" ? (
         <View className={`${COLUMN} flex-1`}>{children}</View>
       ) : (
-        <Scroll>
+        <Scroll keyboardShouldPersistTaps="handled">
           <View className={`${COLUMN} gap-4 px-4 pb-6 pt-2`}>{children}</View>
         </Scroll>
       )}
