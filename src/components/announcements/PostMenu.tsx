@@ -28,7 +28,6 @@ export function PostMenu({ post }: PostProps) {
     router.dismissTo(`/community/${communityId}`),
   );
 
-  // The question is asked over the open sheet: iOS cannot show one modal while another is closing.
   const choose =
     (action: () => void, ask?: "cancel" | "delete") => async () => {
       const agreed =

@@ -40,11 +40,6 @@ jest.mock("expo-camera", () => ({
 jest.mock("@/src/platform/cardStorage", () => ({
   cardStorage: { getItem: () => null, setItem() {} },
 }));
-// Jest has no `import()`.
-jest.mock("@/src/services/cards/loadCryptography", () => ({
-  loadCryptography: async () =>
-    jest.requireActual("@/src/services/cards/cryptography"),
-}));
 jest.mock("@/src/database/cache", () => ({ readCache: async () => null }));
 
 const card = {
