@@ -45,7 +45,11 @@ module.exports = defineConfig([
       ].map((rule) => [`import/${rule}`, "off"]),
     ),
   },
-  { files: ["**/*.{js,mjs}"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.{js,mjs}"],
+    languageOptions: { globals: globals.node },
+    rules: { "expo/no-env-var-destructuring": "off" },
+  },
   {
     files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },

@@ -101,13 +101,16 @@ export function buildWeb() {
   });
 }
 
-export async function buildServer() {
+export async function buildServer(
+  entry = "server/main.ts",
+  outdir = "dist/server",
+) {
   const { build } = await import("esbuild");
-  await rm(path.join(root, "dist", "server"), { recursive: true, force: true });
+  await rm(path.join(root, outdir), { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: ["server/main.ts"],
-    outdir: "dist/server",
+    entryPoints: [entry],
+    outdir,
     outExtension: { ".js": ".mjs" },
     bundle: true,
     splitting: true,

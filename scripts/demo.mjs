@@ -1,16 +1,7 @@
-import { buildWeb } from "./bundle.mjs";
-import { install, root, run } from "./shell.mjs";
+import { buildServer, buildWeb } from "./bundle.mjs";
+import { install, run } from "./shell.mjs";
 
 await install();
 await buildWeb();
-const { build } = await import("esbuild");
-await build({
-  absWorkingDir: root,
-  entryPoints: ["server/demo/main.ts"],
-  outfile: "dist/demo/main.mjs",
-  bundle: true,
-  format: "esm",
-  platform: "node",
-  packages: "external",
-});
+await buildServer("server/demo/main.ts", "dist/demo");
 await run("node", ["dist/demo/main.mjs"], { WEB_DIR: "dist/web" });

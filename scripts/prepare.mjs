@@ -3,12 +3,13 @@
 import { spawnSync } from "node:child_process";
 import { existsSync, realpathSync } from "node:fs";
 import path from "node:path";
-import { root } from "./shell.mjs";
+import { noteInstalled, root } from "./shell.mjs";
 
 const command = process.env.npm_command;
 const project = process.env.npm_config_local_prefix ?? root;
 const isPacked = command === "pack" || command === "publish";
 const isInstalledElsewhere = realpathSync(project) !== root;
+const hasTools = existsSync(path.join(root, "node_modules", "expo"));
 
 // These describe the npm that is running, and would mislead the one that the build starts.
 const OUTER_SETTINGS =
@@ -23,7 +24,7 @@ if (process.argv[2] === "bundle") {
     Object.entries(process.env).filter(([name]) => !OUTER_SETTINGS.test(name)),
   );
   // In its clone, npm has installed the build's tools already.
-  const args = existsSync(path.join(root, "node_modules", "expo"))
+  const args = hasTools
     ? [import.meta.filename, "bundle"]
     : ["scripts/build.mjs"];
   // Standard output belongs to `npm pack`, which prints the file's name there.
@@ -33,4 +34,4 @@ if (process.argv[2] === "bundle") {
     stdio: ["ignore", process.stderr, process.stderr],
   });
   process.exitCode = status ?? 1;
-}
+} else if (hasTools) await noteInstalled();

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from "fastify";
+import type { FastifyReply } from "fastify";
 import { MEGABYTE } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
 
@@ -8,12 +8,49 @@ export interface Upload {
   fields: Record<string, unknown>;
 }
 
+/** Uploads wait in memory until they are answered. One account cannot take all the room. */
+export const UPLOAD_ROOM = { process: 256 * MEGABYTE, account: 48 * MEGABYTE };
+
+const held = new Map<string, number>();
+
+function hold(key: string, bytes: number): number {
+  const total = (held.get(key) ?? 0) + bytes;
+  if (total > 0) held.set(key, total);
+  else held.delete(key);
+  return total;
+}
+
+async function readWithinRoom(
+  file: AsyncIterable<Buffer>,
+  { request, raw }: FastifyReply,
+): Promise<Buffer> {
+  const account = request.caller?.userId ?? request.ip;
+  const chunks: Buffer[] = [];
+  let size = 0;
+  try {
+    for await (const chunk of file) {
+      chunks.push(chunk);
+      size += chunk.length;
+      const [own, all] = [hold(account, chunk.length), hold("", chunk.length)];
+      if (own > UPLOAD_ROOM.account || all > UPLOAD_ROOM.process)
+        throw new Problem("rateLimited");
+    }
+    return Buffer.concat(chunks);
+  } finally {
+    const release = () => [account, ""].forEach((key) => hold(key, -size));
+    if (raw.destroyed) release();
+    else raw.once("close", release);
+  }
+}
+
 /** The one file of a multipart request, with the fields before and after it. */
 export async function readUpload(
-  request: FastifyRequest,
+  reply: FastifyReply,
   maxBytes: number,
 ): Promise<Upload> {
+  const { request } = reply;
   if (!request.isMultipart()) throw new Problem("fileMissing");
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   const fields = new Map<string, unknown>();
   let file: Omit<Upload, "fields"> | undefined;
   try {
@@ -25,10 +62,14 @@ export async function readUpload(
     };
     for await (const part of request.parts({ limits })) {
       if (part.type === "field") fields.set(part.fieldname, part.value);
-      else file = { bytes: await part.toBuffer(), filename: part.filename };
+      else {
+        const bytes = await readWithinRoom(part.file, reply);
+        if (part.file.truncated) throw new RequestFileTooLargeError();
+        file = { bytes, filename: part.filename };
+      }
     }
   } catch (cause) {
-    const { RequestFileTooLargeError } = request.server.multipartErrors;
+    if (cause instanceof Problem) throw cause;
     throw cause instanceof RequestFileTooLargeError
       ? new Problem("fileTooLarge", { megabytes: maxBytes / MEGABYTE })
       : new Problem("badRequest", {}, { cause });

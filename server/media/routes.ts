@@ -25,8 +25,8 @@ const uploadFields = z.object({ id: mediaId.optional() });
 export function mediaRoutes(app: FastifyInstance, context: Context): void {
   const { db, store } = context;
 
-  serve(app, uploadMedia, async ({ caller, request }) => {
-    const { bytes, fields } = await readUpload(request, MAX_PICTURE_BYTES);
+  serve(app, uploadMedia, async ({ caller, reply }) => {
+    const { bytes, fields } = await readUpload(reply, MAX_PICTURE_BYTES);
     const { id } = parseOrRefuse(uploadFields, fields);
     return { url: await savePicture(context, caller.userId, bytes, id) };
   });

@@ -36,9 +36,9 @@ import { undoClaimOf } from "./undo";
 export function adminRoutes(app: FastifyInstance, context: Context): void {
   const { db, bus, now } = context;
 
-  serve(app, importRoster, async ({ params, query, caller, request }) => {
+  serve(app, importRoster, async ({ params, query, caller, reply }) => {
     const { community } = await requireAdmin(db, params.id, caller.userId);
-    const { bytes } = await readUpload(request, MAX_ROSTER_MB * MEGABYTE);
+    const { bytes } = await readUpload(reply, MAX_ROSTER_MB * MEGABYTE);
     // The file readers take memory that a server which imports nothing can do without.
     const { importFile } = await import("./import");
     return importFile(context, community, caller.userId, bytes, query);
