@@ -1,9 +1,34 @@
+import { ctx as screens } from "expo-router/_ctx";
 import { useSession } from "@/store/session";
 
-// The worker caches the whole app for offline use. It waits so as not to slow the first screen.
-if (!__DEV__ && "serviceWorker" in navigator) {
+/**
+ * Naming a file here puts it in the first download without running it. The router then has these
+ * screens at once, where it would fetch layout after layout and hold each back for 300 ms.
+ */
+export const firstDownload = [
+  require.context(
+    "../../app",
+    true,
+    /^\.\/(_layout|sign-in|\(tabs\)\/.*|card\/.*)\.tsx$/,
+  ),
+  require.context("../database", false, /\/files\.ts$/),
+];
+
+const FIRST_SCREEN_MS = 1000;
+
+/** One at a time, so that a tap never waits for more than one. */
+async function loadOtherScreens() {
+  for (const file of screens.keys()) await screens(file);
+}
+
+if (!__DEV__) {
   addEventListener("load", () =>
-    setTimeout(() => void navigator.serviceWorker.register("/sw.js"), 1000),
+    setTimeout(() => {
+      // The worker caches the whole app for offline use.
+      void navigator.serviceWorker?.register("/sw.js");
+      // A screen that fails to load now is fetched again when it is opened.
+      loadOtherScreens().catch(() => {});
+    }, FIRST_SCREEN_MS),
   );
 }
 

@@ -1,7 +1,12 @@
+import { whenQuiet } from "./quiet";
+
 type Service = () => Promise<{ start: () => () => void }>;
 
 /** These run for whoever's records are on the device, even after their session has lapsed. */
-export const deviceServices: Service[] = [() => import("./reminders"), () => import("./tracking")];
+export const deviceServices: Service[] = [
+  () => import("./reminders"),
+  () => import("./tracking"),
+];
 
 /** These need a session. */
 export const sessionServices: Service[] = [
@@ -12,12 +17,13 @@ export const sessionServices: Service[] = [
   () => import("./communities"),
 ];
 
-/** Loads and starts the services. Returns the way to stop them. */
+/** Loads and starts the services, once the screen has its data. Returns the way to stop them. */
 export function startServices(services: Service[]): () => void {
   const stops: (() => void)[] = [];
   let stopped = false;
   for (const load of services) {
-    load()
+    whenQuiet()
+      .then(load)
       .then(({ start }) => stopped || stops.push(start()))
       .catch(console.error);
   }

@@ -34,8 +34,9 @@ export function Gate({
   const { openFor, error } = useDevice();
   const entrance =
     status !== "active" ? "sign-in" : user?.displayName ? undefined : "welcome";
+  const isCard = screen.startsWith("card/");
   const mayShow = entrance
-    ? screen === entrance || (status === "lapsed" && screen.startsWith("card/"))
+    ? screen === entrance || (status === "lapsed" && isCard)
     : !ENTRANCES.includes(screen);
 
   const arrived = mayShow && !entrance;
@@ -45,6 +46,8 @@ export function Gate({
   }, [arrived]);
 
   if (!mayShow) return <Detour to={entrance} />;
+  // A card is kept outside the database, so it shows sooner, and even where that will not open.
+  if (isCard) return children;
   if (error) return <Breakdown error={error} retry={openDevice} />;
   return user && openFor !== user.id ? <LoadingState /> : children;
 }

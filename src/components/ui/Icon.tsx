@@ -1,5 +1,6 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { useColors, type ColorName } from "@/src/theme/useColors";
@@ -19,7 +20,7 @@ export const tint = cva("border", {
 
 export const inkOf = (tone: Tone) => (tone === "neutral" ? "secondary" : tone);
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = "ink",
@@ -29,7 +30,7 @@ export function Icon({
   color?: ColorName;
 }) {
   return <Glyph aria-hidden size={size} color={useColors()[color]} />;
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;

@@ -90,7 +90,11 @@ export function Screen({
       {layout === "fill" ? (
         <View className={`${COLUMN} flex-1`}>{children}</View>
       ) : (
-        <Scroll keyboardShouldPersistTaps="handled">
+        <Scroll
+          keyboardShouldPersistTaps="handled"
+          // A page with only text could not be scrolled by keyboard otherwise.
+          tabIndex={layout === "scroll" ? 0 : undefined}
+        >
           <View className={`${COLUMN} gap-4 px-4 pb-6 pt-2`}>{children}</View>
         </Scroll>
       )}
