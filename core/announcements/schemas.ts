@@ -89,7 +89,6 @@ export const attendeeSchema = z.object({
   memberNo: z.string().nullable(),
   photoUrl: z.string().nullable(),
 });
-export type Attendee = z.infer<typeof attendeeSchema>;
 
 export const inboxSchema = z.object({
   /** Every community whose posts the caller may read now. */

@@ -3,8 +3,6 @@ import { CLOSE, type ServerFrame } from "@/core/realtime/protocol";
 import type { Caller } from "../http/serve";
 import { SOCKET_LIMITS } from "./limits";
 
-export type Hub = ReturnType<typeof createHub>;
-
 export const encodeFrame = (frame: ServerFrame): Buffer =>
   Buffer.from(JSON.stringify(frame));
 

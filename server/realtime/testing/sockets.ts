@@ -9,8 +9,6 @@ export async function socketUrl({ app }: Pick<TestServer, "app">) {
   return `ws://127.0.0.1:${app.addresses()[0]!.port}/ws`;
 }
 
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
-
 /** A real socket that has said nothing yet. */
 export async function openSocket(
   url: string,

@@ -5,7 +5,7 @@ import QRCode from "react-native-qrcode-svg";
 import type { Card } from "@/core/cards/schemas";
 import { useInSight } from "@/src/hooks/cards/useInSight";
 import { useLiveCode } from "@/src/hooks/cards/useLiveCode";
-import { useStayAwake } from "@/src/hooks/cards/useStayAwake";
+import { useStayAwake } from "@/src/hooks/useStayAwake";
 import { brighten } from "@/src/platform/brightness";
 import { useColors } from "@/src/theme/useColors";
 import { ErrorState } from "../ui/States";

@@ -6,7 +6,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useInSight } from "@/src/hooks/cards/useInSight";
-import { useStayAwake } from "@/src/hooks/cards/useStayAwake";
+import { useStayAwake } from "@/src/hooks/useStayAwake";
 import { IconButton } from "../ui/Button";
 import { EmptyState } from "../ui/States";
 

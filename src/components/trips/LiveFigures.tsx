@@ -2,9 +2,12 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { elapsedMs, type Tracker } from "@/core/trips/tracker";
-import { useStayAwake } from "@/src/hooks/cards/useStayAwake";
+import { useStayAwake } from "@/src/hooks/useStayAwake";
 import { useLocationAccess } from "@/src/hooks/trips/useLocationAccess";
-import { formatDuration, useTripFigures } from "@/src/hooks/trips/useTripFigures";
+import {
+  formatDuration,
+  useTripFigures,
+} from "@/src/hooks/trips/useTripFigures";
 import { Badge } from "../ui/Badge";
 import { Text } from "../ui/Text";
 
@@ -23,7 +26,10 @@ export function LiveFigures({ tracker }: { tracker: Tracker }) {
   useStayAwake(running && access !== "always");
   return (
     <View className="items-center">
-      <Badge tone={running ? "success" : "warning"} label={t(running ? "trips.recording" : "trips.paused")} />
+      <Badge
+        tone={running ? "success" : "warning"}
+        label={t(running ? "trips.recording" : "trips.paused")}
+      />
       <Text figure variant="hero">
         {length(tracker.distanceM)}
       </Text>
