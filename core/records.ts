@@ -8,6 +8,7 @@ import {
   requiredText,
   text,
 } from "./fields";
+import { DEFAULT_LEAD_DAYS } from "./garage/reminders";
 
 export const VEHICLE_TYPES = ["car", "motorcycle"] as const;
 export const FUELS = ["petrol", "diesel", "electric", "hybrid"] as const;
@@ -28,7 +29,6 @@ export const EXPENSE_CATEGORIES = [
 export const MAX_KM = 2_000_000;
 export const MAX_AMOUNT_IDR = 1_000_000_000;
 export const MAX_TRIP_POINTS = 100_000;
-export const DEFAULT_LEAD_DAYS = 14;
 
 export const normalisePlate = (plate: string): string =>
   plate.replace(/\s/g, "").toUpperCase();

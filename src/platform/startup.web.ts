@@ -14,7 +14,7 @@ export const firstDownload = [
   require.context("../database", false, /\/files\.ts$/),
 ];
 
-const FIRST_SCREEN_MS = 1000;
+const FIRST_SCREEN_MS = 1500;
 
 /** One at a time, so that a tap never waits for more than one. */
 async function loadOtherScreens() {

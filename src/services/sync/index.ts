@@ -8,6 +8,7 @@ import { api } from "../api/client";
 import { noteServerTime } from "../clock";
 import { useDevice } from "../device";
 import { queryClient } from "../queryClient";
+import { whenQuiet } from "../quiet";
 import { onRealtime } from "../realtime/listeners";
 import { syncRound, type Peers } from "./round";
 import { announceFinished, useSyncStatus, type SyncStatus } from "./status";
@@ -112,8 +113,11 @@ export function start(): () => void {
     schedule.subscribe(() => {}),
     onRecordsChanged((_, origin) => {
       if (origin !== "local") return;
-      recount().catch(console.warn);
-      syncNow();
+      // The screen's reads of what was saved go first in the database's queue.
+      void whenQuiet().then(() => {
+        recount().catch(console.warn);
+        syncNow();
+      });
     }),
     onRealtime(({ type }) => {
       if (type === "sync.changed" || type === "connected") syncNow();
