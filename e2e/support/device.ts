@@ -4,7 +4,7 @@ import type { Account, RunningServer } from "./server";
 
 /** A phone-sized browser with storage of its own, already signed in if given an account. */
 export async function newDevice(
-  browser: Browser,
+  browser: Pick<Browser, "newContext">,
   server: RunningServer,
   account?: Account,
   options: BrowserContextOptions = {},

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient, type QueryFilters } from "@tanstack/react-query";
+import { QueryClient } from "@tanstack/react-query";
 import { isProblem } from "@/core/problems";
 import type { Entity } from "@/core/records";
 import type { Route } from "@/core/route";
@@ -43,16 +43,24 @@ export const invalidatePaths = (...prefixes: string[]): Promise<void> =>
 export const localKey = (key: readonly unknown[]) => ["local", ...key] as const;
 
 /** Reads again the local queries that name one of these entities in `meta.reads`. */
-export async function invalidateEntities(
-  entities: Iterable<Entity>,
-): Promise<void> {
+export function invalidateEntities(entities: Iterable<Entity>): void {
   const changed = new Set(entities);
-  const filters: QueryFilters = {
-    predicate: ({ meta }) =>
-      Array.isArray(meta?.reads) &&
-      meta.reads.some((entity: Entity) => changed.has(entity)),
-  };
-  // A first read that is still under way would otherwise pass for the fresh one.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const reads = query.meta?.reads;
+    if (
+      !Array.isArray(reads) ||
+      !reads.some((entity: Entity) => changed.has(entity))
+    )
+      continue;
+    const readAgain = () =>
+      void queryClient.invalidateQueries(
+        { predicate: (other) => other === query },
+        { cancelRefetch: false },
+      );
+    // A read under way may have missed the change. It is left to finish, since the pages of a
+    // long pull would cancel one read after another.
+    if (query.state.fetchStatus === "fetching")
+      void query.promise?.then(readAgain, readAgain);
+    else readAgain();
+  }
 }

@@ -1,0 +1,24 @@
+import { QueryObserver } from "@tanstack/react-query";
+import { expect, test, vi } from "vitest";
+import { invalidateEntities, queryClient } from "./queryClient";
+
+test("a read that a write overtakes is shown, and then made again", async () => {
+  const answers = [];
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ["expenses"],
+    meta: { reads: ["expense"] },
+    staleTime: Infinity,
+    queryFn: () => new Promise((resolve) => answers.push(resolve)),
+  });
+  const shown = [];
+  observer.subscribe(({ data }) => shown.push(data));
+  invalidateEntities(["expense"]);
+  invalidateEntities(["expense"]);
+  answers[0]("before");
+  await vi.waitFor(() => expect(answers).toHaveLength(2));
+  answers[1]("after");
+  await vi.waitFor(() => expect(shown.at(-1)).toBe("after"));
+  expect(shown).toContain("before");
+  invalidateEntities(["trip"]);
+  expect(answers).toHaveLength(2);
+});
