@@ -18,7 +18,8 @@ import { createPostgresDatabase, postgresUrl } from "../testing/database";
 import { spawnServer } from "../testing/process";
 import { createTestServer } from "../testing/server";
 
-const ROUNDS = 50;
+// On PostgreSQL each killed process takes a twentieth of the minute's rate limit with it.
+const ROUNDS = postgresUrl ? 15 : 50;
 const APPROVALS_A_ROUND = 15;
 
 const stamped = (rows) =>
@@ -111,7 +112,7 @@ test(
           if (!killed || isProblem(error)) throw error;
         }
       });
-      await pause(2 + round);
+      await pause(2 + (50 * round) / ROUNDS);
       killed = true;
       await Promise.all([server.kill("SIGKILL"), ...loops]);
       server = await spawnServer(env);

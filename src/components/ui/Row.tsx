@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { Card } from "./Card";
@@ -21,7 +21,8 @@ interface RowProps {
   className?: string;
 }
 
-export function Row({
+// A list gives each row a new `onPress` whenever its screen renders, while the rest seldom changes.
+const Content = memo(function Content({
   title,
   meta,
   icon,
@@ -29,14 +30,10 @@ export function Row({
   leading,
   badge,
   trailing,
-  onPress,
-  className,
-}: RowProps) {
+  opens,
+}: RowProps & { opens: boolean }) {
   return (
-    <Card
-      onPress={onPress}
-      className={cn("flex-row items-center p-3", className)}
-    >
+    <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -57,8 +54,19 @@ export function Row({
         </Text>
       ) : (
         (trailing ??
-        (onPress && <Icon icon={ChevronRight} size={18} color="muted" />))
+        (opens && <Icon icon={ChevronRight} size={18} color="muted" />))
       )}
+    </>
+  );
+});
+
+export function Row({ onPress, className, ...content }: RowProps) {
+  return (
+    <Card
+      onPress={onPress}
+      className={cn("flex-row items-center p-3", className)}
+    >
+      <Content {...content} opens={!!onPress} />
     </Card>
   );
 }
