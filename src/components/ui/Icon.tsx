@@ -1,7 +1,6 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import { memo } from "react";
-import { memo } from "react";
 import { View } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { useColors, type ColorName } from "@/src/theme/useColors";
