@@ -47,6 +47,8 @@ module.exports = {
     ),
     extend: {
       colors: {
+        // Tailwind's reset colours placeholders with this.
+        gray: { 400: "rgb(var(--muted))" },
         ...mapValues(
           tokens.light,
           (_, name) => `rgb(var(--${name}) / <alpha-value>)`,

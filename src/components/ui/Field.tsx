@@ -96,7 +96,7 @@ export function Input({
         placeholderTextColor={colors.muted}
         textAlignVertical={props.multiline ? "top" : "center"}
         className={cn(
-          "min-w-0 flex-1 py-3 font-normal text-lg text-ink placeholder:text-muted web:outline-none",
+          "min-w-0 flex-1 py-3 font-normal text-lg text-ink web:outline-none",
           // With a line height, iOS draws a single line too low and wraps it.
           !props.multiline && "ios:leading-[0px]",
           props.multiline && "min-h-28",
