@@ -13,12 +13,10 @@ const wholeNumber = (min: number, max: number) => {
 };
 
 const url = (protocol: RegExp, example: string) =>
-  z
-    .string()
-    .refine((value) => URL.canParse(value) && protocol.test(value), {
-      error: `must be an address like ${example}`,
-      abort: true,
-    });
+  z.string().refine((value) => URL.canParse(value) && protocol.test(value), {
+    error: `must be an address like ${example}`,
+    abort: true,
+  });
 
 const HTTP = /^https?:\/\//i;
 const NAMED_RANGES = ["loopback", "linklocal", "uniquelocal"];

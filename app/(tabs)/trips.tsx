@@ -12,7 +12,12 @@ export default function TripsScreen() {
   const { t } = useTranslation();
   const trips = useTrips();
   return (
-    <Screen tab title={t("trips.title")} subtitle={t("trips.subtitle")} layout="fill">
+    <Screen
+      tab
+      title={t("trips.title")}
+      subtitle={t("trips.subtitle")}
+      layout="fill"
+    >
       <List
         {...trips}
         keyOf={({ id }) => id}
@@ -23,7 +28,13 @@ export default function TripsScreen() {
             {!!trips.items?.length && <Section title={t("trips.saved")} />}
           </>
         }
-        empty={<EmptyState icon={Route} title={t("trips.empty")} hint={t("trips.emptyHint")} />}
+        empty={
+          <EmptyState
+            icon={Route}
+            title={t("trips.empty")}
+            hint={t("trips.emptyHint")}
+          />
+        }
       />
     </Screen>
   );

@@ -5,7 +5,10 @@ import { Found } from "@/src/components/garage/Found";
 import { dotted } from "@/src/components/garage/words";
 import { TripForm } from "@/src/components/trips/TripForm";
 import { useFinishedRecording } from "@/src/hooks/trips/useFinishedRecording";
-import { formatDuration, useTripFigures } from "@/src/hooks/trips/useTripFigures";
+import {
+  formatDuration,
+  useTripFigures,
+} from "@/src/hooks/trips/useTripFigures";
 import { formatDate } from "@/src/lib/format";
 import { discardTrip, saveTrip } from "@/src/services/tracking";
 
@@ -17,13 +20,27 @@ export default function SaveTripScreen() {
       {({ id, tracker, vehicleId, startOdometer }) => (
         <TripForm
           title={t("trips.saveTitle")}
-          subtitle={dotted(length(tracker.distanceM), formatDuration(elapsedMs(tracker, tracker.aliveAt) / 1000))}
-          initial={{ title: t("trips.defaultTitle", { date: formatDate(tracker.startedAt) }), vehicleId, startOdometer }}
+          subtitle={dotted(
+            length(tracker.distanceM),
+            formatDuration(elapsedMs(tracker, tracker.aliveAt) / 1000),
+          )}
+          initial={{
+            title: t("trips.defaultTitle", {
+              date: formatDate(tracker.startedAt),
+            }),
+            vehicleId,
+            startOdometer,
+          }}
           save={saveTrip}
           afterSave={() => router.replace(`/trip/${id}`)}
           removal={{
             label: t("trips.discardTrip"),
-            question: { title: t("trips.discardTitle"), message: t("trips.discardMessage"), confirmLabel: t("common.discard"), destructive: true },
+            question: {
+              title: t("trips.discardTitle"),
+              message: t("trips.discardMessage"),
+              confirmLabel: t("common.discard"),
+              destructive: true,
+            },
             remove: discardTrip,
           }}
         />

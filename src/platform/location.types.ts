@@ -1,7 +1,6 @@
 import type { LocationObject } from "expo-location";
 import type { Fix } from "@/core/trips/tracker";
 
-
 export type LocationAccess = "unasked" | "denied" | "whileOpen" | "always";
 
 export type FixListener = (fixes: Fix[]) => Promise<void>;
@@ -20,7 +19,12 @@ export interface Locator {
   stop: () => Promise<void>;
 }
 
-export const toFix = ({ coords, timestamp }: Pick<LocationObject, "timestamp"> & { coords: Pick<LocationObject["coords"], "latitude" | "longitude" | "accuracy"> }): Fix => ({
+export const toFix = ({
+  coords,
+  timestamp,
+}: Pick<LocationObject, "timestamp"> & {
+  coords: Pick<LocationObject["coords"], "latitude" | "longitude" | "accuracy">;
+}): Fix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracy: coords.accuracy,

@@ -15,7 +15,12 @@ export default function EditTripScreen() {
           save={(details) => saveRecord("trip", { ...trip, ...details })}
           removal={{
             label: t("trips.delete"),
-            question: { title: `${t("trips.delete")}?`, message: t("trips.deleteMessage"), confirmLabel: t("common.delete"), destructive: true },
+            question: {
+              title: `${t("trips.delete")}?`,
+              message: t("trips.deleteMessage"),
+              confirmLabel: t("common.delete"),
+              destructive: true,
+            },
             remove: () => deleteRecord("trip", trip.id),
             after: () => router.dismissTo("/trips"),
           }}

@@ -47,7 +47,7 @@ function VehicleDetail({ vehicle }: { vehicle: GarageVehicle }) {
         <>
           <RecentServices vehicle={vehicle} />
           <RecentExpenses vehicleId={vehicle.id} />
-<RecentTrips vehicleId={vehicle.id} />
+          <RecentTrips vehicleId={vehicle.id} />
           <Details vehicle={vehicle} />
         </>
       )}

@@ -15,18 +15,36 @@ export function HiddenAuthors() {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const authors = useHiddenAuthors().data?.items ?? [];
-  const unhide = useAction((id: string) => api(unhideAuthor, { params: { id } }), { invalidates: STORY_PATHS, onSuccess: () => setOpen(false) });
+  const unhide = useAction(
+    (id: string) => api(unhideAuthor, { params: { id } }),
+    { invalidates: STORY_PATHS, onSuccess: () => setOpen(false) },
+  );
   if (authors.length === 0) return null;
   return (
     <>
-      <IconButton icon={EyeOff} label={t("stories.hidden")} onPress={() => setOpen(true)} />
-      <Sheet open={open} title={t("stories.hidden")} onClose={() => setOpen(false)}>
+      <IconButton
+        icon={EyeOff}
+        label={t("stories.hidden")}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        title={t("stories.hidden")}
+        onClose={() => setOpen(false)}
+      >
         {authors.map(({ id, displayName, avatarUrl }) => (
           <Row
             key={id}
             title={displayName}
             leading={<Avatar url={avatarUrl} name={displayName} />}
-            trailing={<Button variant="secondary" shape="pill" label={t("stories.unhide")} onPress={() => unhide.run(id)} />}
+            trailing={
+              <Button
+                variant="secondary"
+                shape="pill"
+                label={t("stories.unhide")}
+                onPress={() => unhide.run(id)}
+              />
+            }
           />
         ))}
       </Sheet>

@@ -3,7 +3,13 @@ import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { deleteStory, hideAuthor, REPORT_REASONS, reportStory, type Story } from "@/core/stories/routes";
+import {
+  deleteStory,
+  hideAuthor,
+  REPORT_REASONS,
+  reportStory,
+  type Story,
+} from "@/core/stories/routes";
 import { STORY_PATHS } from "@/src/hooks/stories/useStories";
 import { useAction } from "@/src/hooks/useAction";
 import { goBack } from "@/src/lib/navigation";
@@ -20,14 +26,23 @@ export function StoryActions({ story }: { story: Story }) {
   const own = useSession(({ user }) => user?.id === story.authorId);
   const [reporting, setReporting] = useState(false);
   const params = { id: story.id };
-  const dismiss = useAction(() => api(own ? deleteStory : hideAuthor, { params }), { invalidates: STORY_PATHS, onSuccess: goBack });
-  const report = useAction((reason: (typeof REPORT_REASONS)[number]) => api(reportStory, { params, body: { reason } }), {
-    onSuccess() {
-      setReporting(false);
-      showToast({ message: t("stories.reported") });
+  const dismiss = useAction(
+    () => api(own ? deleteStory : hideAuthor, { params }),
+    { invalidates: STORY_PATHS, onSuccess: goBack },
+  );
+  const report = useAction(
+    (reason: (typeof REPORT_REASONS)[number]) =>
+      api(reportStory, { params, body: { reason } }),
+    {
+      onSuccess() {
+        setReporting(false);
+        showToast({ message: t("stories.reported") });
+      },
     },
-  });
-  const label = own ? t("stories.delete") : t("stories.hide", { name: story.author.displayName });
+  );
+  const label = own
+    ? t("stories.delete")
+    : t("stories.hide", { name: story.author.displayName });
   const question = {
     title: `${label}?`,
     message: t(own ? "stories.deleteMessage" : "stories.hideMessage"),
@@ -36,11 +51,32 @@ export function StoryActions({ story }: { story: Story }) {
   };
   return (
     <>
-      <Button variant={own ? "danger" : "secondary"} icon={own ? Trash : EyeOff} label={label} busy={dismiss.busy} onPress={async () => (await confirm(question)) && dismiss.run()} />
-      {!own && <Button variant="secondary" icon={Flag} label={t("stories.report")} onPress={() => setReporting(true)} />}
-      <Sheet open={reporting} title={t("stories.report")} onClose={() => setReporting(false)}>
+      <Button
+        variant={own ? "danger" : "secondary"}
+        icon={own ? Trash : EyeOff}
+        label={label}
+        busy={dismiss.busy}
+        onPress={async () => (await confirm(question)) && dismiss.run()}
+      />
+      {!own && (
+        <Button
+          variant="secondary"
+          icon={Flag}
+          label={t("stories.report")}
+          onPress={() => setReporting(true)}
+        />
+      )}
+      <Sheet
+        open={reporting}
+        title={t("stories.report")}
+        onClose={() => setReporting(false)}
+      >
         {REPORT_REASONS.map((reason) => (
-          <Row key={reason} title={t(`stories.reasons.${reason}`)} onPress={() => report.run(reason)} />
+          <Row
+            key={reason}
+            title={t(`stories.reasons.${reason}`)}
+            onPress={() => report.run(reason)}
+          />
         ))}
       </Sheet>
     </>

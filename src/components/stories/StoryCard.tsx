@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Story } from "@/core/stories/routes";
 import { useLike } from "@/src/hooks/stories/useStories";
-import { formatDuration, useTripFigures } from "@/src/hooks/trips/useTripFigures";
+import {
+  formatDuration,
+  useTripFigures,
+} from "@/src/hooks/trips/useTripFigures";
 import { formatDate } from "@/src/lib/format";
 import { dotted } from "../garage/words";
 import { Avatar } from "../media/Avatar";
@@ -34,10 +37,16 @@ export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
           </Text>
         </View>
       </View>
-      {cover ? <Photo url={cover} className="h-52 w-full" /> : <RouteSketch onMap={full} segments={story.route} />}
+      {cover ? (
+        <Photo url={cover} className="h-52 w-full" />
+      ) : (
+        <RouteSketch onMap={full} segments={story.route} />
+      )}
       <View className="gap-1 px-4 pt-3">
         <Text variant="strong">{title}</Text>
-        {story.caption ? <Text numberOfLines={full ? undefined : 3}>{story.caption}</Text> : null}
+        {story.caption ? (
+          <Text numberOfLines={full ? undefined : 3}>{story.caption}</Text>
+        ) : null}
       </View>
     </>
   );
@@ -46,7 +55,11 @@ export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
       {full ? (
         content
       ) : (
-        <Pressable role="button" className="active:bg-pressed" onPress={() => router.push(`/story/${id}`)}>
+        <Pressable
+          role="button"
+          className="active:bg-pressed"
+          onPress={() => router.push(`/story/${id}`)}
+        >
           {content}
         </Pressable>
       )}
@@ -57,7 +70,13 @@ export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
         <Text figure variant="meta">
           {t("stories.likes", { count: story.likeCount })}
         </Text>
-        <IconButton icon={Heart} variant={liked ? "primary" : "secondary"} label={t(liked ? "stories.unlike" : "stories.like")} busy={like.busy} onPress={() => like.run({ id, liked: !liked })} />
+        <IconButton
+          icon={Heart}
+          variant={liked ? "primary" : "secondary"}
+          label={t(liked ? "stories.unlike" : "stories.like")}
+          busy={like.busy}
+          onPress={() => like.run({ id, liked: !liked })}
+        />
       </View>
     </Card>
   );

@@ -30,25 +30,77 @@ export function StoryComposer({ trip }: { trip: RecordOf<"trip"> }) {
   const { t } = useTranslation();
   const [id] = useState(newId);
   const route = useMemo(() => publicRoute(trip), [trip]);
-  const joined = useMyCommunities().items?.filter((club) => club.membership && hasAccess(club.membership, todayIn(club))) ?? [];
-  const { form, submit } = useZodForm(storyContent, { caption: "", photoUrls: trip.photoUrls, communityId: null });
+  const joined =
+    useMyCommunities().items?.filter(
+      (club) => club.membership && hasAccess(club.membership, todayIn(club)),
+    ) ?? [];
+  const { form, submit } = useZodForm(storyContent, {
+    caption: "",
+    photoUrls: trip.photoUrls,
+    communityId: null,
+  });
   const leave = useLeaveGuard(form.formState.isDirty);
   const publish = useAction(
     async (content: z.output<typeof storyContent>) => {
       // The server takes the snapshot, so the trip has to be there first.
       await Promise.all([flush(), uploadNow(content.photoUrls)]);
-      await api(createStory, { body: { ...content, id, tripId: trip.id, visibility: content.communityId ? "community" : "public" } });
+      await api(createStory, {
+        body: {
+          ...content,
+          id,
+          tripId: trip.id,
+          visibility: content.communityId ? "community" : "public",
+        },
+      });
     },
-    { invalidates: STORY_PATHS, onSuccess: () => leave(() => router.dismissTo("/feed")) },
+    {
+      invalidates: STORY_PATHS,
+      onSuccess: () => leave(() => router.dismissTo("/feed")),
+    },
   );
-  const audiences = [{ value: null, label: t("stories.public"), icon: Globe }, ...joined.map((club) => ({ value: club.id, label: club.name, icon: Users }))];
+  const audiences = [
+    { value: null, label: t("stories.public"), icon: Globe },
+    ...joined.map((club) => ({
+      value: club.id,
+      label: club.name,
+      icon: Users,
+    })),
+  ];
   return (
-    <Screen title={t("stories.compose")} subtitle={trip.title} layout="form" footer={<Button label={t("stories.publish")} busy={publish.busy} onPress={submit(publish.run)} />}>
+    <Screen
+      title={t("stories.compose")}
+      subtitle={trip.title}
+      layout="form"
+      footer={
+        <Button
+          label={t("stories.publish")}
+          busy={publish.busy}
+          onPress={submit(publish.run)}
+        />
+      }
+    >
       <RouteSketch segments={route} className="rounded-lg" />
-      <Banner icon={ShieldCheck} message={t("stories.privacy", { metres: PRIVATE_RADIUS_M })} />
-      <FormChips control={form.control} name="communityId" label={t("stories.audience")} options={audiences} />
-      <FormText control={form.control} name="caption" label={t("stories.caption")} multiline />
-      <FormPhotos control={form.control} name="photoUrls" label={t("trips.photos")} />
+      <Banner
+        icon={ShieldCheck}
+        message={t("stories.privacy", { metres: PRIVATE_RADIUS_M })}
+      />
+      <FormChips
+        control={form.control}
+        name="communityId"
+        label={t("stories.audience")}
+        options={audiences}
+      />
+      <FormText
+        control={form.control}
+        name="caption"
+        label={t("stories.caption")}
+        multiline
+      />
+      <FormPhotos
+        control={form.control}
+        name="photoUrls"
+        label={t("trips.photos")}
+      />
     </Screen>
   );
 }

@@ -12,18 +12,51 @@ import { Banner } from "../ui/Banner";
 export function AccessNotice() {
   const { t } = useTranslation();
   const access = useLocationAccess();
-  const { run } = useAction((ask: () => Promise<unknown>) => ask(), { onSuccess: () => access.refetch() });
-  const action = (label: string, ask: () => Promise<unknown>) => ({ label, onPress: () => run(ask) });
+  const { run } = useAction((ask: () => Promise<unknown>) => ask(), {
+    onSuccess: () => access.refetch(),
+  });
+  const action = (label: string, ask: () => Promise<unknown>) => ({
+    label,
+    onPress: () => run(ask),
+  });
   const openSettings = () =>
-    locator.isPhone ? Linking.openSettings() : confirm({ title: t("trips.browserSettings"), message: t("trips.browserSteps"), confirmLabel: t("common.done") });
+    locator.isPhone
+      ? Linking.openSettings()
+      : confirm({
+          title: t("trips.browserSettings"),
+          message: t("trips.browserSteps"),
+          confirmLabel: t("common.done"),
+        });
 
   switch (access.error ? "denied" : access.data) {
     case "unasked":
-      return <Banner icon={MapPin} message={t("trips.why")} action={action(t("trips.allow"), locator.askForeground)} />;
+      return (
+        <Banner
+          icon={MapPin}
+          message={t("trips.why")}
+          action={action(t("trips.allow"), locator.askForeground)}
+        />
+      );
     case "denied":
-      return <Banner icon={MapPinOff} tone="warning" message={t("trips.denied")} action={action(t("common.openSettings"), openSettings)} />;
+      return (
+        <Banner
+          icon={MapPinOff}
+          tone="warning"
+          message={t("trips.denied")}
+          action={action(t("common.openSettings"), openSettings)}
+        />
+      );
     case "whileOpen":
-      return <Banner message={t("trips.whileOpen")} action={locator.isPhone ? action(t("trips.allowBackground"), locator.askBackground) : undefined} />;
+      return (
+        <Banner
+          message={t("trips.whileOpen")}
+          action={
+            locator.isPhone
+              ? action(t("trips.allowBackground"), locator.askBackground)
+              : undefined
+          }
+        />
+      );
     default:
       return null;
   }

@@ -10,7 +10,13 @@ export function RecentTrips({ vehicleId }: { vehicleId: string }) {
   return (
     <Section title={t("trips.title")}>
       <Loaded query={useRecentTrips(vehicleId)}>
-        {(trips) => (trips.length === 0 ? <Text tone="secondary">{t("trips.empty")}</Text> : trips.map((trip) => <TripRow key={trip.id} trip={trip} />))}
+        {(trips) =>
+          trips.length === 0 ? (
+            <Text tone="secondary">{t("trips.empty")}</Text>
+          ) : (
+            trips.map((trip) => <TripRow key={trip.id} trip={trip} />)
+          )
+        }
       </Loaded>
     </Section>
   );

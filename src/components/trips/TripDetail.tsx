@@ -12,7 +12,10 @@ import { segmentsOf, thin } from "@/core/trips/geometry";
 import { averageKmh } from "@/core/trips/tracker";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useVehicles } from "@/src/hooks/garage/useVehicles";
-import { formatDuration, useTripFigures } from "@/src/hooks/trips/useTripFigures";
+import {
+  formatDuration,
+  useTripFigures,
+} from "@/src/hooks/trips/useTripFigures";
 import { useAction } from "@/src/hooks/useAction";
 import { formatDateTime } from "@/src/lib/format";
 import { shareText } from "@/src/platform/share";
@@ -34,9 +37,14 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
   const vehicle = useVehicles().data?.find(({ id }) => id === trip.vehicleId);
   const segments = useMemo(() => thin(segmentsOf(trip), DRAWN_POINTS), [trip]);
   const reading = readingOfTrip(trip);
-  const figures = { title: trip.title, distance: length(trip.distanceM), duration: formatDuration(trip.durationS) };
+  const figures = {
+    title: trip.title,
+    distance: length(trip.distanceM),
+    duration: formatDuration(trip.durationS),
+  };
   const share = useAction(() => shareText(t("trips.shareText", figures)), {
-    onSuccess: (outcome) => outcome === "copied" && showToast({ message: t("trips.copied") }),
+    onSuccess: (outcome) =>
+      outcome === "copied" && showToast({ message: t("trips.copied") }),
   });
   return (
     <Screen
@@ -44,11 +52,25 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
       subtitle={formatDateTime(trip.startedAt)}
       actions={
         <>
-          <IconButton icon={Share2} label={t("common.share")} onPress={share.run} />
-          <IconButton icon={Pencil} label={t("trips.editTitle")} onPress={() => router.push(`/trip/${trip.id}/edit`)} />
+          <IconButton
+            icon={Share2}
+            label={t("common.share")}
+            onPress={share.run}
+          />
+          <IconButton
+            icon={Pencil}
+            label={t("trips.editTitle")}
+            onPress={() => router.push(`/trip/${trip.id}/edit`)}
+          />
         </>
       }
-      footer={<Button icon={Images} label={t("trips.shareAsStory")} onPress={() => router.push(`/trip/${trip.id}/story`)} />}
+      footer={
+        <Button
+          icon={Images}
+          label={t("trips.shareAsStory")}
+          onPress={() => router.push(`/trip/${trip.id}/story`)}
+        />
+      }
     >
       <Card className="gap-0 p-0">
         <RouteSketch onMap segments={segments} />
@@ -58,12 +80,24 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
           </Text>
           <View className="flex-row gap-2">
             <Stat label={t("trips.duration")} value={figures.duration} />
-            <Stat label={t("trips.moving")} value={formatDuration(trip.movingS)} />
+            <Stat
+              label={t("trips.moving")}
+              value={formatDuration(trip.movingS)}
+            />
             <Stat label={t("trips.average")} value={speed(averageKmh(trip))} />
           </View>
-          <Fact label={t("trips.vehicle")} value={vehicle && vehicleName(vehicle)} />
-          <Fact label={t("trips.startOdometer")} value={reading && format(trip.startOdometer ?? 0)} />
-          <Fact label={t("trips.endOdometer")} value={reading && format(reading.km)} />
+          <Fact
+            label={t("trips.vehicle")}
+            value={vehicle && vehicleName(vehicle)}
+          />
+          <Fact
+            label={t("trips.startOdometer")}
+            value={reading && format(trip.startOdometer ?? 0)}
+          />
+          <Fact
+            label={t("trips.endOdometer")}
+            value={reading && format(reading.km)}
+          />
         </View>
       </Card>
       {trip.notes ? (

@@ -25,46 +25,113 @@ interface TripFormProps {
   initial: TripDetails;
   save: (details: TripDetails) => Promise<void>;
   afterSave?: () => void;
-  removal: { label: string; question: Question; remove: () => Promise<void>; after?: () => void };
+  removal: {
+    label: string;
+    question: Question;
+    remove: () => Promise<void>;
+    after?: () => void;
+  };
 }
 
 const { title, vehicleId, notes, photoUrls } = recordSchemas.trip.shape;
 
-export function TripForm({ initial, save, afterSave, removal, ...header }: TripFormProps) {
+export function TripForm({
+  initial,
+  save,
+  afterSave,
+  removal,
+  ...header
+}: TripFormProps) {
   const { t } = useTranslation();
   const { units, digits } = useDistance();
   const vehicles = useVehicles().data ?? [];
-  const { form, submit } = useZodForm(z.object({ title, vehicleId, notes, photoUrls, startOdometer: optionalTypedKm(units, initial.startOdometer) }), {
-    title: initial.title,
-    vehicleId: initial.vehicleId ?? null,
-    notes: initial.notes ?? "",
-    photoUrls: initial.photoUrls ?? [],
-    startOdometer: digits(initial.startOdometer),
-  });
+  const { form, submit } = useZodForm(
+    z.object({
+      title,
+      vehicleId,
+      notes,
+      photoUrls,
+      startOdometer: optionalTypedKm(units, initial.startOdometer),
+    }),
+    {
+      title: initial.title,
+      vehicleId: initial.vehicleId ?? null,
+      notes: initial.notes ?? "",
+      photoUrls: initial.photoUrls ?? [],
+      startOdometer: digits(initial.startOdometer),
+    },
+  );
   const { control, setValue } = form;
   const chosen = useWatch({ control, name: "vehicleId" }) ?? null;
   const leave = useLeaveGuard(form.formState.isDirty);
   const saving = useAction(save, { onSuccess: () => leave(afterSave) });
-  const removing = useAction(removal.remove, { onSuccess: () => leave(removal.after) });
+  const removing = useAction(removal.remove, {
+    onSuccess: () => leave(removal.after),
+  });
 
   function choose(id: string | null) {
-    const odometer = id === initial.vehicleId ? initial.startOdometer : vehicles.find((vehicle) => vehicle.id === id)?.currentOdometer;
+    const odometer =
+      id === initial.vehicleId
+        ? initial.startOdometer
+        : vehicles.find((vehicle) => vehicle.id === id)?.currentOdometer;
     setValue("vehicleId", id, { shouldDirty: true });
     setValue("startOdometer", digits(odometer));
   }
 
   return (
-    <Screen {...header} layout="form" footer={<Button label={t("common.save")} busy={saving.busy} onPress={submit(saving.run)} />}>
-      <FormText control={control} name="title" label={t("trips.titleField")} selectTextOnFocus />
+    <Screen
+      {...header}
+      layout="form"
+      footer={
+        <Button
+          label={t("common.save")}
+          busy={saving.busy}
+          onPress={submit(saving.run)}
+        />
+      }
+    >
+      <FormText
+        control={control}
+        name="title"
+        label={t("trips.titleField")}
+        selectTextOnFocus
+      />
       {vehicles.length > 0 && (
         <Field label={t("trips.vehicle")}>
-          <VehiclePicker value={chosen} noneLabel={t("trips.noVehicle")} onChange={choose} />
+          <VehiclePicker
+            value={chosen}
+            noneLabel={t("trips.noVehicle")}
+            onChange={choose}
+          />
         </Field>
       )}
-      {chosen && <KmField control={control} name="startOdometer" label={t("trips.startOdometer")} />}
-      <FormText control={control} name="notes" label={t("trips.notes")} multiline />
-      <FormPhotos control={control} name="photoUrls" label={t("trips.photos")} />
-      <Button variant="danger" icon={Trash} label={removal.label} busy={removing.busy} onPress={async () => (await confirm(removal.question)) && removing.run()} />
+      {chosen && (
+        <KmField
+          control={control}
+          name="startOdometer"
+          label={t("trips.startOdometer")}
+        />
+      )}
+      <FormText
+        control={control}
+        name="notes"
+        label={t("trips.notes")}
+        multiline
+      />
+      <FormPhotos
+        control={control}
+        name="photoUrls"
+        label={t("trips.photos")}
+      />
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={removal.label}
+        busy={removing.busy}
+        onPress={async () =>
+          (await confirm(removal.question)) && removing.run()
+        }
+      />
     </Screen>
   );
 }

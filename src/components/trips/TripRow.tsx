@@ -1,7 +1,10 @@
 import { router } from "expo-router";
 import Route from "lucide-react-native/icons/route";
 import type { TripRow as Trip } from "@/src/database/queries/trips";
-import { formatDuration, useTripFigures } from "@/src/hooks/trips/useTripFigures";
+import {
+  formatDuration,
+  useTripFigures,
+} from "@/src/hooks/trips/useTripFigures";
 import { formatDate } from "@/src/lib/format";
 import { dotted } from "../garage/words";
 import { Row } from "../ui/Row";

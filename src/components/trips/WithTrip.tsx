@@ -7,12 +7,19 @@ import { useTrip } from "@/src/hooks/trips/useTrips";
 import { Found } from "../garage/Found";
 
 /** Gives a screen under `/trip/[id]` its trip, once the units are known too. */
-export function WithTrip({ children }: { children: (trip: RecordOf<"trip">) => ReactNode }) {
+export function WithTrip({
+  children,
+}: {
+  children: (trip: RecordOf<"trip">) => ReactNode;
+}) {
   const { t } = useTranslation();
   const trip = useTrip(useLocalSearchParams<{ id: string }>().id);
   const settings = useSettingsQuery();
   return (
-    <Found title={t("trips.trip")} query={{ ...trip, data: settings.data && trip.data }}>
+    <Found
+      title={t("trips.trip")}
+      query={{ ...trip, data: settings.data && trip.data }}
+    >
       {children}
     </Found>
   );

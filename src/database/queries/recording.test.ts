@@ -6,11 +6,22 @@ import { startTracker } from "@/core/trips/tracker";
 import { readRecord, saveRecord } from "../records";
 import { openTestDatabase } from "../testing/database";
 import { readVehicles } from "./garage/overview";
-import { beginRecording, readRecordedPoints, readRecording, recordFixes, saveRecording } from "./recording";
+import {
+  beginRecording,
+  readRecordedPoints,
+  readRecording,
+  recordFixes,
+  saveRecording,
+} from "./recording";
 
 const fixes = windingRide(200);
 const end = fixes.at(-1).t;
-const fresh = () => ({ id: randomUUID(), vehicleId: null, startOdometer: null, tracker: startTracker(fixes[0].t) });
+const fresh = () => ({
+  id: randomUUID(),
+  vehicleId: null,
+  startOdometer: null,
+  tracker: startTracker(fixes[0].t),
+});
 
 beforeEach(async () => void (await openTestDatabase()));
 
@@ -20,17 +31,31 @@ test("saving turns the recording into a trip and a reading, once", async () => {
   const { id } = await beginRecording(fresh());
   expect((await beginRecording(fresh())).id).toBe(id);
   await Promise.all(fixes.map((fix) => recordFixes([fix], fix.t)));
-  const details = { title: "Puncak", vehicleId: vehicle.id, startOdometer: 13_100 };
-  await Promise.all([saveRecording(details, end), saveRecording({ ...details, title: "Again" }, end)]);
+  const details = {
+    title: "Puncak",
+    vehicleId: vehicle.id,
+    startOdometer: 13_100,
+  };
+  await Promise.all([
+    saveRecording(details, end),
+    saveRecording({ ...details, title: "Again" }, end),
+  ]);
   const trip = await readRecord("trip", id);
   expect(trip).toMatchObject({ title: "Puncak", durationS: 199 });
-  expect((await readVehicles())[0].currentOdometer).toBe(13_100 + Math.round(trip.distanceM / 1000));
-  expect([await readRecording(), await readRecordedPoints()]).toEqual([null, []]);
+  expect((await readVehicles())[0].currentOdometer).toBe(
+    13_100 + Math.round(trip.distanceM / 1000),
+  );
+  expect([await readRecording(), await readRecordedPoints()]).toEqual([
+    null,
+    [],
+  ]);
 });
 
 test("a save that is refused keeps the recording", async () => {
   await beginRecording(fresh());
   const { points } = await recordFixes(fixes, end);
-  await expect(saveRecording({ title: "" }, end)).rejects.toMatchObject({ code: "required" });
+  await expect(saveRecording({ title: "" }, end)).rejects.toMatchObject({
+    code: "required",
+  });
   expect(await readRecordedPoints()).toHaveLength(points.length);
 });

@@ -1,7 +1,13 @@
 import { eq } from "drizzle-orm";
 import { localDate } from "@/core/dates";
 import type { RecordInput } from "@/core/records";
-import { finishTrip, track, type Fix, type RoutePoint, type Tracker } from "@/core/trips/tracker";
+import {
+  finishTrip,
+  track,
+  type Fix,
+  type RoutePoint,
+  type Tracker,
+} from "@/core/trips/tracker";
 import { database, transaction, type Database } from "../client";
 import { writeRecords } from "../records";
 import { recording, recordingPoints } from "../schema";
@@ -15,22 +21,30 @@ export interface Recording {
 
 const columnsOf = (tracker: Tracker) => ({
   tracker: JSON.stringify(tracker),
-  state: tracker.resumedAt === null ? ("paused" as const) : ("recording" as const),
+  state:
+    tracker.resumedAt === null ? ("paused" as const) : ("recording" as const),
 });
 
-export async function readRecording(db: Database = database()): Promise<Recording | null> {
+export async function readRecording(
+  db: Database = database(),
+): Promise<Recording | null> {
   const [row] = await db.select().from(recording);
   return row ? { ...row, tracker: JSON.parse(row.tracker) } : null;
 }
 
-export const readRecordedPoints = (db: Database = database()): Promise<RoutePoint[]> =>
+export const readRecordedPoints = (
+  db: Database = database(),
+): Promise<RoutePoint[]> =>
   db.select().from(recordingPoints).orderBy(recordingPoints.seq);
 
 /** There is one recording at a time, so a second tap on Start changes nothing. */
 export const beginRecording = (fresh: Recording): Promise<Recording> =>
   transaction(async (tx) => {
     const current = await readRecording(tx);
-    if (!current) await tx.insert(recording).values({ ...fresh, ...columnsOf(fresh.tracker) });
+    if (!current)
+      await tx
+        .insert(recording)
+        .values({ ...fresh, ...columnsOf(fresh.tracker) });
     return current ?? fresh;
   });
 
@@ -42,12 +56,16 @@ export const advanceRecording = (step: (tracker: Tracker) => Step) =>
     const current = await readRecording(tx);
     if (!current) return null;
     const { tracker, points = [] } = step(current.tracker);
-    await tx.update(recording).set(columnsOf(tracker)).where(eq(recording.id, current.id));
+    await tx
+      .update(recording)
+      .set(columnsOf(tracker))
+      .where(eq(recording.id, current.id));
     for (const point of points) await tx.insert(recordingPoints).values(point);
     return { recording: { ...current, tracker }, points };
   });
 
-export const recordFixes = (fixes: Fix[], now: number) => advanceRecording((tracker) => track(tracker, fixes, now));
+export const recordFixes = (fixes: Fix[], now: number) =>
+  advanceRecording((tracker) => track(tracker, fixes, now));
 
 async function clear(tx: Database): Promise<void> {
   await tx.delete(recording);
@@ -56,13 +74,33 @@ async function clear(tx: Database): Promise<void> {
 
 export const discardRecording = (): Promise<void> => transaction(clear);
 
-export type TripDetails = Pick<RecordInput<"trip">, "title" | "vehicleId" | "startOdometer" | "notes" | "photoUrls">;
+export type TripDetails = Pick<
+  RecordInput<"trip">,
+  "title" | "vehicleId" | "startOdometer" | "notes" | "photoUrls"
+>;
 
-export const saveRecording = (details: TripDetails, now: number): Promise<void> =>
+export const saveRecording = (
+  details: TripDetails,
+  now: number,
+): Promise<void> =>
   writeRecords(async (tx) => {
     const current = await readRecording(tx);
     if (!current) return [];
-    const measured = finishTrip(current.tracker, await readRecordedPoints(tx), now);
+    const measured = finishTrip(
+      current.tracker,
+      await readRecordedPoints(tx),
+      now,
+    );
     await clear(tx);
-    return [{ entity: "trip", row: { id: current.id, ...details, ...measured, date: localDate(Date.parse(measured.endedAt)) } }];
+    return [
+      {
+        entity: "trip",
+        row: {
+          id: current.id,
+          ...details,
+          ...measured,
+          date: localDate(Date.parse(measured.endedAt)),
+        },
+      },
+    ];
   });

@@ -9,8 +9,12 @@ export function useFinishedRecording() {
   const settings = useSettingsQuery();
   const query = useLocalQuery(["recording", useId()], [], async () => {
     const recording = await readRecording();
-    const orphaned = recording?.vehicleId && !(await readRecord("vehicle", recording.vehicleId));
-    return orphaned ? { ...recording, vehicleId: null, startOdometer: null } : recording;
+    const orphaned =
+      recording?.vehicleId &&
+      !(await readRecord("vehicle", recording.vehicleId));
+    return orphaned
+      ? { ...recording, vehicleId: null, startOdometer: null }
+      : recording;
   });
   return { ...query, data: settings.data && query.data };
 }

@@ -3,4 +3,9 @@ import { useIsFocused } from "expo-router";
 import { locator } from "@/src/platform/location";
 
 /** Read again whenever the screen or the app comes back, since it changes in the system's settings. */
-export const useLocationAccess = () => useQuery({ queryKey: ["locationAccess"], queryFn: locator.readAccess, subscribed: useIsFocused() });
+export const useLocationAccess = () =>
+  useQuery({
+    queryKey: ["locationAccess"],
+    queryFn: locator.readAccess,
+    subscribed: useIsFocused(),
+  });

@@ -13,7 +13,11 @@ export function useTripFigures() {
   const { t } = useTranslation();
   const { units, unit } = useDistance();
   return {
-    length: (metres: number) => `${formatNumber(metres / 1000 / KM_PER_UNIT[units], metres < 10_000 ? 2 : 1)} ${unit}`,
-    speed: (kmh: number) => t(`trips.speed.${units}`, { value: formatNumber(kmh / KM_PER_UNIT[units], kmh < 10 ? 1 : 0) }),
+    length: (metres: number) =>
+      `${formatNumber(metres / 1000 / KM_PER_UNIT[units], metres < 10_000 ? 2 : 1)} ${unit}`,
+    speed: (kmh: number) =>
+      t(`trips.speed.${units}`, {
+        value: formatNumber(kmh / KM_PER_UNIT[units], kmh < 10 ? 1 : 0),
+      }),
   };
 }

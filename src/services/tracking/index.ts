@@ -1,6 +1,14 @@
 import { Problem } from "@/core/problems";
 import { countPoints, thin, type Segments } from "@/core/trips/geometry";
-import { pauseTracker, resumeTracker, segmentsOfPoints, startTracker, type Fix, type RoutePoint, type Tracker } from "@/core/trips/tracker";
+import {
+  pauseTracker,
+  resumeTracker,
+  segmentsOfPoints,
+  startTracker,
+  type Fix,
+  type RoutePoint,
+  type Tracker,
+} from "@/core/trips/tracker";
 import * as stored from "@/src/database/queries/recording";
 import { t } from "@/src/i18n";
 import { locator } from "@/src/platform/location";
@@ -22,11 +30,15 @@ function extend(line: Segments, points: RoutePoint[]): Segments {
     if (point.startsSegment || longer.length === 0) longer.push([point]);
     else longer.at(-1)?.push(point);
   }
-  return countPoints(longer) > 2 * LINE_POINTS ? thin(longer, LINE_POINTS) : longer;
+  return countPoints(longer) > 2 * LINE_POINTS
+    ? thin(longer, LINE_POINTS)
+    : longer;
 }
 
 async function change(next: (tracker: Tracker) => Tracker): Promise<void> {
-  const changed = await stored.advanceRecording((tracker) => ({ tracker: next(tracker) }));
+  const changed = await stored.advanceRecording((tracker) => ({
+    tracker: next(tracker),
+  }));
   useRecorder.setState({ recording: changed?.recording ?? null });
 }
 
@@ -41,7 +53,11 @@ export async function receiveFixes(fixes: Fix[]): Promise<void> {
     await openDevice();
     const step = await stored.recordFixes(fixes, Date.now());
     if (!step) return await stopLocating();
-    useRecorder.setState(({ line }) => ({ recording: step.recording, line: extend(line, step.points), error: undefined }));
+    useRecorder.setState(({ line }) => ({
+      recording: step.recording,
+      line: extend(line, step.points),
+      error: undefined,
+    }));
   } catch (error) {
     useRecorder.setState({ error });
   }
@@ -56,15 +72,26 @@ export async function resumeTrip(): Promise<void> {
   locating = true;
   await change((tracker) => resumeTracker(tracker, Date.now()));
   try {
-    await locator.start({ title: t("trips.recording"), body: t("trips.noticeBody") });
+    await locator.start({
+      title: t("trips.recording"),
+      body: t("trips.noticeBody"),
+    });
   } catch (cause) {
     await pauseTrip();
     throw new Problem("locationOff", {}, { cause });
   }
 }
 
-export async function startTrip(vehicle?: { id: string; currentOdometer: number }): Promise<void> {
-  await stored.beginRecording({ id: newId(), vehicleId: vehicle?.id ?? null, startOdometer: vehicle?.currentOdometer ?? null, tracker: startTracker(Date.now()) });
+export async function startTrip(vehicle?: {
+  id: string;
+  currentOdometer: number;
+}): Promise<void> {
+  await stored.beginRecording({
+    id: newId(),
+    vehicleId: vehicle?.id ?? null,
+    startOdometer: vehicle?.currentOdometer ?? null,
+    tracker: startTracker(Date.now()),
+  });
   await resumeTrip();
 }
 
@@ -76,15 +103,22 @@ async function finish(store: Promise<void>): Promise<void> {
 
 export const discardTrip = () => finish(stored.discardRecording());
 
-export const saveTrip = (details: stored.TripDetails) => finish(stored.saveRecording(details, Date.now()));
+export const saveTrip = (details: stored.TripDetails) =>
+  finish(stored.saveRecording(details, Date.now()));
 
 /** Reads the unfinished trip, if any. One that a crash cut short is paused where it stopped. */
 export async function restoreTrip(): Promise<void> {
   try {
-    if (!(await stored.readRecording())) return useRecorder.setState({ recording: null, line: [] }, true);
+    if (!(await stored.readRecording()))
+      return useRecorder.setState({ recording: null, line: [] }, true);
     if (!locating) await locator.stop();
-    const line = thin(segmentsOfPoints(await stored.readRecordedPoints()), LINE_POINTS);
-    await change((tracker) => (locating ? tracker : pauseTracker(tracker, tracker.aliveAt)));
+    const line = thin(
+      segmentsOfPoints(await stored.readRecordedPoints()),
+      LINE_POINTS,
+    );
+    await change((tracker) =>
+      locating ? tracker : pauseTracker(tracker, tracker.aliveAt),
+    );
     useRecorder.setState({ line, error: undefined });
   } catch (error) {
     useRecorder.setState({ error });
