@@ -17,7 +17,7 @@ import {
 import { HOUR_MS } from "@/core/dates";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
-import { features, stage, titleOf } from "../testing/callers/table";
+import { loadFeatures, stage, titleOf } from "../testing/callers/table";
 import { signInCast } from "../testing/callers/world";
 import { createTestServer, type TestServer } from "../testing/server";
 import { createAuthenticator } from "./testing/authenticator";
@@ -120,7 +120,7 @@ test("after using every route, people who delete their accounts leave nothing in
   }
   const ids = leavers.map((role) => people[role].user.id);
 
-  for (const row of features.flatMap(({ rows }) => rows)) {
+  for (const row of (await loadFeatures()).flatMap(({ rows }) => rows)) {
     for (const caller of row.allowed.filter(
       (kind) => kind === "member" || kind === "admin",
     )) {

@@ -5,7 +5,7 @@ import { isProblemCode } from "@/core/problems";
 import type { CallerRow } from "../callers/row";
 import {
   createServerWithRoutes,
-  features,
+  loadGoodCalls,
   stage,
   titleOf,
 } from "../callers/table";
@@ -116,20 +116,13 @@ function* changesOf({ route }: CallerRow, good: object) {
   }
 }
 
-const rows = new Map(
-  features
-    .flatMap((feature) => feature.rows)
-    .filter(({ allowed }) => allowed.length > 0)
-    .reverse()
-    .map((row) => [row.route.method + row.route.path, row]),
-);
+const calls = await loadGoodCalls();
 
 describe("a good request with one hostile value", () => {
-  for (const row of rows.values()) {
+  for (const { row, caller } of calls.values()) {
     const { params, query, body, method } = row.route;
     if (!params && !query && !body) continue;
     test(titleOf(row), async () => {
-      const caller = row.allowed.includes("admin") ? "admin" : row.allowed[0]!;
       let staged = await stage(server, people, row, caller);
       const faults = [];
       for (const { path, value, bad } of "url" in staged.request

@@ -1,6 +1,12 @@
 import { afterAll, describe, expect, test, vi } from "vitest";
 import type { CallerRow } from "./row";
-import { createServerWithRoutes, features, stage, titleOf } from "./table";
+import {
+  createServerWithRoutes,
+  loadFeatures,
+  routesLeftOut,
+  stage,
+  titleOf,
+} from "./table";
 import { CALLERS, signInCast, type CallerKind } from "./world";
 
 // Sign-in codes go to the terminal.
@@ -39,7 +45,7 @@ async function outcomeOf(row: CallerRow, caller: CallerKind) {
   return "refused";
 }
 
-describe.each(features)("$name", ({ rows }) => {
+describe.each(await loadFeatures())("$name", ({ rows }) => {
   for (const row of rows)
     test(titleOf(row), async () => {
       const outcomes: Record<string, string> = {};
@@ -52,14 +58,7 @@ describe.each(features)("$name", ({ rows }) => {
     });
 });
 
-test("every route has a row", () => {
-  const covered = features.flatMap(({ rows }) =>
-    rows.map(({ route }) => `${route.method} ${route.path}`),
-  );
-  const served = routes.map(({ method, url }) => `${method} ${url}`);
-  expect(served).toContain("GET /openapi.json");
-  // The socket signs in with its first frame, which its own tests cover.
-  expect(
-    served.filter((route) => route !== "GET /ws" && !covered.includes(route)),
-  ).toEqual([]);
+test("every route has a row", async () => {
+  expect(routes.map(({ url }) => url)).toContain("/openapi.json");
+  expect(await routesLeftOut(routes)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { Settings } from "@/core/communities/community";
-import type { MembershipRow } from "../../communities/tables";
+import type { CommunityRow, MembershipRow } from "../../communities/tables";
 import { seedCommunity, seedMember } from "../../communities/testing/fixtures";
 import type { Person, TestServer } from "../server";
 
@@ -47,15 +47,26 @@ export async function signInCast(server: TestServer): Promise<People> {
   return cast;
 }
 
-export type World = Awaited<ReturnType<typeof createWorld>>;
+export type World = Awaited<ReturnType<typeof seatCast>>;
 
-/** A new community in which each of the cast stands as their name says. */
-export async function createWorld(
+/** A new community with the cast in it. */
+export const createWorld = async (
   server: TestServer,
   people: People,
   settings: Partial<Settings> = {},
+) =>
+  seatCast(
+    server,
+    people,
+    await seedCommunity(server, people.founder, settings),
+  );
+
+/** Puts the cast into the founder's community, each to stand as their name says. */
+export async function seatCast(
+  server: TestServer,
+  people: People,
+  community: CommunityRow,
 ) {
-  const community = await seedCommunity(server, people.founder, settings);
   const seed = (person: Person | null, values: Partial<MembershipRow> = {}) =>
     seedMember(server, community.id, person, values);
   const validUntil = "2099-01-01";

@@ -10,7 +10,10 @@ async function clubStory(
   photoUrls: string[] = [],
   author = people.founder,
 ) {
-  await server.context.db.deleteFrom("stories").execute();
+  await server.context.db
+    .deleteFrom("stories")
+    .where("authorId", "=", author.user.id)
+    .execute();
   return shareStory(author, { communityId: community.id, photoUrls });
 }
 
