@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { VirtualList, type VirtualListProps } from "@/src/platform/VirtualList";
 import {
   isRefused,
   Loaded,
@@ -17,7 +17,7 @@ interface PagedQuery extends QueryLike<unknown> {
 }
 
 interface ListProps<Item> extends Pick<
-  FlashListProps<Item>,
+  VirtualListProps<Item>,
   "getItemType" | "extraData" | "onViewableItemsChanged" | "viewabilityConfig"
 > {
   /** Gives the loading, error and offline states, and the next page. */
@@ -32,8 +32,6 @@ interface ListProps<Item> extends Pick<
 }
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 };
-// New rows arrive at the top, and should show there.
-const FROM_TOP = { disabled: true };
 const Gap = () => <View className="h-2.5" />;
 
 /** A virtualised list that fills a `Screen` with `layout="fill"`, or a tall `Sheet`. */
@@ -55,7 +53,7 @@ export function List<Item>({
     setPulled(false);
   }
   return (
-    <FlashList
+    <VirtualList
       data={isRefused(query) ? undefined : items}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
@@ -76,7 +74,6 @@ export function List<Item>({
       onRefresh={refreshable ? pull : undefined}
       refreshing={pulled}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={FROM_TOP}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
       {...props}
