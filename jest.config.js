@@ -15,6 +15,10 @@ module.exports = {
       "babel-jest",
       {
         ...transform[SOURCES][1],
+        caller: {
+          ...transform[SOURCES][1].caller,
+          supportsReactCompiler: true,
+        },
         plugins: ["@babel/plugin-transform-dynamic-import"],
       },
     ],

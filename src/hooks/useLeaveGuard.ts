@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { goBack } from "@/src/lib/navigation";
 import { confirm } from "@/store/feedback";
@@ -10,6 +10,11 @@ export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const finished = useRef(false);
+  const gone = useRef(false);
+  useEffect(() => {
+    gone.current = false;
+    return () => void (gone.current = true);
+  }, []);
   usePreventRemove(dirty, async ({ data }) => {
     const mayLeave =
       finished.current ||
@@ -22,8 +27,10 @@ export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
       }));
     if (mayLeave) navigation.dispatch(data.action);
   });
-  return (navigate = goBack) => {
+  return (navigate) => {
+    // A slow save may end after its screen has been left, and must not close another.
+    if (gone.current) return;
     finished.current = true;
-    navigate();
+    (navigate ?? goBack)();
   };
 }

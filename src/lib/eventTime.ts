@@ -38,11 +38,8 @@ export const formatEventDay = (
 ): string => formatAs(clockInZone(eventAt, timeZone).date, pattern);
 
 /** When a post was made: the time for today's, and the year only for another year's. */
-export function formatPostedAt(createdAt: string): string {
-  const [day, today] = [
-    localDate(Date.parse(createdAt)),
-    localDate(Date.now()),
-  ];
+export function formatPostedAt(createdAt: string, today: string): string {
+  const day = localDate(Date.parse(createdAt));
   if (day === today)
     return t("announcements.todayAt", { time: formatAs(createdAt, "HH:mm") });
   const thisYear = day.slice(0, 4) === today.slice(0, 4);

@@ -3,7 +3,7 @@ import indonesian from "dayjs/locale/id";
 import { describeProblem, isProblem, isProblemCode } from "@/core/problems";
 import { currentLanguage } from "@/src/i18n";
 
-// These follow the current language. A component that shows them re-renders through `useTranslation`.
+// These follow the current language, unseen by React. The tabs start afresh when it changes.
 
 const inLanguage = (value: string | number) =>
   dayjs(value).locale(currentLanguage() === "id" ? indonesian : "en");

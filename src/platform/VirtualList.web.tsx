@@ -9,5 +9,5 @@ export function VirtualList<Item>({
   getItemType,
   ...props
 }: VirtualListProps<Item>) {
-  return <FlatList initialNumToRender={8} windowSize={5} {...props} />;
+  return <FlatList initialNumToRender={8} windowSize={3} {...props} />;
 }

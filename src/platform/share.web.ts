@@ -1,3 +1,4 @@
+import { setStringAsync } from "expo-clipboard";
 import {
   safeFileName,
   type ShareOutcome,
@@ -15,7 +16,7 @@ export async function shareText(text: string): Promise<ShareOutcome> {
       return "cancelled";
     }
     // Most desktop browsers have no share sheet.
-    await navigator.clipboard.writeText(text);
+    await setStringAsync(text);
     return "copied";
   }
 }

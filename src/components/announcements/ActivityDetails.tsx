@@ -20,7 +20,7 @@ import {
   useGoing,
 } from "@/src/hooks/announcements/usePostActions";
 import { formatEventClock, formatEventDay } from "@/src/lib/eventTime";
-import { serverNow } from "@/src/services/clock";
+import { useFromClock } from "@/src/hooks/useFromClock";
 import { LinkedText } from "./LinkedText";
 import type { PostProps } from "./PostParts";
 
@@ -33,14 +33,14 @@ function Line({ icon, children }: PropsWithChildren<{ icon: LucideIcon }>) {
   );
 }
 
-export const takesAnswers = ({ post }: PostProps): boolean =>
-  !attendanceRefusal(post, serverNow());
+export const useTakesAnswers = ({ post }: PostProps): boolean =>
+  useFromClock((now) => !attendanceRefusal(post, now));
 
 export function ActivityDetails({ post }: PostProps) {
   const { t } = useTranslation();
   const calendar = useAddToCalendar(post);
   const { id, communityId, eventAt, timeZone, place } = post;
-  const open = takesAnswers({ post });
+  const open = useTakesAnswers({ post });
   return (
     <>
       <Card>

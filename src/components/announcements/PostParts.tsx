@@ -9,7 +9,8 @@ import { tint } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { cn } from "@/src/lib/cn";
 import { formatEventDay, formatPostedAt } from "@/src/lib/eventTime";
-import { serverNow } from "@/src/services/clock";
+import { useFromClock } from "@/src/hooks/useFromClock";
+import { useToday } from "@/src/hooks/useToday";
 
 export interface PostProps {
   post: Announcement;
@@ -18,10 +19,13 @@ export interface PostProps {
 export const joined = (...parts: (string | false | null)[]): string =>
   parts.filter(Boolean).join(" · ");
 
+const useIsOver = ({ eventAt }: Announcement) =>
+  useFromClock((now) => isOver(eventAt, now));
+
 export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
   const { t } = useTranslation();
   const { pinned, cancelled } = post;
-  const over = !cancelled && isOver(post.eventAt, serverNow());
+  const over = useIsOver(post) && !cancelled;
   const going = post.going && !cancelled && !over;
   if (!(isNew || pinned || cancelled || over || going)) return null;
   return (
@@ -46,8 +50,8 @@ export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
 /** A leaf from a calendar. The line beside it gives the date to screen readers. */
 export function DateTile({ post }: PostProps) {
   const { eventAt, timeZone, cancelled } = post;
+  const ahead = !useIsOver(post) && !cancelled;
   if (!eventAt) return null;
-  const ahead = !cancelled && !isOver(eventAt, serverNow());
   const tone = ahead ? "success" : "secondary";
   return (
     <View
@@ -72,11 +76,12 @@ export function Byline({
   className,
 }: PostProps & { className?: string }) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <Text variant="meta" tone="muted" className={className}>
       {joined(
         post.authorName,
-        formatPostedAt(post.createdAt),
+        formatPostedAt(post.createdAt, today),
         post.editedAt && t("announcements.edited"),
       )}
     </Text>

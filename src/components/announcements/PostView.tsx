@@ -12,7 +12,11 @@ import { Text } from "@/src/components/ui/Text";
 import { useInbox } from "@/src/hooks/announcements/useInbox";
 import { useSharePost } from "@/src/hooks/announcements/usePostActions";
 import { noteRead } from "@/src/services/announcements/reads";
-import { ActivityDetails, GoingChoice, takesAnswers } from "./ActivityDetails";
+import {
+  ActivityDetails,
+  GoingChoice,
+  useTakesAnswers,
+} from "./ActivityDetails";
 import { LinkedText } from "./LinkedText";
 import { PostMenu } from "./PostMenu";
 import { Byline, PostBadges, type PostProps } from "./PostParts";
@@ -49,6 +53,7 @@ export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
   useEffect(() => {
     noteRead(post.communityId, [post]).catch(console.error);
   }, [post]);
+  const takesAnswers = useTakesAnswers({ post });
 
   return (
     <Screen
@@ -64,7 +69,7 @@ export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
           {post.readCount !== null && <PostMenu post={post} />}
         </>
       }
-      footer={takesAnswers({ post }) && <GoingChoice post={post} />}
+      footer={takesAnswers && <GoingChoice post={post} />}
     >
       {notice}
       <View className="gap-1.5">

@@ -8,7 +8,7 @@ import Svg, {
   Stop,
 } from "react-native-svg";
 import { CODE_RENEWAL_MS } from "@/core/cards/validity";
-import { useFromClock } from "@/src/hooks/cards/useFromClock";
+import { useFromClock } from "@/src/hooks/useFromClock";
 import { useColors } from "@/src/theme/useColors";
 
 const SIZE = 420;

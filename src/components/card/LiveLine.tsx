@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CODE_RENEWAL_MS } from "@/core/cards/validity";
-import { useFromClock } from "@/src/hooks/cards/useFromClock";
+import { useFromClock } from "@/src/hooks/useFromClock";
 import { cn } from "@/src/lib/cn";
 import { formatAs } from "@/src/lib/format";
 import { Text } from "../ui/Text";

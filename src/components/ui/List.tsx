@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { VirtualList, type VirtualListProps } from "@/src/platform/VirtualList";
 import {
@@ -34,6 +34,19 @@ interface ListProps<Item> extends Pick<
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 };
 const Gap = () => <View className="h-2.5" />;
 
+function Drawn<Item>({
+  item,
+  draw,
+}: {
+  item: Item;
+  draw: ListProps<Item>["renderItem"];
+}) {
+  return draw(item);
+}
+
+// The lists redraw every row whenever their header or their data changes.
+const Cell = memo(Drawn) as typeof Drawn;
+
 /** A virtualised list that fills a `Screen` with `layout="fill"`, or a tall `Sheet`. */
 export function List<Item>({
   query,
@@ -56,7 +69,7 @@ export function List<Item>({
     <VirtualList
       data={isRefused(query) ? undefined : items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => <Cell item={item} draw={renderItem} />}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <View className={header || query.error ? "gap-4 pb-3" : undefined}>

@@ -4,7 +4,7 @@ import { cardIn } from "@/core/cards/validity";
 import { dropIfRevoked } from "@/src/services/cards/wallet";
 import { openDevice, useDevice } from "@/src/services/device";
 import { statusOf, useSession } from "@/store/session";
-import { useFromClock } from "./useFromClock";
+import { useFromClock } from "../useFromClock";
 import { useWallet, useWalletRefresh } from "./useWallet";
 
 /** A community's card, or the reason for none. Neither, while the device has yet to find out. */

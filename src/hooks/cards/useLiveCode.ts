@@ -3,7 +3,7 @@ import type { Card } from "@/core/cards/schemas";
 import { CODE_RENEWAL_MS } from "@/core/cards/validity";
 import { makeCode } from "@/src/services/cards/deviceKey";
 import { localKey } from "@/src/services/queryClient";
-import { useFromClock } from "./useFromClock";
+import { useFromClock } from "../useFromClock";
 
 /** The link for the QR, signed anew every half minute of the clock. */
 export function useLiveCode(card: Card) {
