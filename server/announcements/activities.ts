@@ -7,11 +7,7 @@ import {
   setGoing,
 } from "@/core/announcements/routes";
 import { Problem } from "@/core/problems";
-import {
-  accessQuery,
-  requireAdmin,
-  requireMember,
-} from "../communities/access";
+import { requireAdmin, requireMember, withAccess } from "../communities/access";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../database/paging";
 import { serve } from "../http/serve";
@@ -66,30 +62,36 @@ export function activityRoutes(app: FastifyInstance, context: Context): void {
       "",
       "",
     ];
-    const rows = await accessQuery(db, now())
-      .innerJoin("attendances", "attendances.userId", "memberships.userId")
+    const rows = await db
+      .selectFrom("attendances")
+      // A cross join keeps SQLite from starting at the community's members.
+      .crossJoin("memberships")
+      .innerJoin("communities", "communities.id", "memberships.communityId")
+      .whereRef("memberships.userId", "=", "attendances.userId")
+      .where(withAccess(now()))
       .select([
         "memberships.id as membershipId",
         "memberships.name",
         "memberNo",
         "photoUrl",
         "answeredAt",
+        "attendances.userId",
       ])
       .where("announcementId", "=", params.id)
       .where("memberships.communityId", "=", communityId)
       .where("going", "=", 1)
       .where(({ eb, refTuple, tuple }) =>
         eb(
-          refTuple("answeredAt", "memberships.id"),
+          refTuple("answeredAt", "attendances.userId"),
           ">",
           tuple(answeredAt, id),
         ),
       )
       .orderBy("answeredAt")
-      .orderBy("memberships.id")
+      .orderBy("attendances.userId")
       .limit(PAGE_SIZE + 1)
       .execute();
-    return toPage(rows, PAGE_SIZE, (row) => [row.answeredAt, row.membershipId]);
+    return toPage(rows, PAGE_SIZE, (row) => [row.answeredAt, row.userId]);
   });
 
   serve(app, getCalendarFile, async ({ params, caller, reply }) => {

@@ -9,12 +9,13 @@ import {
   setMuted,
 } from "@/core/announcements/routes";
 import { requireMember } from "../communities/access";
+import { hourly } from "../communities/hourly";
 import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
-import { hourly } from "./hourly";
-import { boardsOf, isNew, postsOf } from "./view";
+import { recordReads } from "./reads";
+import { boardsOf, isNew, ownRead, postsOf } from "./view";
 
 const UNREAD_POSTS = 20;
 
@@ -29,7 +30,7 @@ const unreadByCommunity = hourly((db, values: { userId: string }, now) =>
       "muted",
       "lastPosition",
       "revision",
-      sql<number>`(select count(*) from "announcements"
+      sql<number>`(select count(*) from "announcements" left join "announcementReads" on ${ownRead}
         where "announcements"."communityId" = "memberships"."communityId" and ${isNew})`.as(
         "unread",
       ),
@@ -58,7 +59,7 @@ const activitiesGoingTo = hourly(
     postsOf(db, values.userId, now)
       .innerJoin("attendances", (join) =>
         join
-          .onRef("announcementId", "=", "announcements.id")
+          .onRef("attendances.announcementId", "=", "announcements.id")
           .onRef("attendances.userId", "=", "memberships.userId"),
       )
       .select([
@@ -95,31 +96,6 @@ interface Reader {
   userId: string;
   communityId: string;
 }
-
-const recordReads = (
-  trx: Database,
-  { userId, communityId }: Reader,
-  ids: string[],
-) =>
-  trx
-    .insertInto("announcementReads")
-    .columns(["announcementId", "userId"])
-    .expression((eb) =>
-      eb
-        .selectFrom("announcements")
-        .select(["id", eb.cast(eb.val(userId), "text").as("userId")])
-        .where("id", "in", ids)
-        // Hidden from the planner, which would otherwise walk the community's whole feed.
-        .where(sql`"communityId" || ''`, "=", communityId)
-        .where(
-          (post) => post.fn.coalesce("authorId", post.val("")),
-          "!=",
-          userId,
-        )
-        .orderBy("id"),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 
 async function clearThrough(trx: Database, reader: Reader, through: number) {
   const board = await trx
@@ -178,7 +154,10 @@ export function inboxRoutes(
   serve(app, markRead, async ({ params, body, caller: { userId } }) => {
     const reader = { userId, communityId: params.id };
     await requireMember(db, params.id, userId, now());
-    if (body.ids.length > 0) await recordReads(db, reader, body.ids);
+    if (body.ids.length > 0)
+      await db
+        .transaction()
+        .execute((trx) => recordReads(trx, reader, body.ids));
     if (body.through) await clearThrough(db, reader, body.through);
     tellOwnDevices(reader);
   });

@@ -11,13 +11,13 @@ import {
 import type { Announcement } from "@/core/announcements/schemas";
 import { Problem } from "@/core/problems";
 import { requireMember } from "../communities/access";
+import { hourly } from "../communities/hourly";
 import type { Context } from "../context";
-import { readCursor, toPage } from "../database/paging";
+import { pageText, readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
-import { serve } from "../http/serve";
-import { hourly } from "./hourly";
+import { sendJson, serve } from "../http/serve";
 import type { PostRow } from "./tables";
-import { toAnnouncement, viewOf } from "./view";
+import { toAnnouncement, viewOf, type ViewRow } from "./view";
 
 const PAGE_SIZE = 20;
 const LAST_POSITION = 2 ** 31 - 1;
@@ -102,22 +102,23 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
   const { db, now } = context;
 
   /** The queries give an outsider no rows, so only an empty answer needs the reason looked up. */
-  async function orRefuse(
-    rows: Parameters<typeof toAnnouncement>[0][],
-    { communityId, userId }: Reader,
-  ) {
+  async function orRefuse(rows: ViewRow[], { communityId, userId }: Reader) {
     if (rows.length === 0) await requireMember(db, communityId, userId, now());
-    return rows.map(toAnnouncement);
+    return rows;
   }
 
-  serve(app, listAnnouncements, async ({ params, query, caller }) => {
+  serve(app, listAnnouncements, async ({ params, query, caller, reply }) => {
     const reader = { userId: caller.userId, communityId: params.id };
     const before = readCursor(query.cursor, feedCursor) ?? LAST_POSITION;
     const rows = await feedPage(db, { ...reader, before }, now());
-    return toPage(
+    const page = toPage(
       await orRefuse(rows, reader),
       PAGE_SIZE,
-      (post) => post.position,
+      (row) => toAnnouncement(row).position,
+    );
+    await sendJson(
+      reply,
+      pageText(page, (row) => row.json),
     );
   });
 
@@ -126,10 +127,10 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
     const from = upcomingFrom(now());
     const pinned = await pinnedPosts(db, reader, now());
     const upcoming = await upcomingPosts(db, { ...reader, from }, now());
-    const posts = await orRefuse([...pinned, ...upcoming], reader);
+    await orRefuse([...pinned, ...upcoming], reader);
     return {
-      pinned: posts.slice(0, pinned.length),
-      upcoming: posts.slice(pinned.length),
+      pinned: pinned.map(toAnnouncement),
+      upcoming: upcoming.map(toAnnouncement),
     };
   });
 
@@ -140,10 +141,8 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
       0,
     ];
     const rows = await pastPage(db, { ...reader, eventAt, position }, now());
-    return toPage(await orRefuse(rows, reader), PAGE_SIZE, (post) => [
-      post.eventAt,
-      post.position,
-    ]);
+    const posts = (await orRefuse(rows, reader)).map(toAnnouncement);
+    return toPage(posts, PAGE_SIZE, (post) => [post.eventAt, post.position]);
   });
 
   serve(app, getAnnouncement, ({ params, caller }) =>

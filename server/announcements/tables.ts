@@ -28,6 +28,8 @@ export interface AnnouncementsTables {
     cancelledAt: string | null;
     /** Counts edits and cancellations, so that a calendar takes the newer file. */
     version: Generated<number>;
+    /** Its rows in `announcementReads`, which are too many to count for each page. */
+    readCount: Generated<number>;
   };
   announcementReads: { announcementId: string; userId: string };
   attendances: {
@@ -81,6 +83,7 @@ export const announcementsMigration: Migration = {
       .addColumn("pinnedAt", "text")
       .addColumn("cancelledAt", "text")
       .addColumn("version", "integer", fromZero)
+      .addColumn("readCount", "integer", fromZero)
       .addColumn("body", "text", required)
       .addUniqueConstraint("announcements_feed", ["communityId", "position"])
       .execute();
@@ -123,6 +126,11 @@ export const announcementsMigration: Migration = {
       ],
       ["author", "announcements", ["authorId"]],
       ["user", "announcementReads", ["userId"]],
+      [
+        "going",
+        "attendances",
+        ["announcementId", "going", "answeredAt", "userId"],
+      ],
       ["user", "attendances", ["userId"]],
       ["community", "boardReaders", ["communityId"]],
     ] as const) {

@@ -1,7 +1,9 @@
-import { sql, type InferResult, type SqlBool } from "kysely";
+import { sql, type SqlBool } from "kysely";
 import { POST_LIMITS, type Announcement } from "@/core/announcements/schemas";
 import { accessQuery, withAccess } from "../communities/access";
+import { jsonFlag, jsonText } from "../database/json";
 import type { Database } from "../database/types";
+import type { PostRow } from "./tables";
 
 /** The communities whose posts a person may read, with what is kept of them as a reader. */
 export const boardsOf = (db: Database, userId: string, now: number) =>
@@ -13,7 +15,9 @@ export const boardsOf = (db: Database, userId: string, now: number) =>
         .onRef("boardReaders.communityId", "=", "memberships.communityId"),
     );
 
-/** The posts that a person may read. */
+export const ownRead = sql<SqlBool>`"announcementReads"."announcementId" = "announcements"."id" and "announcementReads"."userId" = "memberships"."userId"`;
+
+/** The posts that a person may read. Joins, since SQLite opens a subquery's tables anew for each row. */
 export const postsOf = (...reader: Parameters<typeof boardsOf>) =>
   boardsOf(...reader)
     .innerJoin("boards", "boards.communityId", "memberships.communityId")
@@ -21,12 +25,13 @@ export const postsOf = (...reader: Parameters<typeof boardsOf>) =>
       "announcements",
       "announcements.communityId",
       "memberships.communityId",
-    );
+    )
+    .leftJoin("announcementReads", (join) => join.on(ownRead));
 
 // The fragments below belong in a query that has the tables of `postsOf`.
 
 const isRead = sql<SqlBool>`(coalesce("announcements"."authorId", '') = "memberships"."userId"
-  or exists (select 1 from "announcementReads" where "announcementId" = "announcements"."id" and "announcementReads"."userId" = "memberships"."userId"))`;
+  or "announcementReads"."userId" is not null)`;
 
 /** Unread, recent, and posted since the person first asked to join. */
 export const isNew = sql<SqlBool>`("announcements"."position" > "boards"."lastPosition" - ${sql.lit(POST_LIMITS.unreadWindow)}
@@ -34,11 +39,12 @@ export const isNew = sql<SqlBool>`("announcements"."position" > "boards"."lastPo
   and "announcements"."createdAt" >= "memberships"."createdAt"
   and not ${isRead})`;
 
-const readCount = sql<number | null>`case when "memberships"."role" = 'admin'
-  then (select count(*) from "announcementReads" where "announcementId" = "announcements"."id") end`;
+const readCount = sql<
+  number | null
+>`case when "memberships"."role" = 'admin' then "readCount" end`;
 
-const going = sql<number | null>`case when "announcements"."kind" = 'activity'
-  then (select "going" from "attendances" where "announcementId" = "announcements"."id" and "attendances"."userId" = "memberships"."userId") end`;
+const going = sql<SqlBool | null>`case when "announcements"."kind" = 'activity'
+  then (select "going" = 1 from "attendances" where "announcementId" = "announcements"."id" and "attendances"."userId" = "memberships"."userId") end`;
 
 // The inner `memberships` are those of the people going: one who has since left is not counted.
 const goingCount = (now: number) =>
@@ -50,57 +56,42 @@ const goingCount = (now: number) =>
         and ${withAccess(now)})
     else 0 end`;
 
-const authorName = sql<
-  string | null
->`(select "displayName" from "users" where "users"."id" = "announcements"."authorId")`;
+const ofPost = (column: keyof PostRow) => sql.ref(`announcements.${column}`);
+const isSet = (column: keyof PostRow) =>
+  jsonFlag(sql`(${ofPost(column)} is not null)`);
 
-/** Posts as one person sees them. Rows go through `toAnnouncement`. */
+/** Posts as one person sees them, each as the JSON of an `Announcement`. */
 export const viewOf = (db: Database, userId: string, now: number) =>
-  postsOf(db, userId, now).select([
-    "announcements.id",
-    "announcements.communityId",
-    "position",
-    "kind",
-    "title",
-    "body",
-    "posterUrl",
-    "eventAt",
-    "place",
-    "timeZone",
-    "announcements.createdAt",
-    "editedAt",
-    "pinnedAt as pinned",
-    "cancelledAt as cancelled",
-    authorName.as("authorName"),
-    isRead.as("read"),
-    isNew.as("isNew"),
-    readCount.as("readCount"),
-    going.as("going"),
-    goingCount(now).as("goingCount"),
-  ]);
+  postsOf(db, userId, now)
+    .leftJoin("users", "users.id", "announcements.authorId")
+    .select(
+      jsonText<Announcement>({
+        id: ofPost("id"),
+        communityId: ofPost("communityId"),
+        position: ofPost("position"),
+        kind: ofPost("kind"),
+        title: ofPost("title"),
+        body: ofPost("body"),
+        posterUrl: ofPost("posterUrl"),
+        eventAt: ofPost("eventAt"),
+        place: ofPost("place"),
+        timeZone: sql.ref("communities.timeZone"),
+        authorName: sql.ref("users.displayName"),
+        createdAt: ofPost("createdAt"),
+        editedAt: ofPost("editedAt"),
+        pinned: isSet("pinnedAt"),
+        cancelled: isSet("cancelledAt"),
+        read: jsonFlag(isRead),
+        isNew: jsonFlag(isNew),
+        readCount,
+        going: jsonFlag(going),
+        goingCount: goingCount(now),
+      }).as("json"),
+    );
 
-type ViewRow = InferResult<ReturnType<typeof viewOf>>[number];
+export interface ViewRow {
+  json: string;
+}
 
-// Field by field: spreading the driver's rows took a fifth of a page's time.
-export const toAnnouncement = (row: ViewRow): Announcement => ({
-  id: row.id,
-  communityId: row.communityId,
-  position: row.position,
-  kind: row.kind,
-  title: row.title,
-  body: row.body,
-  posterUrl: row.posterUrl,
-  eventAt: row.eventAt,
-  place: row.place,
-  timeZone: row.timeZone,
-  authorName: row.authorName,
-  createdAt: row.createdAt,
-  editedAt: row.editedAt,
-  pinned: row.pinned !== null,
-  cancelled: row.cancelled !== null,
-  read: Boolean(row.read),
-  isNew: Boolean(row.isNew),
-  readCount: row.readCount,
-  going: row.going === null ? null : row.going === 1,
-  goingCount: row.goingCount,
-});
+export const toAnnouncement = ({ json }: ViewRow): Announcement =>
+  JSON.parse(json);

@@ -68,17 +68,15 @@ async function submit(
 
 /** A ban or suspension of an imported entry holds for the owner of its address, claimed or not. */
 async function barredAs(trx: Database, communityId: string, email: string) {
-  const entries = await trx
+  const entry = await trx
     .selectFrom("memberships")
-    .select(["communityId", "userId", "status"])
+    .select("status")
     .where("email", "=", email)
-    .execute();
-  return entries.find(
-    (entry) =>
-      entry.communityId === communityId &&
-      entry.userId === null &&
-      (entry.status === "banned" || entry.status === "suspended"),
-  )?.status;
+    .where("communityId", "=", communityId)
+    .where("status", "in", ["banned", "suspended"])
+    .where("userId", "is", null)
+    .executeTakeFirst();
+  return entry?.status;
 }
 
 /** Asking again while pending or admitted changes nothing, so a retry is safe. */

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { changesOf } from "@/core/communities/changes";
 import {
   DEFAULT_SETTINGS,
   MAX_FOUNDED,
@@ -83,7 +84,8 @@ export async function changeSettings(
     const after = { ...before, ...changes };
     await trx
       .updateTable("communities")
-      .set(settingsColumns(after))
+      // Setting the id, even to itself, would make SQLite visit every row that points to it.
+      .set(changesOf(community, settingsColumns(after)))
       .where("id", "=", communityId)
       .execute();
     await holdLogo(trx, communityId, after.logoUrl, userId);
@@ -126,6 +128,12 @@ export async function dissolveCommunity(
       trx,
       people.map(({ id }) => id),
     );
+    // At once, or each membership's cascade would look its own rows up.
+    for (const table of ["memberNumbers", "communityHistory"] as const)
+      await trx
+        .deleteFrom(table)
+        .where("communityId", "=", communityId)
+        .execute();
     await trx.deleteFrom("communities").where("id", "=", communityId).execute();
     return people;
   });

@@ -12,9 +12,14 @@ import { sortKey } from "./views";
 
 const PAGE = 50;
 
-function condition(filter: MemberFilter, today: string): RawBuilder<SqlBool> {
-  // As an expression it cannot use the status index, which would mean sorting every match.
-  const status = sql`("status" || '')`;
+// As an expression it cannot use the status index, which for a page would mean sorting every match.
+const UNINDEXED_STATUS = sql`("status" || '')`;
+
+function condition(
+  filter: MemberFilter,
+  today: string,
+  status = UNINDEXED_STATUS,
+): RawBuilder<SqlBool> {
   switch (filter) {
     case "waiting":
       return sql`"requestedAt" is not null`;
@@ -98,15 +103,15 @@ export function countByStanding(
   today: string,
 ) {
   const count = <Filter extends MemberFilter>(filter: Filter) =>
-    sql<number>`count(*) filter (where ${condition(filter, today)})`.as(filter);
+    sql<number>`(select count(*) from "memberships" where "communityId" = ${communityId} and ${condition(filter, today, sql.ref("status"))})`.as(
+      filter,
+    );
   return db
-    .selectFrom("memberships")
-    .select([
+    .selectNoFrom([
       count("active"),
       count("expiring"),
       count("expired"),
       count("suspended"),
     ])
-    .where("communityId", "=", communityId)
     .executeTakeFirstOrThrow();
 }

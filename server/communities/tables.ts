@@ -236,7 +236,7 @@ export const communitiesMigration: Migration = {
         "=",
         "admin",
       ),
-      index("memberships", "email", ["email"]),
+      index("memberships", "email", ["email", "communityId", "status"]),
       index("memberNumbers", "member", ["membershipId"]),
       index("communityHistory", "member", ["membershipId", "id"]),
       index("communityHistory", "actor", ["actorId", "requestId"]),

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import Sqlite from "better-sqlite3";
 import {
+  FunctionNode,
   Kysely,
   LimitNode,
   PostgresDialect,
@@ -13,6 +14,7 @@ import {
 } from "kysely";
 import type { Config } from "../config";
 import { explained } from "../operatorError";
+import { JSON_OBJECT } from "./json";
 import { createSqliteDriver } from "./sqliteDriver";
 import type { Database } from "./types";
 
@@ -23,8 +25,16 @@ class TransactionalSqliteAdapter extends SqliteAdapter {
   }
 }
 
-/** SQLite plans a statement anew each time that its limit is bound, so limits go into the text. */
-class LiteralLimitCompiler extends SqliteQueryCompiler {
+class SqliteCompiler extends SqliteQueryCompiler {
+  protected override visitFunction(node: FunctionNode): void {
+    super.visitFunction(
+      node.func === JSON_OBJECT
+        ? FunctionNode.create("json_object", node.arguments)
+        : node,
+    );
+  }
+
+  /** SQLite plans a statement anew each time that its limit is bound, so limits go into the text. */
   protected override visitLimit(node: LimitNode): void {
     const { limit } = node;
     super.visitLimit(
@@ -48,7 +58,7 @@ export function openSqlite(file: string): Database {
     dialect: {
       createDriver: () => createSqliteDriver(database),
       createAdapter: () => new TransactionalSqliteAdapter(),
-      createQueryCompiler: () => new LiteralLimitCompiler(),
+      createQueryCompiler: () => new SqliteCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });

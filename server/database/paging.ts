@@ -32,3 +32,10 @@ export function toPage<Row>(
       : null,
   };
 }
+
+/** A page as JSON, for items that are JSON already. */
+export const pageText = <Row>(
+  { items, nextCursor }: Page<Row>,
+  textOf: (row: Row) => string,
+): string =>
+  `{"items":[${items.map(textOf).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;

@@ -22,6 +22,14 @@ export type Call<R extends Route> = RouteValues<R> & {
   reply: FastifyReply;
 };
 
+/** For an answer that is put together from stored JSON. Its schema does not trim it. */
+export async function sendJson(
+  reply: FastifyReply,
+  text: string,
+): Promise<void> {
+  await reply.type("application/json; charset=utf-8").send(text);
+}
+
 /**
  * Serves a route from its definition in `core`. Only the fields of the response schema go
  * out. A handler that returns nothing answers 204, unless it has used `reply` itself.

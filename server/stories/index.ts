@@ -22,8 +22,8 @@ async function forgetPerson(trx: Database, userId: string): Promise<void> {
 export const stories: Feature = {
   routes: storyRoutes,
   mediaReaders: {
-    story: async (context, userId, id) =>
-      !!(await visibleStories(context, userId)
+    story: async ({ db, now }, userId, id) =>
+      !!(await visibleStories(db, userId, now())
         .select("id")
         .where("id", "=", id)
         .executeTakeFirst()),

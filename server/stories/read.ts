@@ -1,20 +1,19 @@
-import { sql, type SqlBool } from "kysely";
+import { sql, type InferResult, type SqlBool } from "kysely";
 import { z } from "zod";
 import { Problem } from "@/core/problems";
-import type { Page } from "@/core/route";
 import type { Story } from "@/core/stories/routes";
 import { accessQuery } from "../communities/access";
+import { hourly } from "../communities/hourly";
 import type { Context } from "../context";
-import { readCursor, toPage } from "../database/paging";
-
-type Source = Pick<Context, "db" | "now">;
+import { pageText, readCursor, toPage } from "../database/paging";
+import type { Database } from "../database/types";
 
 const PAGE_SIZE = 15;
 const feedKey = z.tuple([z.int(), z.uuid()]);
 
 /** An author keeps sight of their own Story after leaving its community, so they can delete it. */
-export const visibleStories = ({ db, now }: Source, userId: string) => {
-  const joined = accessQuery(db, now())
+export const visibleStories = (db: Database, userId: string, now: number) => {
+  const joined = accessQuery(db, now)
     .select("communities.id")
     .where("memberships.userId", "=", userId);
   // One opaque test keeps the planner on the time index, so a page costs the same at any size.
@@ -25,8 +24,8 @@ export const visibleStories = ({ db, now }: Source, userId: string) => {
     );
 };
 
-const withDetails = (source: Source, userId: string) =>
-  visibleStories(source, userId)
+const withDetails = (db: Database, userId: string, now: number) =>
+  visibleStories(db, userId, now)
     .leftJoin("users", "users.id", "stories.authorId")
     .leftJoin("communities as audience", "audience.id", "stories.communityId")
     .selectAll("stories")
@@ -44,61 +43,85 @@ const withDetails = (source: Source, userId: string) =>
       ];
     });
 
-type Row = Awaited<
-  ReturnType<ReturnType<typeof withDetails>["executeTakeFirstOrThrow"]>
->;
+type Row = InferResult<ReturnType<typeof withDetails>>[number];
 
-const toStory = ({ displayName, avatarUrl, ...row }: Row): Story => ({
-  ...row,
-  author: { id: row.authorId, displayName: displayName ?? "", avatarUrl },
-  visibility: row.communityId ? "community" : "public",
+const withoutRoute = (row: Row): Omit<Story, "route"> => ({
+  id: row.id,
+  authorId: row.authorId,
+  author: {
+    id: row.authorId,
+    displayName: row.displayName ?? "",
+    avatarUrl: row.avatarUrl,
+  },
+  tripId: row.tripId,
+  title: row.title,
+  caption: row.caption,
   photoUrls: JSON.parse(row.photoUrls),
-  route: JSON.parse(row.route),
+  visibility: row.communityId ? "community" : "public",
+  communityId: row.communityId,
+  communityName: row.communityName,
+  distanceM: row.distanceM,
+  durationS: row.durationS,
   likeCount: row.likeCount ?? 0,
   liked: !!row.liked,
   createdAt: new Date(row.createdAt).toISOString(),
 });
 
+const selectOne = hourly((db, values: { userId: string; id: string }, now) =>
+  withDetails(db, values.userId, now).where("stories.id", "=", values.id),
+);
+
+const selectPage = hourly(
+  (
+    db,
+    {
+      userId,
+      createdAt,
+      id,
+    }: { userId: string; createdAt: number; id: string },
+    now,
+  ) =>
+    withDetails(db, userId, now)
+      .where(
+        "stories.authorId",
+        "not in",
+        db
+          .selectFrom("hiddenAuthors")
+          .select("authorId")
+          .where("userId", "=", userId),
+      )
+      .where(
+        sql<SqlBool>`("stories"."createdAt", "stories"."id") < (${createdAt}, ${id})`,
+      )
+      .orderBy("stories.createdAt", "desc")
+      .orderBy("stories.id", "desc")
+      .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
 export async function readStory(
-  source: Source,
+  { db, now }: Context,
   userId: string,
   id: string,
 ): Promise<Story> {
-  const row = await withDetails(source, userId)
-    .where("stories.id", "=", id)
-    .executeTakeFirst();
+  const [row] = await selectOne(db, { userId, id }, now());
   if (!row) throw new Problem("notFound");
-  return toStory(row);
+  return { ...withoutRoute(row), route: JSON.parse(row.route) };
 }
 
-export async function readFeed(
-  source: Source,
+/** Built as text around the stored routes, whose numbers took half a page's time to read and write. */
+export async function feedPage(
+  { db, now }: Context,
   userId: string,
   cursor?: string,
-): Promise<Page<Story>> {
+): Promise<string> {
   const [createdAt, id] = readCursor(cursor, feedKey) ?? [
     Number.MAX_SAFE_INTEGER,
     "",
   ];
-  const rows = await withDetails(source, userId)
-    .where(
-      "stories.authorId",
-      "not in",
-      source.db
-        .selectFrom("hiddenAuthors")
-        .select("authorId")
-        .where("userId", "=", userId),
-    )
-    .where(
-      sql<SqlBool>`("stories"."createdAt", "stories"."id") < (${createdAt}, ${id})`,
-    )
-    .orderBy("stories.createdAt", "desc")
-    .orderBy("stories.id", "desc")
-    .limit(sql.lit(PAGE_SIZE + 1))
-    .execute();
-  const { items, nextCursor } = toPage(rows, PAGE_SIZE, (row) => [
-    row.createdAt,
-    row.id,
-  ]);
-  return { items: items.map(toStory), nextCursor };
+  const rows = await selectPage(db, { userId, createdAt, id }, now());
+  return pageText(
+    toPage(rows, PAGE_SIZE, (row) => [row.createdAt, row.id]),
+    (row) =>
+      `{"route":${row.route},${JSON.stringify(withoutRoute(row)).slice(1)}`,
+  );
 }

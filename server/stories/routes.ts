@@ -3,10 +3,10 @@ import { randomUUID } from "node:crypto";
 import { Problem } from "@/core/problems";
 import * as routes from "@/core/stories/routes";
 import type { Context } from "../context";
-import { serve } from "../http/serve";
+import { sendJson, serve } from "../http/serve";
 import { takeDownStory } from "./moderation";
 import { publishStory } from "./publish";
-import { readFeed, readStory } from "./read";
+import { feedPage, readStory } from "./read";
 
 export function storyRoutes(app: FastifyInstance, context: Context): void {
   const { db, bus, now } = context;
@@ -26,8 +26,8 @@ export function storyRoutes(app: FastifyInstance, context: Context): void {
     return readStory(context, userId, id);
   });
 
-  serve(app, routes.listStories, ({ caller, query }) =>
-    readFeed(context, caller.userId, query.cursor),
+  serve(app, routes.listStories, async ({ caller, query, reply }) =>
+    sendJson(reply, await feedPage(context, caller.userId, query.cursor)),
   );
 
   serve(app, routes.getStory, ({ caller, params }) =>

@@ -1,15 +1,10 @@
-import type { FastifyReply } from "fastify";
 import { pullChanges, pullGarage, pushChanges } from "@/core/sync/routes";
 import type { Feature } from "../feature";
-import { serve } from "../http/serve";
+import { sendJson, serve } from "../http/serve";
 import { releaseMedia } from "../media/holders";
 import { readChange } from "./incoming";
 import { changesPage, garagePage } from "./pull";
 import { commitPush, RECORD_HOLDER } from "./push";
-
-async function sendJson(reply: FastifyReply, text: string): Promise<void> {
-  await reply.type("application/json; charset=utf-8").send(text);
-}
 
 export const sync: Feature = {
   routes(app, context) {

@@ -1,4 +1,5 @@
-import { sql } from "kysely";
+import { sql, type SqlBool } from "kysely";
+import type { Entity } from "@/core/records";
 import type { PullPage } from "@/core/sync/routes";
 import { changeText } from "@/core/sync/wire";
 import type { Context } from "../context";
@@ -31,6 +32,31 @@ const selectPage = prepared(
       .where("seq", "<", sql<number>`${first} + ${sql.lit(PAGE_STEPS)}`)
       .orderBy("seq");
   },
+);
+
+const selectBasics = prepared((db, { ownerId }: { ownerId: string }) =>
+  db
+    .selectFrom("syncRecords")
+    .select(SENT)
+    .where("ownerId", "=", ownerId)
+    // Word for word as in the partial index, or it is not used.
+    .where(sql<SqlBool>`entity in ('vehicle', 'settings', 'reminderRule')`)
+    .where("size", ">", 0)
+    .orderBy("entity", "desc")
+    .limit(PAGE_STEPS / 2),
+);
+
+const selectHighest = prepared(
+  (db, key: { ownerId: string; vehicleId: string; entity: Entity }) =>
+    db
+      .selectFrom("syncRecords")
+      .select(SENT)
+      .where("ownerId", "=", key.ownerId)
+      .where("vehicleId", "=", key.vehicleId)
+      .where("entity", "=", key.entity)
+      .where("km", "is not", null)
+      .orderBy("km", "desc")
+      .limit(GARAGE_HISTORY),
 );
 
 async function readHead({ db, now }: Context, ownerId: string) {
@@ -78,33 +104,13 @@ export async function garagePage(
 ): Promise<string> {
   const { db } = context;
   const head = await readHead(context, ownerId);
-  const owned = db.selectFrom("syncRecords").where("ownerId", "=", ownerId);
-  const ranked = owned
-    .select([
-      "id",
-      sql<number>`row_number() over (partition by "vehicleId", entity order by km desc)`.as(
-        "place",
-      ),
-    ])
-    .where("km", "is not", null);
-  const basics = await owned
-    .select(SENT)
-    .where("entity", "in", ["vehicle", "settings", "reminderRule"])
-    .where("size", ">", 0)
-    .limit(PAGE_STEPS / 2)
-    .execute();
-  const history = await owned
-    .select(SENT)
-    .where(
-      "id",
-      "in",
-      db
-        .selectFrom(ranked.as("ranked"))
-        .select("id")
-        .where("place", "<=", GARAGE_HISTORY)
-        .orderBy("place")
-        .limit(PAGE_STEPS / 2),
-    )
-    .execute();
+  const basics = await selectBasics(db, { ownerId });
+  const lists: Sent[][] = [];
+  for (const { id } of basics.filter((row) => row.entity === "vehicle"))
+    for (const entity of ["odometerReading", "service"] as const)
+      lists.push(await selectHighest(db, { ownerId, vehicleId: id, entity }));
+  // In a fleet, each vehicle gets fewer.
+  const share = Math.ceil(PAGE_STEPS / 2 / lists.length);
+  const history = lists.flatMap((list) => list.slice(0, share));
   return pageText([...basics, ...history], head, 0);
 }

@@ -1,4 +1,4 @@
-import { sql, type Migration } from "kysely";
+import { sql, type Migration, type SqlBool } from "kysely";
 import type { Entity } from "@/core/records";
 import { startEpoch } from "./cursor";
 
@@ -71,6 +71,18 @@ export const syncMigration: Migration = {
       .on("syncRecords")
       .columns(["ownerId", "plate"])
       .where(sql.ref("plate"), "is not", null)
+      .execute();
+    await db.schema
+      .createIndex("syncRecordsByKm")
+      .on("syncRecords")
+      .columns(["ownerId", "vehicleId", "entity", "km"])
+      .where(sql.ref("km"), "is not", null)
+      .execute();
+    await db.schema
+      .createIndex("syncRecordsBasic")
+      .on("syncRecords")
+      .columns(["ownerId", "entity"])
+      .where(sql<SqlBool>`entity in ('vehicle', 'settings', 'reminderRule')`)
       .execute();
   },
 };
