@@ -11,6 +11,7 @@ export { Breakdown as ErrorBoundary } from "@/src/components/shell/Breakdown";
 export default function RootLayout() {
   return (
     <AppProviders>
+      <BackgroundServices />
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
@@ -18,7 +19,6 @@ export default function RootLayout() {
         )}
       />
       <Overlays />
-      <BackgroundServices />
     </AppProviders>
   );
 }

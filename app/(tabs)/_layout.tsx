@@ -1,13 +1,5 @@
-import { Tabs } from "expo-router/js-tabs";
-import { InLanguage } from "@/src/components/shell/InLanguage";
-import { TabBar } from "@/src/components/shell/TabBar";
+import { Tabs } from "@/src/components/shell/Tabs";
 
 export default function TabsLayout() {
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <InLanguage>{children}</InLanguage>}
-      tabBar={(props) => <TabBar {...props} />}
-    />
-  );
+  return <Tabs />;
 }

@@ -13,7 +13,7 @@ import { useGarage, type GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useSyncStatus } from "@/src/services/sync/status";
 
-const SCREENFUL = 5;
+const SCREENFUL = 4;
 const SMALL_GARAGE = 3;
 
 function Vehicles({ vehicles }: { vehicles: GarageVehicle[] }) {

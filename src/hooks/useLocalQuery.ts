@@ -1,12 +1,14 @@
 import {
   keepPreviousData,
+  replaceEqualDeep,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
 import type { Entity } from "@/core/records";
-import { localKey } from "@/src/services/queryClient";
+import { localQuery } from "@/src/services/queryClient";
+import { useWatched } from "./useWatched";
 
 interface Options {
   enabled?: boolean;
@@ -20,13 +22,10 @@ function useShared(
   { enabled, keepPrevious }: Options,
 ) {
   return {
-    queryKey: localKey(key),
-    meta: { reads },
-    staleTime: Infinity,
+    ...localQuery(key, reads),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    // A screen that is out of sight catches up when it is shown, so a save pays for one screen.
-    subscribed: useIsFocused(),
+    subscribed: useWatched(),
   };
 }
 
@@ -42,8 +41,25 @@ export function useLocalQuery<Data>(
 
 export const LOCAL_PAGE_SIZE = 40;
 
+type Pages = InfiniteData<{ id: string }[]>;
+
+/** Unchanged rows stay the same objects even when a new one moves them down, so only it is drawn. */
+function keepRows(before: unknown, after: unknown) {
+  if (replaceEqualDeep(before, after) === before) return before;
+  const known = new Map(
+    (before as Pages | undefined)?.pages.flat().map((row) => [row.id, row]),
+  );
+  const { pages, pageParams } = after as Pages;
+  return {
+    pageParams,
+    pages: pages.map((page) =>
+      page.map((row) => replaceEqualDeep(known.get(row.id), row)),
+    ),
+  };
+}
+
 /** The same for a long list. `read` gets the last row so far, and returns up to `limit` rows after it. */
-export function useLocalPages<Item>(
+export function useLocalPages<Item extends { id: string }>(
   key: readonly unknown[],
   reads: readonly Entity[],
   read: (after: Item | null, limit: number) => Promise<Item[]>,
@@ -51,6 +67,7 @@ export function useLocalPages<Item>(
 ) {
   const query = useInfiniteQuery({
     ...useShared(key, reads, options),
+    structuralSharing: keepRows,
     initialPageParam: null as Item | null,
     queryFn: ({ pageParam }) => read(pageParam as Item | null, LOCAL_PAGE_SIZE),
     getNextPageParam: (page: Item[]) =>

@@ -1,7 +1,5 @@
-import { FontDisplay, loadAsync } from "expo-font";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { fonts } from "@/src/theme/fonts";
 import { useScheme } from "@/src/theme/useColors";
 
 export function useAppearance(): boolean {
@@ -13,13 +11,5 @@ export function useAppearance(): boolean {
     root.style.colorScheme = scheme;
     root.lang = language;
   }, [scheme, language]);
-  useLayoutEffect(() => {
-    // Text shows in the fallback until a font arrives, and stays in it if none does.
-    for (const [family, uri] of Object.entries(fonts)) {
-      loadAsync(family, { uri, display: FontDisplay.SWAP }).catch(
-        () => undefined,
-      );
-    }
-  }, []);
   return true;
 }

@@ -1,4 +1,4 @@
-import { ctx as screens } from "expo-router/_ctx";
+import { fonts } from "@/src/theme/fonts";
 import { useSession } from "@/store/session";
 
 /**
@@ -14,22 +14,11 @@ export const firstDownload = [
   require.context("../database", false, /\/files\.ts$/),
 ];
 
-const FIRST_SCREEN_MS = 1500;
-
-/** One at a time, so that a tap never waits for more than one. */
-async function loadOtherScreens() {
-  for (const file of screens.keys()) await screens(file);
-}
-
-if (!__DEV__) {
-  addEventListener("load", () =>
-    setTimeout(() => {
-      // The worker caches the whole app for offline use.
-      void navigator.serviceWorker?.register("/sw.js");
-      // A screen that fails to load now is fetched again when it is opened.
-      loadOtherScreens().catch(() => {});
-    }, FIRST_SCREEN_MS),
-  );
+// Text shows in the fallback until a font arrives, and stays in it if none does.
+for (const [family, uri] of Object.entries(fonts)) {
+  const face = new FontFace(family, `url("${uri}")`, { display: "swap" });
+  document.fonts.add(face);
+  face.load().catch(() => {});
 }
 
 // Asks the browser not to evict records that have not synced yet.

@@ -1,28 +1,28 @@
-import { whenQuiet } from "./quiet";
+import { whenSettled } from "./quiet";
 
 type Service = () => Promise<{ start: () => () => void }>;
 
 /** These run for whoever's records are on the device, even after their session has lapsed. */
 export const deviceServices: Service[] = [
-  () => import("./reminders"),
   () => import("./tracking"),
+  () => import("./reminders"),
 ];
 
 /** These need a session. */
 export const sessionServices: Service[] = [
   () => import("./sync"),
-  () => import("./media"),
   () => import("./realtime"),
+  () => import("./media"),
   () => import("./cards"),
   () => import("./communities"),
 ];
 
-/** Loads and starts the services, once the screen has its data. Returns the way to stop them. */
+/** Loads and starts the services in turn, once the screen has its data. Returns the way to stop them. */
 export function startServices(services: Service[]): () => void {
   const stops: (() => void)[] = [];
   let stopped = false;
   for (const load of services) {
-    whenQuiet()
+    whenSettled()
       .then(load)
       .then(({ start }) => stopped || stops.push(start()))
       .catch(console.error);

@@ -1,9 +1,11 @@
+import type { FetchQueryOptions } from "@tanstack/react-query";
 import { create } from "zustand";
 import { onRecordsChanged } from "@/src/database/changes";
 import { closeDatabase, openDatabase } from "@/src/database/client";
 import { watchPresence } from "@/src/platform/presence";
 import { useSession } from "@/store/session";
 import { serverNow } from "./clock";
+import { garageQueries } from "./garageQueries";
 import { invalidateEntities, queryClient } from "./queryClient";
 
 /** Whose database is open, or why it could not be opened. */
@@ -17,6 +19,15 @@ export async function openDevice(): Promise<void> {
   const isCurrent = () => useSession.getState().user?.id === userId;
   try {
     await (userId ? openDatabase(userId, serverNow) : closeDatabase());
+    if (!isCurrent() || (userId && useDevice.getState().openFor === userId))
+      return;
+    // With these at hand the first screen is drawn once, not once for each answer.
+    if (userId)
+      await Promise.all(
+        Object.values(garageQueries).map((query: FetchQueryOptions) =>
+          queryClient.prefetchQuery(query),
+        ),
+      );
     if (isCurrent()) useDevice.setState({ openFor: userId }, true);
   } catch (error) {
     if (isCurrent()) useDevice.setState({ error }, true);

@@ -1,5 +1,6 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { QueryClient } from "@tanstack/react-query";
+import { MINUTE_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
 import type { Entity } from "@/core/records";
 import type { Route } from "@/core/route";
@@ -41,6 +42,18 @@ export const invalidatePaths = (...prefixes: string[]): Promise<void> =>
   });
 
 export const localKey = (key: readonly unknown[]) => ["local", ...key] as const;
+
+/** The options of a read of the device database, which stays fresh until a record of one of `reads` changes. */
+export const localQuery = (
+  key: readonly unknown[],
+  reads: readonly Entity[],
+) => ({
+  queryKey: localKey(key),
+  meta: { reads },
+  staleTime: Infinity,
+  // A tab that is out of sight keeps its answer for this long.
+  gcTime: 60 * MINUTE_MS,
+});
 
 /** Reads again the local queries that name one of these entities in `meta.reads`. */
 export function invalidateEntities(entities: Iterable<Entity>): void {

@@ -85,7 +85,8 @@ export function VerdictPanel({
   onNext: () => void;
 }) {
   const { t } = useTranslation();
-  const { tone, [currentLanguage()]: words } = VERDICTS[verdict.kind];
+  const { tone } = VERDICTS[verdict.kind];
+  const words = VERDICTS[verdict.kind][currentLanguage()];
   const { fill, ink, text } = LOOKS[tone];
   return (
     <View className="overflow-hidden rounded-xl border border-line bg-card">

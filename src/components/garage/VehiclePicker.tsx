@@ -18,15 +18,15 @@ export function VehiclePicker({
   ...choice
 }: VehiclePickerProps) {
   const { t } = useTranslation();
-  const vehicles = useVehicles().data ?? [];
-  const options: Option<string | null>[] = vehicles.map(
-    ({ id, model, plate, type }) => ({
+  const vehicles = useVehicles().data;
+  const options: Option<string | null>[] = [
+    ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
+    ...(vehicles ?? []).map(({ id, model, plate, type }) => ({
       value: id,
       label: `${model} · ${plate}`,
       icon: VEHICLE_ICONS[type],
-    }),
-  );
-  if (noneLabel) options.unshift({ value: null, label: noneLabel });
+    })),
+  ];
   return (
     <Chips
       scroll

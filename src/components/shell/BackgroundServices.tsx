@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { keepAppOffline } from "@/src/platform/offlineApp";
 import {
   deviceServices,
   sessionServices,
@@ -6,6 +7,7 @@ import {
 } from "@/src/services/background";
 import { start as startCrashReports } from "@/src/services/crashReports";
 import { useDevice } from "@/src/services/device";
+import { whenSettled } from "@/src/services/quiet";
 import { statusOf, useSession } from "@/store/session";
 
 export function BackgroundServices() {
@@ -14,13 +16,15 @@ export function BackgroundServices() {
     (session) => statusOf(session) === "active" && session.user?.id === openFor,
   );
   useEffect(startCrashReports, []);
-  useEffect(
-    () => (openFor ? startServices(deviceServices) : undefined),
-    [openFor],
-  );
+  // Sync goes first, since a new device has nothing to show without it.
   useEffect(
     () => (active ? startServices(sessionServices) : undefined),
     [active, openFor],
   );
+  useEffect(
+    () => (openFor ? startServices(deviceServices) : undefined),
+    [openFor],
+  );
+  useEffect(() => void whenSettled().then(keepAppOffline), []);
   return null;
 }

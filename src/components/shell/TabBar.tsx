@@ -1,11 +1,12 @@
-import type { BottomTabBarProps } from "expo-router/js-tabs";
 import CarFront from "lucide-react-native/icons/car-front";
 import Images from "lucide-react-native/icons/images";
 import Route from "lucide-react-native/icons/route";
 import Users from "lucide-react-native/icons/users";
 import Wallet from "lucide-react-native/icons/wallet";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CountBadge } from "@/src/components/ui/Badge";
 import { Icon } from "@/src/components/ui/Icon";
 import { COLUMN } from "@/src/components/ui/Screen";
@@ -21,54 +22,73 @@ const TABS = [
   { name: "clubs", icon: Users },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+  count: number;
+  onChoose: (name: string) => void;
+}
+
+const Tab = memo(function Tab({
+  tab: { name, icon },
+  selected,
+  count,
+  onChoose,
+}: TabProps) {
   const { t } = useTranslation();
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={selected}
+      aria-label={
+        count ? t("common.tabWithBadge", { tab: label, count }) : label
+      }
+      onPress={() => onChoose(name)}
+      className="min-w-14 shrink grow items-center gap-0.5 pb-1.5 pt-2 active:opacity-70"
+    >
+      <View
+        className={cn(
+          "h-8 w-14 items-center justify-center rounded-full",
+          selected ? "bg-success/[0.12]" : "bg-canvas",
+        )}
+      >
+        <Icon icon={icon} size={21} color={selected ? "success" : "muted"} />
+        <CountBadge count={count} className="absolute -top-1 left-8" />
+      </View>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        tone={selected ? "ink" : "muted"}
+        className="font-semibold text-xs"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
+export function TabBar({
+  current,
+  onChoose,
+}: Pick<TabProps, "onChoose"> & { current?: string }) {
+  const { bottom } = useSafeAreaInsets();
   const waiting = useClubsBadge();
   return (
     <View
       className="border-t border-hairline bg-canvas"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: bottom }}
     >
       <View role="tablist" className={cn(COLUMN, "flex-row px-1")}>
-        {TABS.map(({ name, icon }) => {
-          const selected = state.routes[state.index]?.name === name;
-          const label = t(`common.tabs.${name}`);
-          const count = name === "clubs" ? waiting : 0;
-          return (
-            <Pressable
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              aria-label={
-                count ? t("common.tabWithBadge", { tab: label, count }) : label
-              }
-              onPress={() => navigation.navigate(name)}
-              className="min-w-14 shrink grow items-center gap-0.5 pb-1.5 pt-2 active:opacity-70"
-            >
-              <View
-                className={cn(
-                  "h-8 w-14 items-center justify-center rounded-full",
-                  selected ? "bg-success/[0.12]" : "bg-canvas",
-                )}
-              >
-                <Icon
-                  icon={icon}
-                  size={21}
-                  color={selected ? "success" : "muted"}
-                />
-                <CountBadge count={count} className="absolute -top-1 left-8" />
-              </View>
-              <Text
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
-                tone={selected ? "ink" : "muted"}
-                className="font-semibold text-xs"
-              >
-                {label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.name}
+            tab={tab}
+            selected={tab.name === current}
+            count={tab.name === "clubs" ? waiting : 0}
+            onChoose={onChoose}
+          />
+        ))}
       </View>
     </View>
   );

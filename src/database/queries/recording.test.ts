@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
 import { aVehicle } from "@/core/sync/testing/samples";
 import { windingRide } from "@/core/trips/testing/rides";
-import { startTracker } from "@/core/trips/tracker";
+import { startTracker, track } from "@/core/trips/tracker";
 import { readRecord, saveRecord } from "../records";
 import { openTestDatabase } from "../testing/database";
 import { readVehicles } from "./garage/overview";
 import {
+  advanceRecording,
   beginRecording,
   readRecordedPoints,
   readRecording,
-  recordFixes,
   saveRecording,
 } from "./recording";
 
@@ -22,6 +22,9 @@ const fresh = () => ({
   startOdometer: null,
   tracker: startTracker(fixes[0].t),
 });
+
+const recordFixes = (some, now) =>
+  advanceRecording((tracker) => track(tracker, some, now));
 
 beforeEach(async () => void (await openTestDatabase()));
 

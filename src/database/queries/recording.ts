@@ -3,11 +3,10 @@ import { localDate } from "@/core/dates";
 import type { RecordInput } from "@/core/records";
 import {
   finishTrip,
-  track,
-  type Fix,
   type RoutePoint,
   type Tracker,
 } from "@/core/trips/tracker";
+import { putRows } from "../bulk";
 import { database, transaction, type Database } from "../client";
 import { writeRecords } from "../records";
 import { recording, recordingPoints } from "../schema";
@@ -60,12 +59,9 @@ export const advanceRecording = (step: (tracker: Tracker) => Step) =>
       .update(recording)
       .set(columnsOf(tracker))
       .where(eq(recording.id, current.id));
-    for (const point of points) await tx.insert(recordingPoints).values(point);
+    await putRows(tx, recordingPoints, points);
     return { recording: { ...current, tracker }, points };
   });
-
-export const recordFixes = (fixes: Fix[], now: number) =>
-  advanceRecording((tracker) => track(tracker, fixes, now));
 
 async function clear(tx: Database): Promise<void> {
   await tx.delete(recording);

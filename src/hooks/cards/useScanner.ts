@@ -7,8 +7,9 @@ import { VERDICTS } from "@/core/cards/words";
 import { currentLanguage } from "@/src/i18n";
 import { prepareQrReader } from "@/src/platform/qrReader";
 import { createScanner, type ScanState } from "@/src/services/cards/scanner";
-import { currentTrust, trustQuery } from "@/src/services/cards/trust";
+import { freshened, trustQuery } from "@/src/services/cards/trust";
 import { localKey } from "@/src/services/queryClient";
+import { useWallet } from "./useWallet";
 
 const FEEL = {
   good: NotificationFeedbackType.Success,
@@ -27,6 +28,7 @@ function announce(verdict: Verdict): void {
 export function useScanner(communityId: string) {
   const [state, setState] = useState<ScanState>({ kind: "waiting" });
   const trust = useQuery(trustQuery(communityId));
+  const wallet = useWallet();
   const tools = useQuery({
     queryKey: localKey(["scanner", communityId, useId()]),
     async queryFn() {
@@ -45,6 +47,6 @@ export function useScanner(communityId: string) {
   return {
     state,
     tools,
-    syncedAt: trust.data && currentTrust(communityId)?.asOf,
+    syncedAt: freshened(communityId, trust.data, wallet)?.asOf,
   };
 }

@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { documentsOf, type DocumentState } from "@/core/garage/documents";
 import {
@@ -6,9 +7,9 @@ import {
   type Reminder,
   type Status,
 } from "@/core/garage/reminders";
-import { readRules } from "@/src/database/queries/garage/overview";
-import { useLocalQuery } from "../useLocalQuery";
+import { garageQueries } from "@/src/services/garageQueries";
 import { useToday } from "../useToday";
+import { useWatched } from "../useWatched";
 import { useSettingsQuery } from "./useSettings";
 import { useVehicles, type Vehicle } from "./useVehicles";
 
@@ -22,11 +23,7 @@ export interface GarageVehicle extends Vehicle {
 /** Every vehicle with what is due on it today. All garage screens share this one answer. */
 export function useGarage() {
   const vehicles = useVehicles();
-  const rules = useLocalQuery(
-    ["rules"],
-    ["vehicle", "reminderRule", "service"],
-    readRules,
-  );
+  const rules = useQuery({ ...garageQueries.rules, subscribed: useWatched() });
   const settings = useSettingsQuery();
   const today = useToday();
 

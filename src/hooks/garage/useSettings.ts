@@ -1,17 +1,18 @@
+import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { Units } from "@/core/records";
 import { toUnits } from "@/core/units";
 import {
   DEFAULT_SETTINGS,
-  readSettings,
   type Settings,
 } from "@/src/database/queries/settings";
 import { formatNumber } from "@/src/lib/format";
-import { useLocalQuery } from "../useLocalQuery";
+import { garageQueries } from "@/src/services/garageQueries";
+import { useWatched } from "../useWatched";
 
 export const useSettingsQuery = () =>
-  useLocalQuery(["settings"], ["settings"], () => readSettings());
+  useQuery({ ...garageQueries.settings, subscribed: useWatched() });
 
 /** The defaults until the saved ones are read. A form waits for `useSettingsQuery`. */
 export const useSettings = (): Settings =>

@@ -1,6 +1,6 @@
 import { queryOptions } from "@tanstack/react-query";
 import { getCardTrust } from "@/core/cards/routes";
-import type { SyncedTrust } from "@/core/cards/schemas";
+import type { SyncedTrust, Wallet } from "@/core/cards/schemas";
 import { putCache, readCache, removeCacheByPrefix } from "@/src/database/cache";
 import { transaction } from "@/src/database/client";
 import { useKeptWallet } from "@/store/wallet";
@@ -39,13 +39,23 @@ export const trustQuery = (id: string) =>
     structuralSharing: false,
   });
 
-/** What `trustQuery` has loaded. It is as fresh as the last contact that found it unchanged. */
-export function currentTrust(id: string): SyncedTrust | null {
-  const trust = queryClient.getQueryData(trustQuery(id).queryKey);
+/** The lists are as fresh as the last contact that found them unchanged. */
+export function freshened(
+  id: string,
+  trust: SyncedTrust | null | undefined,
+  wallet: Wallet | null,
+): SyncedTrust | null {
   if (!trust) return null;
-  const { wallet } = useKeptWallet.getState();
   return wallet?.checkable[id] === trust.version &&
     wallet.updatedAt > trust.asOf
     ? { ...trust, asOf: wallet.updatedAt }
     : trust;
 }
+
+/** What `trustQuery` has loaded. */
+export const currentTrust = (id: string): SyncedTrust | null =>
+  freshened(
+    id,
+    queryClient.getQueryData(trustQuery(id).queryKey),
+    useKeptWallet.getState().wallet,
+  );

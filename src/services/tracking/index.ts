@@ -5,6 +5,7 @@ import {
   resumeTracker,
   segmentsOfPoints,
   startTracker,
+  track,
   type Fix,
   type RoutePoint,
   type Tracker,
@@ -47,11 +48,19 @@ function stopLocating(): Promise<void> {
   return locator.stop();
 }
 
-export async function receiveFixes(fixes: Fix[]): Promise<void> {
-  if (!useSession.getState().user) return stopLocating();
+/** Fixes that wait for the database. They share one commit, so a slow disk builds no backlog. */
+let waiting: { fixes: Fix[]; done: Promise<void> } | undefined;
+
+async function store(fixes: Fix[]): Promise<void> {
+  const close = () => {
+    if (waiting?.fixes === fixes) waiting = undefined;
+  };
   try {
     await openDevice();
-    const step = await stored.recordFixes(fixes, Date.now());
+    const step = await stored.advanceRecording((tracker) => {
+      close();
+      return track(tracker, fixes, Date.now());
+    });
     if (!step) return await stopLocating();
     useRecorder.setState(({ line }) => ({
       recording: step.recording,
@@ -60,7 +69,19 @@ export async function receiveFixes(fixes: Fix[]): Promise<void> {
     }));
   } catch (error) {
     useRecorder.setState({ error });
+  } finally {
+    close();
   }
+}
+
+export function receiveFixes(arrived: Fix[]): Promise<void> {
+  if (!useSession.getState().user) return stopLocating();
+  if (waiting) waiting.fixes.push(...arrived);
+  else {
+    const fixes = [...arrived];
+    waiting = { fixes, done: store(fixes) };
+  }
+  return waiting.done;
 }
 
 export async function pauseTrip(): Promise<void> {
@@ -95,8 +116,8 @@ export async function startTrip(vehicle?: {
   await resumeTrip();
 }
 
-async function finish(store: Promise<void>): Promise<void> {
-  await store;
+async function finish(writing: Promise<void>): Promise<void> {
+  await writing;
   useRecorder.setState({ recording: null, line: [] }, true);
   await stopLocating();
 }

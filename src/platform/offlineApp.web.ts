@@ -1,0 +1,15 @@
+import { ctx as screens } from "expo-router/_ctx";
+
+/** One at a time, so that a tap never waits for more than one. */
+async function loadOtherScreens() {
+  for (const file of screens.keys()) await screens(file);
+}
+
+/** Fetches what the first screen did without. */
+export function keepAppOffline(): void {
+  if (__DEV__) return;
+  // The worker caches the whole app for offline use.
+  void navigator.serviceWorker?.register("/sw.js");
+  // A screen that fails to load now is fetched again when it is opened.
+  loadOtherScreens().catch(() => {});
+}
