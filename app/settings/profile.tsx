@@ -1,42 +1,37 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { updateMe } from "@/core/accounts/routes";
+import { changesOf } from "@/core/communities/changes";
 import { FormPhoto } from "@/src/components/media/PhotoField";
 import { Button } from "@/src/components/ui/Button";
 import { FormText } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
-import { useAction } from "@/src/hooks/useAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useZodForm } from "@/src/hooks/useZodForm";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { saveProfile } from "@/src/services/account/signIn";
 import { uploadNow } from "@/src/services/media/uploads";
 import { useSession } from "@/store/session";
 
-async function uploadAndSave(profile: Parameters<typeof saveProfile>[0]) {
-  await uploadNow([profile.avatarUrl]);
-  await saveProfile(profile);
-}
-
 export default function Profile() {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
-  const { form, submit } = useZodForm(updateMe.body, {
+  const [opened] = useState({
     displayName: user?.displayName,
     avatarUrl: user?.avatarUrl,
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const save = useAction(uploadAndSave, { onSuccess: () => leave() });
+  const { form, button } = useSendForm(updateMe.body, opened, {
+    async send(values) {
+      // Only what was changed here: another device may have changed the rest.
+      const changes = changesOf(opened, values);
+      await uploadNow([changes.avatarUrl]);
+      await saveProfile(changes);
+    },
+  });
   return (
     <Screen
       title={t("accounts.profile")}
       subtitle={user?.email}
       layout="form"
-      footer={
-        <Button
-          label={t("common.save")}
-          busy={save.busy}
-          onPress={submit(save.run)}
-        />
-      }
+      footer={<Button label={t("common.save")} {...button} />}
     >
       <FormPhoto
         control={form.control}

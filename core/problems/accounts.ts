@@ -22,7 +22,7 @@ export const accountsProblems = {
   mailFailed: {
     status: 502,
     en: "The code could not be sent. Try again in a moment.",
-    id: "Kode tidak dapat dikirim. Coba lagi sebentar lagi.",
+    id: "Kode tidak dapat dikirim. Coba sebentar lagi.",
   },
   addressRefused: {
     status: 400,

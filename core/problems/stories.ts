@@ -7,7 +7,12 @@ export const storiesProblems = {
   tripNotSynced: {
     status: 409,
     en: "This trip has not reached the server yet. Try again in a moment.",
-    id: "Perjalanan ini belum sampai ke server. Coba lagi sebentar lagi.",
+    id: "Perjalanan ini belum sampai ke server. Coba sebentar lagi.",
+  },
+  alreadyPublished: {
+    status: 409,
+    en: "This Story was already published as it was before your changes. Publish again to add this version, and delete the earlier one under Stories.",
+    id: "Cerita ini sudah terbit sebelum Anda mengubahnya. Terbitkan lagi untuk menambah versi ini, lalu hapus yang lama di Cerita.",
   },
   tooManyStories: {
     status: 409,

@@ -126,7 +126,7 @@ const id: typeof en = {
   profile: "Profil",
   photo: "Foto",
   garage: "Garasi",
-  leadDays: "Hari pengingat servis",
+  leadDays: "Pengingat servis (hari sebelumnya)",
   leadDaysHint: "Servis ditandai segera jatuh tempo {{days}} hari sebelumnya.",
   units: "Satuan",
   km: "Kilometer",
@@ -157,7 +157,7 @@ const id: typeof en = {
     "Kunci ini tidak bisa lagi dipakai untuk masuk. Kode lewat e-mail tetap bisa.",
 
   devices: "Perangkat",
-  devicesHint: "Tempat Anda sedang masuk",
+  devicesHint: "Perangkat yang memakai akun Anda",
   unknownDevice: "Perangkat tanpa nama",
   signedInOn: "Masuk {{date}}",
   signOutNamed: "Keluarkan {{name}}",

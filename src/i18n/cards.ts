@@ -19,7 +19,7 @@ const en = {
     expired:
       "Your membership has expired. Ask to renew it on the community's page.",
     cardsOff:
-      "This community does not use cards. An admin can turn them on in its settings.",
+      "This community does not use cards. An admin can turn them on under Manage.",
     reissued:
       "Your card was reissued, so this device's copy was revoked. Sign in again to get the new one.",
     revoked:
@@ -82,7 +82,7 @@ const id: typeof en = {
     expired:
       "Keanggotaan Anda sudah berakhir. Ajukan perpanjangan di halaman komunitas.",
     cardsOff:
-      "Komunitas ini tidak memakai kartu. Admin dapat mengaktifkannya di pengaturan komunitas.",
+      "Komunitas ini tidak memakai kartu. Admin dapat mengaktifkannya di menu Kelola.",
     reissued:
       "Kartu Anda diterbitkan ulang, jadi salinan di perangkat ini dicabut. Masuk lagi untuk mendapat yang baru.",
     revoked:

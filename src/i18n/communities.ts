@@ -71,6 +71,7 @@ const en = {
     renewalRequested: "You have asked to renew. An admin will answer here.",
     renewalDeclined: "Your request to renew was declined.",
     reason: "Reason: {{reason}}",
+    notify: "Hear the admins' answer while Garasi is closed.",
   },
   detail: {
     about: "About",
@@ -235,7 +236,7 @@ const en = {
     ban: "Ban",
     unban: "Lift ban",
     promote: "Make admin",
-    demote: "Unmake admin",
+    demote: "Remove as admin",
   },
   effects: {
     approve: "The card is ready as soon as you approve.",
@@ -301,7 +302,6 @@ const en = {
     },
   },
   reminder: {
-    prompt: "Get a reminder before your membership ends.",
     title: "{{name}}: membership ends in {{days}} days",
     body: "It is valid until {{date}}. Tap to ask for a renewal.",
   },
@@ -315,10 +315,10 @@ const id: typeof en = {
   discover: "Jelajahi",
   noneTitle: "Belum ada komunitas",
   noneHint:
-    "Buat satu untuk klub Anda, atau buka tautan undangan dari adminnya.",
+    "Buat komunitas untuk klub Anda, atau buka tautan undangan dari adminnya.",
   noMatchTitle: "Komunitas tidak ditemukan",
   noMatchHint:
-    "Komunitas khusus undangan tidak terdaftar. Tempel tautan undangannya di kolom pencarian.",
+    "Komunitas khusus undangan tidak muncul di sini. Tempel tautan undangannya di kolom pencarian.",
   start: "Buat komunitas",
   members_one: "{{n}} anggota",
   members_other: "{{n}} anggota",
@@ -372,7 +372,7 @@ const id: typeof en = {
   },
   standing: {
     pending:
-      "Permintaan Anda sudah diterima admin. Jawabannya akan muncul di sini.",
+      "Permintaan Anda menunggu keputusan admin. Jawabannya akan muncul di sini.",
     rejected: "Admin tidak menyetujui permintaan Anda.",
     expired: "Keanggotaan Anda berakhir pada {{date}}.",
     suspended: "Keanggotaan Anda ditangguhkan sampai admin memulihkannya.",
@@ -383,6 +383,7 @@ const id: typeof en = {
       "Anda sudah meminta perpanjangan. Jawaban admin akan muncul di sini.",
     renewalDeclined: "Permintaan perpanjangan Anda ditolak.",
     reason: "Alasan: {{reason}}",
+    notify: "Terima jawaban admin walau Garasi sedang ditutup.",
   },
   detail: {
     about: "Tentang",
@@ -428,7 +429,7 @@ const id: typeof en = {
     create: "Buat komunitas",
     joining: "Bergabung",
     joinMode: "Siapa yang dapat bergabung",
-    listedHint: "Jika mati, hanya terbuka lewat tautan undangan Anda.",
+    listedHint: "Jika nonaktif, hanya bisa dibuka lewat tautan undangan Anda.",
     membership: "Keanggotaan",
     cardHint:
       "Anggota aktif mendapat kartu berkode QR yang bisa dipakai offline.",
@@ -445,7 +446,8 @@ const id: typeof en = {
       "Pindah dari spreadsheet? Isi nomor Anda di sana. Jika kosong, nomor berikutnya menjadi milik Anda selamanya.",
     zoneHint: "Keanggotaan berakhir tengah malam di zona ini.",
     application: "Peraturan dan formulir pendaftaran",
-    applicationHint: "Nama selalu ditanyakan. Pilih yang lainnya.",
+    applicationHint:
+      "Nama selalu ditanyakan. Pilih data lain yang ingin diminta.",
     ask: { off: "Tidak perlu", optional: "Opsional", required: "Wajib" },
     mustAcceptRules: "Pendaftar wajib menyetujui peraturan",
     question: "Pertanyaan {{n}}",
@@ -456,7 +458,7 @@ const id: typeof en = {
     removeQuestion: "Hapus pertanyaan {{n}}",
   },
   invite: {
-    title: "Undang",
+    title: "Undangan",
     hint: "Kirim tautannya ke grup chat, atau minta orang memindai kodenya.",
     qr: "Kode QR tautan undangan",
     message: "Gabung dengan {{name}} di Garasi: {{url}}",
@@ -494,7 +496,7 @@ const id: typeof en = {
     emptyTitle: "Tidak ada permintaan",
     emptyHint:
       "Pendaftaran dan permintaan perpanjangan langsung muncul di sini.",
-    invite: "Undang orang",
+    invite: "Undang anggota",
     renewsTo: "Jika disetujui: {{validity}}",
     asked: "Diajukan {{time}}",
     pictures_one: "{{count}} gambar terlampir",
@@ -515,7 +517,7 @@ const id: typeof en = {
       former: "Mantan anggota",
       banned: "Diblokir",
     },
-    emptyTitle: "Tidak ada siapa pun",
+    emptyTitle: "Tidak ada anggota",
     emptyHint: "Coba pencarian atau filter lain.",
     select: "Pilih",
     selectAll: "Pilih semua",
@@ -554,17 +556,18 @@ const id: typeof en = {
   },
   effects: {
     approve: "Kartunya siap begitu Anda menyetujui.",
-    reject: "Mereka dapat mengajukan lagi.",
+    reject: "Permintaan dapat diajukan lagi.",
     renew:
       "Dihitung dari tanggal berakhir, atau dari hari ini jika sudah lewat.",
     suspend: "Kartu dan kiriman tertutup sampai Anda memulihkannya.",
     restore: "Kartu dan kiriman terbuka kembali.",
-    remove: "Kartunya tidak berlaku lagi. Mereka dapat mendaftar lagi.",
-    ban: "Kartunya tidak berlaku lagi, dan mereka tidak dapat mendaftar lagi.",
-    unban: "Mereka dapat mendaftar lagi.",
+    remove:
+      "Kartunya tidak berlaku lagi. Yang bersangkutan dapat mendaftar ulang.",
+    ban: "Kartunya tidak berlaku lagi, dan yang bersangkutan tidak dapat mendaftar ulang.",
+    unban: "Yang bersangkutan dapat mendaftar ulang.",
     promote:
       "Admin melihat kontak semua anggota, dan dapat mengubah atau menghapus komunitas.",
-    demote: "Mereka tetap menjadi anggota.",
+    demote: "Keanggotaannya tetap berlaku.",
   },
   act: {
     on: "{{action}} {{name}}",
@@ -617,7 +620,6 @@ const id: typeof en = {
     },
   },
   reminder: {
-    prompt: "Dapatkan pengingat sebelum keanggotaan Anda berakhir.",
     title: "{{name}}: keanggotaan berakhir dalam {{days}} hari",
     body: "Berlaku sampai {{date}}. Ketuk untuk meminta perpanjangan.",
   },

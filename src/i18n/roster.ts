@@ -144,7 +144,7 @@ const id: typeof en = {
   chooseAnother: "Pilih berkas lain",
   promises: {
     preview: "Tidak ada yang disimpan sebelum Anda melihat pratinjaunya.",
-    kept: "Nomor anggota dipertahankan. Tanggal dibaca sebelum bulan, dan masa berlaku kosong berarti seumur hidup.",
+    kept: "Nomor anggota dipertahankan. Tanggal dibaca sebagai hari/bulan/tahun, dan masa berlaku kosong berarti seumur hidup.",
     consent: "Tidak ada yang masuk komunitas sebelum mengklaim keanggotaannya.",
   },
   reading: "Membaca berkas",
@@ -177,15 +177,15 @@ const id: typeof en = {
       "Sudah keluar atau dikeluarkan. Impor tidak mengembalikan siapa pun.",
     repeated: "Sama dengan baris sebelumnya.",
   },
-  skipBad_one: "Tinggalkan {{n}} baris yang salah",
-  skipBad_other: "Tinggalkan {{n}} baris yang salah",
+  skipBad_one: "Jangan impor {{n}} baris yang salah",
+  skipBad_other: "Jangan impor {{n}} baris yang salah",
   skipBadHint: "Atau perbaiki berkasnya lalu pilih lagi.",
   confirm_one: "Impor {{n}} anggota",
   confirm_other: "Impor {{n}} anggota",
   nothingToImport: "Tidak ada yang perlu diimpor",
   imported: "Impor selesai",
   importedHint:
-    "{{added}} ditambahkan, {{updated}} diubah, {{bad}} ditinggalkan. Anggota berikutnya mendapat nomor {{next}}.",
+    "{{added}} ditambahkan, {{updated}} diubah, {{bad}} tidak diimpor. Anggota berikutnya mendapat nomor {{next}}.",
   claims: "Klaim",
   claimedOf: "{{claimed}} dari {{n}} anggota hasil impor sudah mengklaim",
   claimsHint:

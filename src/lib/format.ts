@@ -35,6 +35,11 @@ export function formatNumber(value: number, decimals = 0): string {
 export const formatIdr = (amount: number): string =>
   `Rp${formatNumber(amount)}`;
 
+/** Short facts on one line, less those that are missing. */
+export const dotted = (
+  ...parts: (string | false | null | undefined)[]
+): string => parts.filter(Boolean).join(" · ");
+
 /** Words for anything thrown, or for a problem's code. */
 export function formatError(error: unknown): string {
   if (isProblem(error))

@@ -1,6 +1,10 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { expect, test, vi } from "vitest";
-import { invalidateEntities, queryClient } from "./queryClient";
+import {
+  invalidateEntities,
+  invalidatePaths,
+  queryClient,
+} from "./queryClient";
 
 test("a read that a write overtakes is shown, and then made again", async () => {
   const answers = [];
@@ -21,4 +25,20 @@ test("a read that a write overtakes is shown, and then made again", async () => 
   expect(shown).toContain("before");
   invalidateEntities(["trip"]);
   expect(answers).toHaveLength(2);
+});
+
+test("a first fetch that an event overtakes is made again", async () => {
+  const answers = [];
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ["/me/communities"],
+    queryFn: () => new Promise((resolve) => answers.push(resolve)),
+  });
+  observer.subscribe(() => {});
+  void invalidatePaths("/me");
+  answers[0]("before");
+  await vi.waitFor(() => expect(answers).toHaveLength(2));
+  answers[1]("after");
+  await vi.waitFor(() =>
+    expect(observer.getCurrentResult().data).toBe("after"),
+  );
 });

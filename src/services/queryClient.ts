@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type Query } from "@tanstack/react-query";
 import { MINUTE_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
 import type { Entity } from "@/core/records";
@@ -35,11 +35,22 @@ export const serverKey = (
 ): readonly unknown[] => [route.path, input];
 
 /** Refetches the server queries whose route's path starts with one of these. */
-export const invalidatePaths = (...prefixes: string[]): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [path] }) =>
-      prefixes.some((prefix) => String(path).startsWith(prefix)),
-  });
+export async function invalidatePaths(...prefixes: string[]): Promise<void> {
+  const predicate = ({ queryKey: [path] }: Query) =>
+    prefixes.some((prefix) => String(path).startsWith(prefix));
+  // react-query starts a refetch again, but not a first fetch, whose answer may predate the change.
+  for (const query of queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: "fetching" })) {
+    if (query.state.data !== undefined) continue;
+    const again = () =>
+      void queryClient.invalidateQueries({
+        predicate: (other) => other === query,
+      });
+    void query.promise?.then(again, again);
+  }
+  await queryClient.invalidateQueries({ predicate });
+}
 
 export const localKey = (key: readonly unknown[]) => ["local", ...key] as const;
 

@@ -16,6 +16,7 @@ import { EmptyState } from "@/src/components/ui/States";
 import { useClaimCode } from "@/src/hooks/roster/useClaimCode";
 import { useDebounced } from "@/src/hooks/useDebounced";
 import { useServerPages } from "@/src/hooks/useServerQuery";
+import { dotted } from "@/src/lib/format";
 
 export default function ClaimCodes() {
   const { t } = useTranslation();
@@ -48,9 +49,7 @@ export default function ClaimCodes() {
         renderItem={(entry) => (
           <Row
             title={entry.name}
-            meta={[entry.memberNo, entry.phone, entry.email]
-              .filter(Boolean)
-              .join(" · ")}
+            meta={dotted(entry.memberNo, entry.phone, entry.email)}
             badge={
               entry.codeExpiresAt ? (
                 <Badge tone="success" label={t("roster.codeOut")} />

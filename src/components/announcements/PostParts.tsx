@@ -9,15 +9,13 @@ import { tint } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { cn } from "@/src/lib/cn";
 import { formatEventDay, formatPostedAt } from "@/src/lib/eventTime";
+import { dotted } from "@/src/lib/format";
 import { useFromClock } from "@/src/hooks/useFromClock";
 import { useToday } from "@/src/hooks/useToday";
 
 export interface PostProps {
   post: Announcement;
 }
-
-export const joined = (...parts: (string | false | null)[]): string =>
-  parts.filter(Boolean).join(" · ");
 
 const useIsOver = ({ eventAt }: Announcement) =>
   useFromClock((now) => isOver(eventAt, now));
@@ -79,7 +77,7 @@ export function Byline({
   const today = useToday();
   return (
     <Text variant="meta" tone="muted" className={className}>
-      {joined(
+      {dotted(
         post.authorName,
         formatPostedAt(post.createdAt, today),
         post.editedAt && t("announcements.edited"),

@@ -57,11 +57,14 @@ export function Profile({ community }: { community: Community }) {
 export function OwnMembership({ community }: { community: Community }) {
   const { t } = useTranslation();
   const own = useOwnActions(community, () => router.dismissTo("/clubs"));
-  const { id, membership } = community;
+  const { id, membership, form } = community;
+  const asksDetails = [form.photo, form.phone, form.vehicle].some(
+    (ask) => ask !== "off",
+  );
   if (!membership || !can("leave", membership)) return null;
   return (
     <Section title={t("communities.detail.myMembership")}>
-      {isAdmitted(membership) && (
+      {isAdmitted(membership) && asksDetails && (
         <Button
           variant="secondary"
           icon={UserPen}

@@ -11,14 +11,10 @@ import {
   type Application,
 } from "@/core/communities/requests";
 import { joinCommunity } from "@/core/communities/routes";
-import {
-  besideField,
-  useClubAction,
-} from "@/src/hooks/communities/useClubAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useZodForm } from "@/src/hooks/useZodForm";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";
+import { CLUB_PATHS } from "@/src/services/communities/paths";
 import { uploadNow } from "@/src/services/media/uploads";
 import { showToast } from "@/store/feedback";
 import { useSession } from "@/store/session";
@@ -75,12 +71,29 @@ export function ApplicationScreen({ community }: { community: Community }) {
   const { t } = useTranslation();
   const asked = useAskedLabel();
   const { id, name, form: asks } = community;
-  const { form, submit } = useZodForm(
+  const { form, button } = useSendForm(
     applicationFor(community),
     startingValues(community),
+    {
+      invalidates: CLUB_PATHS,
+      onward: () => router.dismissTo(`/community/${id}`),
+      async send(body) {
+        await uploadNow([
+          body.photoUrl,
+          ...answerPictures(answersOf(community, body)),
+        ]);
+        const membership = await api(joinCommunity, { params: { id }, body });
+        showOwnMembership(community, membership);
+        showToast({
+          message:
+            membership.status === "pending"
+              ? t("communities.apply.sent")
+              : t("communities.apply.joined", { name }),
+        });
+      },
+    },
   );
   const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
   // An admin may change the questions while this is being filled in.
   useEffect(
     () =>
@@ -90,29 +103,6 @@ export function ApplicationScreen({ community }: { community: Community }) {
       ),
     [form, asks.questions],
   );
-  const send = useClubAction(
-    async (body: Application) => {
-      await uploadNow([
-        body.photoUrl,
-        ...answerPictures(answersOf(community, body)),
-      ]);
-      return api(joinCommunity, { params: { id }, body });
-    },
-    {
-      onProblem: besideField(form),
-      onSuccess(membership) {
-        showOwnMembership(community, membership);
-        showToast({
-          message:
-            membership.status === "pending"
-              ? t("communities.apply.sent")
-              : t("communities.apply.joined", { name }),
-        });
-        leave(() => router.dismissTo(`/community/${id}`));
-      },
-    },
-  );
-
   return (
     <Screen
       layout="form"
@@ -125,8 +115,7 @@ export function ApplicationScreen({ community }: { community: Community }) {
               ? "communities.detail.join"
               : "communities.apply.send",
           )}
-          busy={send.busy}
-          onPress={submit(send.run)}
+          {...button}
         />
       }
     >

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { Community } from "@/core/communities/community";
 import { canApply } from "@/core/communities/machine";
 import { hasAccess, isAdmin } from "@/core/communities/status";
-import { todayIn } from "@/src/services/communities/mine";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { CommunityFeed } from "../announcements/CommunityFeed";
 import { ClaimCodeEntry } from "../roster/ClaimCodeEntry";
 import { Banner } from "../ui/Banner";
@@ -24,6 +24,7 @@ export function CommunityDetail({
   query: QueryLike<Community>;
 }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const { id, name, membership } = community;
   const header = { title: name, subtitle: placeAndSize(t, community) };
   const standing = membership &&

@@ -3,7 +3,8 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Community, Listing } from "@/core/communities/community";
-import { todayIn } from "@/src/services/communities/mine";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
+import { dotted } from "@/src/lib/format";
 import { Avatar } from "../media/Avatar";
 import { Badge } from "../ui/Badge";
 import { IconButton } from "../ui/Button";
@@ -11,7 +12,7 @@ import { Card } from "../ui/Card";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { StatusBadge } from "./StatusBadge";
-import { counted, dotted, placeAndSize } from "./words";
+import { counted, placeAndSize } from "./words";
 
 export const hasCard = ({ cardEnabled, membership }: Community): boolean =>
   cardEnabled && membership?.status === "active";
@@ -24,6 +25,7 @@ export function JoinedRow({
   unread: number;
 }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const { id, name, membership, waitingCount } = community;
   return (
     <Card className="flex-row items-center gap-0 p-0">

@@ -37,7 +37,7 @@ export function InviteScreen({
     { onSuccess: (outcome) => outcome === "copied" && sayCopied() },
   );
   const copy = useAction((url: string) => setStringAsync(url), {
-    onSuccess: sayCopied,
+    onSuccess: (done) => done && sayCopied(),
   });
   const replace = useClubAction(
     async (requestId: string) => {

@@ -1,15 +1,13 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { changesOf } from "@/core/communities/changes";
 import type { Community } from "@/core/communities/community";
 import { ownDetailsSchema, type OwnDetails } from "@/core/communities/requests";
 import { editOwnDetails } from "@/core/communities/routes";
-import {
-  besideField,
-  useClubAction,
-} from "@/src/hooks/communities/useClubAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useZodForm } from "@/src/hooks/useZodForm";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";
+import { CLUB_PATHS } from "@/src/services/communities/paths";
 import { uploadNow } from "@/src/services/media/uploads";
 import { showToast } from "@/store/feedback";
 import { Banner } from "../ui/Banner";
@@ -20,37 +18,24 @@ import { DetailFields, detailsOf } from "./DetailFields";
 export function OwnDetailsScreen({ community }: { community: Community }) {
   const { t } = useTranslation();
   const { membership } = community;
-  const { form, submit } = useZodForm(ownDetailsSchema, detailsOf(membership));
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const save = useClubAction(
-    async (body: OwnDetails) => {
+  const [opened] = useState(() => detailsOf(membership));
+  const { form, button } = useSendForm(ownDetailsSchema, opened, {
+    invalidates: CLUB_PATHS,
+    async send(values) {
+      // Only what was changed here, or saving would undo an admin's correction.
+      const body = changesOf<OwnDetails>(opened, values);
       await uploadNow([body.photoUrl]);
-      return api(editOwnDetails, {
-        params: { id: membership?.id ?? "" },
-        body,
-      });
+      const params = { id: membership?.id ?? "" };
+      showOwnMembership(community, await api(editOwnDetails, { params, body }));
+      showToast({ message: t("common.saved") });
     },
-    {
-      onProblem: besideField(form),
-      onSuccess(saved) {
-        showOwnMembership(community, saved);
-        showToast({ message: t("common.saved") });
-        leave();
-      },
-    },
-  );
+  });
   return (
     <Screen
       layout="form"
       title={t("communities.detail.myDetails")}
       subtitle={community.name}
-      footer={
-        <Button
-          label={t("common.save")}
-          busy={save.busy}
-          onPress={submit(save.run)}
-        />
-      }
+      footer={<Button label={t("common.save")} {...button} />}
     >
       <DetailFields control={form.control} asks={community.form} />
       <Banner message={t("communities.apply.nameHint")} />

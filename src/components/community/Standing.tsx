@@ -10,8 +10,8 @@ import { can, isWaiting } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import { hasAccess, isAdmin, isExpiringSoon } from "@/core/communities/status";
 import { useOwnActions } from "@/src/hooks/communities/useOwnActions";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { formatDate } from "@/src/lib/format";
-import { todayIn } from "@/src/services/communities/mine";
 import { NotificationPrompt } from "../garage/NotificationPrompt";
 import { Avatar } from "../media/Avatar";
 import { Button } from "../ui/Button";
@@ -46,6 +46,7 @@ export function Standing({
   membership: Membership;
 }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const own = useOwnActions(community);
   const { id, cardEnabled, waitingCount } = community;
   const today = todayIn(community);
@@ -106,8 +107,9 @@ export function Standing({
           </View>
         )}
       </Card>
-      {membership.status === "active" && membership.validUntil !== null && (
-        <NotificationPrompt reason={t("communities.reminder.prompt")} />
+      {/* Members are asked above their feed. */}
+      {membership.status === "pending" && (
+        <NotificationPrompt reason={t("communities.standing.notify")} />
       )}
       {isAdmin(membership) && (
         <Row

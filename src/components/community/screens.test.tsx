@@ -1,12 +1,15 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DEFAULT_SETTINGS } from "@/core/communities/community";
+import { updateCommunity } from "@/core/communities/routes";
 import { Problem } from "@/core/problems";
 import { api } from "@/src/services/api/client";
-import { asOfToday } from "@/src/services/communities/mine";
+import { asOf } from "@/src/services/communities/mine";
 import { renderScreen } from "@/src/testing/renderScreen";
 import { ActionSheet } from "./admin/ActionSheet";
 import { ApplicationScreen } from "./ApplicationScreen";
 import { InviteScreen } from "./InviteScreen";
+import { OwnDetailsScreen } from "./OwnDetailsScreen";
+import { SettingsScreen } from "./settings/SettingsScreen";
 import { Standing } from "./Standing";
 
 jest.mock("@/src/services/api/client", () => ({
@@ -19,6 +22,9 @@ jest.mock("@/src/platform/random", () => {
 });
 jest.mock("@/src/services/media/uploads", () => ({
   uploadNow: async () => {},
+}));
+jest.mock("@/src/hooks/garage/useNotificationAccess", () => ({
+  useNotificationAccess: () => ({ access: "askable", request: { run() {} } }),
 }));
 jest.mock("@/src/hooks/garage/useVehicles", () => ({
   useVehicles: () => ({
@@ -48,7 +54,7 @@ const community = {
 };
 
 test("a kept membership that has run out since offers renewal and no card", () => {
-  const kept = asOfToday(community);
+  const kept = asOf(community, "2020-02-01");
   renderScreen(<Standing community={kept} membership={kept.membership} />);
   expect(
     screen.getByText("Your membership ended on 31 Jan 2020."),
@@ -115,4 +121,41 @@ test("an application takes only the plate and the model from the garage", async 
     acceptsRules: false,
     answers: [],
   });
+});
+
+test("an applicant is offered notifications, since the answer comes as one", () => {
+  const pending = { ...membership, status: "pending", validUntil: null };
+  renderScreen(<Standing community={community} membership={pending} />);
+  expect(screen.getByText(/^Hear the admins' answer/)).toBeTruthy();
+});
+
+test("of their own details, a member sends only those that they changed", async () => {
+  api.mockReset().mockRejectedValue(new Problem("unreachable"));
+  renderScreen(
+    <OwnDetailsScreen
+      community={{ ...community, membership: { ...membership, plate: "B1A" } }}
+    />,
+  );
+  const phone = screen.getByLabelText("Phone number (optional)");
+  fireEvent.changeText(phone, "0812 1");
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+  await screen.findByRole("button", { name: "Retry" });
+  expect(api.mock.calls[0][1].body).toEqual({ phone: "0812 1" });
+});
+
+test("a community that a lost try had made takes the settings chosen since", async () => {
+  api
+    .mockReset()
+    .mockResolvedValueOnce({ ...community, nextNumber: 2 })
+    .mockRejectedValue(new Problem("unreachable"));
+  renderScreen(<SettingsScreen />);
+  fireEvent.changeText(screen.getByLabelText("Name"), "Vario Riders");
+  fireEvent.press(screen.getByRole("radio", { name: "WIB" }));
+  fireEvent.press(screen.getByRole("switch", { name: "Show in Discover" }));
+  fireEvent.press(screen.getByRole("button", { name: "Create community" }));
+  await screen.findByRole("button", { name: "Retry" });
+  expect(api.mock.calls[1]).toEqual([
+    updateCommunity,
+    { params: { id: "club" }, body: { listed: false } },
+  ]);
 });

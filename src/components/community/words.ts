@@ -2,10 +2,7 @@ import type { TFunction } from "i18next";
 import type { Listing } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
 import { isAdmitted } from "@/core/communities/status";
-import { formatDate, formatNumber } from "@/src/lib/format";
-
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(" · ");
+import { dotted, formatDate, formatNumber } from "@/src/lib/format";
 
 /** i18next picks the plural by `count`, and prints `n` with its separators. */
 export const counted = (count: number) => ({ count, n: formatNumber(count) });

@@ -4,6 +4,7 @@ import { describeProblem, isProblemCode } from "@/core/problems";
 import type { RosterField } from "@/core/roster/fields";
 import type { ReportRow } from "@/core/roster/routes";
 import { currentLanguage } from "@/src/i18n";
+import { dotted } from "@/src/lib/format";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
 import { formatValidity } from "./values";
@@ -25,14 +26,14 @@ export function PreviewRow({ row }: { row: ReportRow }) {
     <Card accessible className="gap-1 p-3">
       <View className="flex-row items-baseline gap-3">
         <Text variant="label" className="flex-1">
-          {[row.memberNo, row.name].filter(Boolean).join(" · ") || "–"}
+          {dotted(row.memberNo, row.name) || "–"}
         </Text>
         <Text figure variant="meta">
           {t("roster.row", { row: row.row })}
         </Text>
       </View>
       {row.outcome === "added" && (
-        <Text variant="meta">{details.filter(Boolean).join(" · ")}</Text>
+        <Text variant="meta">{dotted(...details)}</Text>
       )}
       {row.changes?.map(({ field, from, to }) => (
         <Text key={field} variant="meta">

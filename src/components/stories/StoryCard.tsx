@@ -8,8 +8,7 @@ import {
   formatDuration,
   useTripFigures,
 } from "@/src/hooks/trips/useTripFigures";
-import { formatDate } from "@/src/lib/format";
-import { dotted } from "../garage/words";
+import { dotted, formatDate } from "@/src/lib/format";
 import { Avatar } from "../media/Avatar";
 import { Photo } from "../media/Photo";
 import { RouteSketch } from "../trips/RouteSketch";

@@ -2,21 +2,19 @@ import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Users from "lucide-react-native/icons/users";
-import { useMemo, useState } from "react";
+import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
 import { hasAccess } from "@/core/communities/status";
+import { Problem } from "@/core/problems";
 import type { RecordOf } from "@/core/records";
 import { PRIVATE_RADIUS_M, publicRoute } from "@/core/stories/publicRoute";
 import { createStory, storyContent } from "@/core/stories/routes";
 import { useMyCommunities } from "@/src/hooks/communities/useMyCommunities";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { STORY_PATHS } from "@/src/hooks/stories/useStories";
-import { useAction } from "@/src/hooks/useAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useZodForm } from "@/src/hooks/useZodForm";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { newId } from "@/src/platform/random";
 import { api } from "@/src/services/api/client";
-import { todayIn } from "@/src/services/communities/mine";
 import { uploadNow } from "@/src/services/media/uploads";
 import { flush } from "@/src/services/sync";
 import { FormPhotos } from "../media/PhotoField";
@@ -28,34 +26,42 @@ import { Screen } from "../ui/Screen";
 
 export function StoryComposer({ trip }: { trip: RecordOf<"trip"> }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
+  const todayIn = useTodayIn();
+  const id = useRef(newId());
   const route = useMemo(() => publicRoute(trip), [trip]);
   const joined =
     useMyCommunities().items?.filter(
       (club) => club.membership && hasAccess(club.membership, todayIn(club)),
     ) ?? [];
-  const { form, submit } = useZodForm(storyContent, {
-    caption: "",
-    photoUrls: trip.photoUrls,
-    communityId: null,
-  });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const publish = useAction(
-    async (content: z.output<typeof storyContent>) => {
-      // The server takes the snapshot, so the trip has to be there first.
-      await Promise.all([flush(), uploadNow(content.photoUrls)]);
-      await api(createStory, {
-        body: {
-          ...content,
-          id,
-          tripId: trip.id,
-          visibility: content.communityId ? "community" : "public",
-        },
-      });
-    },
+  const { form, button } = useSendForm(
+    storyContent,
+    { caption: "", photoUrls: trip.photoUrls, communityId: null },
     {
       invalidates: STORY_PATHS,
-      onSuccess: () => leave(() => router.dismissTo("/feed")),
+      onward: () => router.dismissTo("/feed"),
+      async send({ caption, photoUrls, communityId = null }) {
+        // The server takes the snapshot, so the trip has to be there first.
+        await Promise.all([flush(), uploadNow(photoUrls)]);
+        const story = await api(createStory, {
+          body: {
+            id: id.current,
+            tripId: trip.id,
+            caption,
+            photoUrls,
+            communityId,
+            visibility: communityId ? "community" : "public",
+          },
+        });
+        // An earlier try, whose answer was lost, may have published it to more people than are chosen now.
+        if (
+          story.communityId !== communityId ||
+          story.caption !== caption ||
+          story.photoUrls.length !== photoUrls.length
+        ) {
+          id.current = newId();
+          throw new Problem("alreadyPublished");
+        }
+      },
     },
   );
   const audiences = [
@@ -71,13 +77,7 @@ export function StoryComposer({ trip }: { trip: RecordOf<"trip"> }) {
       title={t("stories.compose")}
       subtitle={trip.title}
       layout="form"
-      footer={
-        <Button
-          label={t("stories.publish")}
-          busy={publish.busy}
-          onPress={submit(publish.run)}
-        />
-      }
+      footer={<Button label={t("stories.publish")} {...button} />}
     >
       <RouteSketch segments={route} className="rounded-lg" />
       <Banner

@@ -32,6 +32,8 @@ export function useSelection({ query, items = [] }: Pages) {
   );
   return {
     ticked,
+    /** False while the list is loading, or still shows the last search. */
+    offersAll: items.length > 0 && !query.isPlaceholderData,
     members: [...ticked.values()].map((each) => current.get(each.id) ?? each),
     all:
       items.length > 0 &&

@@ -11,7 +11,6 @@ export function useClaim(
 ) {
   const { t } = useTranslation();
   return useClubAction<void, Membership>(claim, {
-    invalidates: ["/claims"],
     onSuccess({ communityId, status }) {
       showToast({
         message: t(

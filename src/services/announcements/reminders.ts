@@ -3,6 +3,7 @@ import { postPath } from "@/core/announcements/links";
 import type { PlannedNotification } from "@/core/notifications";
 import { t } from "@/src/i18n";
 import { formatEventClock } from "@/src/lib/eventTime";
+import { dotted } from "@/src/lib/format";
 import { readInbox } from "./storedInbox";
 
 /** The reminders before each activity that the person is going to. Muting does not stop them. */
@@ -13,9 +14,7 @@ export async function planActivityReminders(): Promise<PlannedNotification[]> {
       id: `activity:${activity.id}:${lead}`,
       at,
       title: t(`announcements.reminder.${lead}`, { title: activity.title }),
-      body: [formatEventClock(activity), activity.place]
-        .filter(Boolean)
-        .join(" · "),
+      body: dotted(formatEventClock(activity), activity.place),
       path: postPath(activity),
     })),
   );

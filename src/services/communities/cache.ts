@@ -3,36 +3,8 @@ import type { Community } from "@/core/communities/community";
 import { isWaiting } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import * as routes from "@/core/communities/routes";
-import {
-  getClaimProgress,
-  getClaimState,
-  listUnclaimed,
-} from "@/core/roster/routes";
 import type { Page, RouteInput } from "@/core/route";
 import { queryClient, serverKey } from "../queryClient";
-
-// Whole paths: as prefixes they would also refetch every community's posts.
-const PATHS = new Set<unknown>(
-  [
-    routes.discoverCommunities,
-    routes.listMyCommunities,
-    routes.listSoleAdminships,
-    routes.getCommunity,
-    routes.getInvite,
-    routes.listMembers,
-    routes.countMembers,
-    routes.getMembership,
-    routes.listHistory,
-    listUnclaimed,
-    getClaimProgress,
-    getClaimState,
-  ].map(({ path }) => path),
-);
-
-export const refreshCommunities = (): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [path] }) => PATHS.has(path),
-  });
 
 const communityKey = (id: string) =>
   serverKey(routes.getCommunity, { params: { id } });

@@ -1,9 +1,9 @@
 import { waitFor } from "@testing-library/react-native";
 import { api } from "../api/client";
-import { queryClient } from "../queryClient";
+import { invalidatePaths, queryClient } from "../queryClient";
 import { reconcileReminders } from "../reminders/reconcile";
-import { refreshCommunities } from "./cache";
 import { start } from "./index";
+import { CLUB_PATHS } from "./paths";
 import { planExpiryReminders } from "./planner";
 import { useWaitingCount } from "./waiting";
 
@@ -39,7 +39,7 @@ test("the badge and the reminders follow the server, and reminders outlast a res
   expect(await planExpiryReminders()).toEqual([]);
 
   api.mockResolvedValue(listOf("active", 3));
-  await refreshCommunities();
+  await invalidatePaths(...CLUB_PATHS);
   await waitFor(() => expect(reconcileReminders).toHaveBeenCalledTimes(2));
   expect(useWaitingCount.getState()).toBe(3);
   await waitFor(() => expect([...mockKept.values()][0]).toContain("active"));

@@ -9,14 +9,11 @@ import { offlinePersister, queryClient, serverKey } from "../queryClient";
 
 export const mineKey = serverKey(listMyCommunities);
 
-export const todayIn = ({ timeZone }: Pick<Community, "timeZone">): string =>
-  dateInZone(serverNow(), timeZone);
-
 /** A kept copy may be weeks old, and its membership may have run out since. */
-export function asOfToday(community: Community): Community {
+export function asOf(community: Community, today: string): Community {
   const { membership } = community;
   if (!membership) return community;
-  const status = effectiveStatus(membership, todayIn(community));
+  const status = effectiveStatus(membership, today);
   return status === membership.status
     ? community
     : { ...community, membership: { ...membership, status } };
@@ -27,5 +24,9 @@ export async function loadMyCommunities(): Promise<Community[]> {
   const page =
     queryClient.getQueryData<Page<Community>>(mineKey) ??
     (await offlinePersister.retrieveQuery<Page<Community>>(hashKey(mineKey)));
-  return page?.items.map(asOfToday) ?? [];
+  return (
+    page?.items.map((each) =>
+      asOf(each, dateInZone(serverNow(), each.timeZone)),
+    ) ?? []
+  );
 }

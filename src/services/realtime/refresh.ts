@@ -1,6 +1,7 @@
 import { isProblem } from "@/core/problems";
 import { refreshCopies } from "../announcements/boards";
 import { refreshInbox } from "../announcements/inbox";
+import { CLUB_PATHS } from "../communities/paths";
 import { invalidatePaths } from "../queryClient";
 import type { RealtimeSignal } from "./listeners";
 
@@ -10,13 +11,7 @@ const JOBS = {
   copies: () => refreshInbox().then(refreshCopies),
   posts: () =>
     invalidatePaths("/communities/:id/announcements", "/announcements"),
-  communities: () =>
-    invalidatePaths(
-      "/communities",
-      "/me/communities",
-      "/memberships",
-      "/announcements",
-    ),
+  communities: () => invalidatePaths(...CLUB_PATHS, "/announcements"),
   stories: () => invalidatePaths("/stories"),
 };
 type Job = keyof typeof JOBS;

@@ -10,12 +10,12 @@ import { takesReason, type AdminAction } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import type { ActionOptions } from "@/core/communities/requests";
 import { grantedUntil } from "@/core/communities/status";
-import { besideField } from "@/src/hooks/communities/useClubAction";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
+import { besideField } from "@/src/hooks/useSendForm";
 import { useZodForm } from "@/src/hooks/useZodForm";
 import { formatDate } from "@/src/lib/format";
 import { newId } from "@/src/platform/random";
-import { todayIn } from "@/src/services/communities/mine";
 import { Button } from "../../ui/Button";
 import { FormChips, FormDate, FormText } from "../../ui/Form";
 import { Sheet } from "../../ui/Sheet";
@@ -40,6 +40,7 @@ function TermFields({
   member?: Membership;
 }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const term = useWatch({ control, name: "term" });
   const today = todayIn(community);
   const end =

@@ -6,14 +6,14 @@ import type { HistoryEntry } from "@/core/communities/history";
 import { OWN_ACTIONS, takesReason } from "@/core/communities/machine";
 import { listHistory } from "@/core/communities/routes";
 import { useServerPages } from "@/src/hooks/useServerQuery";
-import { formatDateTime, formatNumber } from "@/src/lib/format";
+import { dotted, formatDateTime, formatNumber } from "@/src/lib/format";
 import { View } from "react-native";
 import { Badge } from "../../ui/Badge";
 import { Card } from "../../ui/Card";
 import { List } from "../../ui/List";
 import { EmptyState } from "../../ui/States";
 import { Text } from "../../ui/Text";
-import { dotted, validity } from "../words";
+import { validity } from "../words";
 
 function detailsOf(t: TFunction, { details }: HistoryEntry): string {
   const { fields, memberNo, validUntil, added, updated, title, reason } =

@@ -4,14 +4,10 @@ import { changesOf } from "@/core/communities/changes";
 import type { Membership } from "@/core/communities/membership";
 import { memberEditSchema, type MemberEdit } from "@/core/communities/requests";
 import { editMembership } from "@/core/communities/routes";
-import {
-  besideField,
-  useClubAction,
-} from "@/src/hooks/communities/useClubAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useZodForm } from "@/src/hooks/useZodForm";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { showMembers } from "@/src/services/communities/cache";
+import { CLUB_PATHS } from "@/src/services/communities/paths";
 import { showToast } from "@/store/feedback";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
@@ -30,37 +26,23 @@ export function MemberEditScreen({ member }: { member: Membership }) {
     validUntil: member.validUntil,
     email: member.email,
   }));
-  const { form, submit } = useZodForm(memberEditSchema, opened);
-  const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const save = useClubAction(
-    // Only what was changed here, or saving would undo another admin's renewal.
-    (values: MemberEdit) =>
-      api(editMembership, {
-        params: { id: member.id },
-        body: changesOf<MemberEdit>(opened, values),
-      }),
-    {
-      onProblem: besideField(form),
-      onSuccess(saved) {
-        showMembers([saved]);
-        showToast({ message: t("common.saved") });
-        leave();
-      },
+  const { form, button } = useSendForm(memberEditSchema, opened, {
+    invalidates: CLUB_PATHS,
+    async send(values) {
+      // Only what was changed here, or saving would undo another admin's renewal.
+      const body = changesOf<MemberEdit>(opened, values);
+      const params = { id: member.id };
+      showMembers([await api(editMembership, { params, body })]);
+      showToast({ message: t("common.saved") });
     },
-  );
+  });
+  const { control } = form;
   return (
     <Screen
       layout="form"
       title={t("communities.member.edit")}
       subtitle={member.name}
-      footer={
-        <Button
-          label={t("common.save")}
-          busy={save.busy}
-          onPress={submit(save.run)}
-        />
-      }
+      footer={<Button label={t("common.save")} {...button} />}
     >
       <FormText
         control={control}

@@ -14,10 +14,10 @@ import type { Membership } from "@/core/communities/membership";
 import { listHistory } from "@/core/communities/routes";
 import { isAdmitted } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { goBack } from "@/src/lib/navigation";
 import { newId } from "@/src/platform/random";
-import { todayIn } from "@/src/services/communities/mine";
 import { ReissueCard } from "../../card/ReissueCard";
 import { MemberClaim } from "../../roster/MemberClaim";
 import { Button, IconButton } from "../../ui/Button";
@@ -70,6 +70,7 @@ export function MemberScreen({
   query: QueryLike<Membership>;
 }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const [chosen, choose] = useState<AdminAction>();
   // A decision leads back to the queue, where the next request waits.
   const approve = useMemberAction({ onDone: goBack });

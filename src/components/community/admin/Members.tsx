@@ -13,10 +13,10 @@ import {
   MAX_SEARCH,
 } from "@/core/communities/routes";
 import { useSelection } from "@/src/hooks/communities/useSelection";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useDebounced } from "@/src/hooks/useDebounced";
 import { useServerPages, useServerQuery } from "@/src/hooks/useServerQuery";
-import { formatNumber } from "@/src/lib/format";
-import { todayIn } from "@/src/services/communities/mine";
+import { dotted, formatNumber } from "@/src/lib/format";
 import { Avatar } from "../../media/Avatar";
 import { Button, IconButton } from "../../ui/Button";
 import { CheckMark, Chips } from "../../ui/Choice";
@@ -25,7 +25,7 @@ import { List } from "../../ui/List";
 import { Row } from "../../ui/Row";
 import { EmptyState } from "../../ui/States";
 import { StatusBadge } from "../StatusBadge";
-import { dotted, numberAndValidity } from "../words";
+import { numberAndValidity } from "../words";
 import { ActionSheet, type Intent } from "./ActionSheet";
 import { openMember } from "./RequestCard";
 import { SelectAll, SelectionBar } from "./SelectionBar";
@@ -122,6 +122,7 @@ const MemberRow = memo(function MemberRow({
 
 export function Members({ community }: { community: Community }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const { id } = community;
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState<Filter>("current");

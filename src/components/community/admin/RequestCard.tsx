@@ -7,9 +7,9 @@ import type { Community } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
 import { grantedUntil } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
-import { formatDateTime } from "@/src/lib/format";
+import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
+import { dotted, formatDateTime } from "@/src/lib/format";
 import { newId } from "@/src/platform/random";
-import { todayIn } from "@/src/services/communities/mine";
 import { Avatar } from "../../media/Avatar";
 import { Badge } from "../../ui/Badge";
 import { Button } from "../../ui/Button";
@@ -17,7 +17,7 @@ import { Card } from "../../ui/Card";
 import { CheckMark } from "../../ui/Choice";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
-import { dotted, numberAndValidity, validity } from "../words";
+import { numberAndValidity, validity } from "../words";
 
 export const openMember = ({ communityId, id }: Membership) =>
   router.push(`/community/${communityId}/member/${id}`);
@@ -84,6 +84,7 @@ export function RequestCard({
   onReject: () => void;
 }) {
   const { t } = useTranslation();
+  const todayIn = useTodayIn();
   const applying = entry.status === "pending";
   const answers = applying ? entry.answers : [];
   const pictures = answers.filter(({ kind }) => kind === "photo").length;

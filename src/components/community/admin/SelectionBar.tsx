@@ -14,6 +14,7 @@ export function SelectAll({ selection }: { selection: Selection }) {
         checkbox
         label={t("communities.list.selectAll")}
         value={selection.all}
+        disabled={!selection.offersAll}
         onChange={(all) =>
           all ? void selection.selectAll() : selection.clear()
         }

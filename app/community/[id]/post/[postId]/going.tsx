@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { listAttendees } from "@/core/announcements/routes";
-import { joined } from "@/src/components/announcements/PostParts";
 import { Avatar } from "@/src/components/media/Avatar";
 import { List } from "@/src/components/ui/List";
 import { Row } from "@/src/components/ui/Row";
@@ -10,6 +9,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState } from "@/src/components/ui/States";
 import { usePost } from "@/src/hooks/announcements/useBoard";
 import { useServerPages } from "@/src/hooks/useServerQuery";
+import { dotted } from "@/src/lib/format";
 
 export default function AttendeesScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function AttendeesScreen() {
       title={t("announcements.whoIsGoing")}
       subtitle={
         post &&
-        joined(
+        dotted(
           t("announcements.goingCount", { count: post.goingCount }),
           post.title,
         )
