@@ -1,8 +1,8 @@
 import { getMe, listDevices } from "@/core/accounts/routes";
 import { askForCode, enterCode, signIn, signUp } from "./steps/accounts";
 import { admit, foundClub } from "./steps/communities";
+import { addPhotos, jpegFile } from "./steps/media";
 import { membershipAction } from "@/core/communities/routes";
-import { plainPicture } from "@/server/media/testing/pictures";
 import { freshEmail } from "./support/server";
 import {
   button,
@@ -58,16 +58,7 @@ test("profile and garage settings follow the person; language and theme stay wit
 }) => {
   const { page, email } = await person({ path: "/settings" });
   await button(page, /^Ana/).click();
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Add photo").click();
-  await (
-    await chooser
-  ).setFiles({
-    name: "me.jpg",
-    mimeType: "image/jpeg",
-    buffer: await plainPicture().jpeg().toBuffer(),
-  });
-  await expect(button(page, /^Remove/)).toBeVisible();
+  await addPhotos(page, await jpegFile());
   await field(page, "Your name").fill("Ana Wijaya");
   await expectAccessible(page);
   await button(page, "Save").click();
@@ -114,6 +105,7 @@ test("signing out asks before losing a change, and leaves nothing on the device"
 
   // With a connection the change is sent first, so there is nothing to lose.
   await choice(page, "Miles").click();
+  await expect(choice(page, "Miles")).toBeChecked();
   await button(page, "Sign out").click();
   await dialogButton(page, "Sign out").click();
   await signIn(page, server, email);
@@ -196,7 +188,12 @@ test("a forgotten tab does not sign the device out with its old token", async ({
       (route) => route.fulfill({ status: 401, json: { code: "unauthorized" } }),
       { times: 1 },
     );
+    // The list shows from memory the second time, before the token is renewed.
+    const renewed = page.waitForResponse(
+      (answer) => answer.url().endsWith("/me/devices") && answer.ok(),
+    );
     await button(page, /^Devices/).click();
+    await renewed;
     await expect(text(page, /^Signed in /)).toBeVisible();
     await button(page, "Back").click();
   }

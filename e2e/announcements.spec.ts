@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import ICAL from "ical.js";
 import { readFileSync } from "node:fs";
-import sharp from "sharp";
 import { postPath } from "@/core/announcements/links";
 import {
   createAnnouncement,
@@ -9,15 +8,18 @@ import {
 } from "@/core/announcements/routes";
 import type { NewPost } from "@/core/announcements/schemas";
 import { membershipAction } from "@/core/communities/routes";
+import { plainPicture } from "@/server/media/testing/pictures";
 import { signIn } from "./steps/accounts";
-import { admit, foundClub } from "./steps/communities";
-import type { Account, RunningServer } from "./support/server";
+import { admit, foundClub, membershipKept } from "./steps/communities";
+import { addPhotos, jpegFile, uploadPhoto } from "./steps/media";
+import type { RunningServer } from "./support/server";
 import {
   button,
   choice,
   dialogButton,
   expect,
   expectAccessible,
+  expectToast,
   field,
   tab,
   test,
@@ -42,19 +44,6 @@ async function clubWithMember(server: RunningServer, settings = {}) {
     post,
     path: `/community/${club.id}`,
   };
-}
-
-const picture = () =>
-  sharp({ create: { width: 90, height: 60, channels: 3, background: "teal" } })
-    .jpeg()
-    .toBuffer();
-
-async function upload(server: RunningServer, { headers }: Account) {
-  const body = new FormData();
-  body.append("file", new Blob([await picture()]), "poster.jpg");
-  const url = `http://127.0.0.1:${server.port}/media`;
-  return (await (await fetch(url, { method: "POST", headers, body })).json())
-    .url as string;
 }
 
 const card = (page: Page, title: string) =>
@@ -157,9 +146,7 @@ test("posts made while a member was offline arrive once, in order, with the righ
   await phone.goOnline();
   await expect(tab(phone.page, "Communities, 3 new")).toBeVisible();
 
-  await button(phone.page, /^Vario Riders/)
-    .first()
-    .click();
+  await button(phone.page, /^Vario Riders.*3 unread/).click();
   const titles = text(phone.page, /^Notice \d$/);
   // The list recycles its rows, so their order is where they are drawn.
   await expect
@@ -184,7 +171,7 @@ test("a cold offline start shows a feed that was never opened, until the members
 }) => {
   const { admin, member, membership, post, path } =
     await clubWithMember(server);
-  const posterUrl = await upload(server, admin);
+  const posterUrl = await uploadPhoto(server, admin, plainPicture(90, 60));
   const notice = await post({ title: "Dues", body: "Pay by May.", posterUrl });
   const { page, goOffline, goOnline } = await person({ email: member.email });
   const hasPoster = () =>
@@ -195,6 +182,7 @@ test("a cold offline start shows a feed that was never opened, until the members
       return false;
     }, posterUrl.slice(-36));
   await expect.poll(hasPoster).toBe(true);
+  await membershipKept(page);
 
   await goOffline();
   await page.goto(path);
@@ -228,13 +216,7 @@ test("a draft survives a failed send and a restart, and a retry posts once", asy
   await button(page, "New post").click();
   await field(page, "Title").fill("Dues");
   await field(page, "Message").fill("Pay by May.");
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Add photo").click();
-  const buffer = await picture();
-  await (
-    await chooser
-  ).setFiles({ name: "a.jpg", mimeType: "image/jpeg", buffer });
-  await expect(page.locator("img").filter({ visible: true })).toHaveCount(1);
+  await addPhotos(page, await jpegFile());
 
   // The server gets the post, and its answer is lost.
   await page.route("**/announcements", async (route) => {
@@ -282,7 +264,7 @@ test("a shared link opens the post after sign-in, for members only", async ({
   await expectAccessible(sharer);
   await card(sharer, "Touring Bromo").click();
   await button(sharer, "Share").click();
-  await expect(text(sharer, "Link copied")).toBeVisible();
+  await expectToast(sharer, "Link copied");
   const shared = await sharer.evaluate(() => navigator.clipboard.readText());
   const link = server.url + postPath(past);
   expect(shared).toBe(`Touring Bromo\nSun, 1 Mar 2020, 07:00 WIB\n${link}`);

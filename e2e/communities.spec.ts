@@ -2,21 +2,23 @@ import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS } from "@/core/communities/community";
 import { listMembers } from "@/core/communities/routes";
 import { addDays, addMonths, dateInZone } from "@/core/dates";
-import { plainPicture } from "@/server/media/testing/pictures";
 import { signUp } from "./steps/accounts";
 import {
   admit,
   foundClub,
+  membershipKept,
   openAdmin,
   openClub,
   sendRequest,
 } from "./steps/communities";
+import { addPhotos, jpegFile } from "./steps/media";
 import {
   button,
   choice,
   dialogButton,
   expect,
   expectAccessible,
+  expectToast,
   field,
   tab,
   test,
@@ -31,7 +33,11 @@ test("three people go from an invite link to approval, renewal and removal", asy
   visitor,
 }) => {
   test.slow();
-  const secretary = await person({ name: "Sari", path: "/clubs" });
+  const secretary = await person({
+    name: "Sari",
+    path: "/clubs",
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
   const admin = secretary.page;
   await expectAccessible(admin);
   await button(admin, "Create").click();
@@ -48,6 +54,17 @@ test("three people go from an invite link to approval, renewal and removal", asy
   await button(admin, "Invite people").click();
   const link = await text(admin, /\/invite\/[0-9a-f]+$/).innerText();
   await expectAccessible(admin);
+  // This browser has no share sheet, so sharing copies too.
+  for (const [action, copied] of [
+    ["Copy link", link],
+    ["Share link", `Join Touring Solo on Garasi: ${link}`],
+  ]) {
+    await button(admin, action).click();
+    await expect
+      .poll(() => admin.evaluate(() => navigator.clipboard.readText()))
+      .toBe(copied);
+  }
+  await expectToast(admin, "Link copied");
   await button(admin, "Back").click();
 
   // A newcomer with no account follows the link, and lands on the community after signing up.
@@ -87,8 +104,9 @@ test("three people go from an invite link to approval, renewal and removal", asy
   await expect(text(citra, /^No\. TS-0003 · until/)).toBeVisible();
 
   await tab(admin, "Members").click();
+  await expect(button(admin, /^Citra/)).toBeVisible();
   await field(admin, "Name, number, plate or phone").fill("0812 0000 0001");
-  await expect(button(admin, /^Citra/)).toBeHidden();
+  await expect(button(admin, /No\. TS-/)).toHaveText([/Budi/]);
   await expectAccessible(admin);
   await button(admin, /^Budi/).click();
   await expect(text(admin, "+6281200000001")).toBeVisible();
@@ -119,7 +137,6 @@ test("three people go from an invite link to approval, renewal and removal", asy
 });
 
 test("a community is found, the tab counts its request, and it reads offline", async ({
-  server,
   person,
 }) => {
   const name = `Klub ${randomUUID().slice(0, 8)}`;
@@ -136,8 +153,9 @@ test("a community is found, the tab counts its request, and it reads offline", a
   await expect(text(page, "No. 0002 · Lifetime")).toBeVisible();
   await expectAccessible(page);
 
+  await membershipKept(page);
   await goOffline();
-  await page.goto(`${server.url}/clubs`);
+  await page.goto("/clubs");
   await expect(text(page, /^Offline, last updated/)).toBeVisible();
   await expect(button(page, `Membership card of ${name}`)).toBeVisible();
   await button(page, new RegExp(`^${name}`)).click();
@@ -169,7 +187,7 @@ test("a renewal whose answer is lost is retried, and counts once", async ({
   );
   await dialogButton(page, "Renew").click();
   await button(page, "Retry").click();
-  await expect(text(page, "Renewed: 2 people")).toBeVisible();
+  await expectToast(page, "Renewed: 2 people");
   const { items } = await admin.call(listMembers, {
     params: club,
     query: { q: "Budi" },
@@ -185,6 +203,7 @@ test("an application asks what the community requires and keeps what was typed, 
     rules: "Wear a helmet.",
     form: {
       ...DEFAULT_SETTINGS.form,
+      photo: "off",
       vehicle: "required",
       mustAcceptRules: true,
       questions: [
@@ -203,19 +222,11 @@ test("an application asks what the community requires and keeps what was typed, 
     text(page, "Accept the community's rules to join."),
   ).toBeVisible();
   await field(page, "Plate").fill("b 1234 xyz");
-  const chooser = page.waitForEvent("filechooser");
-  await page
-    .getByRole("group", { name: "Proof of dues" })
-    .getByRole("button")
-    .click();
-  await (
-    await chooser
-  ).setFiles({
-    name: "dues.jpg",
-    mimeType: "image/jpeg",
-    buffer: await plainPicture().jpeg().toBuffer(),
-  });
+  await addPhotos(page, await jpegFile());
   await page.getByRole("checkbox", { name: "I accept the rules" }).click();
+  await button(page, "Back").click();
+  await dialogButton(page, "Keep editing").click();
+
   await goOffline();
   await button(page, "Send request").click();
   await expect(text(page, "No connection to the server.")).toBeVisible();

@@ -1,9 +1,10 @@
-import { dateInZone, monthOf } from "@/core/dates";
+import { monthOf } from "@/core/dates";
 import { shiftMonth } from "@/core/costs/months";
 import { aService, aVehicle, anExpense } from "@/core/sync/testing/samples";
 import tokens from "@/src/theme/tokens.json";
 import { addBudget, addExpense, costsTotal, expenseRow } from "./steps/costs";
 import { pushRecords } from "./steps/records";
+import { midday } from "./support/midday";
 import {
   button,
   choice,
@@ -24,7 +25,11 @@ test("check 7: fuel of 420,000 fills a budget of 500,000 to 84%, in the warning 
 }) => {
   const account = await server.signIn();
   await pushRecords(account, { vehicle: [aVehicle()] });
-  const { page } = await person({ email: account.email, path: "/costs" });
+  const { page } = await person({
+    email: account.email,
+    path: "/costs",
+    timezoneId: midday().timezoneId,
+  });
   await expect(text(page, "No expenses recorded")).toBeVisible();
 
   await addBudget(page, "500.000", "Fuel");
@@ -64,7 +69,8 @@ test("Costs follows the vehicle and the months, and an expense can be edited and
   server,
   person,
 }) => {
-  const thisMonth = monthOf(dateInZone(Date.now(), "Asia/Jakarta"));
+  const { timezoneId, today } = midday();
+  const thisMonth = monthOf(today);
   const on = (monthsAgo: number) => ({
     date: `${shiftMonth(thisMonth, -monthsAgo)}-01`,
   });
@@ -81,7 +87,11 @@ test("Costs follows the vehicle and the months, and an expense can be edited and
       anExpense(car.id, { ...on(2), category: "toll", amountIdr: 9_000 }),
     ],
   });
-  const { page } = await person({ email: account.email, path: "/costs" });
+  const { page } = await person({
+    email: account.email,
+    path: "/costs",
+    timezoneId,
+  });
   await expect(costsTotal(page)).toHaveText("Rp50,000");
   await button(page, "Earlier").click();
   await expect(expenseRow(page, "Service", "Rp235,000")).toContainText(

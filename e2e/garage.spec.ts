@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
-import sharp from "sharp";
-import { addDays, addMonths, dateInZone } from "@/core/dates";
+import { addDays, addMonths } from "@/core/dates";
 import { SETTINGS_ID } from "@/core/sync/ids";
+import { plainPicture } from "@/server/media/testing/pictures";
 import { expenseRow } from "./steps/costs";
 import {
   addService,
@@ -12,7 +12,9 @@ import {
   logReading,
   serviceItem,
 } from "./steps/garage";
+import { addPhotos, jpegFile } from "./steps/media";
 import { pushRecords } from "./steps/records";
+import { midday } from "./support/midday";
 import {
   button,
   choice,
@@ -25,7 +27,6 @@ import {
   text,
 } from "./support/test";
 
-const today = () => dateInZone(Date.now(), "Asia/Jakarta");
 const card = (page: Page) => button(page, /Honda Vario 125/);
 const reading = (page: Page, km: string, source: string) =>
   button(page, new RegExp(`^${km} .* · ${source}$`));
@@ -125,9 +126,10 @@ test("check 4: oil due at 13,000 is due soon at 12,600 and overdue at 13,100", a
 test("check 5: an STNK that expires in 6 days has a badge of 6 days", async ({
   person,
 }) => {
-  const { page } = await person();
-  const taxDueDate = addDays(today(), -3);
-  await addVehicle(page, { stnkExpiryDate: addDays(today(), 6), taxDueDate });
+  const { timezoneId, today } = midday();
+  const { page } = await person({ timezoneId });
+  const taxDueDate = addDays(today, -3);
+  await addVehicle(page, { stnkExpiryDate: addDays(today, 6), taxDueDate });
   await goBack(page);
   await expect(text(page, "STNK · 6 days")).toBeVisible();
   await expect(text(page, "Tax · Expired")).toBeVisible();
@@ -207,11 +209,7 @@ test("a vehicle with a photo and a service, made offline, reach a second device 
 }) => {
   const first = await person();
   const { page } = first;
-  const photo = await sharp({
-    create: { width: 800, height: 500, channels: 3, background: "teal" },
-  })
-    .jpeg()
-    .toBuffer();
+
   const shownWidth = (on: Page) =>
     card(on)
       .locator("img")
@@ -220,12 +218,7 @@ test("a vehicle with a photo and a service, made offline, reach a second device 
   await first.goOffline();
 
   await fillVehicle(page);
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Add photo").click();
-  await (
-    await chooser
-  ).setFiles({ name: "vario.jpg", mimeType: "image/jpeg", buffer: photo });
-  await expect(button(page, /^Photo/)).toBeVisible();
+  await addPhotos(page, await jpegFile(plainPicture(800, 500)));
   await button(page, "Save").click();
   await addService(page, [["Chain set", "350rb"]], "12300");
   await page.goto("/");

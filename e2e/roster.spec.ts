@@ -9,6 +9,7 @@ import {
   dialogButton,
   expect,
   expectAccessible,
+  expectToast,
   field,
   test,
   text,
@@ -84,6 +85,8 @@ test("a club is imported, and its members claim their entries by e-mail and by c
 
   await button(admin, "Hand out claim codes").click();
   await field(admin, "Search name, number or phone").fill("0812-0000-0003");
+  // Rows move until the search has answered.
+  await expect(button(admin, /\+62/)).toHaveCount(1);
   await button(admin, /^Budi Santoso, S\.T\./).click();
   const code = await text(admin, /^\w{4}-\w{4}-\w{4}$/).innerText();
   await expectAccessible(admin);
@@ -118,7 +121,7 @@ test("a club is imported, and its members claim their entries by e-mail and by c
   await admin.goto(`/community/${club.id}/member/${items[0]!.id}`);
   await button(admin, "Undo claim").click();
   await dialogButton(admin, "Undo claim").click();
-  await expect(text(admin, "The claim was undone")).toBeVisible();
+  await expectToast(admin, "The claim was undone");
   await expect(text(budi, /No\. 013/)).toBeHidden();
 
   await budi.goto("/claim");

@@ -8,6 +8,7 @@ import {
   dialogButton,
   expect,
   expectAccessible,
+  expectToast,
   field,
   tab,
   test,
@@ -105,7 +106,7 @@ test("check 10: a shared trip appears at the top of a second user's feed", async
   await expect(text(budi.page, "1 like")).toBeVisible();
   await button(budi.page, "Report Story").click();
   await button(budi.page, "Spam or a scam").click();
-  await expect(text(budi.page, /^Reported/)).toBeVisible();
+  await expectToast(budi.page, "Reported");
   await button(budi.page, "Hide Ana").click();
   await dialogButton(budi.page, "Hide").click();
   await expect(text(budi.page, /Mist all the way/)).toBeHidden();

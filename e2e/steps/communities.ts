@@ -40,7 +40,18 @@ export async function admit(
 export async function openClub(page: Page, name: string) {
   await tab(page, "Communities").click();
   await field(page, "Search by name or city").fill(name);
+  // Rows move until the search has answered, and other tests' communities are among them.
+  await expect(button(page, /\d members?/)).toHaveCount(1);
   await button(page, new RegExp(`^${name}`)).click();
+}
+
+/** Resolves once the device has stored an active membership. For someone with no trips. */
+export async function membershipKept(page: Page) {
+  await page.goto("/clubs");
+  await button(page, /^Membership card of /).waitFor();
+  // The database takes its work in order, so the trips are read only after that list is written.
+  await tab(page, "Trips").click();
+  await text(page, "No trips yet").waitFor();
 }
 
 /** From Community Detail. */

@@ -29,6 +29,13 @@ interface Fixtures {
   ) => Promise<Device>;
 }
 
+/** A toast can come and go between two looks of a busy machine, so the page notes each one. */
+const NOTE_ALERTS = `
+  window.alerts = new Set();
+  new MutationObserver(() =>
+    document.querySelectorAll("[role=alert]").forEach((alert) => alerts.add(alert.textContent)),
+  ).observe(document, { subtree: true, childList: true, characterData: true });`;
+
 export const test = base.extend<Fixtures, { server: RunningServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies.
@@ -56,6 +63,7 @@ export const test = base.extend<Fixtures, { server: RunningServer }>({
         )
           faults.push(request.url());
       });
+      await device.page.addInitScript(NOTE_ALERTS);
       await device.page.goto(path);
       return device;
     });
@@ -83,6 +91,14 @@ export const tab = (page: Page, name: string) =>
   page.getByRole("tab", { name });
 export const dialogButton = (page: Page, name: string) =>
   page.getByRole("dialog").last().getByRole("button", { name, exact: true });
+
+/** Passes once this toast has shown since the last call, even if it has gone again. */
+export async function expectToast(page: Page, words: string) {
+  await expect
+    .poll(() => page.evaluate("[...alerts]"))
+    .toContainEqual(expect.stringContaining(words));
+  await page.evaluate("alerts.clear()");
+}
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
