@@ -32,7 +32,7 @@ export const withoutZeros = (number: string): string =>
   numberKey(number).replace(/^0+(?=\d+$)/, "");
 
 /** One name is the other, perhaps with a title or a family name added. */
-export function namesAlike(a: string | undefined, b: string | undefined) {
+function namesAlike(a: string | undefined, b: string | undefined) {
   if (a === undefined || b === undefined || a === b) return true;
   const [ofA, ofB] = [wordsOf(a), wordsOf(b)];
   return (
@@ -50,18 +50,23 @@ const hasEmail = (entry: Entry, email: string | undefined) =>
 /** Enough for a family. A filler number in every row must not make matching quadratic. */
 const MAX_SHARERS = 20;
 
+/** Built at its first use: where every row has a known number, most are never asked. */
 function indexBy(
   entries: Entry[],
   keysOf: (entry: Entry) => (string | null)[],
 ) {
-  const index = new Map<string | undefined, Entry[]>();
-  for (const entry of entries)
-    for (const key of new Set(keysOf(entry))) {
-      if (!key) continue;
-      const sharers = index.get(key) ?? [];
-      if (sharers.length < MAX_SHARERS) index.set(key, [...sharers, entry]);
-    }
-  return (key: string | undefined) => index.get(key) ?? [];
+  function build() {
+    const built = new Map<string | undefined, Entry[]>();
+    for (const entry of entries)
+      for (const key of new Set(keysOf(entry))) {
+        if (!key) continue;
+        const sharers = built.get(key) ?? [];
+        if (sharers.length < MAX_SHARERS) built.set(key, [...sharers, entry]);
+      }
+    return built;
+  }
+  let index: ReturnType<typeof build> | undefined;
+  return (key: string | undefined) => (index ??= build()).get(key) ?? [];
 }
 
 /** The same phone with the same name is the same person; with another name, a relative. */

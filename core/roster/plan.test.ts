@@ -39,7 +39,7 @@ function plan(csv: string, entries: Entry[] = [], terms = {}) {
   const numbers = new Map<string, string | null>([["666", null]]);
   for (const { memberNo, id } of entries)
     if (memberNo) numbers.set(memberNo, id);
-  const rows = readRows(bestTable([parseCsv(csv)]));
+  const rows = [...readRows(bestTable([parseCsv(csv)]))];
   return planImport(rows, { entries, numbers }, { ...TERMS, ...terms });
 }
 

@@ -78,13 +78,13 @@ function readCell(field: RosterField, cell: string): Reading {
   return READERS[field](cell);
 }
 
-/** Every row below the titles that holds something in a column that is read. */
-export function readRows({
+/** Every row below the titles that holds something in a column that is read, one at a time. */
+export function* readRows({
   sheet,
   headerIndex,
   titles,
   columns,
-}: Table): Row[] {
+}: Table): Generator<Row> {
   const read = columns.flatMap((field, at) => (field ? [{ field, at }] : []));
   const lines = sheet.grid
     .map((all, index) => ({
@@ -109,7 +109,7 @@ export function readRows({
   );
 
   const width = sheet.grid[headerIndex]?.length ?? Infinity;
-  return lines.map(({ all, index, cells }) => {
+  for (const { all, index, cells } of lines) {
     const row: Row = { number: index + 1, values: {}, faults: [] };
     if (all.slice(width).some(tidyCell))
       row.faults.push({ code: "rowExtraCells", params: {} });
@@ -125,6 +125,6 @@ export function readRows({
       else if (typeof reading === "string") row.values[field] = reading;
       else row.faults.push({ ...reading, field });
     });
-    return row;
-  });
+    yield row;
+  }
 }

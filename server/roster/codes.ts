@@ -15,9 +15,9 @@ import { batches } from "../database/batches";
 import { loadSecret } from "../database/secrets";
 import type { Database } from "../database/types";
 
-export type CodeHasher = (code: string) => string;
+type CodeHasher = (code: string) => string;
 
-export async function loadCodeHasher(db: Database): Promise<CodeHasher> {
+async function loadCodeHasher(db: Database): Promise<CodeHasher> {
   const secret = await loadSecret(db, "claim-codes");
   return (code) =>
     createHmac("sha256", secret)

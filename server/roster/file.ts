@@ -15,11 +15,19 @@ const BINARY = /^%PDF|^(?:[^\0-\b]{0,200}[\0-\b]){4}/;
 /** What spreadsheets in Indonesia save. Left free, the library takes some name lists for Baltic. */
 const ENCODINGS = /^(UTF-|windows-1252$|ISO-8859-1$)/;
 
+const SAMPLE_BYTES = 32_768;
+
+/** Encodings differ only past ASCII, and judging a whole file took a third of the time to read it. */
+function aroundFirstAccent(bytes: Buffer): Buffer {
+  const at = bytes.findIndex((byte) => byte > 0x7f);
+  return bytes.subarray(Math.max(0, at - SAMPLE_BYTES), at + SAMPLE_BYTES);
+}
+
 function readCsv(bytes: Buffer): Sheet {
   const likeliest = chardet
-    .analyse(bytes)
+    .analyse(aroundFirstAccent(bytes))
     .find(({ name }) => ENCODINGS.test(name));
-  const text = iconv.decode(bytes, likeliest?.name ?? "utf8");
+  const text = iconv.decode(bytes, likeliest?.name ?? "windows-1252");
   if (BINARY.test(text)) throw new Problem("rosterUnreadable");
   const sheet = parseCsv(text);
   if (sheet.grid.length > MAX_SHEET_ROWS)

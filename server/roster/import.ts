@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { formatMemberNo, numberKey } from "@/core/communities/numbers";
 import { outdatesCards, renewedUntil } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
-import { bestTable } from "@/core/roster/columns";
+import { bestTable, type Table } from "@/core/roster/columns";
 import { hasKeyColumn, ROSTER_FIELDS } from "@/core/roster/fields";
 import type { Roster } from "@/core/roster/match";
 import { planImport, type Plan } from "@/core/roster/plan";
@@ -22,6 +23,16 @@ import type { Database } from "../database/types";
 import { readSheets } from "./file";
 
 type Options = RouteValues<typeof importRoster>["query"];
+
+const ROWS_A_TURN = 250;
+
+/** Lets other requests in between, since checking a large roster's cells takes about half a second. */
+async function readInTurns(table: Table): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (const row of readRows(table))
+    if (rows.push(row) % ROWS_A_TURN === 0) await nextTurn();
+  return rows;
+}
 
 async function loadRoster(db: Database, communityId: string): Promise<Roster> {
   const entries = await db
@@ -186,7 +197,7 @@ export async function importFile(
 
   const usable = hasKeyColumn(table.columns);
   if (imported && !usable) throw new Problem("rosterNoKeyColumn");
-  const rows = usable ? readRows(table) : [];
+  const rows = usable ? await readInTurns(table) : [];
   const { steps, nextNumber } = imported
     ? await commit(
         context,
