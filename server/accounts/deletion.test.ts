@@ -9,16 +9,21 @@ import {
   refreshSession,
   updateMe,
 } from "@/core/accounts/routes";
+import { markRead } from "@/core/announcements/routes";
 import {
   deleteCommunity,
   listSoleAdminships,
   membershipAction,
 } from "@/core/communities/routes";
 import { HOUR_MS } from "@/core/dates";
+import { seedClub } from "../announcements/testing/club";
+import { lockCommunity } from "../communities/access";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
 import { loadFeatures, stage, titleOf } from "../testing/callers/table";
 import { signInCast } from "../testing/callers/world";
+import { postgresUrl } from "../testing/database";
+import { crossTransaction } from "../testing/locks";
 import { createTestServer, type TestServer } from "../testing/server";
 import { createAuthenticator } from "./testing/authenticator";
 
@@ -84,6 +89,22 @@ test("a sole admin is refused, with nothing changed or announced, until they nam
     { id: community.id },
   ]);
 });
+
+test.skipIf(!postgresUrl).each(["announcements", "communities"] as const)(
+  "closing goes through while an admin deletes %s that the person has read",
+  async (table) => {
+    const club = await seedClub(server);
+    const { id } = await club.post();
+    await club.member.call(markRead, { ...club, body: { ids: [id] } });
+    const status = await crossTransaction(
+      server.context.db,
+      (trx) => lockCommunity(trx, club.id),
+      () => club.member.send(deleteMe),
+      (trx) => trx.deleteFrom(table).execute(),
+    );
+    expect(status).toBe(204);
+  },
+);
 
 /** Every `table.column` in which one of these stands. */
 async function findTraces(words: string[]) {

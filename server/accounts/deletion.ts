@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@/core/dates";
+import { lockCommunitiesOf } from "../communities/access";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { deleteMedia } from "../media/holders";
@@ -23,6 +24,8 @@ async function runHooks(
   };
   await context.db.transaction().execute(async (trx) => {
     await first(trx);
+    // Before any post or Story, as admins take them, or the two could block each other.
+    await lockCommunitiesOf(trx, userId);
     // A feature builds on those before it, so it lets go first.
     for (const feature of context.features.toReversed()) {
       await feature[hook]?.(trx, userId, { ...context, bus });

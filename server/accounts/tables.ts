@@ -1,4 +1,5 @@
-import type { ColumnDefinitionBuilder, Migration } from "kysely";
+import type { Migration } from "kysely";
+import { required } from "../database/columns";
 
 export interface AccountsTables {
   users: {
@@ -56,8 +57,6 @@ export interface AccountsTables {
     expiresAt: number;
   };
 }
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
 export const accountsMigration: Migration = {
   async up(db) {

@@ -22,16 +22,15 @@ export async function readUser(db: Database, id: string): Promise<User> {
     .executeTakeFirstOrThrow();
 }
 
-/** Orders a change to an account with its closing, and refuses once it is closed. */
-export async function lockUser(trx: Database, id: string): Promise<void> {
-  await trx
+/** Holds off the closing of this account, and refuses once it is closed. It comes before a community's lock. */
+export const lockUser = (trx: Database, id: string): Promise<User> =>
+  trx
     .updateTable("users")
     .set({ deletedAt: null })
     .where("id", "=", id)
     .where("deletedAt", "is", null)
-    .returning("id")
+    .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
-}
 
 export function findOrCreateUser(
   { db, now }: Context,

@@ -6,6 +6,7 @@ import {
   type Selectable,
 } from "kysely";
 import type { PostKind } from "@/core/announcements/schemas";
+import { partOf, required } from "../database/columns";
 
 export interface AnnouncementsTables {
   /** One row a community, from its first post on. */
@@ -49,11 +50,8 @@ export interface AnnouncementsTables {
 
 export type PostRow = Selectable<AnnouncementsTables["announcements"]>;
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const fromZero = (column: ColumnDefinitionBuilder) =>
   column.notNull().defaultTo(0);
-const partOf = (table: string) => (column: ColumnDefinitionBuilder) =>
-  column.notNull().references(`${table}.id`).onDelete("cascade");
 
 export const announcementsMigration: Migration = {
   async up({ schema }) {

@@ -1,7 +1,14 @@
+import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { signOut } from "@/core/accounts/routes";
 import { claimsOf } from "@/core/cards/format";
-import { getCardKeys, getCardTrust, reissueCard } from "@/core/cards/routes";
+import {
+  checkCard,
+  getCardKeys,
+  getCardTrust,
+  reissueCard,
+} from "@/core/cards/routes";
+import { createCommunity } from "@/core/communities/routes";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { createTestServer } from "../testing/server";
 import { rotateCardKey } from "./keys";
@@ -37,6 +44,28 @@ describe("issuing", () => {
       kind: "validAsOf",
       member: values,
     });
+  });
+
+  test("a stranger cannot make a club's cards by founding its id in capitals", async () => {
+    const { community } = await seedClub(server);
+    const stranger = await server.signIn();
+    await expect(
+      stranger.call(createCommunity, {
+        body: { id: community.id.toUpperCase(), name: "Copy" },
+      }),
+    ).rejects.toMatchObject({ code: "invalid" });
+  });
+
+  test("a club founded with an id in capitals can revoke its cards", async () => {
+    const founder = phoneOf(server, await server.signIn());
+    const { id } = await founder.call(createCommunity, {
+      body: { id: randomUUID().toUpperCase(), name: "Club" },
+    });
+    const card = await founder.takeCard();
+    await revoke({ communityId: id });
+    expect(
+      await founder.call(checkCard, { body: { code: card.show() } }),
+    ).toMatchObject({ kind: "revoked" });
   });
 
   test("a long name is whole on the card and online, and short in the QR", async () => {

@@ -119,6 +119,14 @@ export async function requireAdmin(
   return { community, membership };
 }
 
+const lockIfThere = (trx: Database, communityId: string) =>
+  trx
+    .updateTable("communities")
+    .set((eb) => ({ nextNumber: eb.ref("nextNumber") }))
+    .where("id", "=", communityId)
+    .returningAll()
+    .executeTakeFirst();
+
 /**
  * Every transaction that changes a community or its memberships starts here, and reads only
  * afterwards. They then run one at a time, in every process.
@@ -127,14 +135,29 @@ export async function lockCommunity(
   trx: Database,
   communityId: string,
 ): Promise<CommunityRow> {
-  const community = await trx
-    .updateTable("communities")
-    .set((eb) => ({ nextNumber: eb.ref("nextNumber") }))
-    .where("id", "=", communityId)
-    .returningAll()
-    .executeTakeFirst();
+  const community = await lockIfThere(trx, communityId);
   if (!community) throw new Problem("notFound");
   return community;
+}
+
+/** Those in which a person has an entry, less any that were deleted while this waited. */
+export async function lockCommunitiesOf(
+  trx: Database,
+  userId: string,
+): Promise<CommunityRow[]> {
+  const entries = await trx
+    .selectFrom("memberships")
+    .select("communityId")
+    .where("userId", "=", userId)
+    // One order of locks, so that two accounts closing at once cannot block each other.
+    .orderBy("communityId")
+    .execute();
+  const locked: CommunityRow[] = [];
+  for (const { communityId } of entries) {
+    const community = await lockIfThere(trx, communityId);
+    if (community) locked.push(community);
+  }
+  return locked;
 }
 
 /** The check follows the lock, so an admin who was removed a moment ago cannot act. */
@@ -145,19 +168,6 @@ export async function lockAsAdmin(
 ): Promise<Access> {
   await lockCommunity(trx, communityId);
   return requireAdmin(trx, communityId, userId);
-}
-
-/** Holds off the closing of this account. It comes before a community's lock, as it does there. */
-export async function lockPerson(trx: Database, userId: string) {
-  const person = await trx
-    .updateTable("users")
-    .set({ deletedAt: null })
-    .where("id", "=", userId)
-    .where("deletedAt", "is", null)
-    .returning(["id", "email", "displayName"])
-    .executeTakeFirst();
-  if (!person) throw new Problem("unauthorized");
-  return person;
 }
 
 async function requireEntry(db: Database, membershipId: string) {

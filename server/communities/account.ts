@@ -1,7 +1,7 @@
 import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
-import { findMembership, lockCommunity, requireOtherAdmin } from "./access";
+import { findMembership, lockCommunitiesOf, requireOtherAdmin } from "./access";
 import { publishMemberships } from "./events";
 import { deleteMemberPictures } from "./pictures";
 
@@ -11,23 +11,15 @@ export async function closeAccount(
   userId: string,
   { bus, now }: Context,
 ): Promise<void> {
-  const joined = await trx
-    .selectFrom("memberships")
-    .select("communityId")
-    .where("userId", "=", userId)
-    // One order of locks, so that two accounts closing at once cannot block each other.
-    .orderBy("communityId")
-    .execute();
-  for (const { communityId } of joined) {
-    const community = await lockCommunity(trx, communityId);
-    const entry = await findMembership(trx, communityId, userId);
+  for (const community of await lockCommunitiesOf(trx, userId)) {
+    const entry = await findMembership(trx, community.id, userId);
     if (!entry) continue;
     await requireOtherAdmin(trx, community, entry);
     if (entry.memberNo)
       await revokeCards(trx, { membershipIds: [entry.id] }, now());
     await deleteMemberPictures(trx, [entry.id]);
     await trx.deleteFrom("memberships").where("id", "=", entry.id).execute();
-    publishMemberships(bus, communityId, [{ id: entry.id, userId: null }]);
+    publishMemberships(bus, community.id, [{ id: entry.id, userId: null }]);
   }
 }
 

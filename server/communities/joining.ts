@@ -6,10 +6,11 @@ import {
   type Application,
 } from "@/core/communities/requests";
 import { Problem } from "@/core/problems";
+import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { claimByEmail } from "../roster/claims";
-import { lockCommunity, lockPerson, requireVisible, todayIn } from "./access";
+import { lockCommunity, requireVisible, todayIn } from "./access";
 import { grantTerm } from "./actions";
 import { cleanDetails } from "./edits";
 import { insertEntry, updateEntry } from "./entries";
@@ -87,7 +88,7 @@ export async function join(
   application: Application,
 ): Promise<Membership> {
   const { community, entry } = await db.transaction().execute(async (trx) => {
-    const person = await lockPerson(trx, userId);
+    const person = await lockUser(trx, userId);
     const community = await lockCommunity(trx, communityId);
     const claimed = await claimByEmail(trx, community, userId, now());
     const { membership } = await requireVisible(trx, communityId, userId);
@@ -98,8 +99,9 @@ export async function join(
       return { community, entry };
     }
 
-    const status =
-      membership?.status ?? (await barredAs(trx, communityId, person.email));
+    const status = canApply(membership)
+      ? await barredAs(trx, communityId, person.email)
+      : membership?.status;
     if (status === "banned" || status === "suspended")
       throw new Problem(status);
     if (membership && !canApply(membership))

@@ -8,9 +8,10 @@ import {
   type Settings,
 } from "@/core/communities/community";
 import { Problem } from "@/core/problems";
+import { lockUser } from "../accounts/users";
 import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
-import { lockAsAdmin, lockPerson } from "./access";
+import { lockAsAdmin } from "./access";
 import { grantTerm } from "./actions";
 import { changedFields, insertEntry, updateEntry } from "./entries";
 import { writeHistory } from "./history";
@@ -21,10 +22,12 @@ import { newInviteCode, settingsColumns, toSettings } from "./rows";
 export async function foundCommunity(
   { db, now }: Context,
   userId: string,
-  { id = randomUUID(), memberNo, ...chosen }: NewCommunity,
+  { id: wanted = randomUUID(), memberNo, ...chosen }: NewCommunity,
 ): Promise<string> {
+  // A card carries the id as bytes, so a second spelling of it would issue another club's cards.
+  const id = wanted.toLowerCase();
   await db.transaction().execute(async (trx) => {
-    const founder = await lockPerson(trx, userId);
+    const founder = await lockUser(trx, userId);
     const founded = await trx
       .selectFrom("communities")
       .select("id")

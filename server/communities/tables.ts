@@ -1,14 +1,9 @@
-import {
-  sql,
-  type ColumnDefinitionBuilder,
-  type Generated,
-  type Migration,
-  type Selectable,
-} from "kysely";
+import { sql, type Generated, type Migration, type Selectable } from "kysely";
 import type { HistoryAction } from "@/core/communities/history";
 import type { Renewal } from "@/core/communities/machine";
 import type { Role, StoredStatus } from "@/core/communities/status";
 import type { TimeZone } from "@/core/dates";
+import { partOf, required } from "../database/columns";
 
 export interface CommunitiesTables {
   communities: {
@@ -91,9 +86,7 @@ export interface CommunitiesTables {
 export type CommunityRow = Selectable<CommunitiesTables["communities"]>;
 export type MembershipRow = Selectable<CommunitiesTables["memberships"]>;
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const ofCommunity = (column: ColumnDefinitionBuilder) =>
-  column.notNull().references("communities.id").onDelete("cascade");
+const ofCommunity = partOf("communities");
 
 export const communitiesMigration: Migration = {
   async up({ schema }) {

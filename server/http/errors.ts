@@ -4,9 +4,13 @@ import { Problem } from "@/core/problems";
 // SQLite's, Node's and PostgreSQL's ways to say it.
 const DISK_FULL = new Set(["SQLITE_FULL", "ENOSPC", "EDQUOT", "53100"]);
 
+// A row's parent was deleted between the request's check and its write.
+const PARENT_GONE = new Set(["SQLITE_CONSTRAINT_FOREIGNKEY", "23503"]);
+
 function toProblem(error: FastifyError): Problem {
   if (error instanceof Problem) return error;
   if (DISK_FULL.has(error.code)) return new Problem("serverDiskFull");
+  if (PARENT_GONE.has(error.code)) return new Problem("notFound");
   const status = error.statusCode ?? 500;
   if (status === 413) return new Problem("tooLarge");
   if (status === 429) return new Problem("rateLimited");

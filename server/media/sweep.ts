@@ -1,8 +1,7 @@
+import { DAY_MS } from "@/core/dates";
 import { UNUSED_MEDIA_DAYS } from "@/core/media/limits";
 import type { Context } from "../context";
 import { isHeld, purgeMedia } from "./trash";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Notes when a picture was first seen unused, and removes it if it stays so. */
 export async function sweepUnusedMedia({ db, now }: Context): Promise<void> {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { MEGABYTE } from "@/core/media/limits";
 import { mediaUrlOf } from "@/core/media/urls";
 import { Problem } from "@/core/problems";
+import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { claimMedia } from "./holders";
@@ -65,11 +66,7 @@ export async function savePicture(
 
   await db.transaction().execute(async (trx) => {
     // Locks the account, so that uploads at once cannot all count the same free room.
-    await trx
-      .updateTable("users")
-      .set((eb) => ({ createdAt: eb.ref("createdAt") }))
-      .where("id", "=", ownerId)
-      .execute();
+    await lockUser(trx, ownerId);
     await claimMedia(trx, [url], ownerId);
     if (!(await needsFile(trx, id, ownerId))) return;
     await requireRoom(trx, ownerId, bytes, config.storageLimitMb);

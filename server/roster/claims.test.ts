@@ -110,6 +110,23 @@ describe("by e-mail", () => {
       ).toBe("claimBarred");
     },
   );
+
+  test("a banned entry bars its address, also for one who applied before", async () => {
+    const club = await importedClub({ joinMode: "open" });
+    await seedMember(server, club.id, club.sukarni, { status: "withdrawn" });
+    await club.admin.call(membershipAction("ban"), {
+      params: { id: (await club.entry("007")).id },
+      body: {},
+    });
+    expect(
+      await refusal(
+        club.sukarni.call(joinCommunity, {
+          params: club.params,
+          body: { name: "Sukarni" },
+        }),
+      ),
+    ).toBe("banned");
+  });
 });
 
 describe("by code", () => {

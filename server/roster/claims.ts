@@ -6,7 +6,8 @@ import {
   holdingOf,
   type ClaimSnapshot,
 } from "@/core/roster/claim";
-import { findMembership, lockPerson } from "../communities/access";
+import { lockUser } from "../accounts/users";
+import { findMembership } from "../communities/access";
 import { updateEntry } from "../communities/entries";
 import { writeHistory } from "../communities/history";
 import type { MembershipRow } from "../communities/tables";
@@ -154,5 +155,5 @@ export async function claimByEmail(
     claimRefusal(await standingOf(trx, community.id, userId), "email")
   )
     return undefined;
-  return claimEntry(trx, entry, await lockPerson(trx, userId), null, now);
+  return claimEntry(trx, entry, await lockUser(trx, userId), null, now);
 }

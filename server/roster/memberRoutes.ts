@@ -9,7 +9,8 @@ import {
   previewClaimCode,
   redeemClaimCode,
 } from "@/core/roster/routes";
-import { lockCommunity, lockPerson, todayIn } from "../communities/access";
+import { lockUser } from "../accounts/users";
+import { lockCommunity, todayIn } from "../communities/access";
 import { publishMemberships } from "../communities/events";
 import { toMembership } from "../communities/rows";
 import type { MembershipRow } from "../communities/tables";
@@ -40,7 +41,7 @@ export function memberRoutes(app: FastifyInstance, context: Context): void {
     find: (trx: Database) => Promise<MembershipRow | undefined>,
   ) {
     const { community, row } = await db.transaction().execute(async (trx) => {
-      const person = await lockPerson(trx, userId);
+      const person = await lockUser(trx, userId);
       const community = await lockCommunity(trx, communityId);
       const entry = await find(trx);
       if (!entry) throw new Problem(codeHash ? "claimCodeWrong" : "notFound");

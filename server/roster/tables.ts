@@ -1,4 +1,5 @@
-import type { ColumnDefinitionBuilder, Migration } from "kysely";
+import type { Migration } from "kysely";
+import { partOf, required } from "../database/columns";
 
 export interface RosterTables {
   /** At most one for an unclaimed entry. */
@@ -23,9 +24,7 @@ export interface RosterTables {
   claimRefusals: { userId: string; membershipId: string };
 }
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const ofMembership = (column: ColumnDefinitionBuilder) =>
-  column.notNull().references("memberships.id").onDelete("cascade");
+const ofMembership = partOf("memberships");
 
 export const rosterMigration: Migration = {
   async up({ schema }) {

@@ -4,11 +4,8 @@ import type { RecordOf } from "@/core/records";
 import type { RouteValues } from "@/core/route";
 import { publicRoute } from "@/core/stories/publicRoute";
 import { STORIES_A_DAY, type createStory } from "@/core/stories/routes";
-import {
-  lockCommunity,
-  lockPerson,
-  requireMember,
-} from "../communities/access";
+import { lockUser } from "../accounts/users";
+import { lockCommunity, requireMember } from "../communities/access";
 import type { Database } from "../database/types";
 import { copyMedia, setHeldMedia } from "../media/holders";
 
@@ -54,7 +51,7 @@ export async function publishStory(
   now: number,
 ): Promise<boolean> {
   const { id, tripId, caption, communityId } = draft;
-  await lockPerson(trx, authorId);
+  await lockUser(trx, authorId);
   const earlier = await trx
     .selectFrom("stories")
     .select("authorId")

@@ -6,6 +6,8 @@ import { metresBetween } from "@/core/trips/geometry";
 import { windingRide } from "@/core/trips/testing/rides";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
+import { postgresUrl } from "../testing/database";
+import { crossTransaction } from "../testing/locks";
 import { createTestServer } from "../testing/server";
 import { listReports, takeDownStory } from "./moderation";
 import { shareStory, syncTrip } from "./testing/share";
@@ -165,4 +167,22 @@ test("a deleted account's Stories go at once", async () => {
   await shareStory(author);
   await author.call(deleteMe);
   expect(await feed(reader)).toEqual([]);
+});
+
+test.skipIf(!postgresUrl)(
+  "a like that crosses the Story's deletion finds nothing",
+  async () => {
+    const params = { id: (await shareStory(author)).id };
+    const status = await crossTransaction(
+      db,
+      (trx) => trx.deleteFrom("stories").execute(),
+      () => reader.send(routes.setLike, { params, body: { liked: true } }),
+    );
+    expect(status).toBe(404);
+  },
+);
+
+test("the feed, which no schema trims, gives a Story as its own route does", async () => {
+  const story = await shareStory(author, { caption: '"Puncak"\n\\ 🏍' });
+  expect((await author.call(routes.listStories)).items).toEqual([story]);
 });

@@ -1,4 +1,5 @@
 import type { ColumnDefinitionBuilder, Migration } from "kysely";
+import { partOf, required } from "../database/columns";
 
 export interface StoriesTables {
   stories: {
@@ -25,11 +26,9 @@ export interface StoriesTables {
   hiddenAuthors: { userId: string; authorId: string };
 }
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const person = (column: ColumnDefinitionBuilder) =>
   column.notNull().references("users.id");
-const story = (column: ColumnDefinitionBuilder) =>
-  column.notNull().references("stories.id").onDelete("cascade");
+const story = partOf("stories");
 
 export const storiesMigration: Migration = {
   async up({ schema }) {
