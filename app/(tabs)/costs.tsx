@@ -2,12 +2,7 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  budgetMonth,
-  lastMonths,
-  stepRange,
-  type MonthRange,
-} from "@/core/costs/months";
+import { lastMonths, stepRange, type MonthRange } from "@/core/costs/months";
 import { monthOf } from "@/core/dates";
 import { ExpenseRow } from "@/src/components/costs/ExpenseRow";
 import { Figures } from "@/src/components/costs/Figures";
@@ -40,7 +35,7 @@ export default function Costs() {
   const { data, error, refetch } = useCostsOverview(
     vehicleId,
     range,
-    budgetMonth(range, thisMonth),
+    thisMonth,
   );
   // The list is below the figures, so it follows them and does not hold them up.
   const listed = data ?? { vehicleId, range };

@@ -1,3 +1,4 @@
+import { monthOf } from "@/core/dates";
 import { componentKey } from "@/core/garage/components";
 import type { Entity, RecordOf } from "@/core/records";
 import {
@@ -109,11 +110,15 @@ export async function show(tx: Database, versions: Version[]): Promise<void> {
     ...following(services, readingOfService),
     ...following(trips, readingOfTrip),
   ]);
-  await putRows(tx, schema.expenses, [
-    ...all("expense"),
-    ...following(services, expenseOfService).map((expense) => ({
-      ...expense,
-      serviceId: expense.id,
-    })),
-  ]);
+  await putRows(
+    tx,
+    schema.expenses,
+    [
+      ...all("expense"),
+      ...following(services, expenseOfService).map((expense) => ({
+        ...expense,
+        serviceId: expense.id,
+      })),
+    ].map((expense) => ({ ...expense, month: monthOf(expense.date) })),
+  );
 }

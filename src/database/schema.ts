@@ -134,6 +134,7 @@ export const expenses = sqliteTable(
   {
     ...ofVehicle(),
     date: text().notNull(),
+    month: text().notNull(),
     category: text().$type<RecordOf<"expense">["category"]>().notNull(),
     amountIdr: integer().notNull(),
     odometer: integer(),
@@ -141,16 +142,18 @@ export const expenses = sqliteTable(
     receiptUrl: text(),
     serviceId: text(),
   },
-  // Both carry category and amount, so that sums never touch the table.
-  ({ vehicleId, date, updatedAt, category, amountIdr }) => [
+  // Sums come from the first two, and never touch the table.
+  ({ vehicleId, date, updatedAt, month, category, amountIdr }) => [
+    index("expensesByMonth").on(month, category, amountIdr),
     index("expensesByVehicle").on(
       vehicleId,
       date,
       updatedAt,
+      month,
       category,
       amountIdr,
     ),
-    index("expensesByDate").on(date, updatedAt, category, amountIdr),
+    index("expensesByDate").on(date, updatedAt),
   ],
 );
 

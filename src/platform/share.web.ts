@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import {
   safeFileName,
   type ShareOutcome,
@@ -16,7 +15,7 @@ export async function shareText(text: string): Promise<ShareOutcome> {
       return "cancelled";
     }
     // Most desktop browsers have no share sheet.
-    await setStringAsync(text);
+    await (await import("expo-clipboard")).setStringAsync(text);
     return "copied";
   }
 }

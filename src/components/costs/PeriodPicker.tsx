@@ -9,7 +9,7 @@ import {
   rangeBetween,
   type MonthRange,
 } from "@/core/costs/months";
-import { useExpenseExtent } from "@/src/hooks/costs/useCosts";
+import { readAhead, useExpenseExtent } from "@/src/hooks/costs/useCosts";
 import { cn } from "@/src/lib/cn";
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Choice";
@@ -135,7 +135,9 @@ export const PeriodPicker = memo(function PeriodPicker(props: PeriodProps) {
       >
         <Periods
           {...props}
-          onChange={(range) => {
+          onChange={async (range) => {
+            // Read first, so that the sheet gives way to the new figures in one frame.
+            await readAhead(props.vehicleId, range, props.thisMonth);
             setOpen(false);
             props.onChange(range);
           }}

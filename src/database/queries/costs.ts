@@ -23,34 +23,42 @@ const matching = ({ vehicleId, range }: CostsFilter) =>
 
 const totalIdr = sql<number>`sum(${expenses.amountIdr})`;
 
-const sumsBy = (
+type Sum = [
   kind: "category" | "month",
-  key: SQL<string>,
-  filter: CostsFilter,
-) =>
-  database()
-    .select({
-      kind: sql<string>`${kind}`,
-      key,
-      totalIdr,
-      count: sql<number>`count(*)`,
-    })
-    .from(expenses)
-    .where(matching(filter))
-    .groupBy(key);
+  key: string,
+  totalIdr: number,
+  count: number,
+];
+
+/** One statement, so that a sync cannot come between the two charts. `charted` takes in `range`. */
+async function readSums(
+  vehicleId: string | null,
+  range: MonthRange,
+  charted: MonthRange,
+) {
+  // Each condition suits its index. That of all vehicles is in the order of the groups.
+  const wanted = vehicleId
+    ? matching({ vehicleId, range: charted })
+    : between(expenses.month, charted.from, charted.to);
+  const rows = await database().values<Sum>(sql`
+    with sums as materialized (
+      select month, category, ${totalIdr} as total, count(*) as count
+      from ${expenses} where ${wanted} group by month, category)
+    select 'category', category, sum(total), sum(count) from sums
+    where month >= ${range.from} group by category
+    union all
+    select 'month', month, sum(total), sum(count) from sums group by month`);
+  return rows.map(([kind, key, totalIdr, count]) => ({
+    kind,
+    key,
+    totalIdr,
+    count,
+  }));
+}
 
 export async function readSummary(vehicleId: string | null, range: MonthRange) {
   const charted = chartRange(range);
-  // One statement, so that a sync cannot come between the two charts.
-  const sums = await sumsBy("category", sql<string>`${expenses.category}`, {
-    vehicleId,
-    range,
-  }).unionAll(
-    sumsBy("month", sql<string>`substr(${expenses.date}, 1, 7)`, {
-      vehicleId,
-      range: charted,
-    }),
-  );
+  const sums = await readSums(vehicleId, range, charted);
   const byCategory = sums
     .filter(({ kind }) => kind === "category")
     .map((row) => ({ ...row, category: row.key as Expense["category"] }))
@@ -75,13 +83,13 @@ export type CostsSummary = Awaited<ReturnType<typeof readSummary>>;
 export async function readExtent(
   vehicleId: string | null,
 ): Promise<MonthRange | null> {
-  const [row] = await database()
-    .select({ first: min(expenses.date), last: max(expenses.date) })
-    .from(expenses)
-    .where(matching({ vehicleId }));
-  return row?.first && row.last
-    ? { from: monthOf(row.first), to: monthOf(row.last) }
-    : null;
+  // Asked apart, each is one step along an index; together they would scan it.
+  const end = (date: SQL) =>
+    database().select({ date }).from(expenses).where(matching({ vehicleId }));
+  const [[first, last] = []] = await database().values<(string | null)[]>(
+    sql`select ${end(min(expenses.date))}, ${end(max(expenses.date))}`,
+  );
+  return first && last ? { from: monthOf(first), to: monthOf(last) } : null;
 }
 
 type Position = Pick<typeof expenses.$inferSelect, "date" | "updatedAt" | "id">;

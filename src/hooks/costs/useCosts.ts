@@ -1,4 +1,5 @@
-import type { MonthRange } from "@/core/costs/months";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { budgetMonth, type MonthRange } from "@/core/costs/months";
 import {
   listBudgets,
   listExpenses,
@@ -8,30 +9,43 @@ import {
   readSummary,
   type ListedExpense,
 } from "@/src/database/queries/costs";
+import { localQuery, queryClient } from "@/src/services/queryClient";
 import { useLocalPages, useLocalQuery } from "../useLocalQuery";
+import { useWatched } from "../useWatched";
 
 const SPENDING = ["expense", "service", "vehicle"] as const;
-const STEADY = { keepPrevious: true };
 const RECENT = 5;
 
 /** One read for all above the list, so that a change of range draws it once. */
-export const useCostsOverview = (
+function overviewQuery(
   vehicleId: string | null,
   range: MonthRange,
-  month: string,
-) =>
-  useLocalQuery(
-    ["costs", vehicleId, range, month],
-    [...SPENDING, "budget"],
-    async () => {
+  thisMonth: string,
+) {
+  const month = budgetMonth(range, thisMonth);
+  return {
+    ...localQuery(["costs", vehicleId, range, month], [...SPENDING, "budget"]),
+    async queryFn() {
       const [summary, budgets] = await Promise.all([
         readSummary(vehicleId, range),
         listBudgets(vehicleId, month),
       ]);
       return { ...summary, vehicleId, month, budgets };
     },
-    STEADY,
-  );
+  };
+}
+
+type View = Parameters<typeof overviewQuery>;
+
+export const readAhead = (...view: View): Promise<void> =>
+  queryClient.prefetchQuery(overviewQuery(...view));
+
+export const useCostsOverview = (...view: View) =>
+  useQuery({
+    ...overviewQuery(...view),
+    placeholderData: keepPreviousData,
+    subscribed: useWatched(),
+  });
 
 export type CostsOverview = NonNullable<
   ReturnType<typeof useCostsOverview>["data"]
@@ -42,7 +56,7 @@ export const useExpenses = (vehicleId: string | null, range: MonthRange) =>
     ["expenses", vehicleId, range],
     SPENDING,
     (after, limit) => listExpenses({ vehicleId, range }, after, limit),
-    STEADY,
+    { keepPrevious: true },
   );
 
 export const useRecentExpenses = (vehicleId: string) =>

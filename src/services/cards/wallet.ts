@@ -7,6 +7,7 @@ import { api } from "../api/client";
 import { noteServerTime } from "../clock";
 import { forgetMedia, keepOffline } from "../media/files";
 import { queryClient } from "../queryClient";
+import { whenQuiet } from "../quiet";
 import { deviceKey, forgetDeviceKey, makeCode } from "./deviceKey";
 import { forgetTrust, syncTrust } from "./trust";
 
@@ -32,6 +33,8 @@ async function keepWallet(userId: string | null, wallet: Wallet) {
 }
 
 async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
+  // A card on screen gets its code first.
+  await whenQuiet();
   const userId = useSession.getState().user?.id ?? null;
   const kept = useKeptWallet.getState();
   if (kept.wallet && kept.userId !== userId) await clearCards();

@@ -18,6 +18,7 @@ CREATE TABLE `expenses` (
 	`updatedAt` integer NOT NULL,
 	`vehicleId` text NOT NULL,
 	`date` text NOT NULL,
+	`month` text NOT NULL,
 	`category` text NOT NULL,
 	`amountIdr` integer NOT NULL,
 	`odometer` integer,
@@ -26,8 +27,9 @@ CREATE TABLE `expenses` (
 	`serviceId` text
 );
 --> statement-breakpoint
-CREATE INDEX `expensesByVehicle` ON `expenses` (`vehicleId`,`date`,`updatedAt`,`category`,`amountIdr`);--> statement-breakpoint
-CREATE INDEX `expensesByDate` ON `expenses` (`date`,`updatedAt`,`category`,`amountIdr`);--> statement-breakpoint
+CREATE INDEX `expensesByMonth` ON `expenses` (`month`,`category`,`amountIdr`);--> statement-breakpoint
+CREATE INDEX `expensesByVehicle` ON `expenses` (`vehicleId`,`date`,`updatedAt`,`month`,`category`,`amountIdr`);--> statement-breakpoint
+CREATE INDEX `expensesByDate` ON `expenses` (`date`,`updatedAt`);--> statement-breakpoint
 CREATE TABLE `mediaUploads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`queuedAt` integer NOT NULL,
