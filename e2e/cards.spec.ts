@@ -197,8 +197,8 @@ test("a card that was never opened shows weeks later, offline, with its photo an
 
   await test.step("with no session it learns of a reissue, and leads through Sign-in to the new card", async () => {
     await admin.call(reissueCard, { params: { id } });
-    await page.clock.setSystemTime(Date.now());
     await holder.goOnline();
+    await page.clock.setSystemTime(Date.now());
     await button(page, "Sign in again").click();
     await signIn(page, server, holder.email);
     await expect(qrOn(page)).toBeVisible();
