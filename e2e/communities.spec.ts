@@ -93,6 +93,8 @@ test("three people go from an invite link to approval, renewal and removal", asy
   await expectAccessible(admin);
   await button(admin, "Reject Citra").click();
   await field(admin, "Reason (optional)").fill("Come to a meet first");
+  await dialogButton(admin, "Close").click();
+  await dialogButton(admin, "Keep editing").click();
   await dialogButton(admin, "Reject").click();
   await expect(text(citra, "Reason: Come to a meet first")).toBeVisible();
   await button(citra, "Apply again").click();

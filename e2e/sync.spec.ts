@@ -119,7 +119,7 @@ test("a second tab takes the database over, and the first can take it back", asy
   await second.goto("/");
   await expect(card(second)).toBeVisible();
   await expect(text(page, "Garasi is open in another tab.")).toBeVisible();
-  await button(page, "Retry").click();
+  await button(page, "Use it here").click();
   await expect(card(page)).toBeVisible();
   await expect(text(second, "Garasi is open in another tab.")).toBeVisible();
 });

@@ -41,9 +41,6 @@ jest.mock("@/src/services/realtime/socket", () => ({
   createSocket: () => ({ resume() {}, pause() {} }),
 }));
 
-// With a cold cache, the first test also compiles the whole app.
-jest.setTimeout(240_000);
-
 const vehicle = aVehicle({ color: "", vin: "", taxDueDate: "2026-03-01" });
 const service = aService(vehicle.id, { workshop: "", notes: "" });
 const expense = anExpense(vehicle.id, { note: "", odometer: 0 });

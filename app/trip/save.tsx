@@ -2,14 +2,13 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { elapsedMs } from "@/core/trips/tracker";
 import { Found } from "@/src/components/garage/Found";
-import { dotted } from "@/src/components/garage/words";
 import { TripForm } from "@/src/components/trips/TripForm";
 import { useFinishedRecording } from "@/src/hooks/trips/useFinishedRecording";
 import {
   formatDuration,
   useTripFigures,
 } from "@/src/hooks/trips/useTripFigures";
-import { formatDate } from "@/src/lib/format";
+import { dotted, formatDate } from "@/src/lib/format";
 import { discardTrip, saveTrip } from "@/src/services/tracking";
 
 export default function SaveTripScreen() {

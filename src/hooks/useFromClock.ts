@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from "react";
+import { MINUTE_MS } from "@/core/dates";
 import { serverNow } from "@/src/services/clock";
 
 function everySecond(listener: () => void): () => void {
@@ -20,3 +21,7 @@ function everySecond(listener: () => void): () => void {
 /** Something that follows from the corrected clock. Renders again only when it changes. */
 export const useFromClock = <Value>(derive: (now: number) => Value): Value =>
   useSyncExternalStore(everySecond, () => derive(serverNow()));
+
+/** The time to the minute, for sorting many things into past and future. */
+export const useMinute = (): number =>
+  useFromClock((now) => now - (now % MINUTE_MS));

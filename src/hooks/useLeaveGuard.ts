@@ -1,13 +1,21 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "@/src/i18n";
 import { goBack } from "@/src/lib/navigation";
 import { confirm } from "@/store/feedback";
 
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: t("common.leaveTitle"),
+    message: t("common.leaveMessage"),
+    confirmLabel: t("common.discard"),
+    cancelLabel: t("common.keepEditing"),
+    destructive: true,
+  });
+
 /** Asks before typed text is lost. Returns the way out for after a save or a delete. */
 export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const finished = useRef(false);
   const gone = useRef(false);
@@ -16,15 +24,7 @@ export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
     return () => void (gone.current = true);
   }, []);
   usePreventRemove(dirty, async ({ data }) => {
-    const mayLeave =
-      finished.current ||
-      (await confirm({
-        title: t("common.leaveTitle"),
-        message: t("common.leaveMessage"),
-        confirmLabel: t("common.discard"),
-        cancelLabel: t("common.keepEditing"),
-        destructive: true,
-      }));
+    const mayLeave = finished.current || (await confirmDiscard());
     if (mayLeave) navigation.dispatch(data.action);
   });
   return (navigate) => {

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { PropsWithChildren } from "react";
+import { useRef, type PropsWithChildren } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -8,13 +8,15 @@ import { useColors } from "@/src/theme/useColors";
 
 export type SheetPanelProps = PropsWithChildren<{
   tall?: boolean;
-  onClose: () => void;
+  /** May ask first, and leave the sheet open. */
+  onClose: () => unknown;
 }>;
 
 const FILL = { flex: 1 };
 const TALL = ["92%"];
 
 export function SheetPanel({ tall, onClose, children }: SheetPanelProps) {
+  const sheet = useRef<BottomSheet>(null);
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -28,6 +30,7 @@ export function SheetPanel({ tall, onClose, children }: SheetPanelProps) {
           onPress={onClose}
         />
         <BottomSheet
+          ref={sheet}
           accessible={false}
           snapPoints={tall ? TALL : undefined}
           enableDynamicSizing={!tall}
@@ -35,7 +38,10 @@ export function SheetPanel({ tall, onClose, children }: SheetPanelProps) {
           // A tall sheet holds a list that scrolls by itself, so only its grabber drags.
           enableContentPanningGesture={!tall}
           topInset={top}
-          onClose={onClose}
+          onClose={async () => {
+            await onClose();
+            sheet.current?.expand();
+          }}
           backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
           handleIndicatorStyle={{ backgroundColor: colors.line, width: 40 }}
         >

@@ -1,5 +1,9 @@
-import { FlatList } from "react-native";
+import { FlatList, InteractionManager } from "react-native";
 import type { VirtualListProps } from "./VirtualList";
+
+// Without a deadline, FlatList adds rows only when the browser is idle, which a slow device
+// that is being scrolled never is.
+InteractionManager.setDeadline(8);
 
 /**
  * A browser reports a row's size after a delay, and FlashList throws if the row has gone by then.

@@ -13,12 +13,12 @@ import {
 } from "@/src/components/garage/detail/Sections";
 import { WithVehicle } from "@/src/components/garage/Found";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
-import { dotted } from "@/src/components/garage/words";
 import { PhotoCarousel } from "@/src/components/media/PhotoCarousel";
 import { RecentTrips } from "@/src/components/trips/RecentTrips";
 import { IconButton } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
+import { dotted } from "@/src/lib/format";
 
 function VehicleDetail({ vehicle }: { vehicle: GarageVehicle }) {
   const { t } = useTranslation();

@@ -8,13 +8,13 @@ import { WithVehicle } from "@/src/components/garage/Found";
 import { ReminderCard } from "@/src/components/garage/maintenance/ReminderCard";
 import { Suggestions } from "@/src/components/garage/maintenance/Suggestions";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
-import { dotted } from "@/src/components/garage/words";
 import { Button } from "@/src/components/ui/Button";
 import { Row } from "@/src/components/ui/Row";
 import { Screen } from "@/src/components/ui/Screen";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useToday } from "@/src/hooks/useToday";
+import { dotted } from "@/src/lib/format";
 
 function MaintenanceSummary({ vehicle }: { vehicle: GarageVehicle }) {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import { vehicleName } from "@/core/garage/vehicle";
 import { NewReading } from "@/src/components/garage/forms/ReadingForms";
 import { WithVehicle } from "@/src/components/garage/Found";
 import { ReminderProgress } from "@/src/components/garage/ReminderProgress";
-import { dotted } from "@/src/components/garage/words";
 import { Card } from "@/src/components/ui/Card";
 import { List } from "@/src/components/ui/List";
 import { Row } from "@/src/components/ui/Row";
@@ -17,7 +16,7 @@ import { EmptyState } from "@/src/components/ui/States";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useReadings, type ReadingRow } from "@/src/hooks/garage/useHistory";
 import { useDistance } from "@/src/hooks/garage/useSettings";
-import { formatDate } from "@/src/lib/format";
+import { dotted, formatDate } from "@/src/lib/format";
 
 const ICONS = { manual: Gauge, service: Wrench, trip: Route };
 

@@ -16,7 +16,7 @@ import { Text } from "@/src/components/ui/Text";
 import { useBoard } from "@/src/hooks/announcements/useBoard";
 import { usePullInboxOnFocus } from "@/src/hooks/announcements/useInbox";
 import { useReadOnSight } from "@/src/hooks/announcements/useReadOnSight";
-import { serverNow } from "@/src/services/clock";
+import { useMinute } from "@/src/hooks/useFromClock";
 import { LatestHeading, UpcomingHeading } from "./FeedHeadings";
 import { PostCard } from "./PostCard";
 
@@ -26,10 +26,15 @@ type Row =
   | { type: "more"; post?: never; count: number }
   | { type: "latest" | "empty" | "cutOff"; post?: never };
 
-function rowsOf(pages: BoardPage[], unfolded: boolean, cutOff: boolean): Row[] {
+function rowsOf(
+  pages: BoardPage[],
+  unfolded: boolean,
+  cutOff: boolean,
+  now: number,
+): Row[] {
   const { pinned, upcoming, anyUpcoming, foldedUpcoming, feed } = sectionsOf(
     pages,
-    serverNow(),
+    now,
     unfolded,
   );
   const compact = (post: Announcement): Row => ({ type: "compact", post });
@@ -76,9 +81,10 @@ export function CommunityFeed({
   const [unfolded, setUnfolded] = useState(false);
   const [newIds, clearNew] = useNewThisVisit(board.data);
   const failed = board.error !== null;
+  const now = useMinute();
   const rows = useMemo(
-    () => board.data && rowsOf(board.data, unfolded, failed),
-    [board.data, unfolded, failed],
+    () => board.data && rowsOf(board.data, unfolded, failed, now),
+    [board.data, unfolded, failed, now],
   );
 
   function renderRow(row: Row) {

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { hasExpired } from "@/core/cards/validity";
-import { MINUTE_MS } from "@/core/dates";
 import { useWallet } from "@/src/hooks/cards/useWallet";
-import { useFromClock } from "@/src/hooks/useFromClock";
+import { useMinute } from "@/src/hooks/useFromClock";
 import { Avatar } from "../media/Avatar";
 import { Row } from "../ui/Row";
 import { Section } from "../ui/Section";
@@ -11,7 +10,7 @@ import { Section } from "../ui/Section";
 /** The way to the cards on this device while the session has lapsed. */
 export function CachedCards() {
   const { t } = useTranslation();
-  const minute = useFromClock((now) => now - (now % MINUTE_MS));
+  const minute = useMinute();
   const cards = useWallet()?.cards.filter((card) => !hasExpired(card, minute));
   if (!cards?.length) return null;
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { componentLabel } from "@/core/garage/components";
 import type { ListedExpense } from "@/src/database/queries/costs";
 import { currentLanguage } from "@/src/i18n";
-import { formatDate, formatIdr } from "@/src/lib/format";
+import { dotted, formatDate, formatIdr } from "@/src/lib/format";
 import { CATEGORY_ICONS } from "@/src/registry/expenseCategories";
 import { Row } from "../ui/Row";
 
@@ -25,7 +25,7 @@ export const ExpenseRow = memo(function ExpenseRow({
     <Row
       icon={CATEGORY_ICONS[category]}
       title={t(`costs.categories.${category}`)}
-      meta={[formatDate(date), plate, about].filter(Boolean).join(" · ")}
+      meta={dotted(formatDate(date), plate, about)}
       trailing={formatIdr(amountIdr)}
       onPress={() =>
         router.push(serviceId ? `/service/${serviceId}` : `/expense/${id}`)

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { Row } from "@/src/components/ui/Row";
 import type { ServiceRow as Service } from "@/src/hooks/garage/useHistory";
 import type { Distance } from "@/src/hooks/garage/useSettings";
-import { formatDate, formatIdr } from "@/src/lib/format";
-import { dotted, nameOf } from "./words";
+import { dotted, formatDate, formatIdr } from "@/src/lib/format";
+import { nameOf } from "./words";
 
 export const ServiceRow = ({
   service,

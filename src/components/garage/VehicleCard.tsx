@@ -13,10 +13,11 @@ import { IconTile } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import type { Distance } from "@/src/hooks/garage/useSettings";
+import { dotted } from "@/src/lib/format";
 import { VEHICLE_ICONS } from "./icons";
 import { Plate } from "./Plate";
 import { ReminderProgress } from "./ReminderProgress";
-import { DOCUMENT_TONES, documentWords, dotted, STATUS_TONES } from "./words";
+import { DOCUMENT_TONES, documentWords, STATUS_TONES } from "./words";
 
 interface VehicleCardProps {
   vehicle: GarageVehicle;

@@ -4,7 +4,7 @@ import type { Reminder, Rule, Status } from "@/core/garage/reminders";
 import type { Tone } from "@/src/components/ui/Icon";
 import type { Distance } from "@/src/hooks/garage/useSettings";
 import { currentLanguage, t } from "@/src/i18n";
-import { formatNumber } from "@/src/lib/format";
+import { dotted, formatNumber } from "@/src/lib/format";
 
 export const STATUS_TONES = {
   ok: "success",
@@ -21,9 +21,6 @@ export const DOCUMENT_TONES: Record<DocumentLevel, Tone> = {
 };
 
 type Part = string | false | null | undefined;
-
-export const dotted = (...parts: Part[]): string =>
-  parts.filter(Boolean).join(" · ");
 
 /** Two limits, of which the first to come counts. */
 export const either = (...parts: Part[]): string =>

@@ -5,8 +5,7 @@ import {
   formatDuration,
   useTripFigures,
 } from "@/src/hooks/trips/useTripFigures";
-import { formatDate } from "@/src/lib/format";
-import { dotted } from "../garage/words";
+import { dotted, formatDate } from "@/src/lib/format";
 import { Row } from "../ui/Row";
 
 export function TripRow({ trip }: { trip: Trip }) {

@@ -1,4 +1,10 @@
-import { memo, useState, type ReactElement, type ReactNode } from "react";
+import {
+  memo,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { View } from "react-native";
 import { VirtualList, type VirtualListProps } from "@/src/platform/VirtualList";
 import {
@@ -47,6 +53,21 @@ function Drawn<Item>({
 // The lists redraw every row whenever their header or their data changes.
 const Cell = memo(Drawn) as typeof Drawn;
 
+/** A list tells of its end once, maybe during a refresh, so the wish for more is kept until rows come. */
+function useNextPage(query: PagedQuery, length: number | undefined) {
+  const [endedAt, setEndedAt] = useState(-1);
+  const due =
+    endedAt === length &&
+    query.hasNextPage &&
+    !query.isFetching &&
+    !query.error;
+  const { fetchNextPage } = query;
+  useEffect(() => {
+    if (due) fetchNextPage?.();
+  }, [due, fetchNextPage]);
+  return () => setEndedAt(length ?? -1);
+}
+
 /** A virtualised list that fills a `Screen` with `layout="fill"`, or a tall `Sheet`. */
 export function List<Item>({
   query,
@@ -60,6 +81,7 @@ export function List<Item>({
 }: ListProps<Item>) {
   // Its own state, so that fetches in the background show no spinner.
   const [pulled, setPulled] = useState(false);
+  const onEndReached = useNextPage(query, items?.length);
   async function pull() {
     setPulled(true);
     await query.refetch();
@@ -79,11 +101,7 @@ export function List<Item>({
       }
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
-      onEndReached={() =>
-        query.hasNextPage &&
-        !query.isFetchingNextPage &&
-        query.fetchNextPage?.()
-      }
+      onEndReached={onEndReached}
       onRefresh={refreshable ? pull : undefined}
       refreshing={pulled}
       onEndReachedThreshold={1.5}

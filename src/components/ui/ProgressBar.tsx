@@ -5,7 +5,7 @@ import type { Tone } from "./Icon";
 const FILL = {
   neutral: "bg-muted",
   success: "bg-accent",
-  warning: "bg-warning",
+  warning: "bg-warningFill",
   danger: "bg-danger",
 };
 

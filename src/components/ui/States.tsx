@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import AppWindow from "lucide-react-native/icons/app-window";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
@@ -63,6 +64,14 @@ export function ErrorState({
 }) {
   const { t } = useTranslation();
   const action = { label: t("common.retry"), onPress: onRetry };
+  if (isProblem(error, "openElsewhere"))
+    return (
+      <EmptyState
+        icon={AppWindow}
+        title={formatError(error)}
+        action={{ ...action, label: t("common.useHere") }}
+      />
+    );
   return isProblem(error, "unreachable") ? (
     <EmptyState
       icon={WifiOff}

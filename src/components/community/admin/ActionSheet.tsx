@@ -12,6 +12,7 @@ import type { ActionOptions } from "@/core/communities/requests";
 import { grantedUntil } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
+import { confirmDiscard } from "@/src/hooks/useLeaveGuard";
 import { besideField } from "@/src/hooks/useSendForm";
 import { useZodForm } from "@/src/hooks/useZodForm";
 import { formatDate } from "@/src/lib/format";
@@ -117,7 +118,10 @@ export function ActionSheet({
   return (
     <Sheet
       open
-      onClose={onClose}
+      onClose={async () => {
+        const typed = form.getValues("reason") || form.getValues("memberNo");
+        if (!typed || (await confirmDiscard())) onClose();
+      }}
       title={
         member
           ? t("communities.act.on", { action: label, name: member.name })

@@ -10,9 +10,8 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
-import { formatDate } from "@/src/lib/format";
+import { dotted, formatDate } from "@/src/lib/format";
 import { Plate } from "../Plate";
-import { dotted } from "../words";
 
 /** The odometer, and the four things that one comes to log. */
 export function Overview({ vehicle }: { vehicle: GarageVehicle }) {

@@ -8,10 +8,9 @@ import { Card, Fact } from "@/src/components/ui/Card";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
 import type { Distance } from "@/src/hooks/garage/useSettings";
-import { formatDate } from "@/src/lib/format";
+import { dotted, formatDate } from "@/src/lib/format";
 import { StatusBadge } from "../StatusBadge";
 import {
-  dotted,
   either,
   intervalWords,
   leftWords,

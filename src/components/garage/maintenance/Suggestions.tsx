@@ -15,7 +15,8 @@ import { useAction } from "@/src/hooks/useAction";
 import { useToday } from "@/src/hooks/useToday";
 import { currentLanguage } from "@/src/i18n";
 import { showToast } from "@/store/feedback";
-import { dotted, intervalWords } from "../words";
+import { dotted } from "@/src/lib/format";
+import { intervalWords } from "../words";
 
 /** The typical reminders that the vehicle lacks, each one tap away. */
 export function Suggestions({ vehicle }: { vehicle: GarageVehicle }) {
