@@ -4,6 +4,7 @@ import { refreshSession, verifyCode } from "@/core/accounts/routes";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { createTestServer } from "../testing/server";
 import { createCodes } from "./codes";
+import { createAccountIds } from "./ids";
 import { prepareRestoredAccounts } from "./restore";
 
 const server = await createTestServer();
@@ -27,14 +28,16 @@ test("a device whose token is newer than the backup stays signed in, and reuse i
   await expect(refresh(ana)).rejects.toMatchObject({ code: "deviceSignedOut" });
 });
 
-test("only an account that the backup lacked gets its id back", async () => {
+test("only an account that the backup lacked gets its id back, and only its own", async () => {
   const kept = await server.signIn();
   const backedUpAt = now();
   server.setTime(backedUpAt + DAY_MS);
   await prepareRestoredAccounts(db, now());
   const codes = await createCodes(server.context);
-  async function getsBack(createdAt: number, id: string = randomUUID()) {
+  const ids = await createAccountIds(db);
+  async function getsBack(createdAt: number, wanted?: string) {
     const email = `${randomUUID()}@example.com`;
+    const id = wanted ?? ids.make(email);
     const code = await codes.issue({ email, network: "" });
     const formerAccount = { id, createdAt: new Date(createdAt).toISOString() };
     const { user } = await server.anonymous.call(verifyCode, {
@@ -45,6 +48,9 @@ test("only an account that the backup lacked gets its id back", async () => {
 
   expect(await getsBack(backedUpAt + HOUR_MS)).toBe(true);
   expect(await getsBack(backedUpAt + HOUR_MS, kept.user.id)).toBe(false);
+  expect(
+    await getsBack(backedUpAt + HOUR_MS, ids.make("other@example.com")),
+  ).toBe(false);
   expect(await getsBack(backedUpAt - HOUR_MS)).toBe(false);
   expect(await getsBack(now() + HOUR_MS)).toBe(false);
 });

@@ -8,6 +8,7 @@ import {
 import type { Context } from "../context";
 import { serve } from "../http/serve";
 import { createCodes } from "./codes";
+import { createAccountIds } from "./ids";
 import { createCodeSender } from "./mail";
 import { networkOf } from "./network";
 import { passkeyOrigin } from "./passkeys/attempts";
@@ -21,6 +22,7 @@ export async function signInRoutes(
 ): Promise<void> {
   const { config } = context;
   const codes = await createCodes(context);
+  const ids = await createAccountIds(context.db);
   const sendCode = await createCodeSender(config, app.log);
 
   serve(app, getServerInfo, async () => ({
@@ -40,7 +42,9 @@ export async function signInRoutes(
       { email: body.email, network: networkOf(request) },
       body.code,
     );
-    const id = await lostAccountId(context.db, body.formerAccount);
+    const lost = await lostAccountId(context.db, body.formerAccount);
+    const id =
+      lost && ids.wasMadeFor(body.email, lost) ? lost : ids.make(body.email);
     const user = await findOrCreateUser(context, body.email, "", id);
     return startSession(context, user, body.deviceName);
   });
