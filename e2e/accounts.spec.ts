@@ -202,7 +202,7 @@ test("a forgotten tab does not sign the device out with its old token", async ({
   await refreshIn(current);
   await current.close();
 
-  await button(forgotten, "Retry").click();
+  await button(forgotten, "Use it here").click();
   await refreshIn(forgotten);
   expect((await call(listDevices)).items).toHaveLength(1);
 });

@@ -4,7 +4,6 @@ import type { FlatListProps } from "react-native";
 
 type SharedProp =
   | "keyExtractor"
-  | "extraData"
   | "ItemSeparatorComponent"
   | "onEndReachedThreshold"
   | "refreshing"

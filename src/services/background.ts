@@ -11,10 +11,11 @@ export const deviceServices: Service[] = [
 /** These need a session. */
 export const sessionServices: Service[] = [
   () => import("./sync"),
-  () => import("./realtime"),
   () => import("./media"),
   () => import("./cards"),
   () => import("./communities"),
+  // Last, so that the others hear it connect and catch up.
+  () => import("./realtime"),
 ];
 
 /** Loads and starts the services in turn, once the screen has its data. Returns the way to stop them. */

@@ -137,7 +137,6 @@ export function CommunityFeed({
       keyOf={(row) => row.post?.id ?? row.type}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      extraData={newIds}
       empty={null}
       header={
         <>

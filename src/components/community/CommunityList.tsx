@@ -103,7 +103,6 @@ export function CommunityList() {
       items={mine.items && arrange(mine.items, listed.items ?? [], q)}
       keyOf={({ id }) => id}
       getItemType={({ kind }) => kind}
-      extraData={unread}
       renderItem={renderItem}
       header={
         <>

@@ -24,7 +24,7 @@ interface PagedQuery extends QueryLike<unknown> {
 
 interface ListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  "getItemType" | "extraData" | "onViewableItemsChanged" | "viewabilityConfig"
+  "getItemType" | "onViewableItemsChanged" | "viewabilityConfig"
 > {
   /** Gives the loading, error and offline states, and the next page. */
   query: PagedQuery;

@@ -11,9 +11,7 @@ import { queryClient } from "../queryClient";
 import { whenQuiet } from "../quiet";
 import { onRealtime } from "../realtime/listeners";
 import { syncRound, type Peers } from "./round";
-import { announceFinished, useSyncStatus, type SyncStatus } from "./status";
-
-export { onSyncFinished } from "./status";
+import { useSyncStatus, type SyncStatus } from "./status";
 
 const FIRST_RETRY_MS = 1000;
 /** Also how often a device with a dead socket looks for changes. */
@@ -63,8 +61,10 @@ async function runRound(): Promise<void> {
     });
     failures = 0;
     timeoutMs = SHORTEST_TIMEOUT_MS;
-    report({ failure: undefined });
-    announceFinished();
+    report({
+      failure: undefined,
+      finished: useSyncStatus.getState().finished + 1,
+    });
   } catch (error) {
     failures++;
     if (!isProblem(error)) console.warn(error);

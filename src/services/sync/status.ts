@@ -10,19 +10,20 @@ export interface SyncStatus {
   progress?: number;
   /** Why the last round failed, until one succeeds. */
   failure?: ProblemCode;
+  /** How many rounds have left device and server level. */
+  finished: number;
 }
 
 export const useSyncStatus = create<SyncStatus>(() => ({
   waiting: 0,
   rejected: 0,
+  finished: 0,
 }));
 
-const listeners = new Set<() => void>();
-
-/** Called whenever a round has left device and server level. */
+/** Called whenever a round has left device and server level, and at once if one has already. */
 export function onSyncFinished(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
+  if (useSyncStatus.getState().finished > 0) listener();
+  return useSyncStatus.subscribe(
+    ({ finished }, before) => finished > before.finished && listener(),
+  );
 }
-
-export const announceFinished = () => listeners.forEach((each) => each());

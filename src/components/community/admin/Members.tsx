@@ -167,7 +167,6 @@ export function Members({ community }: { community: Community }) {
         // Another search or filter starts at the top.
         key={`${status} ${q}`}
         keyOf={(entry) => entry.id}
-        extraData={selecting && selection.ticked}
         header={
           selecting && (
             <View className="-my-2 flex-row">

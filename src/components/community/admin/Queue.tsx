@@ -42,7 +42,6 @@ export function Queue({ community }: { community: Community }) {
       <List
         {...pages}
         keyOf={(entry) => entry.id}
-        extraData={selection.ticked}
         header={
           (pages.items?.length ?? 0) > 1 && (
             <View className="-mb-2 flex-row">
