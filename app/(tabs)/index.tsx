@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Warehouse from "lucide-react-native/icons/warehouse";
-import { useDeferredValue } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { VehicleCard } from "@/src/components/garage/VehicleCard";
@@ -14,12 +14,18 @@ import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useSyncStatus } from "@/src/services/sync/status";
 
 const SCREENFUL = 4;
+const FIRST_PAINT_MS = 150;
 const SMALL_GARAGE = 3;
 
 function Vehicles({ vehicles }: { vehicles: GarageVehicle[] }) {
   const distance = useDistance();
   // What is in sight is drawn first. A garage is too short to repay a virtualised list.
-  const shown = useDeferredValue(Infinity, SCREENFUL);
+  const [shown, setShown] = useState(SCREENFUL);
+  // Not a deferred value, which each page of a long sync would put off again.
+  useEffect(() => {
+    const timer = setTimeout(setShown, FIRST_PAINT_MS, Infinity);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View className="gap-2.5">
       {vehicles.slice(0, shown).map((vehicle) => (

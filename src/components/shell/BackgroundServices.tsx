@@ -11,7 +11,8 @@ import { whenSettled } from "@/src/services/quiet";
 import { statusOf, useSession } from "@/store/session";
 
 export function BackgroundServices() {
-  const openFor = useDevice((device) => device.openFor);
+  const { openFor, error } = useDevice();
+  const opening = useSession(({ user }) => !!user && !openFor && !error);
   const active = useSession(
     (session) => statusOf(session) === "active" && session.user?.id === openFor,
   );
@@ -25,6 +26,8 @@ export function BackgroundServices() {
     () => (openFor ? startServices(deviceServices) : undefined),
     [openFor],
   );
-  useEffect(() => void whenSettled().then(keepAppOffline), []);
+  useEffect(() => {
+    if (!opening) void whenSettled().then(keepAppOffline);
+  }, [opening]);
   return null;
 }
