@@ -15,10 +15,15 @@ const UNUSED = [
   },
   // It declares no relations.
   { from: "drizzle-orm", name: /^\.\/pg-core\/primary-keys\.c?js$/ },
-  // It has its own tabs and error screen. These count only in the web's first download.
+  // It has its own tabs, headers and error screen. These count only in the web's first download.
   {
     from: "expo-router",
     name: /\/(bottom-tabs|layouts\/Tabs|views\/Sitemap)$/,
+    webRelease: true,
+  },
+  {
+    from: "expo-router/build/react-navigation/elements",
+    name: /^\.\/(Badge|Button|Header\/Header(BackButton)?)$/,
     webRelease: true,
   },
   { from: "expo-sqlite", name: /^expo\/devtools$/, webRelease: true },

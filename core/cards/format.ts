@@ -10,9 +10,6 @@ const FORMAT = 1;
 const SIGNATURE_BYTES = 64;
 const TIME_BYTES = 4;
 
-// A phone signs twice a minute, so a small table that is quick to build serves it best.
-ed25519.Point.BASE.precompute(4);
-
 // A signature made for one purpose must not serve the other.
 const CREDENTIAL_CONTEXT = utf8.decode("garasi-credential");
 const CODE_CONTEXT = utf8.decode("garasi-code");
@@ -68,8 +65,12 @@ const isSigned = (context: Uint8Array, signed: Uint8Array, publicKey: string) =>
     { zip215: false },
   );
 
+/** For a phone that shows a card: it signs twice a minute, and would wait longer for the tables. */
+export const skipTables = (): void => void ed25519.Point.BASE.precompute(1);
+
 /** Builds the curve's tables, which the first check would otherwise have to wait for. */
 export function warmUp(): void {
+  ed25519.Point.BASE.precompute(4);
   const secretKey = "01".repeat(32);
   const signed = sign(CODE_CONTEXT, CODE_CONTEXT, secretKey);
   isSigned(CODE_CONTEXT, signed, publicKeyOf(secretKey));

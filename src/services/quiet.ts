@@ -2,6 +2,8 @@ import { localKey, queryClient } from "./queryClient";
 import { useSyncStatus } from "./sync/status";
 
 const PAUSE_MS = 50;
+/** Several in a row, since an answer is drawn only after it has arrived. */
+const CALM_PAUSES = 3;
 const MOST_PAUSES = 20;
 
 function isScreenWaiting(): boolean {
@@ -14,9 +16,12 @@ function isScreenWaiting(): boolean {
 
 /** Resolves once no screen is waiting for its records, or after a second. */
 export async function whenQuiet(): Promise<void> {
-  for (let pauses = 0, calm = 0; pauses < MOST_PAUSES && calm < 2; pauses++) {
+  for (
+    let pauses = 0, calm = 0;
+    pauses < MOST_PAUSES && calm < CALM_PAUSES;
+    pauses++
+  ) {
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
-    // Twice in a row, since an answer is drawn only after it has arrived.
     calm = isScreenWaiting() ? 0 : calm + 1;
   }
 }
