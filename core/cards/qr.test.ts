@@ -1,26 +1,19 @@
 import jsQR from "jsqr";
+import QRCode from "qrcode";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { MAX_MEMBER_NO } from "../communities/numbers";
-import { cardQr } from "./qr";
 import { sampleLink } from "./testing/sample";
 
 const SIDE = 220;
 
 /** Drawn by the encoder that the app uses, scaled as a screen would, and read by another library. */
 async function scan(link: string) {
-  const { size, data: dark } = cardQr(link);
-  const drawn = await sharp(
-    dark.map((square) => (square ? 0 : 255)),
-    { raw: { width: size, height: size, channels: 1 } },
+  const { data } = await sharp(
+    await QRCode.toBuffer(link, { errorCorrectionLevel: "M", margin: 0 }),
   )
-    .resize(4 * size, 4 * size, { kernel: "nearest" })
-    .png()
-    .toBuffer();
-  const { data } = await sharp(drawn)
     .resize(SIDE, SIDE)
     .extend({ top: 16, bottom: 16, left: 16, right: 16, background: "white" })
-    .toColourspace("srgb")
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -76,16 +76,19 @@ test.each(
   expect(await club.entries()).toEqual(imported);
 });
 
-test("a long Windows-1252 file keeps the one accent in its last row", async () => {
-  const club = await createClub(server);
-  const notes = Array.from(
-    { length: 80 },
-    (_, at) => `${at + 10},Budi,${"x".repeat(1000)}`,
-  );
-  const file = ["memberNo,name,notes", ...notes, "99,Déwi,"].join("\n");
-  await club.import(iconv.encode(file, "win1252"));
-  expect((await club.entry("99")).name).toBe("Déwi");
-});
+test.each(["Windows-1252", "UTF-8"])(
+  "a long %s file keeps the one accent in its last row",
+  async (encoding) => {
+    const club = await createClub(server);
+    const notes = Array.from(
+      { length: 400 },
+      (_, at) => `${at + 100},Budi,${"x".repeat(1000)}`,
+    );
+    const file = ["memberNo,name,notes", ...notes, "99,Déwi,"].join("\n");
+    await club.import(iconv.encode(file, encoding));
+    expect((await club.entry("99")).name).toBe("Déwi");
+  },
+);
 
 test("a preview says how each column was read, and saves nothing", async () => {
   const club = await createClub(server);

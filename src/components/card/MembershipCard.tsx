@@ -1,13 +1,13 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { cardQr } from "@/core/cards/qr";
+import QRCode from "react-native-qrcode-svg";
 import type { Card } from "@/core/cards/schemas";
 import { useInSight } from "@/src/hooks/cards/useInSight";
 import { useLiveCode } from "@/src/hooks/cards/useLiveCode";
 import { useStayAwake } from "@/src/hooks/useStayAwake";
 import { brighten } from "@/src/platform/brightness";
-import { QrCode } from "../ui/QrCode";
+import { useColors } from "@/src/theme/useColors";
 import { ErrorState } from "../ui/States";
 import { CardFace } from "./CardFace";
 import { LiveLine } from "./LiveLine";
@@ -28,6 +28,7 @@ const NOTCH =
 
 export function MembershipCard({ card }: { card: Card }) {
   const { t } = useTranslation();
+  const { print, paper } = useColors();
   const code = useLiveCode(card);
   const size = useQrSize();
   const inSight = useInSight();
@@ -46,7 +47,13 @@ export function MembershipCard({ card }: { card: Card }) {
           {code.data ? (
             <>
               <View accessible role="img" aria-label={t("cards.qr")}>
-                <QrCode value={code.data} size={size} encode={cardQr} />
+                <QRCode
+                  value={code.data}
+                  size={size}
+                  ecl="M"
+                  color={print}
+                  backgroundColor={paper}
+                />
               </View>
               <LiveLine />
             </>

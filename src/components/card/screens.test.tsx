@@ -5,7 +5,7 @@ import { CameraView, useCameraPermissions } from "expo-camera";
 import { notificationAsync } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Linking, Platform } from "react-native";
-import { QrCode } from "../ui/QrCode";
+import QRCode from "react-native-qrcode-svg";
 import ScanScreen from "@/app/scan/[communityId]";
 import { readCode, signCredential } from "@/core/cards/format";
 import {
@@ -64,7 +64,7 @@ beforeEach(() => {
 test("the card signs a new code every half minute, on a screen that is bright and awake only in the foreground", async () => {
   renderScreen(<MembershipCard card={card} />);
   await screen.findByLabelText("Membership QR code");
-  const shown = () => readCode(screen.UNSAFE_getByType(QrCode).props.value);
+  const shown = () => readCode(screen.UNSAFE_getByType(QRCode).props.value);
   const first = shown();
   expect(first.isAuthentic(SERVER_KEY)).toBe(true);
   await act(() => jest.advanceTimersByTimeAsync(30_000));

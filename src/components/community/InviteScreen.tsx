@@ -4,6 +4,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
 import type { Community } from "@/core/communities/community";
 import { getInvite, replaceInvite } from "@/core/communities/routes";
 import { useClubAction } from "@/src/hooks/communities/useClubAction";
@@ -12,10 +13,10 @@ import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { newId } from "@/src/platform/random";
 import { shareText } from "@/src/platform/share";
 import { api } from "@/src/services/api/client";
+import { useColors } from "@/src/theme/useColors";
 import { confirm, showToast } from "@/store/feedback";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { QrCode } from "../ui/QrCode";
 import { Screen } from "../ui/Screen";
 import { Loaded, StaleNotice } from "../ui/States";
 import { Text } from "../ui/Text";
@@ -26,6 +27,7 @@ export function InviteScreen({
   community: Community;
 }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const params = { id };
   const invite = useServerQuery(getInvite, { params });
   const sayCopied = () =>
@@ -67,7 +69,12 @@ export function InviteScreen({
                 aria-label={t("communities.invite.qr")}
                 className="rounded-lg bg-paper p-5"
               >
-                <QrCode value={url} size={208} />
+                <QRCode
+                  value={url}
+                  size={208}
+                  color={colors.print}
+                  backgroundColor={colors.paper}
+                />
               </View>
               <Text tone="secondary" className="text-center">
                 {t("communities.invite.hint")}
