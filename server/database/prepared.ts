@@ -20,8 +20,7 @@ export function prepared<
 ): (db: Database, values: Values) => Promise<Row[]> {
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
   return async (db, values) => {
-    const executor = db.getExecutor();
-    const dialect = executor.adapter.constructor;
+    const dialect = db.introspection.constructor;
     let query = byDialect.get(dialect);
     if (!query) {
       query = build(db, placeholders as Values).compile();
@@ -32,7 +31,7 @@ export function prepared<
         ? values[parameter.slice(1) as keyof Values]
         : parameter,
     );
-    const { rows } = await executor.executeQuery<Row>({ ...query, parameters });
+    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
     return rows;
   };
 }

@@ -4,7 +4,7 @@ import { cache } from "./schema";
 
 export async function readCache(
   key: string,
-  db: Database = database(),
+  db = database(),
 ): Promise<string | null> {
   const [row] = await db
     .select({ value: cache.value })
@@ -24,11 +24,13 @@ export const writeCache = async (key: string, value: string): Promise<void> =>
   transaction((tx) => putCache(tx, key, value));
 
 export async function removeCache(key: string): Promise<void> {
-  await database().delete(cache).where(eq(cache.key, key));
+  await transaction((tx) => tx.delete(cache).where(eq(cache.key, key)));
 }
 
 export async function removeCacheByPrefix(prefix: string): Promise<void> {
-  await database()
-    .delete(cache)
-    .where(and(gte(cache.key, prefix), lt(cache.key, `${prefix}\u{10FFFF}`)));
+  await transaction((tx) =>
+    tx
+      .delete(cache)
+      .where(and(gte(cache.key, prefix), lt(cache.key, `${prefix}\u{10FFFF}`))),
+  );
 }

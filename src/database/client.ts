@@ -1,6 +1,6 @@
-import type { Connection, Database } from "./connection";
+import type { Connection, Database, Reader } from "./connection";
 
-export type { Database };
+export type { Database, Reader };
 
 let current: { userId: string; connection: Connection } | undefined;
 let switching: Promise<unknown> = Promise.resolve();
@@ -50,7 +50,7 @@ export function connection(): Connection {
   return current.connection;
 }
 
-export const database = (): Database => connection().db;
+export const database = (): Reader => connection().db;
 
 /** Inside, use only `tx`: `database()` waits for the transaction to end. */
 export const transaction: Connection["transaction"] = (work) =>

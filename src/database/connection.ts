@@ -1,28 +1,20 @@
-import {
-  drizzle,
-  RemotePreparedQuery,
-  type SqliteRemoteDatabase,
-} from "drizzle-orm/sqlite-proxy";
+import { DrizzleQueryError } from "drizzle-orm";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { Problem } from "@/core/problems";
 import type { SqliteDriver } from "@/src/platform/sqlite";
 
-/** The database, or a transaction on it. */
-export type Database = Pick<
+/** The database, or a transaction on it, for reading. */
+export type Reader = Pick<
   SqliteRemoteDatabase,
-  | "select"
-  | "selectDistinct"
-  | "insert"
-  | "update"
-  | "delete"
-  | "with"
-  | "$with"
-  | "$count"
-  | "run"
-  | "values"
+  "select" | "selectDistinct" | "$count" | "values"
 >;
 
+/** A transaction. All writing is done in one, since that is where a full disk is named. */
+export type Database = Reader &
+  Pick<SqliteRemoteDatabase, "insert" | "update" | "delete" | "run">;
+
 export interface Connection {
-  db: Database;
+  db: Reader;
   /** Inside, use only `tx`: `db` waits for the transaction to end. */
   transaction: <Result>(
     work: (tx: Database) => Promise<Result>,
@@ -35,19 +27,15 @@ export interface Connection {
 // A browser's quota reaches us only as SQLite's I/O error.
 const DISK_FULL = /disk is full|disk I\/O error|quota|no space/i;
 
-const named = (error: unknown): unknown =>
-  error instanceof Error &&
-  !(error instanceof Problem) &&
-  DISK_FULL.test(error.message)
+function named(thrown: unknown): unknown {
+  // Drizzle's wrapper quotes the values, which are people's records.
+  const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+  return error instanceof Error &&
+    !(error instanceof Problem) &&
+    DISK_FULL.test(error.message)
     ? new Problem("deviceDiskFull", {}, { cause: error })
     : error;
-
-// Drizzle would wrap every failure in an error that hides its cause and quotes the values,
-// which are people's records. It has no setting for that, and its query cache is unused.
-Object.assign(RemotePreparedQuery.prototype, {
-  queryWithCache: (_sql: string, _params: unknown[], run: () => unknown) =>
-    run(),
-});
+}
 
 const over = (query: SqliteDriver["query"]): Database =>
   drizzle(async (sql, params, method) => {

@@ -3,7 +3,7 @@ import type { Problem } from "@/core/problems";
 import type { Entity } from "@/core/records";
 import { supersedes, type Version } from "@/core/sync/versions";
 import { among } from "./bulk";
-import type { Database } from "./connection";
+import type { Database, Reader } from "./connection";
 import { outbox, records } from "./schema";
 import { storeVersions } from "./store";
 
@@ -17,7 +17,7 @@ export const hasNoRejectedVehicle = sql`coalesce(${records.vehicleId}, '') not i
 
 const isSendable = and(isNull(outbox.problem), hasNoRejectedVehicle);
 
-export async function countOutbox(db: Database) {
+export async function countOutbox(db: Reader) {
   const [counts] = await db
     .select({
       all: sql<number>`count(*)`,
@@ -158,8 +158,8 @@ export async function queueEverything(tx: Database): Promise<void> {
   );
 }
 
-export async function retryRejected(db: Database): Promise<void> {
-  await db
+export async function retryRejected(tx: Database): Promise<void> {
+  await tx
     .update(outbox)
     .set({ problem: null, problemParams: null })
     .where(isNotNull(outbox.problem));

@@ -107,11 +107,9 @@ test("a full disk is named, saves nothing, and passes once there is room", async
   await expect(saveRecord("trip", trip)).rejects.toMatchObject({
     code: "deviceDiskFull",
   });
-  await expect(
-    database()
-      .insert(schema.cache)
-      .values({ key: "a", value: "a".repeat(50_000) }),
-  ).rejects.toMatchObject({ code: "deviceDiskFull" });
+  await expect(writeCache("a", "a".repeat(50_000))).rejects.toMatchObject({
+    code: "deviceDiskFull",
+  });
   expect(await all(schema.outbox)).toHaveLength(1);
   file.pragma("max_page_count = 100000");
   await saveRecord("trip", trip);

@@ -90,7 +90,7 @@ export const deleteRecord = (entity: Entity, id: string) =>
 export async function readRecord<E extends Entity>(
   entity: E,
   id: string,
-  db: Database = database(),
+  db = database(),
 ): Promise<RecordOf<E> | null> {
   const found = await db
     .select()

@@ -2,7 +2,7 @@ import { and, isNull, sql } from "drizzle-orm";
 import type { Entity } from "@/core/records";
 import type { Version } from "@/core/sync/versions";
 import { among, putRows } from "./bulk";
-import type { Database } from "./connection";
+import type { Database, Reader } from "./connection";
 import { entitiesShowing, hide, show } from "./project";
 import { records } from "./schema";
 
@@ -21,12 +21,12 @@ export async function readHeads(tx: Database, ids: string[]) {
 }
 
 export async function deletedVehiclesOf(
-  tx: Database,
+  db: Reader,
   versions: Version[],
 ): Promise<Set<string | null>> {
   const ids = [...new Set(versions.flatMap((each) => each.vehicleId ?? []))];
   if (ids.length === 0) return new Set();
-  const rows = await tx
+  const rows = await db
     .select({ id: records.id })
     .from(records)
     .where(and(among(records.id, ids), isNull(records.content)));

@@ -1,4 +1,4 @@
-import { ctx as screens } from "expo-router/_ctx";
+const screens = require.context("../../app", true, /\.tsx$/, "lazy");
 
 /** One at a time, so that a tap never waits for more than one. */
 async function loadOtherScreens() {

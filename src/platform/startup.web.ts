@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { fonts } from "@/src/theme/fonts";
 import { useSession } from "@/store/session";
 
@@ -29,5 +30,5 @@ addEventListener("storage", ({ key }) => {
   if (key === "session") void useSession.persist.rehydrate();
 });
 
-// The page's policy forbids the eval that zod would probe for. Set here without loading zod.
-Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
+// The page's policy forbids the eval that zod would probe for.
+z.config({ jitless: true });

@@ -1,5 +1,5 @@
 import { asc, eq, isNotNull, sql } from "drizzle-orm";
-import { database } from "../client";
+import { database, transaction } from "../client";
 import { expenses, mediaUploads, trips, vehicles, services } from "../schema";
 
 export const listUploads = () =>
@@ -9,25 +9,28 @@ export const listUploads = () =>
     .orderBy(asc(mediaUploads.queuedAt), sql`rowid`);
 
 export async function queueUpload(id: string): Promise<void> {
-  await database()
-    .insert(mediaUploads)
-    .values({ id, queuedAt: Date.now() })
-    .onConflictDoNothing();
+  await transaction((tx) =>
+    tx
+      .insert(mediaUploads)
+      .values({ id, queuedAt: Date.now() })
+      .onConflictDoNothing(),
+  );
 }
 
 export async function removeUpload(id: string): Promise<void> {
-  await database().delete(mediaUploads).where(eq(mediaUploads.id, id));
+  await transaction((tx) =>
+    tx.delete(mediaUploads).where(eq(mediaUploads.id, id)),
+  );
 }
 
 export async function refuseUpload(id: string, problem: string): Promise<void> {
-  await database()
-    .update(mediaUploads)
-    .set({ problem })
-    .where(eq(mediaUploads.id, id));
+  await transaction((tx) =>
+    tx.update(mediaUploads).set({ problem }).where(eq(mediaUploads.id, id)),
+  );
 }
 
 export async function clearUploadRefusals(): Promise<void> {
-  await database().update(mediaUploads).set({ problem: null });
+  await transaction((tx) => tx.update(mediaUploads).set({ problem: null }));
 }
 
 async function photosOf(table: typeof vehicles | typeof trips) {

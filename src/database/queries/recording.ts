@@ -25,15 +25,13 @@ const columnsOf = (tracker: Tracker) => ({
 });
 
 export async function readRecording(
-  db: Database = database(),
+  db = database(),
 ): Promise<Recording | null> {
   const [row] = await db.select().from(recording);
   return row ? { ...row, tracker: JSON.parse(row.tracker) } : null;
 }
 
-export const readRecordedPoints = (
-  db: Database = database(),
-): Promise<RoutePoint[]> =>
+export const readRecordedPoints = (db = database()): Promise<RoutePoint[]> =>
   db.select().from(recordingPoints).orderBy(recordingPoints.seq);
 
 /** There is one recording at a time, so a second tap on Start changes nothing. */

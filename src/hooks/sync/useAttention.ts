@@ -7,7 +7,7 @@ import {
   mergeIntoTwin,
   type Rejection,
 } from "@/src/database/attention";
-import { database } from "@/src/database/client";
+import { transaction } from "@/src/database/client";
 import { retryRejected } from "@/src/database/outbox";
 import { invalidateEntities } from "@/src/services/queryClient";
 import { flush } from "@/src/services/sync";
@@ -41,7 +41,7 @@ export function useResolutions({ id, entity, isEdit }: Rejection) {
       if (sure) await discardRejected(id);
     }),
     retry: useAction(async () => {
-      await retryRejected(database());
+      await transaction(retryRejected);
       await flush();
       invalidateEntities([entity]);
       const { failure } = useSyncStatus.getState();
