@@ -157,8 +157,11 @@ export async function runHistory(server: TestServer, seed: number) {
       } else if (restore) await restore();
       else restore = await backUp(server, person.user.id);
     } catch (error) {
-      if (!(error instanceof PowerCut) && !isProblem(error, "unreachable"))
-        throw error;
+      // Drizzle wraps a failed read.
+      const isPowerCut = [error, (error as Error).cause].some(
+        (fault) => fault instanceof PowerCut,
+      );
+      if (!isPowerCut && !isProblem(error, "unreachable")) throw error;
     }
     if (device.statementsLeft !== Infinity) await device.restart();
   }
