@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { whenQuiet } from "@/src/services/quiet";
 import { fonts } from "@/src/theme/fonts";
 import { useSession } from "@/store/session";
 
@@ -30,5 +31,5 @@ addEventListener("storage", ({ key }) => {
   if (key === "session") void useSession.persist.rehydrate();
 });
 
-// The page's policy forbids the eval that zod would probe for.
-z.config({ jitless: true });
+// The page's policy forbids the eval that zod would probe for. The first screen needs no zod.
+void whenQuiet().then(() => z.config({ jitless: true }));

@@ -69,7 +69,8 @@ export const localQuery = (
 /** Reads again the local queries that name one of these entities in `meta.reads`. */
 export function invalidateEntities(entities: Iterable<Entity>): void {
   const changed = new Set(entities);
-  for (const query of queryClient.getQueryCache().getAll()) {
+  // Reads take turns, and the newest query belongs to what the person is looking at.
+  for (const query of queryClient.getQueryCache().getAll().reverse()) {
     const reads = query.meta?.reads;
     if (
       !Array.isArray(reads) ||

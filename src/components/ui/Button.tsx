@@ -1,5 +1,6 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
+import { useEffect, useState, type ReactNode } from "react";
 import {
   ActivityIndicator,
   Pressable,
@@ -36,6 +37,22 @@ const INK = {
   ghost: "success",
 } as const;
 
+const UNNOTICED_MS = 250;
+
+/** Keeps `children` at first, so that a quick save does not flash and shift the label. */
+function Spinner({ color, children }: { color: string; children: ReactNode }) {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setDue, UNNOTICED_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return due ? (
+    <ActivityIndicator aria-hidden size="small" color={color} />
+  ) : (
+    children
+  );
+}
+
 export interface ButtonProps extends Omit<
   PressableProps,
   "children" | "onPress"
@@ -62,6 +79,9 @@ export function Button({
 }: ButtonProps) {
   const ink = INK[variant];
   const colors = useColors();
+  const picture = icon && (
+    <Icon icon={icon} size={shape === "round" ? 20 : 18} color={ink} />
+  );
   return (
     <Pressable
       role="button"
@@ -76,13 +96,7 @@ export function Button({
       )}
       {...props}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden size="small" color={colors[ink]} />
-      ) : (
-        icon && (
-          <Icon icon={icon} size={shape === "round" ? 20 : 18} color={ink} />
-        )
-      )}
+      {busy ? <Spinner color={colors[ink]}>{picture}</Spinner> : picture}
       {shape !== "round" && (
         <Text
           variant={shape === "pill" ? "smallLabel" : "label"}
