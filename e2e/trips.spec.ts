@@ -43,6 +43,7 @@ test("check 8: a 2 km walk is saved with its route, and adds a reading of 13,102
   await expect(page.getByRole("img", { name: "Route" })).toBeVisible();
   await expectAccessible(page);
   await goBack(page);
+  await expect(text(page, / · 2[4-6] min$/)).toBeVisible();
   await tab(page, "Garage").click();
   await expect(text(page, "13,102 km")).toBeVisible();
 });

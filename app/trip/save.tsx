@@ -4,16 +4,13 @@ import { elapsedMs } from "@/core/trips/tracker";
 import { Found } from "@/src/components/garage/Found";
 import { TripForm } from "@/src/components/trips/TripForm";
 import { useFinishedRecording } from "@/src/hooks/trips/useFinishedRecording";
-import {
-  formatDuration,
-  useTripFigures,
-} from "@/src/hooks/trips/useTripFigures";
+import { useTripFigures } from "@/src/hooks/trips/useTripFigures";
 import { dotted, formatDate } from "@/src/lib/format";
 import { discardTrip, saveTrip } from "@/src/services/tracking";
 
 export default function SaveTripScreen() {
   const { t } = useTranslation();
-  const { length } = useTripFigures();
+  const { length, span } = useTripFigures();
   return (
     <Found title={t("trips.saveTitle")} query={useFinishedRecording()}>
       {({ id, tracker, vehicleId, startOdometer }) => (
@@ -21,7 +18,7 @@ export default function SaveTripScreen() {
           title={t("trips.saveTitle")}
           subtitle={dotted(
             length(tracker.distanceM),
-            formatDuration(elapsedMs(tracker, tracker.aliveAt) / 1000),
+            span(elapsedMs(tracker, tracker.aliveAt) / 1000),
           )}
           initial={{
             title: t("trips.defaultTitle", {

@@ -42,6 +42,7 @@ const en = {
   average: "Average speed",
   startOdometer: "Start odometer",
   endOdometer: "End odometer",
+  span: { minutes: "{{minutes}} min", hours: "{{hours}} h {{minutes}} min" },
   speed: { km: "{{value}} km/h", mi: "{{value}} mph" },
   shareAsStory: "Share as Story",
   shareText: "{{title}}: {{distance}} in {{duration}}, recorded with Garasi",
@@ -95,6 +96,7 @@ const id: typeof en = {
   average: "Kecepatan rata-rata",
   startOdometer: "Odometer awal",
   endOdometer: "Odometer akhir",
+  span: { minutes: "{{minutes}} mnt", hours: "{{hours}} jam {{minutes}} mnt" },
   speed: { km: "{{value}} km/j", mi: "{{value}} mph" },
   shareAsStory: "Bagikan sebagai Cerita",
   shareText:

@@ -4,10 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Story } from "@/core/stories/routes";
 import { useLike } from "@/src/hooks/stories/useStories";
-import {
-  formatDuration,
-  useTripFigures,
-} from "@/src/hooks/trips/useTripFigures";
+import { useTripFigures } from "@/src/hooks/trips/useTripFigures";
 import { dotted, formatDate } from "@/src/lib/format";
 import { Avatar } from "../media/Avatar";
 import { Photo } from "../media/Photo";
@@ -19,7 +16,7 @@ import { Text } from "../ui/Text";
 /** In the feed it opens the Story. In `full` it is the Story, whose photos follow it. */
 export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
   const { t } = useTranslation();
-  const { length } = useTripFigures();
+  const { length, span } = useTripFigures();
   const like = useLike();
   const { id, author, title, liked } = story;
   const cover = full ? undefined : story.photoUrls[0];
@@ -64,7 +61,7 @@ export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
       )}
       <View className="flex-row items-center gap-2 py-2 pl-4 pr-3">
         <Text figure variant="smallLabel" tone="secondary" className="flex-1">
-          {dotted(length(story.distanceM), formatDuration(story.durationS))}
+          {dotted(length(story.distanceM), span(story.durationS))}
         </Text>
         <Text figure variant="meta">
           {t("stories.likes", { count: story.likeCount })}

@@ -32,7 +32,7 @@ const DRAWN_POINTS = 1500;
 
 export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
   const { t } = useTranslation();
-  const { length, speed } = useTripFigures();
+  const { length, span, speed } = useTripFigures();
   const { format } = useDistance();
   const vehicle = useVehicles().data?.find(({ id }) => id === trip.vehicleId);
   const segments = useMemo(() => thin(segmentsOf(trip), DRAWN_POINTS), [trip]);
@@ -40,7 +40,7 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
   const figures = {
     title: trip.title,
     distance: length(trip.distanceM),
-    duration: formatDuration(trip.durationS),
+    duration: span(trip.durationS),
   };
   const share = useAction(() => shareText(t("trips.shareText", figures)), {
     onSuccess: (outcome) =>
@@ -78,8 +78,11 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
           <Text figure variant="hero" className="text-center">
             {figures.distance}
           </Text>
-          <View className="flex-row gap-2">
-            <Stat label={t("trips.duration")} value={figures.duration} />
+          <View className="flex-row flex-wrap gap-2">
+            <Stat
+              label={t("trips.duration")}
+              value={formatDuration(trip.durationS)}
+            />
             <Stat
               label={t("trips.moving")}
               value={formatDuration(trip.movingS)}

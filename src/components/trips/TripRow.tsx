@@ -1,20 +1,17 @@
 import { router } from "expo-router";
 import Route from "lucide-react-native/icons/route";
 import type { TripRow as Trip } from "@/src/database/queries/trips";
-import {
-  formatDuration,
-  useTripFigures,
-} from "@/src/hooks/trips/useTripFigures";
+import { useTripFigures } from "@/src/hooks/trips/useTripFigures";
 import { dotted, formatDate } from "@/src/lib/format";
 import { Row } from "../ui/Row";
 
 export function TripRow({ trip }: { trip: Trip }) {
-  const { length } = useTripFigures();
+  const { length, span } = useTripFigures();
   return (
     <Row
       icon={Route}
       title={trip.title}
-      meta={dotted(formatDate(trip.startedAt), formatDuration(trip.durationS))}
+      meta={dotted(formatDate(trip.startedAt), span(trip.durationS))}
       trailing={length(trip.distanceM)}
       onPress={() => router.push(`/trip/${trip.id}`)}
     />

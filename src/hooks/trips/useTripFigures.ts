@@ -15,6 +15,15 @@ export function useTripFigures() {
   return {
     length: (metres: number) =>
       `${formatNumber(metres / 1000 / KM_PER_UNIT[units], metres < 10_000 ? 2 : 1)} ${unit}`,
+    /** With units, for where "18:00" would be read as a time of day. */
+    span(seconds: number) {
+      const total = Math.max(1, Math.round(seconds / 60));
+      const hours = Math.floor(total / 60);
+      return t(hours ? "trips.span.hours" : "trips.span.minutes", {
+        hours,
+        minutes: total % 60,
+      });
+    },
     speed: (kmh: number) =>
       t(`trips.speed.${units}`, {
         value: formatNumber(kmh / KM_PER_UNIT[units], kmh < 10 ? 1 : 0),
