@@ -40,7 +40,7 @@ test("three people go from an invite link to approval, renewal and removal", asy
   });
   const admin = secretary.page;
   await expectAccessible(admin);
-  await button(admin, "Create").click();
+  await button(admin, "New community").click();
   await field(admin, "Name").fill("Touring Solo");
   await admin.getByRole("switch", { name: "Show in Discover" }).click();
   await choice(admin, "Fixed term").click();

@@ -97,7 +97,7 @@ test("check 4: oil due at 13,000 is due soon at 12,600 and overdue at 13,100", a
   const { page } = await person();
   await addVehicle(page);
   await button(page, "Set reminders").click();
-  await button(page, "Add").click();
+  await button(page, "Add reminder").click();
   await field(page, "Component").fill("Oil");
   await field(page, "Every").fill("3,000");
   await field(page, "At odometer").fill("10,000");

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { CommunityList } from "@/src/components/community/CommunityList";
-import { Button } from "@/src/components/ui/Button";
+import { IconButton } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 
 export default function Communities() {
@@ -13,10 +13,10 @@ export default function Communities() {
       layout="fill"
       title={t("common.tabs.clubs")}
       actions={
-        <Button
-          shape="pill"
+        <IconButton
+          variant="primary"
           icon={Plus}
-          label={t("communities.create")}
+          label={t("communities.form.newTitle")}
           onPress={() => router.push("/community/new")}
         />
       }

@@ -9,7 +9,7 @@ import { Figures } from "@/src/components/costs/Figures";
 import { NeedsVehicle } from "@/src/components/costs/NeedsVehicle";
 import { PeriodPicker } from "@/src/components/costs/PeriodPicker";
 import { VehicleFilter } from "@/src/components/costs/VehicleFilter";
-import { Button } from "@/src/components/ui/Button";
+import { IconButton } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState, ErrorState } from "@/src/components/ui/States";
@@ -92,11 +92,10 @@ export default function Costs() {
       layout="fill"
       title={t("common.tabs.costs")}
       actions={
-        <Button
-          shape="pill"
+        <IconButton
+          variant="primary"
           icon={Plus}
-          label={t("common.add")}
-          aria-label={t("costs.addExpense")}
+          label={t("costs.addExpense")}
           onPress={add}
         />
       }

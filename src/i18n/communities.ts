@@ -1,6 +1,5 @@
 const en = {
   community: "Community",
-  create: "Create",
   search: "Search by name or city",
   yours: "Your communities",
   discover: "Discover",
@@ -309,7 +308,6 @@ const en = {
 
 const id: typeof en = {
   community: "Komunitas",
-  create: "Buat",
   search: "Cari nama atau kota",
   yours: "Komunitas Anda",
   discover: "Jelajahi",

@@ -8,7 +8,7 @@ import { WithVehicle } from "@/src/components/garage/Found";
 import { ReminderCard } from "@/src/components/garage/maintenance/ReminderCard";
 import { Suggestions } from "@/src/components/garage/maintenance/Suggestions";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
-import { Button } from "@/src/components/ui/Button";
+import { IconButton } from "@/src/components/ui/Button";
 import { Row } from "@/src/components/ui/Row";
 import { Screen } from "@/src/components/ui/Screen";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
@@ -28,10 +28,10 @@ function MaintenanceSummary({ vehicle }: { vehicle: GarageVehicle }) {
         vehicleName(vehicle),
       )}
       actions={
-        <Button
-          shape="pill"
+        <IconButton
+          variant="primary"
           icon={Plus}
-          label={t("common.add")}
+          label={t("garage.rule.add")}
           onPress={() => router.push(`/vehicle/${vehicle.id}/reminder`)}
         />
       }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { vehicleName } from "@/core/garage/vehicle";
 import { WithVehicle } from "@/src/components/garage/Found";
 import { ServiceRow } from "@/src/components/garage/ServiceRow";
-import { Button } from "@/src/components/ui/Button";
+import { IconButton } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState } from "@/src/components/ui/States";
@@ -24,10 +24,10 @@ function ServiceHistory({ vehicle }: { vehicle: Vehicle }) {
       title={t("garage.history.title")}
       subtitle={vehicleName(vehicle)}
       actions={
-        <Button
-          shape="pill"
+        <IconButton
+          variant="primary"
           icon={Plus}
-          label={t("common.add")}
+          label={t("garage.logService")}
           onPress={add}
         />
       }

@@ -25,7 +25,7 @@ export function Card({
 /** One figure with its caption. Put two or three side by side. */
 export function Stat({ label, value }: { label: string; value: string }) {
   return (
-    <View className="flex-1 items-center justify-center gap-0.5 rounded-md border border-hairline bg-input px-1.5 py-3">
+    <View className="min-w-[5.5rem] flex-1 items-center justify-center gap-0.5 rounded-md border border-hairline bg-input px-1.5 py-3">
       <Text figure variant="strong" className="text-center">
         {value}
       </Text>

@@ -27,7 +27,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>) {
   return (
-    <View className={cn("gap-1.5", className)}>
+    <View className={cn("min-w-[7rem] gap-1.5", className)}>
       <Text variant="caption">{label}</Text>
       {children}
       {error ? (
@@ -41,9 +41,9 @@ export function Field({
   );
 }
 
-/** Two short fields side by side. Give each `className="flex-1"`. */
+/** Two short fields side by side, where they fit. Give each `className="flex-1"`. */
 export const FieldPair = ({ children }: PropsWithChildren) => (
-  <View className="flex-row gap-3">{children}</View>
+  <View className="flex-row flex-wrap gap-3">{children}</View>
 );
 
 export const controlBox = (invalid?: boolean) =>

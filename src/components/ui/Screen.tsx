@@ -17,7 +17,7 @@ export interface ScreenProps extends PropsWithChildren {
   subtitle?: string;
   /** A tab has a large title and Settings, in place of the back button. */
   tab?: boolean;
-  /** At the header's right, such as a pill button. */
+  /** At the header's right, such as an icon button. */
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard, such as a save button. */
   footer?: ReactNode;

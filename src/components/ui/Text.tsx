@@ -31,8 +31,6 @@ const textVariants = cva("", {
   },
 });
 
-export type TextTone = NonNullable<VariantProps<typeof textVariants>["tone"]>;
-
 export type TextProps = NativeTextProps &
   VariantProps<typeof textVariants> & {
     /** Digits of equal width, for amounts and distances. */

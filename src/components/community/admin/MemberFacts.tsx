@@ -52,7 +52,7 @@ export function MemberSummary({
         </View>
       </View>
       {memberNo ? (
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           <Stat label={t("communities.fields.memberNo")} value={memberNo} />
           {(isAdmitted(member) || member.status === "suspended") && (
             <Stat
