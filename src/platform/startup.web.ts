@@ -1,5 +1,3 @@
-import { z } from "zod";
-import { whenQuiet } from "@/src/services/quiet";
 import { fonts } from "@/src/theme/fonts";
 import { useSession } from "@/store/session";
 
@@ -31,5 +29,6 @@ addEventListener("storage", ({ key }) => {
   if (key === "session") void useSession.persist.rehydrate();
 });
 
-// The page's policy forbids the eval that zod would probe for. The first screen needs no zod.
-void whenQuiet().then(() => z.config({ jitless: true }));
+// The page's policy forbids the eval that zod would probe for. This is zod's way to be configured
+// before it loads, and the first screen needs no zod.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
