@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { G, Mask, Path } from "react-native-svg";
 import type { CostsSummary } from "@/src/database/queries/costs";
 import { formatIdr } from "@/src/lib/format";
 import { useColors } from "@/src/theme/useColors";
@@ -11,30 +11,35 @@ import { formatMonth } from "./months";
 
 const HEIGHT = 88;
 const WIDEST_BAR = 16;
+const LOWEST_BAR = 2;
 const MOST_LABELS = 6;
 /** Beyond this, reading every month aloud helps nobody. */
 const MOST_SPOKEN = 24;
 
 type Months = CostsSummary["byMonth"];
 
-/** Capsules are round-capped lines, so ten years of them are still three paths. */
+/**
+ * Capsules are round-capped lines, so ten years of them are still a few paths. A fill starts below
+ * its capsule and is cut to it, so its caps add nothing to its height.
+ */
 function Bars({ months, highest }: { months: Months; highest: number }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const step = width / months.length;
   const thickness = Math.min(WIDEST_BAR, step * 0.6);
-  const path = (fractionOf: (month: Months[number]) => number) =>
+  const rising = (at: number, from: number, length: number) =>
+    `M${(at + 0.5) * step} ${from}v-${length}`;
+  const capsules = months
+    .map((_, at) => rising(at, HEIGHT - thickness / 2, HEIGHT - thickness))
+    .join("");
+  const spent = (inRange: boolean) =>
     months
       .map((month, at) => {
-        const fraction = fractionOf(month);
-        const length = Math.max(0.1, fraction * (HEIGHT - thickness));
-        return fraction > 0
-          ? `M${(at + 0.5) * step} ${HEIGHT - thickness / 2}v-${length}`
-          : "";
+        if (month.inRange !== inRange || month.totalIdr === 0) return "";
+        const height = (HEIGHT * month.totalIdr) / highest;
+        return rising(at, HEIGHT + thickness / 2, Math.max(LOWEST_BAR, height));
       })
       .join("");
-  const spent = (inRange: boolean) =>
-    path((month) => (month.inRange === inRange ? month.totalIdr / highest : 0));
   const line = { strokeWidth: thickness, strokeLinecap: "round" } as const;
   return (
     <View
@@ -42,9 +47,14 @@ function Bars({ months, highest }: { months: Months; highest: number }) {
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width={width} height={HEIGHT}>
-        <Path {...line} d={path(() => 1)} stroke={colors.pressed} />
-        <Path {...line} d={spent(false)} stroke={colors.muted} />
-        <Path {...line} d={spent(true)} stroke={colors.accent} />
+        <Mask id="capsules" maskUnits="userSpaceOnUse">
+          <Path {...line} d={capsules} stroke="white" />
+        </Mask>
+        <Path {...line} d={capsules} stroke={colors.pressed} />
+        <G mask="url(#capsules)">
+          <Path {...line} d={spent(false)} stroke={colors.muted} />
+          <Path {...line} d={spent(true)} stroke={colors.accent} />
+        </G>
       </Svg>
     </View>
   );
