@@ -3,10 +3,10 @@ import "@/src/i18n";
 import { Stack } from "expo-router";
 import { AppProviders } from "@/providers/AppProviders";
 import { BackgroundServices } from "@/src/components/shell/BackgroundServices";
-import { Gate } from "@/src/components/shell/Gate";
+import { AuthGuard } from "@/src/components/shell/AuthGuard";
 import { Overlays } from "@/src/components/ui/Overlays";
 
-export { Breakdown as ErrorBoundary } from "@/src/components/shell/Breakdown";
+export { ErrorScreen as ErrorBoundary } from "@/src/components/shell/ErrorScreen";
 
 export default function RootLayout() {
   return (
@@ -15,7 +15,7 @@ export default function RootLayout() {
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
-          <Gate screen={route.name}>{children}</Gate>
+          <AuthGuard screen={route.name}>{children}</AuthGuard>
         )}
       />
       <Overlays />

@@ -130,7 +130,7 @@ test("posts made while a member was offline arrive once, in order, with the righ
   person,
 }) => {
   const { member, post } = await clubWithMember(server);
-  const device = { email: member.email, path: "/clubs" };
+  const device = { email: member.email, path: "/community" };
   const phone = await person({
     ...device,
     viewport: { width: 360, height: 1200 },

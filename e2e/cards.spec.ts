@@ -163,13 +163,14 @@ test("a card that was never opened shows weeks later, offline, with its photo an
   await expect
     .poll(() =>
       page.evaluate(async () => {
-        const shelves = await Promise.all(
+        const photoStores = await Promise.all(
           (await caches.keys())
             .filter((name) => name.endsWith("-kept"))
             .map((name) => caches.open(name)),
         );
-        return (await Promise.all(shelves.map((shelf) => shelf.keys()))).flat()
-          .length;
+        return (
+          await Promise.all(photoStores.map((photoStore) => photoStore.keys()))
+        ).flat().length;
       }),
     )
     .toBeGreaterThan(0);

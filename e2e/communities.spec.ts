@@ -35,7 +35,7 @@ test("three people go from an invite link to approval, renewal and removal", asy
   test.slow();
   const secretary = await person({
     name: "Sari",
-    path: "/clubs",
+    path: "/community",
     permissions: ["clipboard-read", "clipboard-write"],
   });
   const admin = secretary.page;
@@ -157,7 +157,7 @@ test("a community is found, the tab counts its request, and it reads offline", a
 
   await membershipKept(page);
   await goOffline();
-  await page.goto("/clubs");
+  await page.goto("/community");
   await expect(text(page, /^Offline, last updated/)).toBeVisible();
   await expect(button(page, `Membership card of ${name}`)).toBeVisible();
   await button(page, new RegExp(`^${name}`)).click();

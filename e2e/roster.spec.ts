@@ -75,7 +75,7 @@ test("a club is imported, and its members claim their entries by e-mail and by c
   await button(admin, "Retry").click();
   await expect(text(admin, /^5 added, 0 updated, 1 left out/)).toBeVisible();
 
-  await sukarni.page.goto("/clubs");
+  await sukarni.page.goto("/community");
   await expect(
     text(sukarni.page, "Vario Riders lists you as a member"),
   ).toBeVisible();

@@ -86,7 +86,7 @@ test("check 10: a shared trip appears at the top of a second user's feed", async
 }) => {
   const [ana, budi] = await Promise.all([
     person({ name: "Ana", path: "/trips" }),
-    person({ name: "Budi", path: "/feed" }),
+    person({ name: "Budi", path: "/story" }),
   ]);
   const vehicle = aVehicle();
   await pushRecords(ana, {

@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ExpenseForm } from "@/src/components/costs/ExpenseForm";
-import { Found } from "@/src/components/garage/Found";
+import { RecordLoader } from "@/src/components/garage/RecordLoader";
 import { useExpense } from "@/src/hooks/costs/useCosts";
 import { useSettingsQuery } from "@/src/hooks/garage/useSettings";
 
@@ -12,16 +12,16 @@ export default function EditExpense() {
   const settings = useSettingsQuery();
   const title = t("costs.editExpense");
   return (
-    <Found title={title} query={query}>
+    <RecordLoader title={title} query={query}>
       {(expense) =>
         expense.serviceId ? (
           <Redirect href={`/service/${expense.serviceId}`} />
         ) : (
-          <Found title={title} query={settings}>
+          <RecordLoader title={title} query={settings}>
             {() => <ExpenseForm start={expense} />}
-          </Found>
+          </RecordLoader>
         )
       }
-    </Found>
+    </RecordLoader>
   );
 }

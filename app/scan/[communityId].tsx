@@ -10,15 +10,18 @@ import { Row } from "@/src/components/ui/Row";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState, Loaded } from "@/src/components/ui/States";
 import { useScanner } from "@/src/hooks/cards/useScanner";
-import { useWallet, useWalletRefresh } from "@/src/hooks/cards/useWallet";
+import {
+  useSavedCards,
+  useSavedCardsRefresh,
+} from "@/src/hooks/cards/useSavedCards";
 import { formatDateTime } from "@/src/lib/format";
 
 export default function ScanScreen() {
   const { t } = useTranslation();
   const { communityId } = useLocalSearchParams<{ communityId: string }>();
-  const wallet = useWallet();
+  const wallet = useSavedCards();
   // Often, so that the lists are fresh whenever the signal goes.
-  const refresh = useWalletRefresh(MINUTE_MS);
+  const refresh = useSavedCardsRefresh(MINUTE_MS);
   const { state, tools, syncedAt } = useScanner(communityId);
   // A phone that has not heard from the server may still scan, and is told to sync.
   const refused =

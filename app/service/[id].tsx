@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ServiceForm } from "@/src/components/garage/forms/ServiceForm";
-import { Found, WithVehicle } from "@/src/components/garage/Found";
+import {
+  RecordLoader,
+  WithVehicle,
+} from "@/src/components/garage/RecordLoader";
 import { useService } from "@/src/hooks/garage/useHistory";
 
 export default function EditServiceScreen() {
@@ -9,12 +12,12 @@ export default function EditServiceScreen() {
   const query = useService(useLocalSearchParams<{ id: string }>().id);
   const title = t("garage.editService");
   return (
-    <Found title={title} query={query}>
+    <RecordLoader title={title} query={query}>
       {(service) => (
         <WithVehicle title={title} vehicleId={service.vehicleId}>
           {(vehicle) => <ServiceForm vehicle={vehicle} service={service} />}
         </WithVehicle>
       )}
-    </Found>
+    </RecordLoader>
   );
 }

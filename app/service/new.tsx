@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ServiceForm } from "@/src/components/garage/forms/ServiceForm";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 
 export default function NewServiceScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { elapsedMs } from "@/core/trips/tracker";
-import { Found } from "@/src/components/garage/Found";
+import { RecordLoader } from "@/src/components/garage/RecordLoader";
 import { TripForm } from "@/src/components/trips/TripForm";
 import { useFinishedRecording } from "@/src/hooks/trips/useFinishedRecording";
 import { useTripFigures } from "@/src/hooks/trips/useTripFigures";
@@ -12,7 +12,7 @@ export default function SaveTripScreen() {
   const { t } = useTranslation();
   const { length, span } = useTripFigures();
   return (
-    <Found title={t("trips.saveTitle")} query={useFinishedRecording()}>
+    <RecordLoader title={t("trips.saveTitle")} query={useFinishedRecording()}>
       {({ id, tracker, vehicleId, startOdometer }) => (
         <TripForm
           title={t("trips.saveTitle")}
@@ -41,6 +41,6 @@ export default function SaveTripScreen() {
           }}
         />
       )}
-    </Found>
+    </RecordLoader>
   );
 }

@@ -3,16 +3,16 @@ import { isOver } from "./activities";
 import type { Announcement, Highlights } from "./schemas";
 
 /** A page of the feed. The first one also has the pinned posts and the upcoming activities. */
-export type BoardPage = Page<Announcement> & Partial<Highlights>;
+export type FeedPage = Page<Announcement> & Partial<Highlights>;
 
-export const postsIn = (page: BoardPage): Announcement[] => [
+export const postsIn = (page: FeedPage): Announcement[] => [
   ...(page.pinned ?? []),
   ...(page.upcoming ?? []),
   ...page.items,
 ];
 
 /** The page with each post replaced, or dropped where `change` gives null. */
-export function mapPosts<Changed extends BoardPage>(
+export function mapPosts<Changed extends FeedPage>(
   page: Changed,
   change: (post: Announcement) => Announcement | null,
 ): Changed {
@@ -31,7 +31,7 @@ const UPCOMING_AT_FIRST = 3;
 
 /** Sorts the loaded posts into Community Detail's sections. No post shows twice. */
 export function sectionsOf(
-  pages: BoardPage[],
+  pages: FeedPage[],
   now: number,
   allUpcoming: boolean,
 ) {

@@ -1,4 +1,4 @@
-import { isShorter, type Standing } from "../communities/status";
+import { isShorter, type MembershipState } from "../communities/status";
 import { addDays, instantInZone, type TimeZone } from "../dates";
 import type { Inbox, UnreadPost } from "./schemas";
 
@@ -7,7 +7,7 @@ export const accessEndsAt = ({
   role,
   validUntil,
   timeZone,
-}: Omit<Standing, "status"> & { timeZone: TimeZone }): string | null =>
+}: Omit<MembershipState, "status"> & { timeZone: TimeZone }): string | null =>
   role === "admin" || validUntil === null || validUntil >= "9999"
     ? null
     : new Date(

@@ -1,7 +1,12 @@
 import { z } from "zod";
 import { id } from "../fields";
 import { idParams, route } from "../route";
-import { publicKey, trustSchema, verdictSchema, walletSchema } from "./schemas";
+import {
+  publicKey,
+  verificationDataSchema,
+  verdictSchema,
+  savedCardsSchema,
+} from "./schemas";
 
 export const CHECK_PAGE_PATH = "/c";
 
@@ -10,7 +15,7 @@ export const issueCards = route({
   path: "/cards",
   summary: "This device's cards, issued anew where something has changed",
   body: z.object({ deviceKey: publicKey }),
-  response: walletSchema,
+  response: savedCardsSchema,
 });
 
 export const reissueCard = route({
@@ -28,12 +33,12 @@ export const getCardKeys = route({
   response: z.object({ keys: z.array(publicKey) }),
 });
 
-export const getCardTrust = route({
+export const getVerificationData = route({
   method: "GET",
   path: "/communities/:id/card-revocations",
   summary: "What a phone needs to check a community's cards offline",
   params: idParams,
-  response: trustSchema,
+  response: verificationDataSchema,
 });
 
 export const checkCard = route({

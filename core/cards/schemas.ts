@@ -37,22 +37,22 @@ export const noCardReason = z.enum([
 export type NoCardReason = z.infer<typeof noCardReason>;
 
 /** What one device holds: its cards, and why it has none in the person's other communities. */
-export const walletSchema = z.object({
+export const savedCardsSchema = z.object({
   cards: z.array(cardSchema),
   withheld: z.record(z.string(), noCardReason),
   /** The communities whose cards this person may check, each with its current trust version. */
   checkable: z.record(z.string(), z.string()),
   updatedAt: z.string(),
 });
-export type Wallet = z.infer<typeof walletSchema>;
+export type SavedCards = z.infer<typeof savedCardsSchema>;
 
-export const trustSchema = z.object({
+export const verificationDataSchema = z.object({
   keys: z.array(publicKey),
   revocations: z.record(z.string(), z.number()),
   version: z.string(),
   asOf: z.string(),
 });
-export type SyncedTrust = z.infer<typeof trustSchema>;
+export type SyncedVerificationData = z.infer<typeof verificationDataSchema>;
 
 const memberSchema = z.object({
   name: z.string(),

@@ -1,6 +1,6 @@
-import { effectiveStatus, type Standing } from "../communities/status";
+import { effectiveStatus, type MembershipState } from "../communities/status";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../dates";
-import type { Card, NoCardReason, Wallet } from "./schemas";
+import type { Card, NoCardReason, SavedCards } from "./schemas";
 
 export const CODE_RENEWAL_MS = 30_000;
 /** How far the time in a code may be from the checker's, either way. */
@@ -16,7 +16,7 @@ export const hasExpired = (
 
 /** Null if this membership has a card. `today` is the date in the community's time zone. */
 export function whyNoCard(
-  membership: Pick<Standing, "status" | "validUntil">,
+  membership: Pick<MembershipState, "status" | "validUntil">,
   cardEnabled: boolean,
   today: string,
 ): NoCardReason | null {
@@ -36,7 +36,7 @@ export function whyNoCard(
 
 /** The card to show for a community, or why there is none. Expiry needs no server. */
 export function cardIn(
-  wallet: Wallet,
+  wallet: SavedCards,
   communityId: string,
   now: number,
 ): Card | NoCardReason {

@@ -4,7 +4,7 @@ import { revokedUpTo, serialOf, type Revocations } from "./serial";
 import { CODE_TOLERANCE_MS, hasExpired } from "./validity";
 
 /** What a checker knows. */
-export interface Trust {
+export interface VerificationData {
   keys: string[];
   revocations: Revocations;
   /** When a phone last fetched these. Null on the server, whose knowledge is current. */
@@ -13,7 +13,7 @@ export interface Trust {
 
 export interface Checker {
   /** Null on a phone that has never synced. */
-  trust: Trust | null;
+  trust: VerificationData | null;
   /** Left out where any community's card will do, as on the check page. */
   communityId?: string;
   now: number;

@@ -1,4 +1,4 @@
-import { isAdmitted, type Standing, type Status } from "./status";
+import { isAdmitted, type MembershipState, type Status } from "./status";
 
 export const ADMIN_ACTIONS = [
   "approve",
@@ -22,7 +22,7 @@ export const RENEWALS = ["requested", "declined"] as const;
 export type Renewal = (typeof RENEWALS)[number];
 
 /** What the machine needs to know of a membership. */
-export interface State extends Standing {
+export interface State extends MembershipState {
   /** Null for an imported entry that nobody has claimed. */
   userId: string | null;
   renewal: Renewal | null;
@@ -145,5 +145,8 @@ export function advance(action: Action, { status }: State): Change {
 }
 
 /** Whether a person with this entry, or with none, may ask to join. */
-export const canApply = (entry: Pick<State, "status"> | null | undefined) =>
-  !entry || ["rejected", "withdrawn", "left", "removed"].includes(entry.status);
+export const canApply = (
+  membership: Pick<State, "status"> | null | undefined,
+) =>
+  !membership ||
+  ["rejected", "withdrawn", "left", "removed"].includes(membership.status);

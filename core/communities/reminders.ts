@@ -6,11 +6,15 @@ const DAYS_BEFORE = [EXPIRING_DAYS, 7];
 
 /** The days on which a member hears that their validity ends. Asking to renew silences them. */
 export function expiryReminders(
-  entry: Pick<State, "status" | "validUntil" | "renewal"> | null,
+  membership: Pick<State, "status" | "validUntil" | "renewal"> | null,
 ): { date: string; daysLeft: number; validUntil: string }[] {
-  if (!entry?.validUntil || !isAdmitted(entry) || entry.renewal === "requested")
+  if (
+    !membership?.validUntil ||
+    !isAdmitted(membership) ||
+    membership.renewal === "requested"
+  )
     return [];
-  const { validUntil } = entry;
+  const { validUntil } = membership;
   return DAYS_BEFORE.map((daysLeft) => ({
     date: addDays(validUntil, -daysLeft),
     daysLeft,

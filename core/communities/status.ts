@@ -19,47 +19,50 @@ export type Status = (typeof STATUSES)[number];
 export const ROLES = ["member", "admin"] as const;
 export type Role = (typeof ROLES)[number];
 
-export interface Standing {
+export interface MembershipState {
   status: Status;
   role: Role;
   validUntil: string | null;
 }
 
-type Dated = Pick<Standing, "status" | "validUntil">;
+type Dated = Pick<MembershipState, "status" | "validUntil">;
 
 /** Admitted and not since gone or suspended, whatever the date. */
-export const isAdmitted = ({ status }: Pick<Standing, "status">): boolean =>
+export const isAdmitted = ({
+  status,
+}: Pick<MembershipState, "status">): boolean =>
   status === "active" || status === "expired";
 
 /** `today` is the date in the community's time zone: `dateInZone(now, timeZone)`. */
-export function effectiveStatus(entry: Dated, today: string): Status {
-  if (!isAdmitted(entry)) return entry.status;
-  return entry.validUntil !== null && entry.validUntil < today
+export function effectiveStatus(membership: Dated, today: string): Status {
+  if (!isAdmitted(membership)) return membership.status;
+  return membership.validUntil !== null && membership.validUntil < today
     ? "expired"
     : "active";
 }
 
 /** An admin's powers outlast their validity, so that the calendar cannot orphan a community. */
 export const isAdmin = (
-  entry: Pick<Standing, "status" | "role"> | null | undefined,
-): boolean => entry?.role === "admin" && isAdmitted(entry);
+  membership: Pick<MembershipState, "status" | "role"> | null | undefined,
+): boolean => membership?.role === "admin" && isAdmitted(membership);
 
 /** Whether someone may read what is for members only. */
 export const hasAccess = (
-  entry: Standing | null | undefined,
+  membership: MembershipState | null | undefined,
   today: string,
 ): boolean =>
-  !!entry && (isAdmin(entry) || effectiveStatus(entry, today) === "active");
+  !!membership &&
+  (isAdmin(membership) || effectiveStatus(membership, today) === "active");
 
 export const EXPIRING_DAYS = 30;
 
 export const expiringUntil = (today: string): string =>
   addDays(today, EXPIRING_DAYS);
 
-export const isExpiringSoon = (entry: Dated, today: string): boolean =>
-  effectiveStatus(entry, today) === "active" &&
-  entry.validUntil !== null &&
-  entry.validUntil <= expiringUntil(today);
+export const isExpiringSoon = (membership: Dated, today: string): boolean =>
+  effectiveStatus(membership, today) === "active" &&
+  membership.validUntil !== null &&
+  membership.validUntil <= expiringUntil(today);
 
 const LAST_DATE = "9999-12-31";
 
@@ -80,14 +83,15 @@ export const isShorter = (next: string | null, current: string | null) =>
 
 /** The last valid day after an approval or a renewal. Null is lifetime. */
 export function grantedUntil(
-  entry: Dated,
+  membership: Dated,
   months: number | null,
   today: string,
 ): string | null {
-  if (isAdmitted(entry)) return renewedUntil(entry.validUntil, months, today);
+  if (isAdmitted(membership))
+    return renewedUntil(membership.validUntil, months, today);
   // Someone who comes back keeps the time that they had paid for.
   const fresh = renewedUntil(today, months, today);
-  const paidFor = entry.validUntil ?? fresh;
+  const paidFor = membership.validUntil ?? fresh;
   return isShorter(fresh, paidFor) ? paidFor : fresh;
 }
 

@@ -2,7 +2,7 @@ import { isShorter, type StoredStatus } from "@/core/communities/status";
 import type { ProblemCode } from "@/core/problems";
 
 /** The part of a membership that a claim moves. */
-export interface Holding {
+export interface ClaimedValues {
   status: StoredStatus;
   memberNo: string | null;
   validUntil: string | null;
@@ -11,7 +11,7 @@ export interface Holding {
   plate: string | null;
 }
 
-export const holdingOf = (row: Holding): Holding => ({
+export const claimedValuesOf = (row: ClaimedValues): ClaimedValues => ({
   status: row.status,
   memberNo: row.memberNo,
   validUntil: row.validUntil,
@@ -22,8 +22,8 @@ export const holdingOf = (row: Holding): Holding => ({
 
 /** The imported entry, and the claimer's own membership, as they were before the claim. */
 export interface ClaimSnapshot {
-  entry: Holding;
-  own: Holding;
+  entry: ClaimedValues;
+  own: ClaimedValues;
 }
 
 export const isClaimable = (entry: {
@@ -48,7 +48,7 @@ export function claimRefusal(
 }
 
 /** The roster's details win, so that importing it again changes nothing. So does the longer validity. */
-export function afterClaim({ entry, own }: ClaimSnapshot): Holding {
+export function afterClaim({ entry, own }: ClaimSnapshot): ClaimedValues {
   const joined = own.status === "active";
   return {
     ...entry,
@@ -64,7 +64,7 @@ export function afterClaim({ entry, own }: ClaimSnapshot): Holding {
 /** Parts the two again. What has happened to the person since, such as a ban, stays with them. */
 export function afterUndo(
   { entry, own }: ClaimSnapshot,
-  current: Holding,
+  current: ClaimedValues,
 ): ClaimSnapshot {
   const joined = own.status === "active";
   const needsNumber = current.status === "suspended" && !joined;

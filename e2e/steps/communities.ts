@@ -47,7 +47,7 @@ export async function openClub(page: Page, name: string) {
 
 /** Resolves once the device has stored an active membership. For someone with no trips. */
 export async function membershipKept(page: Page) {
-  await page.goto("/clubs");
+  await page.goto("/community");
   await button(page, /^Membership card of /).waitFor();
   // The database takes its work in order, so the trips are read only after that list is written.
   await tab(page, "Trips").click();

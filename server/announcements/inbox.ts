@@ -15,12 +15,12 @@ import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
 import { recordReads } from "./reads";
-import { boardsOf, isNew, ownRead, postsOf } from "./view";
+import { feedsOf, isNew, ownRead, postsOf } from "./view";
 
 const UNREAD_POSTS = 20;
 
 const unreadByCommunity = hourly((db, values: { userId: string }, now) =>
-  boardsOf(db, values.userId, now)
+  feedsOf(db, values.userId, now)
     .leftJoin("boards", "boards.communityId", "memberships.communityId")
     .select([
       "memberships.communityId",

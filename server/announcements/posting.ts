@@ -45,7 +45,7 @@ const differs = (row: PostRow, columns: Partial<PostRow>): boolean =>
   );
 
 /** Marks the board as changed, and answers with its last position once `added` posts are counted. */
-async function touchBoard(
+async function touchFeed(
   trx: Database,
   communityId: string,
   added: 0 | 1,
@@ -129,7 +129,7 @@ async function create(
       ...columns,
       id,
       authorId,
-      position: await touchBoard(trx, communityId, 1, now),
+      position: await touchFeed(trx, communityId, 1, now),
       createdAt: at,
       pinnedAt: pinned ? at : null,
     })
@@ -179,7 +179,7 @@ async function change(
     .where("id", "=", id)
     .execute();
   await requireRoom(trx, post, now);
-  await touchBoard(trx, post.communityId, 0, now);
+  await touchFeed(trx, post.communityId, 0, now);
   await holdPoster(trx, post, userId);
   return post;
 }
@@ -188,7 +188,7 @@ async function remove(trx: Database, id: string, userId: string, now: number) {
   const post = await lockPost(trx, id, userId);
   await trx.deleteFrom("announcements").where("id", "=", id).execute();
   await deleteMedia(trx, POSTER_HOLDER, [id]);
-  await touchBoard(trx, post.communityId, 0, now);
+  await touchFeed(trx, post.communityId, 0, now);
   return post;
 }
 

@@ -30,7 +30,7 @@ interface Reader {
   communityId: string;
 }
 
-const boardView = (db: Database, values: Reader, now: number) =>
+const feedView = (db: Database, values: Reader, now: number) =>
   viewOf(db, values.userId, now).where(
     "memberships.communityId",
     "=",
@@ -38,20 +38,20 @@ const boardView = (db: Database, values: Reader, now: number) =>
   );
 
 const feedPage = hourly((db, values: Reader & { before: number }, now) =>
-  boardView(db, values, now)
+  feedView(db, values, now)
     .where("position", "<", values.before)
     .orderBy("position", "desc")
     .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
 const pinnedPosts = hourly((db, values: Reader, now) =>
-  boardView(db, values, now)
+  feedView(db, values, now)
     .where("pinnedAt", "is not", null)
     .orderBy("pinnedAt", "desc"),
 );
 
 const upcomingPosts = hourly((db, values: Reader & { from: string }, now) =>
-  boardView(db, values, now)
+  feedView(db, values, now)
     .where("eventAt", ">=", values.from)
     .orderBy("eventAt")
     .orderBy("position"),
@@ -59,7 +59,7 @@ const upcomingPosts = hourly((db, values: Reader & { from: string }, now) =>
 
 const pastPage = hourly(
   (db, values: Reader & { eventAt: string; position: number }, now) =>
-    boardView(db, values, now)
+    feedView(db, values, now)
       .where(({ eb, refTuple, tuple }) =>
         eb(
           refTuple("eventAt", "position"),

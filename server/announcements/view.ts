@@ -6,7 +6,7 @@ import type { Database } from "../database/types";
 import type { PostRow } from "./tables";
 
 /** The communities whose posts a person may read, with what is kept of them as a reader. */
-export const boardsOf = (db: Database, userId: string, now: number) =>
+export const feedsOf = (db: Database, userId: string, now: number) =>
   accessQuery(db, now)
     .where("memberships.userId", "=", userId)
     .leftJoin("boardReaders", (join) =>
@@ -18,8 +18,8 @@ export const boardsOf = (db: Database, userId: string, now: number) =>
 export const ownRead = sql<SqlBool>`"announcementReads"."announcementId" = "announcements"."id" and "announcementReads"."userId" = "memberships"."userId"`;
 
 /** The posts that a person may read. Joins, since SQLite opens a subquery's tables anew for each row. */
-export const postsOf = (...reader: Parameters<typeof boardsOf>) =>
-  boardsOf(...reader)
+export const postsOf = (...reader: Parameters<typeof feedsOf>) =>
+  feedsOf(...reader)
     .innerJoin("boards", "boards.communityId", "memberships.communityId")
     .innerJoin(
       "announcements",

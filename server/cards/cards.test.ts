@@ -5,7 +5,7 @@ import { claimsOf } from "@/core/cards/format";
 import {
   checkCard,
   getCardKeys,
-  getCardTrust,
+  getVerificationData,
   reissueCard,
 } from "@/core/cards/routes";
 import { createCommunity } from "@/core/communities/routes";
@@ -137,7 +137,7 @@ describe("reissuing", () => {
   test("by the member: the lost phone gets no new card and cannot take it back", async () => {
     const club = await seedClub(server);
     const { member: lost, community, online } = club;
-    const params = { id: club.entry.id };
+    const params = { id: club.membership.id };
     const phone = await signInAgain(lost);
     await phone.call(reissueCard, { params });
 
@@ -150,8 +150,8 @@ describe("reissuing", () => {
   });
 
   test("by an admin: the member is told, and has a card after signing in again", async () => {
-    const { admin, member, entry, card, online } = await seedClub(server);
-    await admin.call(reissueCard, { params: { id: entry.id } });
+    const { admin, member, membership, card, online } = await seedClub(server);
+    await admin.call(reissueCard, { params: { id: membership.id } });
 
     expect((await online(card.show())).kind).toBe("revoked");
     expect((await member.wallet()).cards).toEqual([]);
@@ -175,9 +175,9 @@ describe("reissuing", () => {
 
 describe("revocations", () => {
   test("hold when cards are issued and revoked within one second, or the clock goes back", async () => {
-    const { member, entry, community, online } = await seedClub(server);
+    const { member, membership, community, online } = await seedClub(server);
     const targets = [
-      { membershipIds: [entry.id] },
+      { membershipIds: [membership.id] },
       { communityId: community.id },
     ];
     for (const target of [...targets, ...targets]) {
@@ -190,14 +190,14 @@ describe("revocations", () => {
   });
 
   test("have a version that changes only with them or with the keys", async () => {
-    const { admin, member, entry, community } = await seedClub(server);
+    const { admin, member, membership, community } = await seedClub(server);
     const version = async () => (await member.wallet()).checkable[community.id];
-    const trust = await admin.call(getCardTrust, {
+    const trust = await admin.call(getVerificationData, {
       params: { id: community.id },
     });
     expect(await version()).toBe(trust.version);
 
-    await revoke({ membershipIds: [entry.id] });
+    await revoke({ membershipIds: [membership.id] });
     const afterRevoking = await version();
     await rotateCardKey(server.context.db);
     expect(new Set([trust.version, afterRevoking, await version()]).size).toBe(
@@ -206,13 +206,13 @@ describe("revocations", () => {
   });
 
   test("a card of which a restored server has no record verifies, and can be revoked", async () => {
-    const { entry, card, online } = await seedClub(server);
+    const { membership, card, online } = await seedClub(server);
     await server.context.db
       .deleteFrom("cards")
-      .where("membershipId", "=", entry.id)
+      .where("membershipId", "=", membership.id)
       .execute();
     expect((await online(card.show())).kind).toBe("valid");
-    await revoke({ membershipIds: [entry.id] });
+    await revoke({ membershipIds: [membership.id] });
     expect((await online(card.show())).kind).toBe("revoked");
   });
 });

@@ -5,7 +5,7 @@ import { judge } from "@/core/cards/verdict";
 import type { Context } from "../context";
 import { readPortrait } from "../media/portrait";
 import { publicKeys } from "./keys";
-import { revocationsOf } from "./trust";
+import { revocationsOf } from "./verificationData";
 
 const serialIn = (claims: Claims) => serialOf(claims.holder, claims.deviceKey);
 

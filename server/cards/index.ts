@@ -1,7 +1,7 @@
 import {
   checkCard,
   getCardKeys,
-  getCardTrust,
+  getVerificationData,
   issueCards,
   reissueCard,
 } from "@/core/cards/routes";
@@ -9,11 +9,11 @@ import { requireMember } from "../communities/access";
 import type { Feature } from "../feature";
 import { serve } from "../http/serve";
 import { liveVerdict } from "./check";
-import { walletFor } from "./issue";
+import { cardsFor } from "./issue";
 import { ensureCardKeys, publicKeys } from "./keys";
 import { checkPageRoutes } from "./page/routes";
 import { reissue } from "./reissue";
-import { trustOf } from "./trust";
+import { verificationDataOf } from "./verificationData";
 
 export const cards: Feature = {
   async routes(app, context) {
@@ -21,7 +21,7 @@ export const cards: Feature = {
     await ensureCardKeys(db);
 
     serve(app, issueCards, ({ caller, body }) =>
-      walletFor(context, caller, body.deviceKey),
+      cardsFor(context, caller, body.deviceKey),
     );
 
     serve(app, reissueCard, ({ caller, params }) =>
@@ -30,9 +30,9 @@ export const cards: Feature = {
 
     serve(app, getCardKeys, async () => ({ keys: await publicKeys(db) }));
 
-    serve(app, getCardTrust, async ({ caller, params }) => {
+    serve(app, getVerificationData, async ({ caller, params }) => {
       await requireMember(db, params.id, caller.userId, now());
-      return trustOf(context, params.id);
+      return verificationDataOf(context, params.id);
     });
 
     serve(app, checkCard, ({ body }) =>

@@ -6,7 +6,7 @@ import {
   type Claims,
 } from "@/core/cards/format";
 import { CHECK_PAGE_PATH } from "@/core/cards/routes";
-import type { NoCardReason, Wallet } from "@/core/cards/schemas";
+import type { NoCardReason, SavedCards } from "@/core/cards/schemas";
 import { holderOf, revokedUpTo, serialOf } from "@/core/cards/serial";
 import { whyNoCard } from "@/core/cards/validity";
 import { hasAccess } from "@/core/communities/status";
@@ -16,10 +16,10 @@ import { lockCommunity, todayIn } from "../communities/access";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
-import { entriesOf, type Entry } from "./entries";
+import { cardHoldersOf, type CardHolder } from "./holders";
 import { signingKey } from "./keys";
 import { revokeCards } from "./revoke";
-import { revocationsOf, trustVersion } from "./trust";
+import { revocationsOf, trustVersion } from "./verificationData";
 
 interface Request {
   caller: Caller;
@@ -28,31 +28,37 @@ interface Request {
   now: number;
 }
 
-const reasonFor = (entry: Entry, now: number): NoCardReason | null =>
-  whyNoCard(entry, entry.cardEnabled === 1, todayIn(entry, now)) ??
-  (entry.signedInBeforeReissue ? "reissued" : null);
+const reasonFor = (membership: CardHolder, now: number): NoCardReason | null =>
+  whyNoCard(
+    membership,
+    membership.cardEnabled === 1,
+    todayIn(membership, now),
+  ) ?? (membership.signedInBeforeReissue ? "reissued" : null);
 
 const claimsFor = (
-  entry: Entry,
+  membership: CardHolder,
   { key, deviceKey }: Request,
   issuedAt: number,
 ): Claims => ({
   keyId: key.keyId,
-  communityId: entry.communityId,
-  holder: holderOf(entry.id),
+  communityId: membership.communityId,
+  holder: holderOf(membership.id),
   issuedAt,
-  memberNo: entry.memberNo ?? "",
-  name: shortName(entry.name),
-  validUntil: entry.validUntil,
-  utcOffsetHours: ZONES[entry.timeZone].offsetMs / HOUR_MS,
+  memberNo: membership.memberNo ?? "",
+  name: shortName(membership.name),
+  validUntil: membership.validUntil,
+  utcOffsetHours: ZONES[membership.timeZone].offsetMs / HOUR_MS,
   deviceKey,
 });
 
-function needsIssuing(entry: Entry, request: Request): boolean {
-  if (reasonFor(entry, request.now)) return false;
-  if (!entry.credential) return true;
-  const held = claimsOf(entry.credential);
-  return !isDeepStrictEqual(held, claimsFor(entry, request, held.issuedAt));
+function needsIssuing(membership: CardHolder, request: Request): boolean {
+  if (reasonFor(membership, request.now)) return false;
+  if (!membership.credential) return true;
+  const held = claimsOf(membership.credential);
+  return !isDeepStrictEqual(
+    held,
+    claimsFor(membership, request, held.issuedAt),
+  );
 }
 
 /** Keeps a sign-out from passing between the check of the session and the issue of its card. */
@@ -70,20 +76,23 @@ async function issue(trx: Database, communityId: string, request: Request) {
   const { caller, deviceKey, key, now } = request;
   await lockCommunity(trx, communityId);
   await lockSession(trx, caller);
-  const entry = await entriesOf(trx, caller)
+  const membership = await cardHoldersOf(trx, caller)
     .where("communities.id", "=", communityId)
     .executeTakeFirst();
-  if (!entry || !needsIssuing(entry, request)) return;
+  if (!membership || !needsIssuing(membership, request)) return;
 
   // One session has one key. Revoking by member keeps the list from growing with each new one.
-  if (entry.credential && claimsOf(entry.credential).deviceKey !== deviceKey) {
-    await revokeCards(trx, { membershipIds: [entry.id] }, now);
+  if (
+    membership.credential &&
+    claimsOf(membership.credential).deviceKey !== deviceKey
+  ) {
+    await revokeCards(trx, { membershipIds: [membership.id] }, now);
   }
-  const serial = serialOf(holderOf(entry.id), deviceKey);
+  const serial = serialOf(holderOf(membership.id), deviceKey);
   // Also takes over from an earlier session of the same device.
   const replaced = await trx
     .deleteFrom("cards")
-    .where("membershipId", "=", entry.id)
+    .where("membershipId", "=", membership.id)
     .where("serial", "=", serial)
     .returning("issuedAt")
     .execute();
@@ -92,13 +101,13 @@ async function issue(trx: Database, communityId: string, request: Request) {
     revokedUpTo(await revocationsOf(trx, communityId, serial), serial) + 1,
     ...replaced.map((card) => card.issuedAt),
   );
-  const claims = claimsFor(entry, request, issuedAt);
+  const claims = claimsFor(membership, request, issuedAt);
   await trx
     .insertInto("cards")
     .values({
       sessionId: caller.sessionId,
       communityId,
-      membershipId: entry.id,
+      membershipId: membership.id,
       serial,
       issuedAt,
       credential: signCredential(claims, key.secretKey),
@@ -107,27 +116,42 @@ async function issue(trx: Database, communityId: string, request: Request) {
 }
 
 /** Writes nothing, and takes no lock, while the device's cards are up to date. */
-export async function walletFor(
+export async function cardsFor(
   { db, config, now }: Context,
   caller: Caller,
   deviceKey: string,
-): Promise<Wallet> {
+): Promise<SavedCards> {
   const request = { caller, deviceKey, key: await signingKey(db), now: now() };
-  let entries = await entriesOf(db, caller).execute();
-  const due = entries.filter((entry) => needsIssuing(entry, request));
+  let memberships = await cardHoldersOf(db, caller).execute();
+  const due = memberships.filter((membership) =>
+    needsIssuing(membership, request),
+  );
   for (const { communityId } of due) {
     await db.transaction().execute((trx) => issue(trx, communityId, request));
   }
-  if (due.length > 0) entries = await entriesOf(db, caller).execute();
+  if (due.length > 0) memberships = await cardHoldersOf(db, caller).execute();
 
   const updatedAt = new Date(request.now).toISOString();
-  const wallet: Wallet = { cards: [], withheld: {}, checkable: {}, updatedAt };
-  for (const entry of entries) {
-    const { communityId: id, communityName: name, logoUrl, credential } = entry;
-    if (entry.cardEnabled && hasAccess(entry, todayIn(entry, request.now))) {
+  const wallet: SavedCards = {
+    cards: [],
+    withheld: {},
+    checkable: {},
+    updatedAt,
+  };
+  for (const membership of memberships) {
+    const {
+      communityId: id,
+      communityName: name,
+      logoUrl,
+      credential,
+    } = membership;
+    if (
+      membership.cardEnabled &&
+      hasAccess(membership, todayIn(membership, request.now))
+    ) {
       wallet.checkable[id] = await trustVersion(db, id, request.key.keyId);
     }
-    const reason = reasonFor(entry, request.now);
+    const reason = reasonFor(membership, request.now);
     if (reason || !credential) {
       wallet.withheld[id] = reason ?? "revoked";
       continue;
@@ -135,10 +159,10 @@ export async function walletFor(
     wallet.cards.push({
       ...claimsOf(credential),
       community: { id, name, logoUrl },
-      membershipId: entry.id,
-      role: entry.role,
-      name: entry.name,
-      photoUrl: entry.photoUrl,
+      membershipId: membership.id,
+      role: membership.role,
+      name: membership.name,
+      photoUrl: membership.photoUrl,
       credential,
       checkUrl: config.publicUrl + CHECK_PAGE_PATH,
     });

@@ -22,11 +22,11 @@ const act =
   (action, who = "admin", body = {}) =>
   (club) =>
     club[who].call(membershipAction(action), {
-      params: { id: club.entry.id },
+      params: { id: club.membership.id },
       body,
     });
 const edit = (body) => (club) =>
-  club.admin.call(editMembership, { params: { id: club.entry.id }, body });
+  club.admin.call(editMembership, { params: { id: club.membership.id }, body });
 const configure = (body) => (club) =>
   club.admin.call(updateCommunity, { params: { id: club.community.id }, body });
 
@@ -99,8 +99,8 @@ test("the cards of a deleted community are revoked", async () => {
 });
 
 test("the card of a deleted account is revoked for good, and no row names the person", async () => {
-  const { member, entry, online } = await seedClub(server);
-  await member.call(reissueCard, { params: { id: entry.id } });
+  const { member, membership, online } = await seedClub(server);
+  await member.call(reissueCard, { params: { id: membership.id } });
   const card = await member.takeCard();
   await member.call(deleteMe);
   expect((await online(card.show())).kind).toBe("revoked");
@@ -113,7 +113,7 @@ test("the card of a deleted account is revoked for good, and no row names the pe
       .selectFrom(table)
       .selectAll()
       .execute();
-    expect(JSON.stringify(rows)).not.toContain(entry.id);
+    expect(JSON.stringify(rows)).not.toContain(membership.id);
   }
 });
 

@@ -1,11 +1,11 @@
 import { isAdmitted } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
-import { lockEntry } from "../communities/access";
+import { lockMembership } from "../communities/access";
 import { publishMemberships } from "../communities/events";
 import { writeHistory } from "../communities/history";
 import type { Context } from "../context";
 import type { Caller } from "../http/serve";
-import { entriesOf } from "./entries";
+import { cardHoldersOf } from "./holders";
 import { revokeCards } from "./revoke";
 
 /**
@@ -18,13 +18,13 @@ export async function reissue(
   membershipId: string,
 ): Promise<void> {
   const member = await db.transaction().execute(async (trx) => {
-    const { entry } = await lockEntry(
+    const { membership } = await lockMembership(
       trx,
       membershipId,
       caller.userId,
       "either",
     );
-    const own = await entriesOf(trx, caller)
+    const own = await cardHoldersOf(trx, caller)
       .where("memberships.id", "=", membershipId)
       .executeTakeFirst();
     if (own && !isAdmitted(own)) throw new Problem("membersOnly");
@@ -43,14 +43,14 @@ export async function reissue(
     await writeHistory(
       trx,
       {
-        communityId: entry.communityId,
+        communityId: membership.communityId,
         actorId: caller.userId,
         action: "reissue-card",
         membershipId,
       },
       at,
     );
-    return entry;
+    return membership;
   });
   publishMemberships(bus, member.communityId, [member]);
 }

@@ -145,7 +145,7 @@ export async function lockCommunitiesOf(
   trx: Database,
   userId: string,
 ): Promise<CommunityRow[]> {
-  const entries = await trx
+  const memberships = await trx
     .selectFrom("memberships")
     .select("communityId")
     .where("userId", "=", userId)
@@ -153,7 +153,7 @@ export async function lockCommunitiesOf(
     .orderBy("communityId")
     .execute();
   const locked: CommunityRow[] = [];
-  for (const { communityId } of entries) {
+  for (const { communityId } of memberships) {
     const community = await lockIfThere(trx, communityId);
     if (community) locked.push(community);
   }
@@ -170,47 +170,47 @@ export async function lockAsAdmin(
   return requireAdmin(trx, communityId, userId);
 }
 
-async function requireEntry(db: Database, membershipId: string) {
-  const entry = await db
+async function requireMembership(db: Database, membershipId: string) {
+  const membership = await db
     .selectFrom("memberships")
     .selectAll()
     .where("id", "=", membershipId)
     .executeTakeFirst();
-  if (!entry) throw new Problem("notFound");
-  return entry;
+  if (!membership) throw new Problem("notFound");
+  return membership;
 }
 
 /** A membership, for its own person, for an admin of its community, or for either. */
-export async function requireEntryAccess(
+export async function requireMembershipAccess(
   db: Database,
   membershipId: string,
   userId: string,
   who: "self" | "admin" | "either",
-): Promise<{ community: CommunityRow; entry: MembershipRow }> {
-  const entry = await requireEntry(db, membershipId);
-  if (who !== "admin" && entry.userId === userId) {
+): Promise<{ community: CommunityRow; membership: MembershipRow }> {
+  const membership = await requireMembership(db, membershipId);
+  if (who !== "admin" && membership.userId === userId) {
     const community = await db
       .selectFrom("communities")
       .selectAll()
-      .where("id", "=", entry.communityId)
+      .where("id", "=", membership.communityId)
       .executeTakeFirstOrThrow();
-    return { community, entry };
+    return { community, membership };
   }
   if (who === "self") throw new Problem("forbidden");
-  const { community } = await requireAdmin(db, entry.communityId, userId);
-  return { community, entry };
+  const { community } = await requireAdmin(db, membership.communityId, userId);
+  return { community, membership };
 }
 
 /** `requireEntryAccess` under the community's lock. */
-export async function lockEntry(
+export async function lockMembership(
   trx: Database,
   membershipId: string,
   userId: string,
   who: "self" | "admin" | "either",
 ) {
-  const { communityId } = await requireEntry(trx, membershipId);
+  const { communityId } = await requireMembership(trx, membershipId);
   await lockCommunity(trx, communityId);
-  return requireEntryAccess(trx, membershipId, userId, who);
+  return requireMembershipAccess(trx, membershipId, userId, who);
 }
 
 export async function isMember(
@@ -258,8 +258,8 @@ export async function adminIds(
 export async function requireOtherAdmin(
   trx: Database,
   community: CommunityRow,
-  entry: MembershipRow,
+  membership: MembershipRow,
 ): Promise<void> {
-  if (isAdmin(entry) && (await adminIds(trx, community.id)).length < 2)
+  if (isAdmin(membership) && (await adminIds(trx, community.id)).length < 2)
     throw new Problem("lastAdmin", { community: community.name });
 }

@@ -12,14 +12,19 @@ export async function closeAccount(
   { bus, now }: Context,
 ): Promise<void> {
   for (const community of await lockCommunitiesOf(trx, userId)) {
-    const entry = await findMembership(trx, community.id, userId);
-    if (!entry) continue;
-    await requireOtherAdmin(trx, community, entry);
-    if (entry.memberNo)
-      await revokeCards(trx, { membershipIds: [entry.id] }, now());
-    await deleteMemberPictures(trx, [entry.id]);
-    await trx.deleteFrom("memberships").where("id", "=", entry.id).execute();
-    publishMemberships(bus, community.id, [{ id: entry.id, userId: null }]);
+    const membership = await findMembership(trx, community.id, userId);
+    if (!membership) continue;
+    await requireOtherAdmin(trx, community, membership);
+    if (membership.memberNo)
+      await revokeCards(trx, { membershipIds: [membership.id] }, now());
+    await deleteMemberPictures(trx, [membership.id]);
+    await trx
+      .deleteFrom("memberships")
+      .where("id", "=", membership.id)
+      .execute();
+    publishMemberships(bus, community.id, [
+      { id: membership.id, userId: null },
+    ]);
   }
 }
 

@@ -22,8 +22,8 @@ describe("approval", () => {
       nextNumber: 41,
       termMonths: 12,
     });
-    const { entry, user } = await club.member();
-    expect(entry).toMatchObject({
+    const { membership, user } = await club.member();
+    expect(membership).toMatchObject({
       status: "active",
       memberNo: "VR-042",
       validUntil: "2028-01-10",
@@ -32,7 +32,7 @@ describe("approval", () => {
     const event = {
       type: "membership.updated",
       communityId: club.community.id,
-      membershipId: entry.id,
+      membershipId: membership.id,
     };
     expect(site.server.published.slice(-2)).toEqual([
       { audience: { users: [user.id] }, event },
@@ -52,19 +52,19 @@ describe("approval", () => {
       );
     const ids = pending.map(({ id }) => id);
     await Promise.all([
-      ...pending.map((entry) => act(club.admin, "approve", entry)),
+      ...pending.map((membership) => act(club.admin, "approve", membership)),
       second.call(routes.actOnMembers, {
         params: club.params,
         body: { action: "approve", ids: ids.toReversed() },
       }),
-      ...pending.map((entry) => act(second, "approve", entry)),
+      ...pending.map((membership) => act(second, "approve", membership)),
     ]);
     const numbers = await Promise.all(
       ids.map(async (id) => {
-        const entry = await second.call(routes.getMembership, {
+        const membership = await second.call(routes.getMembership, {
           params: { id },
         });
-        return Number(entry.memberNo);
+        return Number(membership.memberNo);
       }),
     );
     expect(numbers.toSorted((a, b) => a - b)).toEqual(
@@ -76,21 +76,23 @@ describe("approval", () => {
     const club = await site.found();
     const second = await club.secondAdmin();
     for (let round = 0; round < 5; round++) {
-      const { entry, call } = await club.applicant();
+      const { membership, call } = await club.applicant();
       const [approval, rejection] = await Promise.all([
-        codeOf(act(club.admin, "approve", entry)),
-        codeOf(act(second, "reject", entry)),
+        codeOf(act(club.admin, "approve", membership)),
+        codeOf(act(second, "reject", membership)),
       ]);
       expect([approval, rejection].sort()).toEqual(["membershipChanged", "ok"]);
-      const { status } = await call(routes.getMembership, { params: entry });
+      const { status } = await call(routes.getMembership, {
+        params: membership,
+      });
       expect(status).toBe(approval === "ok" ? "active" : "rejected");
     }
   });
 
   test("an admin who comes second with another number is told", async () => {
     const club = await site.found();
-    const { entry } = await club.member();
-    const late = act(club.admin, "approve", entry, { memberNo: "77" });
+    const { membership } = await club.member();
+    const late = act(club.admin, "approve", membership, { memberNo: "77" });
     expect(await codeOf(late)).toBe("membershipChanged");
   });
 
@@ -101,18 +103,18 @@ describe("approval", () => {
       await club.applicant(),
       await other.applicant(),
     ];
-    await act(gone, "withdraw", gone.entry);
+    await act(gone, "withdraw", gone.membership);
     const answer = await club.admin.call(routes.actOnMembers, {
       params: club.params,
       body: {
         action: "reject",
         reason: "Full",
-        ids: [first, gone, foreign].map(({ entry }) => entry.id),
+        ids: [first, gone, foreign].map(({ membership }) => membership.id),
       },
     });
     expect(answer).toMatchObject({
-      items: [{ id: first.entry.id, status: "rejected", reason: "Full" }],
-      skipped: [{ id: gone.entry.id, status: "withdrawn" }],
+      items: [{ id: first.membership.id, status: "rejected", reason: "Full" }],
+      skipped: [{ id: gone.membership.id, status: "withdrawn" }],
     });
     expect(await other.list({ status: "pending" })).toHaveLength(1);
   });
@@ -122,7 +124,7 @@ describe("numbers", () => {
   test("one set by hand is skipped when its turn comes", async () => {
     const club = await site.found();
     await club.member({ memberNo: "0002" });
-    expect((await club.member()).entry.memberNo).toBe("0003");
+    expect((await club.member()).membership.memberNo).toBe("0003");
   });
 
   test("never pass to another person, in any letter case", async () => {
@@ -130,12 +132,14 @@ describe("numbers", () => {
     const first = await club.member({ memberNo: "jkt-7" });
     const renumber = (memberNo: string) =>
       club.admin.call(routes.editMembership, {
-        params: first.entry,
+        params: first.membership,
         body: { memberNo },
       });
     await renumber("8");
-    const { entry } = await club.applicant();
-    const taking = act(club.admin, "approve", entry, { memberNo: "JKT-7" });
+    const { membership } = await club.applicant();
+    const taking = act(club.admin, "approve", membership, {
+      memberNo: "JKT-7",
+    });
     expect(await codeOf(taking)).toBe("memberNoTaken");
     expect(await club.list({ status: "pending" })).toHaveLength(1);
     expect((await renumber("jkt-7")).memberNo).toBe("jkt-7");
@@ -143,8 +147,8 @@ describe("numbers", () => {
 
   test("a founder who brings a number leaves the first one free", async () => {
     const club = await site.found({ memberNo: "0250" });
-    expect(club.admin.entry.memberNo).toBe("0250");
-    expect((await club.member()).entry.memberNo).toBe("0001");
+    expect(club.admin.membership.memberNo).toBe("0250");
+    expect((await club.member()).membership.memberNo).toBe("0001");
   });
 });
 
@@ -154,8 +158,8 @@ describe("renewal", () => {
     ["2026-03-31", "2028-01-10"],
   ])("takes %s to %s and revokes no card", async (validUntil, renewed) => {
     const club = await site.found({ termMonths: 12 });
-    const { entry } = await club.member({ validUntil });
-    expect(await act(club.admin, "renew", entry)).toMatchObject({
+    const { membership } = await club.member({ validUntil });
+    expect(await act(club.admin, "renew", membership)).toMatchObject({
       status: "active",
       validUntil: renewed,
     });
@@ -164,9 +168,9 @@ describe("renewal", () => {
 
   test("a retry adds no second term, but a new request does", async () => {
     const club = await site.found({ termMonths: 12 });
-    const { entry } = await club.member();
+    const { membership } = await club.member();
     const renew = async (requestId?: string) =>
-      (await act(club.admin, "renew", entry, { requestId })).validUntil;
+      (await act(club.admin, "renew", membership, { requestId })).validUntil;
     expect([await renew(), await renew()]).toEqual([
       "2029-01-10",
       "2029-01-10",
@@ -179,7 +183,7 @@ describe("renewal", () => {
 
     const body = {
       action: "renew" as const,
-      ids: [entry.id, entry.id],
+      ids: [membership.id, membership.id],
       months: 6,
       requestId: randomUUID(),
     };
@@ -193,12 +197,14 @@ describe("renewal", () => {
     const club = await site.found({ termMonths: 12 });
     const second = await club.secondAdmin();
     const member = await club.member({ validUntil: "2027-01-20" });
-    await act(member, "request-renewal", member.entry);
+    await act(member, "request-renewal", member.membership);
     expect(await club.list({ status: "waiting" })).toMatchObject([
-      { id: member.entry.id, status: "active", renewal: "requested" },
+      { id: member.membership.id, status: "active", renewal: "requested" },
     ]);
     const answers = await Promise.all(
-      [club.admin, second].map((admin) => act(admin, "approve", member.entry)),
+      [club.admin, second].map((admin) =>
+        act(admin, "approve", member.membership),
+      ),
     );
     expect(answers.map((each) => each.validUntil)).toEqual([
       "2028-01-20",
@@ -210,16 +216,18 @@ describe("renewal", () => {
   test("declining a request leaves the membership as it was", async () => {
     const club = await site.found({ termMonths: 12 });
     const member = await club.member();
-    await act(member, "request-renewal", member.entry);
+    await act(member, "request-renewal", member.membership);
     expect(
-      await act(club.admin, "reject", member.entry, { reason: "Dues unpaid" }),
+      await act(club.admin, "reject", member.membership, {
+        reason: "Dues unpaid",
+      }),
     ).toMatchObject({
       status: "active",
       validUntil: "2028-01-10",
       renewal: "declined",
       reason: "Dues unpaid",
     });
-    expect(await codeOf(act(club.admin, "approve", member.entry))).toBe(
+    expect(await codeOf(act(club.admin, "approve", member.membership))).toBe(
       "membershipChanged",
     );
   });
@@ -232,8 +240,8 @@ describe("admins", () => {
       const club = await site.found();
       const second = await club.secondAdmin();
       const codes = await Promise.all([
-        codeOf(act(club.admin, action, second.entry)),
-        codeOf(act(second, action, club.admin.entry)),
+        codeOf(act(club.admin, action, second.membership)),
+        codeOf(act(second, action, club.admin.membership)),
       ]);
       expect(codes.sort()).toEqual(["adminsOnly", "ok"]);
       expect(
@@ -246,7 +254,7 @@ describe("admins", () => {
     const club = await site.found();
     const admins = [club.admin, await club.secondAdmin()];
     const codes = await Promise.all(
-      admins.map((admin) => codeOf(act(admin, "leave", admin.entry))),
+      admins.map((admin) => codeOf(act(admin, "leave", admin.membership))),
     );
     expect(codes.sort()).toEqual(["lastAdmin", "ok"]);
   });
@@ -255,28 +263,30 @@ describe("admins", () => {
     "the only one cannot %s",
     async (action) => {
       const { admin } = await site.found();
-      expect(await codeOf(act(admin, action, admin.entry))).toBe("lastAdmin");
+      expect(await codeOf(act(admin, action, admin.membership))).toBe(
+        "lastAdmin",
+      );
     },
   );
 
   test("one whose validity has run out still runs the community", async () => {
     const club = await site.found();
     const own = await club.admin.call(routes.editMembership, {
-      params: club.admin.entry,
+      params: club.admin.membership,
       body: { validUntil: "2026-01-01" },
     });
     expect(own.status).toBe("expired");
-    expect((await club.member()).entry.status).toBe("active");
+    expect((await club.member()).membership.status).toBe("active");
   });
 });
 
 test("a late retry of a suspension does not undo the restoring", async () => {
   const club = await site.found();
-  const { entry } = await club.member();
+  const { membership } = await club.member();
   const options = { requestId: randomUUID() };
-  await act(club.admin, "suspend", entry, options);
-  await act(club.admin, "restore", entry);
-  expect((await act(club.admin, "suspend", entry, options)).status).toBe(
+  await act(club.admin, "suspend", membership, options);
+  await act(club.admin, "restore", membership);
+  expect((await act(club.admin, "suspend", membership, options)).status).toBe(
     "active",
   );
 });
@@ -286,26 +296,30 @@ test.each(["suspend", "remove", "ban", "leave"] as const)(
   async (action) => {
     const club = await site.found();
     const member = await club.member();
-    await act(action === "leave" ? member : club.admin, action, member.entry);
+    await act(
+      action === "leave" ? member : club.admin,
+      action,
+      member.membership,
+    );
     expect(await revocations(club.params.id)).toHaveLength(1);
   },
 );
 
 test("the history says who did what to whom, newest first", async () => {
   const club = await site.found();
-  const { entry } = await club.member();
-  await act(club.admin, "suspend", entry, { reason: "Dues" });
-  await act(club.admin, "suspend", entry, { reason: "Dues" });
-  const actorName = club.admin.entry.name;
+  const { membership } = await club.member();
+  await act(club.admin, "suspend", membership, { reason: "Dues" });
+  await act(club.admin, "suspend", membership, { reason: "Dues" });
+  const actorName = club.admin.membership.name;
   expect(await club.history()).toMatchObject([
     {
       action: "suspend",
       actorName,
-      memberName: entry.name,
+      memberName: membership.name,
       details: { reason: "Dues" },
     },
     { action: "approve", actorName, details: { memberNo: "0002" } },
-    { action: "apply", actorName: entry.name },
+    { action: "apply", actorName: membership.name },
     { action: "create", actorName, memberName: null },
   ]);
 });

@@ -14,8 +14,13 @@ import { MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
-import { lockAsAdmin, lockEntry, requireOtherAdmin, todayIn } from "./access";
-import { changedFields, updateEntry } from "./entries";
+import {
+  lockAsAdmin,
+  lockMembership,
+  requireOtherAdmin,
+  todayIn,
+} from "./access";
+import { changedFields, updateMembership } from "./membershipWrites";
 import { publishMemberships } from "./events";
 import { lastEntryAbout, reachedBy, writeHistory } from "./history";
 import { allocateNumber, reserveNumber } from "./numbers";
@@ -35,66 +40,71 @@ interface Act {
 export async function grantTerm(
   trx: Database,
   community: CommunityRow,
-  entry: MembershipRow,
+  membership: MembershipRow,
   { memberNo, validUntil, months }: ActionOptions,
   now: number,
 ): Promise<{ memberNo: string; validUntil: string | null }> {
-  if (memberNo) await reserveNumber(trx, community.id, entry.id, memberNo);
+  if (memberNo) await reserveNumber(trx, community.id, membership.id, memberNo);
   const number =
     memberNo ??
-    entry.memberNo ??
-    (await allocateNumber(trx, community.id, entry.id));
+    membership.memberNo ??
+    (await allocateNumber(trx, community.id, membership.id));
   if (validUntil !== undefined) return { memberNo: number, validUntil };
 
   const term = months ?? community.termMonths;
   return {
     memberNo: number,
-    validUntil: grantedUntil(entry, term, todayIn(community, now)),
+    validUntil: grantedUntil(membership, term, todayIn(community, now)),
   };
 }
 
 /** Renewal is the one action that adds up, so a bare repeat within a minute counts as a retry. */
-async function repeatsRenewal(act: Act, entry: MembershipRow) {
+async function repeatsRenewal(act: Act, membership: MembershipRow) {
   const { requestId, validUntil } = act.options;
   if (act.action !== "renew" || requestId || validUntil !== undefined)
     return false;
-  const last = await lastEntryAbout(act.trx, entry.id);
+  const last = await lastEntryAbout(act.trx, membership.id);
   return (
     last?.action === "renew" &&
     last.actorId === act.actorId &&
     act.now - Date.parse(last.createdAt) < MINUTE_MS &&
-    entry.validUntil !== null &&
-    entry.validUntil >= todayIn(act.community, act.now)
+    membership.validUntil !== null &&
+    membership.validUntil >= todayIn(act.community, act.now)
   );
 }
 
 /** The entry afterwards (the same object if nothing had to change), or null if the action does not apply. */
 async function carryOut(
   act: Act,
-  entry: MembershipRow,
+  membership: MembershipRow,
 ): Promise<MembershipRow | null> {
   const { trx, community, actorId, action, options, now } = act;
-  const status = effectiveStatus(entry, todayIn(community, now));
-  const state = { ...entry, status };
+  const status = effectiveStatus(membership, todayIn(community, now));
+  const state = { ...membership, status };
   const verdict = judge(action, state);
   const grants = action === "approve" || action === "renew";
   if (verdict === "refused") return null;
   if (verdict === "done") {
     // Another admin was first. If they gave another number or date, this one must hear of it.
-    const { memberNo = entry.memberNo, validUntil = entry.validUntil } =
-      options;
-    const differs = changedFields(entry, { memberNo, validUntil }).length > 0;
-    return grants && differs ? null : entry;
+    const {
+      memberNo = membership.memberNo,
+      validUntil = membership.validUntil,
+    } = options;
+    const differs =
+      changedFields(membership, { memberNo, validUntil }).length > 0;
+    return grants && differs ? null : membership;
   }
-  if (await repeatsRenewal(act, entry)) return entry;
+  if (await repeatsRenewal(act, membership)) return membership;
 
   const next = advance(action, state);
-  if (next.role === "member") await requireOtherAdmin(trx, community, entry);
+  if (next.role === "member")
+    await requireOtherAdmin(trx, community, membership);
   const reason = (takesReason(action) && options.reason) || null;
-  const term = grants && (await grantTerm(trx, community, entry, options, now));
-  const after = await updateEntry(
+  const term =
+    grants && (await grantTerm(trx, community, membership, options, now));
+  const after = await updateMembership(
     trx,
-    entry,
+    membership,
     {
       ...next,
       ...term,
@@ -104,11 +114,11 @@ async function carryOut(
     },
     now,
   );
-  if (entry.userId && (action === "remove" || action === "ban"))
+  if (membership.userId && (action === "remove" || action === "ban"))
     await trx
       .deleteFrom("invitees")
       .where("communityId", "=", community.id)
-      .where("userId", "=", entry.userId)
+      .where("userId", "=", membership.userId)
       .execute();
 
   const details: HistoryDetails = { ...term, ...(reason && { reason }) };
@@ -116,7 +126,7 @@ async function carryOut(
     trx,
     {
       communityId: community.id,
-      membershipId: entry.id,
+      membershipId: membership.id,
       actorId,
       action,
       details,
@@ -134,18 +144,19 @@ export async function actOnOne(
   action: Action,
   options: ActionOptions,
 ): Promise<Membership> {
-  const { community, entry, after } = await db
+  const { community, membership, after } = await db
     .transaction()
     .execute(async (trx) => {
       const who = isAdminAction(action) ? "admin" : "self";
-      const locked = await lockEntry(trx, membershipId, actorId, who);
+      const locked = await lockMembership(trx, membershipId, actorId, who);
       const reached = await reachedBy(trx, actorId, options.requestId);
-      if (reached.has(membershipId)) return { ...locked, after: locked.entry };
+      if (reached.has(membershipId))
+        return { ...locked, after: locked.membership };
       const act = { ...locked, trx, actorId, action, options, now: now() };
-      return { ...locked, after: await carryOut(act, locked.entry) };
+      return { ...locked, after: await carryOut(act, locked.membership) };
     });
-  if (!after) throw new Problem("membershipChanged", { name: entry.name });
-  if (after !== entry) publishMemberships(bus, community.id, [after]);
+  if (!after) throw new Problem("membershipChanged", { name: membership.name });
+  if (after !== membership) publishMemberships(bus, community.id, [after]);
   return toMembership(after, todayIn(community, now()));
 }
 
@@ -168,8 +179,8 @@ export async function actOnMany(
       .selectAll()
       .where("id", "in", ids)
       .execute();
-    const entries = found
-      .filter((entry) => entry.communityId === communityId)
+    const memberships = found
+      .filter((membership) => membership.communityId === communityId)
       .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
     const reached = await reachedBy(trx, actorId, options.requestId);
 
@@ -177,10 +188,12 @@ export async function actOnMany(
     const today = todayIn(community, act.now);
     const items: Membership[] = [];
     const skipped: Membership[] = [];
-    for (const entry of entries) {
-      const after = reached.has(entry.id) ? entry : await carryOut(act, entry);
-      (after ? items : skipped).push(toMembership(after ?? entry, today));
-      if (after && after !== entry) changed.push(after);
+    for (const membership of memberships) {
+      const after = reached.has(membership.id)
+        ? membership
+        : await carryOut(act, membership);
+      (after ? items : skipped).push(toMembership(after ?? membership, today));
+      if (after && after !== membership) changed.push(after);
     }
     return { items, skipped };
   });

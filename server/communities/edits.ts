@@ -7,8 +7,8 @@ import {
 } from "@/core/communities/requests";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
-import { lockEntry, todayIn } from "./access";
-import { changedFields, updateEntry } from "./entries";
+import { lockMembership, todayIn } from "./access";
+import { changedFields, updateMembership } from "./membershipWrites";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
 import { reserveNumber } from "./numbers";
@@ -29,7 +29,7 @@ export function cleanDetails<Details extends OwnDetails>(
   return { ...details, ...clean };
 }
 
-export async function editEntry(
+export async function changeMembership(
   { db, bus, now }: Context,
   membershipId: string,
   actorId: string,
@@ -37,31 +37,31 @@ export async function editEntry(
   edit: MemberEdit & OwnDetails,
 ): Promise<Membership> {
   const { community, after } = await db.transaction().execute(async (trx) => {
-    const { community, entry } = await lockEntry(
+    const { community, membership } = await lockMembership(
       trx,
       membershipId,
       actorId,
       who,
     );
     const changes = cleanDetails(edit);
-    const fields = changedFields(entry, changes);
-    if (fields.length === 0) return { community, after: entry };
+    const fields = changedFields(membership, changes);
+    if (fields.length === 0) return { community, after: membership };
 
     if (who === "self") {
-      if (entry.status !== "active" && entry.status !== "pending")
+      if (membership.status !== "active" && membership.status !== "pending")
         throw new Problem("membersOnly");
       const [fault] = detailFaults(toSettings(community), changes);
       if (fault) throw fault;
     }
     // A claimed entry shows the address that its person has proved.
-    if (fields.includes("email") && entry.userId)
+    if (fields.includes("email") && membership.userId)
       throw new Problem("invalid", { field: "email" });
     if (changes.memberNo)
-      await reserveNumber(trx, community.id, entry.id, changes.memberNo);
+      await reserveNumber(trx, community.id, membership.id, changes.memberNo);
 
-    const after = await updateEntry(trx, entry, changes, now());
+    const after = await updateMembership(trx, membership, changes, now());
     if (fields.includes("photoUrl"))
-      await holdPhoto(trx, entry.id, after.photoUrl, actorId);
+      await holdPhoto(trx, membership.id, after.photoUrl, actorId);
     const details = {
       fields,
       ...(fields.includes("memberNo") && { memberNo: changes.memberNo }),

@@ -5,15 +5,15 @@ import type { MembershipRow } from "./tables";
 export function publishMemberships(
   bus: Bus,
   communityId: string,
-  entries: Pick<MembershipRow, "id" | "userId">[],
+  memberships: Pick<MembershipRow, "id" | "userId">[],
 ): void {
-  if (entries.length === 0) return;
+  if (memberships.length === 0) return;
   const event = {
     type: "membership.updated",
     communityId,
-    ...(entries.length === 1 && { membershipId: entries[0]?.id }),
+    ...(memberships.length === 1 && { membershipId: memberships[0]?.id }),
   } as const;
-  for (const { id, userId } of entries)
+  for (const { id, userId } of memberships)
     if (userId)
       bus.publish({
         audience: { users: [userId] },

@@ -22,19 +22,19 @@ export interface NewHistoryEntry {
 /** Call it under the community's lock, which keeps the entries' ids apart. */
 export async function writeHistory(
   trx: Database,
-  { details = {}, ...entry }: NewHistoryEntry,
+  { details = {}, ...membership }: NewHistoryEntry,
   now: number,
 ): Promise<void> {
   await trx
     .insertInto("communityHistory")
     .values((eb) => ({
-      ...entry,
+      ...membership,
       id: eb
         .selectFrom("communityHistory")
         .select(({ fn, lit, eb }) =>
           eb(fn.coalesce(fn.max("id"), lit(0)), "+", 1).as("next"),
         )
-        .where("communityId", "=", entry.communityId),
+        .where("communityId", "=", membership.communityId),
       details: JSON.stringify(details),
       createdAt: new Date(now).toISOString(),
     }))
@@ -48,13 +48,13 @@ export async function reachedBy(
   requestId: string | undefined,
 ): Promise<Set<string | null>> {
   if (!requestId) return new Set();
-  const entries = await trx
+  const memberships = await trx
     .selectFrom("communityHistory")
     .select("membershipId")
     .where("actorId", "=", actorId)
     .where("requestId", "=", requestId)
     .execute();
-  return new Set(entries.map((entry) => entry.membershipId));
+  return new Set(memberships.map((membership) => membership.membershipId));
 }
 
 export const lastEntryAbout = (db: Database, membershipId: string) =>
@@ -90,9 +90,9 @@ export async function pageOfHistory(
     query = query.where("entry.membershipId", "=", membershipId);
   const before = readCursor(cursor, z.int32());
   if (before !== undefined) query = query.where("entry.id", "<", before);
-  const entries = (await query.execute()).map((row) => ({
+  const memberships = (await query.execute()).map((row) => ({
     ...row,
     details: JSON.parse(row.details) as HistoryDetails,
   }));
-  return toPage(entries, PAGE, (entry) => entry.id);
+  return toPage(memberships, PAGE, (membership) => membership.id);
 }

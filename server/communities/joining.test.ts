@@ -24,9 +24,9 @@ test("leaving, asking, withdrawing and asking again ends pending; approval retur
   const club = await site.found();
   const member = await club.member();
   const steps = [
-    await act(member, "leave", member.entry),
+    await act(member, "leave", member.membership),
     await club.apply(member),
-    await act(member, "withdraw", member.entry),
+    await act(member, "withdraw", member.membership),
     await club.apply(member),
   ];
   expect(steps.map(({ status }) => status)).toEqual([
@@ -36,8 +36,8 @@ test("leaving, asking, withdrawing and asking again ends pending; approval retur
     "pending",
   ]);
   await club.member();
-  expect(await act(club.admin, "approve", member.entry)).toMatchObject({
-    id: member.entry.id,
+  expect(await act(club.admin, "approve", member.membership)).toMatchObject({
+    id: member.membership.id,
     memberNo: "0002",
   });
   expect(await club.list()).toHaveLength(3);
@@ -46,7 +46,7 @@ test("leaving, asking, withdrawing and asking again ends pending; approval retur
 test("a rejected person reads the reason and may apply again; a banned one may not", async () => {
   const club = await site.found();
   const person = await club.applicant();
-  await act(club.admin, "reject", person.entry, { reason: "No photo" });
+  await act(club.admin, "reject", person.membership, { reason: "No photo" });
   expect((await person.call(routes.listMyCommunities)).items).toMatchObject([
     { membership: { status: "rejected", reason: "No photo" } },
   ]);
@@ -54,9 +54,9 @@ test("a rejected person reads the reason and may apply again; a banned one may n
     status: "pending",
     reason: null,
   });
-  await act(club.admin, "ban", person.entry);
+  await act(club.admin, "ban", person.membership);
   expect(await codeOf(club.apply(person))).toBe("banned");
-  await act(club.admin, "unban", person.entry);
+  await act(club.admin, "unban", person.membership);
   expect((await club.apply(person)).status).toBe("pending");
 });
 
@@ -82,19 +82,19 @@ test.each([
 test("leaving is no way round a suspension in an open community", async () => {
   const club = await site.found({ joinMode: "open" });
   const person = await club.applicant();
-  await act(club.admin, "suspend", person.entry);
-  await act(person, "leave", person.entry);
+  await act(club.admin, "suspend", person.membership);
+  await act(person, "leave", person.membership);
   expect((await club.apply(person)).status).toBe("pending");
-  await act(person, "withdraw", person.entry);
+  await act(person, "withdraw", person.membership);
   expect((await club.apply(person)).status).toBe("pending");
 });
 
 test("someone who comes back keeps the time that they had paid for", async () => {
   const club = await site.found({ termMonths: 12 });
   const member = await club.member({ validUntil: "2031-05-05" });
-  await act(member, "leave", member.entry);
+  await act(member, "leave", member.membership);
   await club.apply(member);
-  const { validUntil } = await act(club.admin, "approve", member.entry);
+  const { validUntil } = await act(club.admin, "approve", member.membership);
   expect(validUntil).toBe("2031-05-05");
 });
 
@@ -173,12 +173,12 @@ describe("an application", () => {
 
   test("cannot set its own status, role or number", async () => {
     const club = await site.found();
-    const { entry } = await club.applicant({
+    const { membership } = await club.applicant({
       status: "active",
       role: "admin",
       memberNo: "9",
     } as never);
-    expect(entry).toMatchObject({
+    expect(membership).toMatchObject({
       status: "pending",
       role: "member",
       memberNo: null,

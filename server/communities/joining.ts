@@ -13,7 +13,7 @@ import { claimByEmail } from "../roster/claims";
 import { lockCommunity, requireVisible, todayIn } from "./access";
 import { grantTerm } from "./actions";
 import { cleanDetails } from "./edits";
-import { insertEntry, updateEntry } from "./entries";
+import { insertMembership, updateMembership } from "./membershipWrites";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
 import { holdAnswers, holdPhoto } from "./pictures";
@@ -23,7 +23,7 @@ import type { CommunityRow, MembershipRow } from "./tables";
 async function submit(
   trx: Database,
   community: CommunityRow,
-  entry: MembershipRow,
+  membership: MembershipRow,
   { id: userId, email }: { id: string; email: string },
   application: Application,
   now: number,
@@ -34,11 +34,12 @@ async function submit(
 
   const { name, acceptsRules, answers: _, ...details } = application;
   const answers = answersOf(settings, application);
-  const admitted = community.joinMode === "open" && !entry.needsApproval;
-  const term = admitted && (await grantTerm(trx, community, entry, {}, now));
-  const after = await updateEntry(
+  const admitted = community.joinMode === "open" && !membership.needsApproval;
+  const term =
+    admitted && (await grantTerm(trx, community, membership, {}, now));
+  const after = await updateMembership(
     trx,
-    entry,
+    membership,
     {
       ...cleanDetails(details),
       ...term,
@@ -69,7 +70,7 @@ async function submit(
 
 /** A ban or suspension of an imported entry holds for the owner of its address, claimed or not. */
 async function barredAs(trx: Database, communityId: string, email: string) {
-  const entry = await trx
+  const membership = await trx
     .selectFrom("memberships")
     .select("status")
     .where("email", "=", email)
@@ -77,7 +78,7 @@ async function barredAs(trx: Database, communityId: string, email: string) {
     .where("status", "in", ["banned", "suspended"])
     .where("userId", "is", null)
     .executeTakeFirst();
-  return entry?.status;
+  return membership?.status;
 }
 
 /** Asking again while pending or admitted changes nothing, so a retry is safe. */
@@ -87,37 +88,47 @@ export async function join(
   userId: string,
   application: Application,
 ): Promise<Membership> {
-  const { community, entry } = await db.transaction().execute(async (trx) => {
-    const person = await lockUser(trx, userId);
-    const community = await lockCommunity(trx, communityId);
-    const claimed = await claimByEmail(trx, community, userId, now());
-    const { membership } = await requireVisible(trx, communityId, userId);
-    if (claimed && !canApply(claimed)) {
-      const photoUrl = application.photoUrl ?? claimed.photoUrl;
-      await holdPhoto(trx, claimed.id, photoUrl, userId);
-      const entry = await updateEntry(trx, claimed, { photoUrl }, now());
-      return { community, entry };
-    }
+  const { community, membership } = await db
+    .transaction()
+    .execute(async (trx) => {
+      const person = await lockUser(trx, userId);
+      const community = await lockCommunity(trx, communityId);
+      const claimed = await claimByEmail(trx, community, userId, now());
+      const { membership: own } = await requireVisible(
+        trx,
+        communityId,
+        userId,
+      );
+      if (claimed && !canApply(claimed)) {
+        const photoUrl = application.photoUrl ?? claimed.photoUrl;
+        await holdPhoto(trx, claimed.id, photoUrl, userId);
+        const membership = await updateMembership(
+          trx,
+          claimed,
+          { photoUrl },
+          now(),
+        );
+        return { community, membership };
+      }
 
-    const status = canApply(membership)
-      ? await barredAs(trx, communityId, person.email)
-      : membership?.status;
-    if (status === "banned" || status === "suspended")
-      throw new Problem(status);
-    if (membership && !canApply(membership))
-      return { community, entry: membership };
-    const blank =
-      membership ?? (await insertEntry(trx, communityId, person, now()));
-    const entry = await submit(
-      trx,
-      community,
-      blank,
-      person,
-      application,
-      now(),
-    );
-    return { community, entry };
-  });
-  publishMemberships(bus, communityId, [entry]);
-  return toMembership(entry, todayIn(community, now()));
+      const status = canApply(own)
+        ? await barredAs(trx, communityId, person.email)
+        : own?.status;
+      if (status === "banned" || status === "suspended")
+        throw new Problem(status);
+      if (own && !canApply(own)) return { community, membership: own };
+      const blank =
+        own ?? (await insertMembership(trx, communityId, person, now()));
+      const membership = await submit(
+        trx,
+        community,
+        blank,
+        person,
+        application,
+        now(),
+      );
+      return { community, membership };
+    });
+  publishMemberships(bus, communityId, [membership]);
+  return toMembership(membership, todayIn(community, now()));
 }

@@ -145,8 +145,8 @@ describe("deleting an account", () => {
   test("does not free the number", async () => {
     const club = await site.found();
     await (await club.member()).call(deleteMe);
-    const { entry } = await club.applicant();
-    const taking = act(club.admin, "approve", entry, { memberNo: "0002" });
+    const { membership } = await club.applicant();
+    const taking = act(club.admin, "approve", membership, { memberNo: "0002" });
     expect(await codeOf(taking)).toBe("memberNoTaken");
   });
 });

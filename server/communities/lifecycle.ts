@@ -13,7 +13,11 @@ import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
 import { lockAsAdmin } from "./access";
 import { grantTerm } from "./actions";
-import { changedFields, insertEntry, updateEntry } from "./entries";
+import {
+  changedFields,
+  insertMembership,
+  updateMembership,
+} from "./membershipWrites";
 import { writeHistory } from "./history";
 import { deleteLogo, deleteMemberPictures, holdLogo } from "./pictures";
 import { newInviteCode, settingsColumns, toSettings } from "./rows";
@@ -52,14 +56,14 @@ export async function foundCommunity(
     if (!community) throw new Problem("invalid", { field: "id" });
     await holdLogo(trx, id, community.logoUrl, userId);
 
-    const entry = await insertEntry(trx, id, founder, now());
-    await updateEntry(
+    const membership = await insertMembership(trx, id, founder, now());
+    await updateMembership(
       trx,
-      entry,
+      membership,
       {
         status: "active",
         role: "admin",
-        ...(await grantTerm(trx, community, entry, { memberNo }, now())),
+        ...(await grantTerm(trx, community, membership, { memberNo }, now())),
       },
       now(),
     );
@@ -113,7 +117,7 @@ export async function dissolveCommunity(
   userId: string,
   confirmation: string,
 ): Promise<void> {
-  const entries = await context.db.transaction().execute(async (trx) => {
+  const memberships = await context.db.transaction().execute(async (trx) => {
     const { community } = await lockAsAdmin(trx, communityId, userId);
     if (!namesCommunity(confirmation, community.name))
       throw new Problem("confirmationMismatch", { field: "confirm" });
@@ -142,7 +146,9 @@ export async function dissolveCommunity(
   });
   // By name, since nobody is a member any more.
   context.bus.publish({
-    audience: { users: entries.flatMap((entry) => entry.userId ?? []) },
+    audience: {
+      users: memberships.flatMap((membership) => membership.userId ?? []),
+    },
     event: { type: "community.updated", communityId },
   });
 }

@@ -10,7 +10,7 @@ describe("the member list", () => {
   beforeAll(async () => {
     club = await site.found();
     await club.admin.call(routes.editMembership, {
-      params: club.admin.entry,
+      params: club.admin.membership,
       body: { name: "Admin" },
     });
     for (const values of [
@@ -89,12 +89,15 @@ test("pages show everyone once, namesakes included", async () => {
 test("members change their contact details, but not what the card vouches for", async () => {
   const club = await site.found();
   const member = await club.member();
-  const entry = await member.call(routes.editOwnDetails, {
-    params: member.entry,
+  const membership = await member.call(routes.editOwnDetails, {
+    params: member.membership,
     body: { phone: "0812 0000 0009", name: "Another", memberNo: "1" } as never,
   });
-  expect(entry).toMatchObject({ name: member.entry.name, memberNo: "0002" });
-  expect(await club.list({ q: "081200000009" })).toEqual([entry]);
+  expect(membership).toMatchObject({
+    name: member.membership.name,
+    memberNo: "0002",
+  });
+  expect(await club.list({ q: "081200000009" })).toEqual([membership]);
 });
 
 test("a membership expires at midnight where the community is", async () => {

@@ -97,7 +97,7 @@ export async function pageOfMembers(
   return { ...page, items: page.items.map((row) => toMembership(row, today)) };
 }
 
-export function countByStanding(
+export function countByStatus(
   db: Database,
   communityId: string,
   today: string,

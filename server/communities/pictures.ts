@@ -58,16 +58,16 @@ export async function deleteMemberPictures(
 const memberPictureReader =
   (forFellowMembers: boolean): MediaReader =>
   async ({ db, now }, userId, membershipId) => {
-    const entry = await db
+    const membership = await db
       .selectFrom("memberships")
       .select(["communityId", "userId", "status"])
       .where("id", "=", membershipId)
       .executeTakeFirst();
-    if (!entry) return false;
-    if (entry.userId === userId) return true;
-    return forFellowMembers && isAdmitted(entry)
-      ? isMember(db, entry.communityId, userId, now())
-      : isAdmin(await findMembership(db, entry.communityId, userId));
+    if (!membership) return false;
+    if (membership.userId === userId) return true;
+    return forFellowMembers && isAdmitted(membership)
+      ? isMember(db, membership.communityId, userId, now())
+      : isAdmin(await findMembership(db, membership.communityId, userId));
   };
 
 export const mediaReaders: Record<string, MediaReader> = {

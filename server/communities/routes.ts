@@ -3,14 +3,14 @@ import { ACTIONS } from "@/core/communities/machine";
 import * as routes from "@/core/communities/routes";
 import type { Context } from "../context";
 import { serve } from "../http/serve";
-import { requireAdmin, requireEntryAccess, todayIn } from "./access";
+import { requireAdmin, requireMembershipAccess, todayIn } from "./access";
 import { actOnMany, actOnOne } from "./actions";
-import { editEntry } from "./edits";
+import { changeMembership } from "./edits";
 import { pageOfHistory } from "./history";
 import { followCode, inviteOf, replaceCode } from "./invites";
 import { join } from "./joining";
 import { changeSettings, dissolveCommunity, foundCommunity } from "./lifecycle";
-import { countByStanding, pageOfMembers } from "./members";
+import { countByStatus, pageOfMembers } from "./members";
 import { toMembership } from "./rows";
 import {
   soleAdminships,
@@ -99,25 +99,25 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, routes.countMembers, async ({ caller, params }) => {
     const { community } = await requireAdmin(db, params.id, caller.userId);
-    return countByStanding(db, params.id, todayIn(community, now()));
+    return countByStatus(db, params.id, todayIn(community, now()));
   });
 
   serve(app, routes.getMembership, async ({ caller, params }) => {
-    const { community, entry } = await requireEntryAccess(
+    const { community, membership } = await requireMembershipAccess(
       db,
       params.id,
       caller.userId,
       "either",
     );
-    return toMembership(entry, todayIn(community, now()));
+    return toMembership(membership, todayIn(community, now()));
   });
 
   serve(app, routes.editMembership, ({ caller, params, body }) =>
-    editEntry(context, params.id, caller.userId, "admin", body),
+    changeMembership(context, params.id, caller.userId, "admin", body),
   );
 
   serve(app, routes.editOwnDetails, ({ caller, params, body }) =>
-    editEntry(context, params.id, caller.userId, "self", body),
+    changeMembership(context, params.id, caller.userId, "self", body),
   );
 
   for (const action of ACTIONS)

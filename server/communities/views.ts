@@ -66,7 +66,7 @@ export async function viewOwnCommunities(
   userId: string,
   now: number,
 ): Promise<Community[]> {
-  const entries = await db
+  const memberships = await db
     .selectFrom("memberships")
     .selectAll()
     .where("userId", "=", userId)
@@ -80,8 +80,10 @@ export async function viewOwnCommunities(
       ]),
     )
     .execute();
-  if (entries.length === 0) return [];
-  const own = new Map(entries.map((entry) => [entry.communityId, entry]));
+  if (memberships.length === 0) return [];
+  const own = new Map(
+    memberships.map((membership) => [membership.communityId, membership]),
+  );
   const rows = await visibleCommunities(db, userId, now)
     .where("id", "in", [...own.keys()])
     .orderBy("sortName")

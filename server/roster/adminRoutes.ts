@@ -15,9 +15,9 @@ import {
 } from "@/core/roster/routes";
 import {
   lockAsAdmin,
-  lockEntry,
+  lockMembership,
   requireAdmin,
-  requireEntryAccess,
+  requireMembershipAccess,
   todayIn,
 } from "../communities/access";
 import { publishMemberships } from "../communities/events";
@@ -94,7 +94,7 @@ export function adminRoutes(app: FastifyInstance, context: Context): void {
   });
 
   serve(app, getClaimState, async ({ params: { id }, caller }) => {
-    await requireEntryAccess(db, id, caller.userId, "admin");
+    await requireMembershipAccess(db, id, caller.userId, "admin");
     const claim = await findClaim(db, id);
     const by = claim?.codeHash ? ("code" as const) : ("email" as const);
     return {
@@ -105,7 +105,12 @@ export function adminRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, issueClaimCode, ({ params: { id }, caller: { userId } }) =>
     db.transaction().execute(async (trx) => {
-      const { entry } = await lockEntry(trx, id, userId, "admin");
+      const { membership: entry } = await lockMembership(
+        trx,
+        id,
+        userId,
+        "admin",
+      );
       if (!isClaimable(entry)) throw new Problem("notClaimable");
       const [issued] = await issueCodes(trx, context, [entry]);
       await writeHistory(
@@ -153,7 +158,7 @@ export function adminRoutes(app: FastifyInstance, context: Context): void {
     const { community, entry, restored } = await db
       .transaction()
       .execute(async (trx) => {
-        const { community, entry } = await lockEntry(
+        const { community, membership: entry } = await lockMembership(
           trx,
           params.id,
           userId,

@@ -3,12 +3,12 @@ import { Problem } from "@/core/problems";
 import {
   afterClaim,
   claimRefusal,
-  holdingOf,
+  claimedValuesOf,
   type ClaimSnapshot,
 } from "@/core/roster/claim";
 import { lockUser } from "../accounts/users";
 import { findMembership } from "../communities/access";
-import { updateEntry } from "../communities/entries";
+import { updateMembership } from "../communities/membershipWrites";
 import { writeHistory } from "../communities/history";
 import type { MembershipRow } from "../communities/tables";
 import type { Database } from "../database/types";
@@ -94,9 +94,9 @@ export async function claimEntry(
   if (refusal) throw new Problem(refusal);
 
   const snapshot: ClaimSnapshot = {
-    entry: holdingOf(entry),
+    entry: claimedValuesOf(entry),
     own: own
-      ? holdingOf(own)
+      ? claimedValuesOf(own)
       : {
           status: "withdrawn",
           name: person.displayName || person.email,
@@ -111,7 +111,7 @@ export async function claimEntry(
     .where("membershipId", "=", entry.id)
     .execute();
   if (own) await absorb(trx, entry.id, own.id);
-  const membership = await updateEntry(
+  const membership = await updateMembership(
     trx,
     own ?? entry,
     {

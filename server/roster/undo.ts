@@ -3,7 +3,7 @@ import { numberKey } from "@/core/communities/numbers";
 import { Problem } from "@/core/problems";
 import { afterUndo, type ClaimSnapshot } from "@/core/roster/claim";
 import { requireOtherAdmin } from "../communities/access";
-import { updateEntry } from "../communities/entries";
+import { updateMembership } from "../communities/membershipWrites";
 import { writeHistory } from "../communities/history";
 import { searchColumns } from "../communities/search";
 import type { CommunityRow, MembershipRow } from "../communities/tables";
@@ -31,7 +31,7 @@ export async function undoClaimOf(
 
   const stays = own.status === "active";
   if (!stays) await requireOtherAdmin(trx, community, holder);
-  await updateEntry(
+  await updateMembership(
     trx,
     holder,
     { ...own, role: stays ? holder.role : "member", renewal: null },

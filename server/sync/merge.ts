@@ -58,7 +58,9 @@ function write(account: Account, change: Candidate): void {
  * The tombstone keeps the record's own stamp. So it ends exactly the version that belonged
  * to the deleted vehicle, and loses to an edit that had moved the record to another.
  */
-const buried = (record: Omit<Candidate, "urls"> | SyncRecord): Candidate => ({
+const asTombstone = (
+  record: Omit<Candidate, "urls"> | SyncRecord,
+): Candidate => ({
   ...record,
   restamped: record.restamped ?? undefined,
   vehicleId: null,
@@ -68,7 +70,7 @@ const buried = (record: Omit<Candidate, "urls"> | SyncRecord): Candidate => ({
 });
 
 /** Null for a resend of a change that was restamped before: it must not win a second time. */
-function withHonestStamp(
+function clampFutureStamp(
   change: Incoming,
   stored: SyncRecord | undefined,
   now: number,
@@ -166,13 +168,13 @@ export function mergePush(
     if (vehicle !== null && vehicle?.entity !== "vehicle")
       return rejected(id, new Problem("vehicleMissing"));
     const late = vehicle?.content === null;
-    write(account, late ? buried(change) : change);
+    write(account, late ? asTombstone(change) : change);
     if (late || change.restamped) verbatim = false;
 
     if (change.entity === "vehicle" && change.content === null) {
       for (const record of records.values()) {
         if (record.vehicleId !== id) continue;
-        write(account, buried(record));
+        write(account, asTombstone(record));
         verbatim = false;
       }
     }
@@ -185,7 +187,7 @@ export function mergePush(
     const candidate =
       !problem &&
       isIncoming(change) &&
-      withHonestStamp(change, records.get(id), now);
+      clampFutureStamp(change, records.get(id), now);
     results[at] = problem
       ? rejected(id, problem)
       : { id, outcome: "superseded" };

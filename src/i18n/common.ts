@@ -35,8 +35,8 @@ const en = {
     index: "Garage",
     costs: "Costs",
     trips: "Trips",
-    feed: "Stories",
-    clubs: "Communities",
+    story: "Stories",
+    community: "Communities",
   },
   tabWithBadge: "{{tab}}, {{count}} new",
 };
@@ -79,8 +79,8 @@ const id: typeof en = {
     index: "Garasi",
     costs: "Biaya",
     trips: "Perjalanan",
-    feed: "Cerita",
-    clubs: "Komunitas",
+    story: "Cerita",
+    community: "Komunitas",
   },
   tabWithBadge: "{{tab}}, {{count}} baru",
 };

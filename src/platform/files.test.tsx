@@ -5,7 +5,7 @@ import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
 import { formFile } from "./formFile";
 import { pickDocument } from "./pickDocument";
 import { clearSharedFiles, shareFile } from "./share";
-import { openShelf } from "./shelf";
+import { openPhotoStore } from "./photoStore";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -16,15 +16,15 @@ const text = (content) => Buffer.from(content).toString();
 afterEach(() => jest.restoreAllMocks());
 
 test("a kept shelf lies where the system does not clean, and replaces, lists and clears its files", async () => {
-  const shelf = openShelf("kept", "photos");
-  expect(await shelf.list()).toEqual([]);
-  await shelf.write("a.jpg", bytes("old"));
-  await shelf.write("a.jpg", bytes("new"));
-  expect(text(await shelf.read("a.jpg"))).toBe("new");
-  expect((await shelf.open("a.jpg")).uri).toContain(Paths.document.uri);
-  expect(await shelf.list()).toMatchObject([{ name: "a.jpg" }]);
-  await shelf.clear();
-  expect(await shelf.open("a.jpg")).toBeNull();
+  const photoStore = openPhotoStore("kept", "photos");
+  expect(await photoStore.list()).toEqual([]);
+  await photoStore.write("a.jpg", bytes("old"));
+  await photoStore.write("a.jpg", bytes("new"));
+  expect(text(await photoStore.read("a.jpg"))).toBe("new");
+  expect((await photoStore.open("a.jpg")).uri).toContain(Paths.document.uri);
+  expect(await photoStore.list()).toMatchObject([{ name: "a.jpg" }]);
+  await photoStore.clear();
+  expect(await photoStore.open("a.jpg")).toBeNull();
 });
 
 test("a write to a full disk says so and leaves no part of the file", async () => {
@@ -34,11 +34,13 @@ test("a write to a full disk says so and leaves no part of the file", async () =
     write.call(this, "half");
     throw new Error("ENOSPC");
   });
-  const shelf = openShelf("cache", "full");
-  await expect(shelf.write("a.jpg", bytes("whole"))).rejects.toMatchObject({
-    code: "deviceDiskFull",
-  });
-  expect(await shelf.list()).toEqual([]);
+  const photoStore = openPhotoStore("cache", "full");
+  await expect(photoStore.write("a.jpg", bytes("whole"))).rejects.toMatchObject(
+    {
+      code: "deviceDiskFull",
+    },
+  );
+  expect(await photoStore.list()).toEqual([]);
 });
 
 test("Expo's fetch can send a form's file", async () => {

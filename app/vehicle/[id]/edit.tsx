@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { VehicleForm } from "@/src/components/garage/forms/VehicleForm";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 
 export default function EditVehicleScreen() {
   const { t } = useTranslation();

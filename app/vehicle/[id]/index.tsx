@@ -11,7 +11,7 @@ import {
   MaintenanceStatus,
   RecentServices,
 } from "@/src/components/garage/detail/Sections";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { PhotoCarousel } from "@/src/components/media/PhotoCarousel";
 import { RecentTrips } from "@/src/components/trips/RecentTrips";

@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { vehicleName } from "@/core/garage/vehicle";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ReminderCard } from "@/src/components/garage/maintenance/ReminderCard";
 import { Suggestions } from "@/src/components/garage/maintenance/Suggestions";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";

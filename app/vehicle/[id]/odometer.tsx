@@ -5,7 +5,7 @@ import Wrench from "lucide-react-native/icons/wrench";
 import { useTranslation } from "react-i18next";
 import { vehicleName } from "@/core/garage/vehicle";
 import { NewReading } from "@/src/components/garage/forms/ReadingForms";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ReminderProgress } from "@/src/components/garage/ReminderProgress";
 import { Card } from "@/src/components/ui/Card";
 import { List } from "@/src/components/ui/List";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { RuleForm } from "@/src/components/garage/forms/RuleForm";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 
 export default function ReminderScreen() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useTranslation } from "react-i18next";
 import { vehicleName } from "@/core/garage/vehicle";
-import { WithVehicle } from "@/src/components/garage/Found";
+import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ServiceRow } from "@/src/components/garage/ServiceRow";
 import { IconButton } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";

@@ -1,6 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { cardLink, publicKeyOf, readCode } from "@/core/cards/format";
-import { checkCard, getCardTrust, issueCards } from "@/core/cards/routes";
+import {
+  checkCard,
+  getVerificationData,
+  issueCards,
+} from "@/core/cards/routes";
 import type { Card } from "@/core/cards/schemas";
 import { judge } from "@/core/cards/verdict";
 import { seedCommunity, seedMember } from "../../communities/testing/fixtures";
@@ -30,18 +34,18 @@ export function phoneOf(
 }
 
 /** A community with cards on, its admin, and one member who holds a card. */
-export async function seedClub(server: TestServer, membership = {}) {
+export async function seedClub(server: TestServer, values = {}) {
   const admin = await server.signIn();
   const community = await seedCommunity(server, admin, { cardEnabled: true });
   const member = phoneOf(server, await server.signIn());
-  const entry = await seedMember(server, community.id, member, membership);
+  const membership = await seedMember(server, community.id, member, values);
   const online = (code: string) =>
     server.anonymous.call(checkCard, {
       body: { code, communityId: community.id },
     });
   /** Syncs the admin's phone, and answers with the scanner that it has from then on. */
   async function syncChecker() {
-    const trust = await admin.call(getCardTrust, {
+    const trust = await admin.call(getVerificationData, {
       params: { id: community.id },
     });
     return (code: string) =>
@@ -52,5 +56,5 @@ export async function seedClub(server: TestServer, membership = {}) {
       });
   }
   const card = await member.takeCard();
-  return { admin, community, member, entry, card, online, syncChecker };
+  return { admin, community, member, membership, card, online, syncChecker };
 }

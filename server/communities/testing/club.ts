@@ -40,17 +40,22 @@ export function clubServer() {
         });
       async function applicant(details?: Partial<Application>) {
         const person = await site.server.signIn();
-        return { ...person, entry: await apply(person, details) };
+        return { ...person, membership: await apply(person, details) };
       }
       async function member(options?: ActionOptions) {
         const person = await applicant();
-        const entry = await act(admin, "approve", person.entry, options);
-        return { ...person, entry };
+        const membership = await act(
+          admin,
+          "approve",
+          person.membership,
+          options,
+        );
+        return { ...person, membership };
       }
       return {
         community,
         params,
-        admin: { ...admin, entry: community.membership! },
+        admin: { ...admin, membership: community.membership! },
         apply,
         applicant,
         member,
@@ -58,7 +63,7 @@ export function clubServer() {
           const person = await member();
           return {
             ...person,
-            entry: await act(admin, "promote", person.entry),
+            membership: await act(admin, "promote", person.membership),
           };
         },
         list: async (query?: RouteInput<typeof routes.listMembers>["query"]) =>

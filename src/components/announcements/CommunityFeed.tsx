@@ -3,17 +3,13 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  postsIn,
-  sectionsOf,
-  type BoardPage,
-} from "@/core/announcements/board";
+import { postsIn, sectionsOf, type FeedPage } from "@/core/announcements/board";
 import type { Announcement } from "@/core/announcements/schemas";
 import { Button } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";
 import { EmptyState } from "@/src/components/ui/States";
 import { Text } from "@/src/components/ui/Text";
-import { useBoard } from "@/src/hooks/announcements/useBoard";
+import { useCommunityFeed } from "@/src/hooks/announcements/useCommunityFeed";
 import { usePullInboxOnFocus } from "@/src/hooks/announcements/useInbox";
 import { useReadOnSight } from "@/src/hooks/announcements/useReadOnSight";
 import { useMinute } from "@/src/hooks/useFromClock";
@@ -27,7 +23,7 @@ type Row =
   | { type: "latest" | "empty" | "cutOff"; post?: never };
 
 function rowsOf(
-  pages: BoardPage[],
+  pages: FeedPage[],
   unfolded: boolean,
   cutOff: boolean,
   now: number,
@@ -53,7 +49,7 @@ function rowsOf(
 }
 
 /** A post keeps its "New" mark for the whole visit, though resting on screen has made it read. */
-function useNewThisVisit(pages: BoardPage[] | undefined) {
+function useNewThisVisit(pages: FeedPage[] | undefined) {
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
   const added = (pages ?? [])
     .flatMap(postsIn)
@@ -76,7 +72,7 @@ export function CommunityFeed({
   header,
 }: CommunityFeedProps) {
   const { t } = useTranslation();
-  const board = useBoard(communityId);
+  const board = useCommunityFeed(communityId);
   usePullInboxOnFocus();
   const [unfolded, setUnfolded] = useState(false);
   const [newIds, clearNew] = useNewThisVisit(board.data);

@@ -7,7 +7,7 @@ import type { Announcement } from "@/core/announcements/schemas";
 import { isProblem } from "@/core/problems";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState, Loaded, StaleNotice } from "@/src/components/ui/States";
-import { usePost } from "@/src/hooks/announcements/useBoard";
+import { usePost } from "@/src/hooks/announcements/useCommunityFeed";
 
 /** Loads the post that the address names, or says why it cannot be shown. */
 export function PostLoader({
@@ -43,7 +43,7 @@ export function PostLoader({
           hint={t("announcements.missingHint")}
           action={{
             label: t("announcements.toCommunities"),
-            onPress: () => router.dismissTo("/clubs"),
+            onPress: () => router.dismissTo("/community"),
           }}
         />
       ) : (

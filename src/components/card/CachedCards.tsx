@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { hasExpired } from "@/core/cards/validity";
-import { useWallet } from "@/src/hooks/cards/useWallet";
+import { useSavedCards } from "@/src/hooks/cards/useSavedCards";
 import { useMinute } from "@/src/hooks/useFromClock";
 import { Avatar } from "../media/Avatar";
 import { Row } from "../ui/Row";
@@ -11,7 +11,9 @@ import { Section } from "../ui/Section";
 export function CachedCards() {
   const { t } = useTranslation();
   const minute = useMinute();
-  const cards = useWallet()?.cards.filter((card) => !hasExpired(card, minute));
+  const cards = useSavedCards()?.cards.filter(
+    (card) => !hasExpired(card, minute),
+  );
   if (!cards?.length) return null;
   return (
     <Section title={t("cards.kept")}>

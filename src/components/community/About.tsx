@@ -56,7 +56,7 @@ export function Profile({ community }: { community: Community }) {
 /** What a member needs only now and then. */
 export function OwnMembership({ community }: { community: Community }) {
   const { t } = useTranslation();
-  const own = useOwnActions(community, () => router.dismissTo("/clubs"));
+  const own = useOwnActions(community, () => router.dismissTo("/community"));
   const { id, membership, form } = community;
   const asksDetails = [form.photo, form.phone, form.vehicle].some(
     (ask) => ask !== "off",

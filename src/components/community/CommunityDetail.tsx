@@ -13,7 +13,7 @@ import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { StaleNotice, type QueryLike } from "../ui/States";
 import { OwnMembership, Profile } from "./About";
-import { Standing } from "./Standing";
+import { MembershipNotice } from "./MembershipNotice";
 import { placeAndSize } from "./words";
 
 export function CommunityDetail({
@@ -30,7 +30,7 @@ export function CommunityDetail({
   const standing = membership &&
     membership.status !== "withdrawn" &&
     membership.status !== "left" && (
-      <Standing community={community} membership={membership} />
+      <MembershipNotice community={community} membership={membership} />
     );
 
   if (hasAccess(membership, todayIn(community)))

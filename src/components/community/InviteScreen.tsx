@@ -7,7 +7,7 @@ import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import type { Community } from "@/core/communities/community";
 import { getInvite, replaceInvite } from "@/core/communities/routes";
-import { useClubAction } from "@/src/hooks/communities/useClubAction";
+import { useCommunityAction } from "@/src/hooks/communities/useCommunityAction";
 import { useAction } from "@/src/hooks/useAction";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { newId } from "@/src/platform/random";
@@ -39,7 +39,7 @@ export function InviteScreen({
   const copy = useAction((url: string) => setStringAsync(url), {
     onSuccess: (done) => done && sayCopied(),
   });
-  const replace = useClubAction(
+  const replace = useCommunityAction(
     async (requestId: string) => {
       await api(replaceInvite, { params, body: { requestId } });
       await invite.refetch();

@@ -19,7 +19,7 @@ export function Unavailable({ title, hint }: { title: string; hint?: string }) {
       hint={hint}
       action={{
         label: t("communities.detail.toList"),
-        onPress: () => router.dismissTo("/clubs"),
+        onPress: () => router.dismissTo("/community"),
       }}
     />
   );

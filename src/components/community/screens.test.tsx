@@ -10,7 +10,7 @@ import { ApplicationScreen } from "./ApplicationScreen";
 import { InviteScreen } from "./InviteScreen";
 import { OwnDetailsScreen } from "./OwnDetailsScreen";
 import { SettingsScreen } from "./settings/SettingsScreen";
-import { Standing } from "./Standing";
+import { MembershipNotice } from "./MembershipNotice";
 
 jest.mock("@/src/services/api/client", () => ({
   ...jest.requireActual("@/src/services/api/client"),
@@ -55,7 +55,9 @@ const community = {
 
 test("a kept membership that has run out since offers renewal and no card", () => {
   const kept = asOf(community, "2020-02-01");
-  renderScreen(<Standing community={kept} membership={kept.membership} />);
+  renderScreen(
+    <MembershipNotice community={kept} membership={kept.membership} />,
+  );
   expect(
     screen.getByText("Your membership ended on 31 Jan 2020."),
   ).toBeTruthy();
@@ -125,7 +127,7 @@ test("an application takes only the plate and the model from the garage", async 
 
 test("an applicant is offered notifications, since the answer comes as one", () => {
   const pending = { ...membership, status: "pending", validUntil: null };
-  renderScreen(<Standing community={community} membership={pending} />);
+  renderScreen(<MembershipNotice community={community} membership={pending} />);
   expect(screen.getByText(/^Hear the admins' answer/)).toBeTruthy();
 });
 

@@ -5,7 +5,7 @@ import * as ImagePicker from "expo-image-picker";
 import { useState } from "react";
 import { Linking } from "react-native";
 import { queueUpload } from "@/src/database/queries/media";
-import { currentShelves, fileName } from "@/src/services/media/shelves";
+import { currentPhotoStores, fileName } from "@/src/services/media/photoStores";
 import { renderScreen } from "@/src/testing/renderScreen";
 import { useSession } from "@/store/session";
 import { PhotoField } from "./PhotoField";
@@ -87,7 +87,7 @@ test("says why before the system asks for the camera, then keeps a downsized JPE
   await press("Continue");
   await stored(1);
 
-  const bytes = await currentShelves().own.read(fileName(urls()[0]));
+  const bytes = await currentPhotoStores().own.read(fileName(urls()[0]));
   expect(Buffer.from(bytes).toString()).toBe("jpeg 1536x2048");
   expect(new File(Paths.cache, "shot.heic.jpeg").exists).toBe(false);
 });

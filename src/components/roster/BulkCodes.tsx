@@ -2,7 +2,7 @@ import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getClaimProgress } from "@/core/roster/routes";
-import { useClubAction } from "@/src/hooks/communities/useClubAction";
+import { useCommunityAction } from "@/src/hooks/communities/useCommunityAction";
 import { useCommunity } from "@/src/hooks/communities/useCommunity";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { newId } from "@/src/platform/random";
@@ -18,7 +18,7 @@ export function BulkCodes({ communityId: id }: { communityId: string }) {
   const [open, setOpen] = useState(false);
   const name = useCommunity(id).data?.name ?? "";
   const progress = useServerQuery(getClaimProgress, { params: { id } }).data;
-  const { run, busy } = useClubAction(
+  const { run, busy } = useCommunityAction(
     (body: { replace: boolean; requestId: string }) =>
       shareCodeSheet({ params: { id }, body }, name),
     { onSuccess: () => setOpen(false) },

@@ -17,12 +17,16 @@ import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { OfferCard } from "./OfferCard";
 
-interface Found {
+interface RecordLoader {
   code: string;
   offer: ClaimOffer;
 }
 
-function Consent({ code, offer, onRefuse }: Found & { onRefuse: () => void }) {
+function Consent({
+  code,
+  offer,
+  onRefuse,
+}: RecordLoader & { onRefuse: () => void }) {
   const { t } = useTranslation();
   const claim = useClaim(
     () => api(redeemClaimCode, { body: { code } }),
@@ -55,7 +59,7 @@ function Consent({ code, offer, onRefuse }: Found & { onRefuse: () => void }) {
 /** Looks a code up, typed or from a link, and claims its entry once the person agrees. */
 export function ClaimByCode({ linked = "" }: { linked?: string }) {
   const { t } = useTranslation();
-  const [found, setFound] = useState<Found | null>(null);
+  const [found, setFound] = useState<RecordLoader | null>(null);
   const { form, submit } = useZodForm(claimCodeBody, { code: linked });
   const lookUp = useAction(
     (body: { code: string }) => api(previewClaimCode, { body }),

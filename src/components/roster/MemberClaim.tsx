@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Membership } from "@/core/communities/membership";
 import { isClaimable } from "@/core/roster/claim";
 import { getClaimState, undoClaim } from "@/core/roster/routes";
-import { useClubAction } from "@/src/hooks/communities/useClubAction";
+import { useCommunityAction } from "@/src/hooks/communities/useCommunityAction";
 import { useClaimCode } from "@/src/hooks/roster/useClaimCode";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { formatDate } from "@/src/lib/format";
@@ -58,13 +58,16 @@ function Claimed({
   at,
 }: Props & { by: "email" | "code"; at: string }) {
   const { t } = useTranslation();
-  const undo = useClubAction<void>(() => api(undoClaim, { params: { id } }), {
-    onSuccess() {
-      showToast({ message: t("roster.undone") });
-      // This screen is now the claimer's, who is no longer the member that the admin opened.
-      goBack();
+  const undo = useCommunityAction<void>(
+    () => api(undoClaim, { params: { id } }),
+    {
+      onSuccess() {
+        showToast({ message: t("roster.undone") });
+        // This screen is now the claimer's, who is no longer the member that the admin opened.
+        goBack();
+      },
     },
-  });
+  );
   async function ask() {
     const agreed = await confirm({
       title: t("roster.undoTitle"),

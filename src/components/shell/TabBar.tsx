@@ -11,15 +11,15 @@ import { CountBadge } from "@/src/components/ui/Badge";
 import { Icon } from "@/src/components/ui/Icon";
 import { COLUMN } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
-import { useClubsBadge } from "@/src/hooks/communities/useClubsBadge";
+import { useCommunitiesBadge } from "@/src/hooks/communities/useCommunitiesBadge";
 import { cn } from "@/src/lib/cn";
 
 const TABS = [
   { name: "index", icon: CarFront },
   { name: "costs", icon: Wallet },
   { name: "trips", icon: Route },
-  { name: "feed", icon: Images },
-  { name: "clubs", icon: Users },
+  { name: "story", icon: Images },
+  { name: "community", icon: Users },
 ] as const;
 
 interface TabProps {
@@ -73,7 +73,7 @@ export function TabBar({
   onChoose,
 }: Pick<TabProps, "onChoose"> & { current?: string }) {
   const { bottom } = useSafeAreaInsets();
-  const waiting = useClubsBadge();
+  const waiting = useCommunitiesBadge();
   return (
     <View
       className="border-t border-hairline bg-canvas"
@@ -85,7 +85,7 @@ export function TabBar({
             key={tab.name}
             tab={tab}
             selected={tab.name === current}
-            count={tab.name === "clubs" ? waiting : 0}
+            count={tab.name === "community" ? waiting : 0}
             onChoose={onChoose}
           />
         ))}

@@ -38,7 +38,7 @@ export function StoryComposer({ trip }: { trip: RecordOf<"trip"> }) {
     { caption: "", photoUrls: trip.photoUrls, communityId: null },
     {
       invalidates: STORY_PATHS,
-      onward: () => router.dismissTo("/feed"),
+      onward: () => router.dismissTo("/story"),
       async send({ caption, photoUrls, communityId = null }) {
         // The server takes the snapshot, so the trip has to be there first.
         await Promise.all([flush(), uploadNow(photoUrls)]);

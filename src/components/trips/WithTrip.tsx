@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { RecordOf } from "@/core/records";
 import { useSettingsQuery } from "@/src/hooks/garage/useSettings";
 import { useTrip } from "@/src/hooks/trips/useTrips";
-import { Found } from "../garage/Found";
+import { RecordLoader } from "../garage/RecordLoader";
 
 /** Gives a screen under `/trip/[id]` its trip, once the units are known too. */
 export function WithTrip({
@@ -16,11 +16,11 @@ export function WithTrip({
   const trip = useTrip(useLocalSearchParams<{ id: string }>().id);
   const settings = useSettingsQuery();
   return (
-    <Found
+    <RecordLoader
       title={t("trips.trip")}
       query={{ ...trip, data: settings.data && trip.data }}
     >
       {children}
-    </Found>
+    </RecordLoader>
   );
 }

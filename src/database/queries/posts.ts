@@ -1,5 +1,5 @@
 import { like } from "drizzle-orm";
-import type { BoardPage } from "@/core/announcements/board";
+import type { FeedPage } from "@/core/announcements/board";
 import type { Draft } from "@/core/announcements/draft";
 import type { Inbox } from "@/core/announcements/schemas";
 import { putCache, readCache, removeCacheByPrefix } from "../cache";
@@ -27,7 +27,7 @@ function slot<Value>(key: string) {
 }
 
 /** The first page of a community's feed, as last fetched. */
-export interface BoardCopy extends BoardPage {
+export interface FeedCopy extends FeedPage {
   revision: number;
   fetchedAt: number;
 }
@@ -43,8 +43,8 @@ const prefixOf = (communityId: string) => `posts/${communityId}/`;
 
 export const storedInbox = slot<Inbox>("inbox");
 
-export const storedBoard = (communityId: string) =>
-  slot<BoardCopy>(`${prefixOf(communityId)}board`);
+export const storedFeed = (communityId: string) =>
+  slot<FeedCopy>(`${prefixOf(communityId)}board`);
 
 /** The ids of posts that were read here, until the server has been told. */
 export const storedReads = (communityId: string) =>

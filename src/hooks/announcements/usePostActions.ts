@@ -12,7 +12,7 @@ import type { Announcement } from "@/core/announcements/schemas";
 import { routeUrl } from "@/core/route";
 import { formatEventDay, formatZoneClock } from "@/src/lib/eventTime";
 import { shareFile, shareText } from "@/src/platform/share";
-import { changePosts } from "@/src/services/announcements/boards";
+import { changePosts } from "@/src/services/announcements/feeds";
 import { refreshInbox } from "@/src/services/announcements/inbox";
 import { changeInboxEntry } from "@/src/services/announcements/storedInbox";
 import { api, apiFetch, serverUrl } from "@/src/services/api/client";

@@ -1,16 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Card, NoCardReason } from "@/core/cards/schemas";
 import { cardIn } from "@/core/cards/validity";
-import { dropIfRevoked } from "@/src/services/cards/wallet";
+import { dropIfRevoked } from "@/src/services/cards/savedCards";
 import { openDevice, useDevice } from "@/src/services/device";
 import { statusOf, useSession } from "@/store/session";
 import { useFromClock } from "../useFromClock";
-import { useWallet, useWalletRefresh } from "./useWallet";
+import { useSavedCards, useSavedCardsRefresh } from "./useSavedCards";
 
 /** A community's card, or the reason for none. Neither, while the device has yet to find out. */
 export function useCard(communityId: string) {
-  const wallet = useWallet();
-  const refresh = useWalletRefresh();
+  const wallet = useSavedCards();
+  const refresh = useSavedCardsRefresh();
   const device = useDevice();
   const lapsed = useSession(statusOf) === "lapsed";
   const found = useFromClock(

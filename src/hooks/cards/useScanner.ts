@@ -7,9 +7,12 @@ import { VERDICTS } from "@/core/cards/words";
 import { currentLanguage } from "@/src/i18n";
 import { prepareQrReader } from "@/src/platform/qrReader";
 import { createScanner, type ScanState } from "@/src/services/cards/scanner";
-import { freshened, trustQuery } from "@/src/services/cards/trust";
+import {
+  freshened,
+  verificationQuery,
+} from "@/src/services/cards/verificationData";
 import { localKey } from "@/src/services/queryClient";
-import { useWallet } from "./useWallet";
+import { useSavedCards } from "./useSavedCards";
 
 const FEEL = {
   good: NotificationFeedbackType.Success,
@@ -27,8 +30,8 @@ function announce(verdict: Verdict): void {
 /** `tools.data` takes the camera's texts, once the decoder and the cached lists are loaded. */
 export function useScanner(communityId: string) {
   const [state, setState] = useState<ScanState>({ kind: "waiting" });
-  const trust = useQuery(trustQuery(communityId));
-  const wallet = useWallet();
+  const trust = useQuery(verificationQuery(communityId));
+  const wallet = useSavedCards();
   const tools = useQuery({
     queryKey: localKey(["scanner", communityId, useId()]),
     async queryFn() {

@@ -7,7 +7,7 @@ import type { Problem } from "@/core/problems";
 import { api } from "@/src/services/api/client";
 import { showMembers } from "@/src/services/communities/cache";
 import { showToast } from "@/store/feedback";
-import { useClubAction } from "./useClubAction";
+import { useCommunityAction } from "./useCommunityAction";
 
 export interface MemberRequest extends ActionOptions {
   action: AdminAction;
@@ -38,7 +38,7 @@ export function useMemberAction({
   onProblem,
 }: { onDone?: () => void; onProblem?: (problem: Problem) => boolean } = {}) {
   const { t } = useTranslation();
-  return useClubAction(send, {
+  return useCommunityAction(send, {
     onProblem,
     onSuccess({ items, skipped }, { action }) {
       showMembers([...items, ...skipped]);

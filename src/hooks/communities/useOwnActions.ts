@@ -6,14 +6,14 @@ import { newId } from "@/src/platform/random";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";
 import { confirm } from "@/store/feedback";
-import { useClubAction } from "./useClubAction";
+import { useCommunityAction } from "./useCommunityAction";
 
 type OwnAction = (typeof OWN_ACTIONS)[number];
 
 /** What members do to their own membership. */
 export function useOwnActions(community: Community, onLeft?: () => void) {
   const { t } = useTranslation();
-  const { run, busy } = useClubAction(
+  const { run, busy } = useCommunityAction(
     ({ action, ...body }: { action: OwnAction; requestId: string }) =>
       api(membershipAction(action), {
         params: { id: community.membership?.id ?? "" },

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { photoQuery } from "@/src/services/media/files";
-import type { PhotoSize } from "@/src/services/media/shelves";
+import type { PhotoSize } from "@/src/services/media/photoStores";
 
 /** A picture's address on this device. Where the full size cannot be had, its thumbnail stands in. */
 export function usePhoto(url: string | null | undefined, size: PhotoSize) {

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Membership } from "@/core/communities/membership";
 import { showToast } from "@/store/feedback";
-import { useClubAction } from "../communities/useClubAction";
+import { useCommunityAction } from "../communities/useCommunityAction";
 
 /** Claims an entry, then opens its community. */
 export function useClaim(
@@ -10,7 +10,7 @@ export function useClaim(
   how: "push" | "replace",
 ) {
   const { t } = useTranslation();
-  return useClubAction<void, Membership>(claim, {
+  return useCommunityAction<void, Membership>(claim, {
     onSuccess({ communityId, status }) {
       showToast({
         message: t(

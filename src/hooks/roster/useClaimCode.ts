@@ -7,13 +7,13 @@ import {
 } from "@/core/roster/routes";
 import { api } from "@/src/services/api/client";
 import { confirm } from "@/store/feedback";
-import { useClubAction } from "../communities/useClubAction";
+import { useCommunityAction } from "../communities/useCommunityAction";
 
 /** Makes one entry's claim code, asking first if that voids one which is out. */
 export function useClaimCode() {
   const { t } = useTranslation();
   const [issued, setIssued] = useState<IssuedCode | null>(null);
-  const { run, busy } = useClubAction(
+  const { run, busy } = useCommunityAction(
     (id: string) => api(issueClaimCode, { params: { id } }),
     {
       onSuccess: (code) => setIssued(code),

@@ -7,7 +7,7 @@ import type { NamedFile } from "@/src/platform/files.types";
 import { isTransient } from "@/src/services/api/client";
 import { apiUpload } from "@/src/services/api/multipart";
 import { pickRoster } from "@/src/services/roster/files";
-import { useClubAction } from "../communities/useClubAction";
+import { useCommunityAction } from "../communities/useCommunityAction";
 import { useAction } from "../useAction";
 
 type ImportOptions = RouteInput<typeof importRoster>["query"];
@@ -65,7 +65,7 @@ export function useImport(communityId: string) {
     },
   });
 
-  const importing = useClubAction(send, {
+  const importing = useCommunityAction(send, {
     onProblem(problem) {
       // The members have changed since the preview, so it is made again to show which rows.
       if (reading && isProblem(problem, "rosterHasBadRows"))

@@ -29,7 +29,7 @@ async function clearDevice(): Promise<void> {
   if (!userId) return;
   const [media, cards, reminders] = await Promise.all([
     import("../media"),
-    import("../cards/wallet"),
+    import("../cards/savedCards"),
     import("../reminders/reconcile"),
   ]);
   // Ending the session first stops the screens and services that would write again.

@@ -12,14 +12,14 @@ import { seedClub } from "@/server/announcements/testing/club";
 import { seedMember } from "@/server/communities/testing/fixtures";
 import { uploadPicture } from "@/server/media/testing/pictures";
 import { createTestServer } from "@/server/testing/server";
-import { storedBoard, storedCommunityIds } from "@/src/database/queries/posts";
+import { storedFeed, storedCommunityIds } from "@/src/database/queries/posts";
 import { openTestDatabase } from "@/src/database/testing/database";
 import { usePreferences } from "@/store/preferences";
 import { beginSession, endSession } from "@/store/session";
 import { loadMyCommunities } from "../communities/mine";
 import { queryClient } from "../queryClient";
-import { fetchBoard } from "./boards";
-import { forgetExpiredBoards, refreshInbox } from "./inbox";
+import { fetchFeed } from "./feeds";
+import { forgetExpiredFeeds, refreshInbox } from "./inbox";
 import { checkForNews } from "./news";
 import { noteRead } from "./reads";
 import { readInbox } from "./storedInbox";
@@ -37,8 +37,8 @@ vi.mock("@/src/platform/secureStorage", () => ({
   secureStorage: { getItem: () => null, setItem() {} },
 }));
 vi.mock("../device", () => ({ openDevice: async () => {} }));
-vi.mock("../cards/wallet", () => ({
-  walletQuery: { queryKey: ["cards"], queryFn: phone.fetchCards },
+vi.mock("../cards/savedCards", () => ({
+  savedCardsQuery: { queryKey: ["cards"], queryFn: phone.fetchCards },
 }));
 vi.mock("../media/files", () => ({
   keepOffline: async (url) => phone.posters.add(url),
@@ -114,7 +114,7 @@ test("the task notifies once of each new post, in order, and keeps it for readin
     },
     expect.objectContaining({ body: "Second" }),
   ]);
-  expect((await storedBoard(club.id).read()).items).toHaveLength(3);
+  expect((await storedFeed(club.id).read()).items).toHaveLength(3);
 });
 
 test("it is silent on what the open app has seen, what was read elsewhere, and what is muted", async () => {
@@ -207,7 +207,7 @@ test.each(["removal", "expiry with no signal"])(
       loseSignal();
       const clockOffset = Date.parse("2090-01-02T00:00:00+07:00") - Date.now();
       usePreferences.setState({ clockOffset });
-      await forgetExpiredBoards();
+      await forgetExpiredFeeds();
     }
     expect(await kept()).toEqual([0, 0, 0]);
   },
@@ -217,8 +217,8 @@ test("a community joined since the last look at the inbox is not taken for a los
   const club = await memberWithPhone();
   const joined = await seedClub(server);
   await seedMember(server, joined.id, club.member);
-  await fetchBoard(joined.id);
-  await forgetExpiredBoards();
+  await fetchFeed(joined.id);
+  await forgetExpiredFeeds();
   expect(await storedCommunityIds()).toContain(joined.id);
 });
 
@@ -227,7 +227,7 @@ test("a post read with no signal lowers the count at once, and reaches the admin
   const { id } = await club.post();
   await club.post();
   await checkForNews();
-  const post = (await storedBoard(club.id).read()).items[1];
+  const post = (await storedFeed(club.id).read()).items[1];
   const unread = async () => (await readInbox()).communities[0].unread;
 
   const signal = loseSignal();

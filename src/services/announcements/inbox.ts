@@ -3,7 +3,7 @@ import type { Inbox } from "@/core/announcements/schemas";
 import { storedCommunityIds, storedInbox } from "@/src/database/queries/posts";
 import { api } from "../api/client";
 import { reconcileReminders } from "../reminders/reconcile";
-import { forgetBoard } from "./boards";
+import { forgetFeed } from "./feeds";
 import { sendReads } from "./reads";
 import { forSamePerson } from "./samePerson";
 import { changeInbox, readInbox } from "./storedInbox";
@@ -12,12 +12,12 @@ import { changeInbox, readInbox } from "./storedInbox";
 async function forgetUnlessAdmitted(communityIds: string[]): Promise<void> {
   const { communities = [] } = (await readInbox()) ?? {};
   const admitted = new Set(communities.map((each) => each.communityId));
-  for (const id of communityIds) if (!admitted.has(id)) await forgetBoard(id);
+  for (const id of communityIds) if (!admitted.has(id)) await forgetFeed(id);
   await reconcileReminders();
 }
 
 /** A validity runs out with no signal too. */
-export async function forgetExpiredBoards(): Promise<void> {
+export async function forgetExpiredFeeds(): Promise<void> {
   const { communities = [] } = (await storedInbox.read()) ?? {};
   await forgetUnlessAdmitted(communities.map((each) => each.communityId));
 }

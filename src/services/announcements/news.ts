@@ -7,12 +7,12 @@ import { t } from "@/src/i18n";
 import { notifier } from "@/src/platform/notifier";
 import { statusOf, useSession } from "@/store/session";
 import { api } from "../api/client";
-import { walletQuery } from "../cards/wallet";
+import { savedCardsQuery } from "../cards/savedCards";
 import { mineKey } from "../communities/mine";
 import { openDevice } from "../device";
 import { offlinePersister, queryClient } from "../queryClient";
 import { reconcileReminders } from "../reminders/reconcile";
-import { refreshCopies } from "./boards";
+import { refreshCopies } from "./feeds";
 import { refreshInbox } from "./inbox";
 import { forSamePerson } from "./samePerson";
 import { readInbox } from "./storedInbox";
@@ -44,7 +44,7 @@ async function keepMembershipAndCard(): Promise<void> {
   queryClient.setQueryData(mineKey, mine);
   await offlinePersister.persistQueryByKey(mineKey, queryClient);
   await reconcileReminders();
-  await queryClient.fetchQuery(walletQuery);
+  await queryClient.fetchQuery(savedCardsQuery);
 }
 
 /** The periodic task's work. It may run with no screen, so it opens what it needs. */

@@ -2,7 +2,7 @@ import { markRead } from "@/core/announcements/routes";
 import { POST_LIMITS, type Announcement } from "@/core/announcements/schemas";
 import { storedCommunityIds, storedReads } from "@/src/database/queries/posts";
 import { api, isTransient } from "../api/client";
-import { changePosts } from "./boards";
+import { changePosts } from "./feeds";
 import { forSamePerson } from "./samePerson";
 import { changeInboxEntry } from "./storedInbox";
 

@@ -21,15 +21,15 @@ import { createTestServer } from "@/server/testing/server";
 import { openTestDatabase } from "@/src/database/testing/database";
 import { usePreferences } from "@/store/preferences";
 import { beginSession, lapseSession } from "@/store/session";
-import { useKeptWallet } from "@/store/wallet";
+import { useSavedCardsStore } from "@/store/savedCards";
 import { start } from ".";
 import { forgetMedia, keepOffline } from "../media/files";
 import { queryClient } from "../queryClient";
 import { emitRealtime } from "../realtime/listeners";
 import { makeCode } from "./deviceKey";
 import { createScanner, LINGER_MS, PATIENCE_MS } from "./scanner";
-import { currentTrust, trustQuery } from "./trust";
-import { clearCards, dropIfRevoked, walletQuery } from "./wallet";
+import { currentVerificationData, verificationQuery } from "./verificationData";
+import { clearCards, dropIfRevoked, savedCardsQuery } from "./savedCards";
 
 const { stored, storage } = vi.hoisted(() => {
   const stored = new Map<string, string>();
@@ -57,9 +57,10 @@ usePreferences.setState({
 });
 afterAll(() => server.close());
 
-const kept = () => useKeptWallet.getState().wallet;
-const refresh = () => queryClient.fetchQuery(walletQuery);
-const loadTrust = () => queryClient.fetchQuery(trustQuery(club.community.id));
+const kept = () => useSavedCardsStore.getState().wallet;
+const refresh = () => queryClient.fetchQuery(savedCardsQuery);
+const loadVerificationData = () =>
+  queryClient.fetchQuery(verificationQuery(club.community.id));
 const remove = ({ id }) =>
   club.admin.call(membershipAction("remove"), { params: { id }, body: {} });
 
@@ -91,7 +92,7 @@ describe("the wallet", () => {
     } as const;
 
     stop = start();
-    await expect.poll(loadTrust).not.toBeNull();
+    await expect.poll(loadVerificationData).not.toBeNull();
     expect(keepOffline).toHaveBeenCalledWith(photoUrl);
     expect((await club.online(await makeCode(kept().cards[0]))).kind).toBe(
       "valid",
@@ -103,20 +104,21 @@ describe("the wallet", () => {
 
     await remove(entry);
     emitRealtime(event);
-    await expect.poll(loadTrust).toBeNull();
+    await expect.poll(loadVerificationData).toBeNull();
     expect(stored.get("wallet")).not.toContain("credential");
     expect(forgetMedia).toHaveBeenCalledWith(photoUrl);
   });
 
   test("downloads revocations only when they have changed, and still moves their time on", async () => {
     await refresh();
-    const { asOf } = await loadTrust();
+    const { asOf } = await loadVerificationData();
     const requests = vi.spyOn(globalThis, "fetch");
     server.setTime(server.context.now() + MINUTE_MS);
     await refresh();
     expect(requests).toHaveBeenCalledTimes(1);
     expect(
-      Date.parse(currentTrust(club.community.id).asOf) - Date.parse(asOf),
+      Date.parse(currentVerificationData(club.community.id).asOf) -
+        Date.parse(asOf),
     ).toBeGreaterThan(MINUTE_MS / 2);
   });
 
@@ -130,7 +132,7 @@ describe("the wallet", () => {
 
   test("outlasts a lapsed session, until the public check says revoked", async () => {
     stop = start();
-    await expect.poll(loadTrust).not.toBeNull();
+    await expect.poll(loadVerificationData).not.toBeNull();
     lapseSession(false);
     const [card] = kept().cards;
     expect(await dropIfRevoked(card)).toBe(false);
@@ -144,7 +146,7 @@ describe("the wallet", () => {
 
   test("is wiped with its key when the device is signed out from elsewhere", async () => {
     stop = start();
-    await expect.poll(loadTrust).not.toBeNull();
+    await expect.poll(loadVerificationData).not.toBeNull();
     lapseSession(true);
     expect(kept()).toBeNull();
     expect(stored.has("cardKey")).toBe(false);
@@ -153,7 +155,7 @@ describe("the wallet", () => {
 
 describe("the scanner", () => {
   async function openScanner() {
-    await loadTrust();
+    await loadVerificationData();
     const [states, news] = [[], []];
     const scanner = await createScanner(club.community.id, {
       onState: ({ kind }) => states.push(kind),

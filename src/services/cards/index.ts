@@ -4,7 +4,7 @@ import { useSession } from "@/store/session";
 import { isTransient } from "../api/client";
 import { queryClient } from "../queryClient";
 import { onRealtime } from "../realtime/listeners";
-import { clearCards, refetchWallet, walletQuery } from "./wallet";
+import { clearCards, refetchSavedCards, savedCardsQuery } from "./savedCards";
 
 /** Members get no event about another's revocation, so their scanners rely on this. */
 const REFRESH_MS = 15 * MINUTE_MS;
@@ -18,7 +18,7 @@ const SIGNALS = ["connected", "membership.updated", "community.updated"];
 export function start(): () => void {
   let settling: ReturnType<typeof setTimeout> | undefined;
   const observer = new QueryObserver(queryClient, {
-    ...walletQuery,
+    ...savedCardsQuery,
     refetchInterval: ({ state }) =>
       state.error && isTransient(state.error) ? RETRY_MS : REFRESH_MS,
   });
@@ -28,7 +28,7 @@ export function start(): () => void {
       if (!SIGNALS.includes(type)) return;
       settling ??= setTimeout(() => {
         settling = undefined;
-        void refetchWallet();
+        void refetchSavedCards();
       }, SETTLE_MS);
     }),
     useSession.subscribe(({ revoked }) => void (revoked && clearCards())),

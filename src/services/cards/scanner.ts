@@ -6,7 +6,7 @@ import { VERDICTS, type VerdictTone } from "@/core/cards/words";
 import { api } from "../api/client";
 import { serverNow } from "../clock";
 import { loadCryptography } from "./loadCryptography";
-import { currentTrust } from "./trust";
+import { currentVerificationData } from "./verificationData";
 
 /** How long a queue waits for the server before the phone judges by itself. */
 export const PATIENCE_MS = 1000;
@@ -57,7 +57,7 @@ export async function createScanner(
     const judgeHere = () =>
       show(
         judge(scan.code, {
-          trust: currentTrust(communityId),
+          trust: currentVerificationData(communityId),
           communityId,
           now: serverNow(),
         }),

@@ -3,7 +3,7 @@ import { queueUpload } from "@/src/database/queries/media";
 import type { ChosenPhoto } from "@/src/platform/photoPicker.types";
 import { newId } from "@/src/platform/random";
 import { converting } from "./files";
-import { currentShelves, fileName } from "./shelves";
+import { currentPhotoStores, fileName } from "./photoStores";
 import { flush } from "./uploads";
 
 let previous: Promise<unknown> = Promise.resolve();
@@ -15,7 +15,7 @@ let previous: Promise<unknown> = Promise.resolve();
 export function addPhoto(toJpeg: ChosenPhoto) {
   const id = newId();
   const url = mediaUrlOf(id);
-  const { own, requireSamePerson } = currentShelves();
+  const { own, requireSamePerson } = currentPhotoStores();
   const stored = previous.then(async () => {
     const bytes = await toJpeg();
     requireSamePerson();

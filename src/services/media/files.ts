@@ -1,10 +1,10 @@
 import { queryOptions } from "@tanstack/react-query";
 import PQueue from "p-queue";
 import { Problem } from "@/core/problems";
-import type { OpenFile, Shelf } from "@/src/platform/shelf.types";
+import type { OpenFile, PhotoStore } from "@/src/platform/photoStore.types";
 import { apiFetch } from "../api/client";
 import { queryClient } from "../queryClient";
-import { currentShelves, fileName, type PhotoSize } from "./shelves";
+import { currentPhotoStores, fileName, type PhotoSize } from "./photoStores";
 
 const PHOTO_KEY = "photo";
 const LONGEST_RETRY_MS = 5 * 60 * 1000;
@@ -26,27 +26,27 @@ async function download(url: string, size: PhotoSize) {
 
 /** Puts a picture on a shelf, from another shelf or else from the server. */
 export async function shelve(
-  shelf: Shelf,
+  photoStore: PhotoStore,
   url: string,
   size: PhotoSize,
   priority = 0,
 ): Promise<void> {
-  const { seen, requireSamePerson } = currentShelves();
+  const { seen, requireSamePerson } = currentPhotoStores();
   const name = fileName(url, size);
-  if (await shelf.has(name)) return;
+  if (await photoStore.has(name)) return;
   const fetchOnce = async () => {
     requireSamePerson();
-    if (await shelf.has(name)) return;
+    if (await photoStore.has(name)) return;
     const bytes = (await seen.read(name)) ?? (await download(url, size));
     requireSamePerson();
-    await shelf.write(name, bytes);
+    await photoStore.write(name, bytes);
   };
   await downloads.add(fetchOnce, { priority });
 }
 
 async function openPhoto(url: string, size: PhotoSize): Promise<OpenFile> {
   await converting.get(url);
-  const { own, pinned, seen } = currentShelves();
+  const { own, pinned, seen } = currentPhotoStores();
   const name = fileName(url, size);
   const local =
     (await seen.open(name)) ??
@@ -85,7 +85,7 @@ export async function keepOffline(
   size: PhotoSize = "thumb",
 ): Promise<void> {
   try {
-    if (url) await shelve(currentShelves().pinned, url, size);
+    if (url) await shelve(currentPhotoStores().pinned, url, size);
   } catch {
     // The picture shows as a placeholder until a later call succeeds.
   }
@@ -96,7 +96,7 @@ export async function forgetMedia(
   url: string | null | undefined,
 ): Promise<void> {
   if (!url) return;
-  const { pinned, seen } = currentShelves();
+  const { pinned, seen } = currentPhotoStores();
   for (const size of ["full", "thumb"] as const) {
     await pinned.remove(fileName(url, size));
     await seen.remove(fileName(url, size));

@@ -3,7 +3,7 @@ import { isProblem } from "@/core/problems";
 import { onRecordsChanged } from "@/src/database/changes";
 import { clearSharedFiles } from "@/src/platform/share";
 import { onSyncFinished } from "../sync/status";
-import { shelvesOf } from "./shelves";
+import { photoStoresOf } from "./photoStores";
 import { fetchVehiclePhotos, removeUnusedFiles, resendMissing } from "./upkeep";
 import { flush, retryRefused, stopRetrying } from "./uploads";
 
@@ -52,6 +52,7 @@ export function start(): () => void {
 
 /** Removes every file that the app keeps for this person. */
 export async function clearMedia(userId: string): Promise<void> {
-  for (const shelf of Object.values(shelvesOf(userId))) await shelf.clear();
+  for (const photoStore of Object.values(photoStoresOf(userId)))
+    await photoStore.clear();
   clearSharedFiles();
 }

@@ -28,7 +28,7 @@ import { clearMedia } from ".";
 import { queryClient } from "../queryClient";
 import { addPhoto } from "./add";
 import { forgetMedia, keepOffline, photoQuery } from "./files";
-import { currentShelves, fileName, type PhotoSize } from "./shelves";
+import { currentPhotoStores, fileName, type PhotoSize } from "./photoStores";
 import { useUploads } from "./status";
 import {
   fetchVehiclePhotos,
@@ -49,20 +49,25 @@ const disk = vi.hoisted(
   () => new Map<string, Map<string, { bytes; savedAt }>>(),
 );
 
-vi.mock("@/src/platform/shelf", () => ({
-  openShelf(_, shelf) {
-    const files = () => disk.get(shelf) ?? new Map();
+vi.mock("@/src/platform/photoStore", () => ({
+  openPhotoStore(_, photoStore) {
+    const files = () => disk.get(photoStore) ?? new Map();
     return {
       write: async (name, bytes) =>
-        void disk.set(shelf, files().set(name, { bytes, savedAt: Date.now() })),
+        void disk.set(
+          photoStore,
+          files().set(name, { bytes, savedAt: Date.now() }),
+        ),
       read: async (name) => files().get(name)?.bytes ?? null,
       has: async (name) => files().has(name),
       open: async (name) =>
-        files().has(name) ? { uri: `${shelf}/${name}`, release() {} } : null,
+        files().has(name)
+          ? { uri: `${photoStore}/${name}`, release() {} }
+          : null,
       remove: async (name) => void files().delete(name),
       list: async () =>
         [...files()].map(([name, { savedAt }]) => ({ name, savedAt })),
-      clear: async () => void disk.delete(shelf),
+      clear: async () => void disk.delete(photoStore),
     };
   },
 }));
@@ -266,7 +271,7 @@ describe("a picture from the server", () => {
   test("kept for offline outlasts the cache and the session, until it is forgotten", async () => {
     const url = await uploadPicture(server, ana);
     await keepOffline(url);
-    await currentShelves().seen.clear();
+    await currentPhotoStores().seen.clear();
     goOffline();
     lapseSession(false);
     expect(await shows(url)).toBe(true);
@@ -303,7 +308,7 @@ test("tidying removes old photos that nothing uses, and the oldest of too many s
   await saveRecord("vehicle", aVehicle({ photoUrls: [used] }));
   goOffline();
   const unsent = await take();
-  const { own, seen } = currentShelves();
+  const { own, seen } = currentPhotoStores();
   vi.useFakeTimers({ toFake: ["Date"] });
   for (let index = 0; index <= MAX_SEEN_FILES; index++) {
     vi.setSystemTime(Date.now() + 1);

@@ -10,7 +10,7 @@ import {
 } from "@/src/database/queries/media";
 import { api } from "../api/client";
 import { shelve } from "./files";
-import { currentShelves, fileName } from "./shelves";
+import { currentPhotoStores, fileName } from "./photoStores";
 import { flush } from "./uploads";
 
 export const MAX_SEEN_FILES = 600;
@@ -18,7 +18,7 @@ const UNUSED_MS = UNUSED_MEDIA_DAYS * 24 * 60 * 60 * 1000;
 
 /** A server that was restored, or that swept a photo before its record came, gets it again. */
 export async function resendMissing(): Promise<void> {
-  const { own, seen, requireSamePerson } = currentShelves();
+  const { own, seen, requireSamePerson } = currentPhotoStores();
   let cursor: string | undefined;
   do {
     const page = await api(listMissingMedia, { query: { cursor } });
@@ -35,7 +35,7 @@ export async function resendMissing(): Promise<void> {
 
 /** The Garage looks the same with no signal on each of the person's devices. */
 export async function fetchVehiclePhotos(): Promise<void> {
-  const { own } = currentShelves();
+  const { own } = currentPhotoStores();
   for (const url of await listVehiclePhotos()) {
     await shelve(own, url, "full").catch((error: unknown) => {
       if (!isProblem(error, "notFound")) throw error;
@@ -44,7 +44,7 @@ export async function fetchVehiclePhotos(): Promise<void> {
 }
 
 export async function removeUnusedFiles(now = Date.now()): Promise<void> {
-  const { own, seen, requireSamePerson } = currentShelves();
+  const { own, seen, requireSamePerson } = currentPhotoStores();
   const newestFirst = (await seen.list()).sort((a, b) => b.savedAt - a.savedAt);
   for (const { name } of newestFirst.slice(MAX_SEEN_FILES)) {
     await seen.remove(name);

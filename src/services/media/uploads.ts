@@ -10,7 +10,7 @@ import {
 import { isTransient } from "../api/client";
 import { apiUpload } from "../api/multipart";
 import { converting } from "./files";
-import { currentShelves, fileName } from "./shelves";
+import { currentPhotoStores, fileName } from "./photoStores";
 import { useUploads, type RefusedUpload } from "./status";
 
 const FIRST_RETRY_MS = 2000;
@@ -31,7 +31,7 @@ async function readQueue() {
 }
 
 async function transfer(id: string): Promise<void> {
-  const { own, requireSamePerson } = currentShelves();
+  const { own, requireSamePerson } = currentPhotoStores();
   const name = fileName(mediaUrlOf(id));
   const bytes = await own.read(name);
   requireSamePerson();
@@ -68,7 +68,7 @@ function send(id: string): Promise<void> {
 
 async function sendWaiting(): Promise<void> {
   clearTimeout(retry);
-  const { requireSamePerson } = currentShelves();
+  const { requireSamePerson } = currentPhotoStores();
   for (const { id, problem } of await readQueue()) {
     if (problem) continue;
     requireSamePerson();

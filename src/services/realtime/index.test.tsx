@@ -4,9 +4,9 @@ import { watchPresence } from "@/src/platform/presence";
 import { usePreferences } from "@/store/preferences";
 import { start } from "./index";
 
-jest.mock("../announcements/boards", () => ({}));
+jest.mock("../announcements/feeds", () => ({}));
 jest.mock("../announcements/inbox", () => ({
-  forgetExpiredBoards: async () => {},
+  forgetExpiredFeeds: async () => {},
 }));
 jest.mock("../announcements/task", () => ({
   scheduleNewsChecks: async () => {},

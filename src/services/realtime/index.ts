@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { SOCKET_PATH } from "@/core/realtime/protocol";
 import { onNetworkSwitch } from "@/src/platform/network";
 import { useSession } from "@/store/session";
-import { forgetExpiredBoards } from "../announcements/inbox";
+import { forgetExpiredFeeds } from "../announcements/inbox";
 import { scheduleNewsChecks } from "../announcements/task";
 import { refreshSession, serverUrl } from "../api/client";
 import { emitRealtime, onRealtime } from "./listeners";
@@ -24,7 +24,7 @@ export function start(): () => void {
       socket.resume();
       refresher.pull();
     } else socket.pause();
-    forgetExpiredBoards().catch(reportFault);
+    forgetExpiredFeeds().catch(reportFault);
   }
 
   const stops = [

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { refreshCopies } from "../announcements/boards";
+import { refreshCopies } from "../announcements/feeds";
 import { invalidatePaths } from "../queryClient";
 import { createRefresher } from "./refresh";
 
-vi.mock("../announcements/boards", () => ({ refreshCopies: vi.fn() }));
+vi.mock("../announcements/feeds", () => ({ refreshCopies: vi.fn() }));
 vi.mock("../announcements/inbox", () => ({ refreshInbox: async () => {} }));
 vi.mock("../queryClient", () => ({ invalidatePaths: vi.fn(async () => {}) }));
 

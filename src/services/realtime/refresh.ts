@@ -1,5 +1,5 @@
 import { isProblem } from "@/core/problems";
-import { refreshCopies } from "../announcements/boards";
+import { refreshCopies } from "../announcements/feeds";
 import { refreshInbox } from "../announcements/inbox";
 import { CLUB_PATHS } from "../communities/paths";
 import { invalidatePaths } from "../queryClient";

@@ -10,7 +10,7 @@ import { useDevice } from "../device";
 import { queryClient } from "../queryClient";
 import { whenQuiet } from "../quiet";
 import { onRealtime } from "../realtime/listeners";
-import { syncRound, type Peers } from "./round";
+import { syncRound, type SyncDeps } from "./round";
 import { useSyncStatus, type SyncStatus } from "./status";
 
 const FIRST_RETRY_MS = 1000;
@@ -24,7 +24,7 @@ let timeoutMs = SHORTEST_TIMEOUT_MS;
 
 /** Calls as the owner of the records only, even if another signs in during the round. */
 const callAs =
-  (userId: string): Peers["call"] =>
+  (userId: string): SyncDeps["call"] =>
   async (route, input) => {
     if (useSession.getState().user?.id !== userId)
       throw new Problem("unauthorized");

@@ -22,7 +22,7 @@ import {
   type Verdict,
 } from "@/src/database/outbox";
 
-export interface Peers {
+export interface SyncDeps {
   connection: Connection;
   call: <R extends Route>(
     route: R,
@@ -42,7 +42,7 @@ const latestStamp = (serverTime: string) =>
 
 /** A page and its cursor commit together, so a restart neither skips nor repeats. */
 async function storePage(
-  { connection }: Peers,
+  { connection }: SyncDeps,
   page: PullPage,
   since?: string,
 ) {
@@ -58,7 +58,7 @@ async function storePage(
 }
 
 /** Gives the last page. */
-async function pull(peers: Peers): Promise<PullPage> {
+async function pull(peers: SyncDeps): Promise<PullPage> {
   async function fetchPage(since?: string) {
     const page = await (since
       ? peers.call(pullChanges, { query: { since } })
@@ -93,7 +93,7 @@ function verdictOf(sent: Version, result: PushResult | undefined): Verdict {
 }
 
 /** Sends all that is queued. Says whether the server may now hold something that we lack. */
-async function push(peers: Peers, pulled: PullPage): Promise<boolean> {
+async function push(peers: SyncDeps, pulled: PullPage): Promise<boolean> {
   const { transaction } = peers.connection;
   const limits = { rows: MAX_PUSH_CHANGES, bytes: BATCH_BYTES };
   let since: string | undefined = pulled.cursor;
@@ -137,7 +137,7 @@ async function push(peers: Peers, pulled: PullPage): Promise<boolean> {
  * Brings device and server level. It may be cut off at any point and run again, but two
  * must not run at once. Pulling comes first: it corrects the clock and notices a restore.
  */
-export async function syncRound(peers: Peers): Promise<void> {
+export async function syncRound(peers: SyncDeps): Promise<void> {
   for (let behind = true; behind;) {
     const pulled = await pull(peers);
     peers.onProgress?.(1);

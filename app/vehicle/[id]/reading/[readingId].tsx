@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { EditReading } from "@/src/components/garage/forms/ReadingForms";
-import { Found, WithVehicle } from "@/src/components/garage/Found";
+import {
+  RecordLoader,
+  WithVehicle,
+} from "@/src/components/garage/RecordLoader";
 import { useReading } from "@/src/hooks/garage/useHistory";
 
 export default function EditReadingScreen() {
@@ -11,12 +14,12 @@ export default function EditReadingScreen() {
   );
   const title = t("garage.log.edit");
   return (
-    <Found title={title} query={query}>
+    <RecordLoader title={title} query={query}>
       {(reading) => (
         <WithVehicle title={title} vehicleId={reading.vehicleId}>
           {(vehicle) => <EditReading vehicle={vehicle} reading={reading} />}
         </WithVehicle>
       )}
-    </Found>
+    </RecordLoader>
   );
 }

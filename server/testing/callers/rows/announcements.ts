@@ -19,7 +19,7 @@ async function ofPost({ people, community }: World, posterUrl?: string) {
 }
 
 /** With something on the board, so that a leak would have rows to show. */
-async function ofBoard(world: World) {
+async function ofFeed(world: World) {
   const params = { id: world.community.id };
   await ofPost(world);
   await world.people.founder.call(routes.createAnnouncement, {
@@ -29,22 +29,22 @@ async function ofBoard(world: World) {
   return { params };
 }
 
-const on = (target: typeof ofBoard) => (route, allowed, body?: object) =>
+const on = (target: typeof ofFeed) => (route, allowed, body?: object) =>
   callerRow({
     route,
     allowed,
     request: async (world) => ({ ...(await target(world)), body }),
   });
-const onBoard = on(ofBoard);
+const inFeed = on(ofFeed);
 const onPost = on(ofPost);
 
 export const rows = [
-  onBoard(routes.listAnnouncements, MEMBERS),
-  onBoard(routes.getHighlights, MEMBERS),
-  onBoard(routes.listPastActivities, MEMBERS),
-  onBoard(routes.createAnnouncement, ADMINS, ACTIVITY),
-  onBoard(routes.markRead, MEMBERS, { through: 1 }),
-  onBoard(routes.setMuted, MEMBERS, { muted: true }),
+  inFeed(routes.listAnnouncements, MEMBERS),
+  inFeed(routes.getHighlights, MEMBERS),
+  inFeed(routes.listPastActivities, MEMBERS),
+  inFeed(routes.createAnnouncement, ADMINS, ACTIVITY),
+  inFeed(routes.markRead, MEMBERS, { through: 1 }),
+  inFeed(routes.setMuted, MEMBERS, { muted: true }),
   onPost(routes.getAnnouncement, MEMBERS),
   onPost(routes.changeAnnouncement, ADMINS, { title: "Changed" }),
   onPost(routes.deleteAnnouncement, ADMINS),

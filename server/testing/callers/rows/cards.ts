@@ -29,7 +29,7 @@ export const rows = [
     }),
   }),
   callerRow({
-    route: routes.getCardTrust,
+    route: routes.getVerificationData,
     settings,
     allowed: MEMBERS,
     request: ({ community }) => ({ params: { id: community.id } }),

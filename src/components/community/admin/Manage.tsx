@@ -9,7 +9,7 @@ import { ScrollView } from "react-native";
 import { namesCommunity, type Community } from "@/core/communities/community";
 import { deleteCommunity, updateCommunity } from "@/core/communities/routes";
 import { isProblem } from "@/core/problems";
-import { useClubAction } from "@/src/hooks/communities/useClubAction";
+import { useCommunityAction } from "@/src/hooks/communities/useCommunityAction";
 import { api } from "@/src/services/api/client";
 import { showCommunity } from "@/src/services/communities/cache";
 import { confirm, showToast } from "@/store/feedback";
@@ -27,7 +27,7 @@ function CardToggle({
   community: Community;
 }) {
   const { t } = useTranslation();
-  const save = useClubAction(
+  const save = useCommunityAction(
     (on: boolean) =>
       api(updateCommunity, { params: { id }, body: { cardEnabled: on } }),
     { onSuccess: showCommunity },
@@ -60,7 +60,7 @@ function Deletion({ community: { id, name } }: { community: Community }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState("");
-  const remove = useClubAction(
+  const remove = useCommunityAction(
     () =>
       api(deleteCommunity, { params: { id }, query: { confirm: typed } }).catch(
         (error: unknown) => {
@@ -72,7 +72,7 @@ function Deletion({ community: { id, name } }: { community: Community }) {
       onSuccess() {
         setOpen(false);
         showToast({ message: t("communities.manage.deleted") });
-        router.dismissTo("/clubs");
+        router.dismissTo("/community");
       },
     },
   );

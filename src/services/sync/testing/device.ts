@@ -2,7 +2,7 @@ import Sqlite from "better-sqlite3";
 import { connect } from "@/src/database/connection";
 import { writeRecords, type Write } from "@/src/database/records";
 import { migrations, nodeDriver } from "@/src/database/testing/database";
-import { syncRound, type Peers } from "../round";
+import { syncRound, type SyncDeps } from "../round";
 
 export class PowerCut extends Error {}
 
@@ -22,7 +22,7 @@ const SHARED_TABLES = [
 ];
 
 /** The real database and sync code of one phone, with a clock and a battery that can fail. */
-export async function createDevice(call: Peers["call"], time = Date.now) {
+export async function createDevice(call: SyncDeps["call"], time = Date.now) {
   const file = new Sqlite(":memory:");
   const driver = nodeDriver(file);
   let offset = 0;
@@ -49,9 +49,9 @@ export async function createDevice(call: Peers["call"], time = Date.now) {
     now,
     clockError: 0,
     statementsLeft: Infinity,
-    connection: undefined as Peers["connection"],
+    connection: undefined as SyncDeps["connection"],
     write: (...writes: Write[]) => writeRecords(writes, device.connection),
-    sync: (peers: Partial<Peers> = {}) =>
+    sync: (peers: Partial<SyncDeps> = {}) =>
       syncRound({
         connection: device.connection,
         call,

@@ -7,7 +7,7 @@ import { List } from "@/src/components/ui/List";
 import { Row } from "@/src/components/ui/Row";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState } from "@/src/components/ui/States";
-import { usePost } from "@/src/hooks/announcements/useBoard";
+import { usePost } from "@/src/hooks/announcements/useCommunityFeed";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { dotted } from "@/src/lib/format";
 

@@ -4,11 +4,11 @@ import { LoadingState } from "@/src/components/ui/States";
 import { openDevice, useDevice } from "@/src/services/device";
 import { usePreferences } from "@/store/preferences";
 import { statusOf, useSession } from "@/store/session";
-import { Breakdown } from "./Breakdown";
+import { ErrorScreen } from "./ErrorScreen";
 
 const ENTRANCES = ["sign-in", "welcome"];
 
-function Detour({ to }: { to: string | undefined }) {
+function AuthRedirect({ to }: { to: string | undefined }) {
   const focused = useIsFocused();
   const href = useUnstableGlobalHref();
   useEffect(() => {
@@ -25,7 +25,7 @@ function Detour({ to }: { to: string | undefined }) {
 }
 
 /** Stands before every screen: sends people through Sign-in and back, and waits for their database. */
-export function Gate({
+export function AuthGuard({
   screen,
   children,
 }: PropsWithChildren<{ screen: string }>) {
@@ -45,9 +45,9 @@ export function Gate({
       setTimeout(() => usePreferences.setState({ returnTo: null }));
   }, [arrived]);
 
-  if (!mayShow) return <Detour to={entrance} />;
+  if (!mayShow) return <AuthRedirect to={entrance} />;
   // A card is kept outside the database, so it shows sooner, and even where that will not open.
   if (isCard) return children;
-  if (error) return <Breakdown error={error} retry={openDevice} />;
+  if (error) return <ErrorScreen error={error} retry={openDevice} />;
   return user && openFor !== user.id ? <LoadingState /> : children;
 }

@@ -1,42 +1,45 @@
 import { queryOptions } from "@tanstack/react-query";
 import { checkCard, issueCards } from "@/core/cards/routes";
-import type { Card, Wallet } from "@/core/cards/schemas";
+import type { Card, SavedCards } from "@/core/cards/schemas";
 import { useSession } from "@/store/session";
-import { useKeptWallet } from "@/store/wallet";
+import { useSavedCardsStore } from "@/store/savedCards";
 import { api } from "../api/client";
 import { noteServerTime } from "../clock";
 import { forgetMedia, keepOffline } from "../media/files";
 import { queryClient } from "../queryClient";
 import { whenQuiet } from "../quiet";
 import { deviceKey, forgetDeviceKey, makeCode } from "./deviceKey";
-import { forgetTrust, syncTrust } from "./trust";
+import {
+  forgetVerificationData,
+  syncVerificationData,
+} from "./verificationData";
 
-const picturesOf = (wallet: Wallet | null) =>
+const picturesOf = (wallet: SavedCards | null) =>
   (wallet?.cards ?? []).flatMap((card) => [
     card.photoUrl,
     card.community.logoUrl,
   ]);
 
 /** Replaces the kept wallet, and drops whatever only the old one needed. */
-async function keepWallet(userId: string | null, wallet: Wallet) {
-  const before = useKeptWallet.getState().wallet;
-  useKeptWallet.setState({ userId, wallet });
+async function saveCards(userId: string | null, wallet: SavedCards) {
+  const before = useSavedCardsStore.getState().wallet;
+  useSavedCardsStore.setState({ userId, wallet });
   const pictures = picturesOf(wallet);
   const fetching = pictures.map((url) => keepOffline(url));
   for (const url of picturesOf(before)) {
     if (!pictures.includes(url)) await forgetMedia(url);
   }
   for (const id of Object.keys(before?.checkable ?? {})) {
-    if (!(id in wallet.checkable)) await forgetTrust(id);
+    if (!(id in wallet.checkable)) await forgetVerificationData(id);
   }
   await Promise.all(fetching);
 }
 
-async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
+async function refreshSavedCards(signal: AbortSignal): Promise<SavedCards> {
   // A card on screen gets its code first.
   await whenQuiet();
   const userId = useSession.getState().user?.id ?? null;
-  const kept = useKeptWallet.getState();
+  const kept = useSavedCardsStore.getState();
   if (kept.wallet && kept.userId !== userId) await clearCards();
 
   const { publicKey } = await deviceKey();
@@ -45,34 +48,34 @@ async function refreshWallet(signal: AbortSignal): Promise<Wallet> {
   if (signal.aborted) return wallet;
   noteServerTime(wallet.updatedAt);
   await Promise.all([
-    keepWallet(userId, wallet),
+    saveCards(userId, wallet),
     ...Object.entries(wallet.checkable).map(([id, version]) =>
-      syncTrust(id, version, signal),
+      syncVerificationData(id, version, signal),
     ),
   ]);
   return wallet;
 }
 
 /** Every reader shares this query. The cards themselves are read from the kept wallet. */
-export const walletQuery = queryOptions({
+export const savedCardsQuery = queryOptions({
   // Spelled out, since naming the route would load its schemas before the card shows.
   queryKey: ["/cards"],
-  queryFn: ({ signal }) => refreshWallet(signal),
+  queryFn: ({ signal }) => refreshSavedCards(signal),
 });
 
 /** Asks again even if a request is under way, since its answer may predate the change. */
-export async function refetchWallet(): Promise<void> {
-  await queryClient.cancelQueries(walletQuery);
-  await queryClient.invalidateQueries(walletQuery);
+export async function refetchSavedCards(): Promise<void> {
+  await queryClient.cancelQueries(savedCardsQuery);
+  await queryClient.invalidateQueries(savedCardsQuery);
 }
 
 /** Without a session, the public check is the only way to learn that a card was revoked. */
 export async function dropIfRevoked(card: Card): Promise<boolean> {
   const code = await makeCode(card);
   const { kind } = await api(checkCard, { body: { code } });
-  const { userId, wallet } = useKeptWallet.getState();
+  const { userId, wallet } = useSavedCardsStore.getState();
   if (kind !== "revoked" || !wallet) return false;
-  await keepWallet(userId, {
+  await saveCards(userId, {
     ...wallet,
     cards: wallet.cards.filter((each) => each.credential !== card.credential),
     withheld: { ...wallet.withheld, [card.community.id]: "revoked" },
@@ -82,6 +85,6 @@ export async function dropIfRevoked(card: Card): Promise<boolean> {
 
 /** Removes the cards and their key. What a scanner keeps goes with the person's database. */
 export async function clearCards(): Promise<void> {
-  useKeptWallet.setState({ userId: null, wallet: null });
+  useSavedCardsStore.setState({ userId: null, wallet: null });
   await forgetDeviceKey();
 }

@@ -1,8 +1,8 @@
 /** The system may empty a `cache` shelf when it runs short of space; never a `kept` one. */
-export type ShelfKind = "kept" | "cache";
+export type PhotoStoreKind = "kept" | "cache";
 
 /** A named folder of JPEG files. */
-export interface Shelf {
+export interface PhotoStore {
   /** All of it or nothing. Throws `deviceDiskFull`. */
   write: (name: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   read: (name: string) => Promise<Uint8Array<ArrayBuffer> | null>;

@@ -2,7 +2,7 @@ import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
 
 /** A person's memberships, with all that decides what card the calling device gets for each. */
-export const entriesOf = (db: Database, { userId, sessionId }: Caller) =>
+export const cardHoldersOf = (db: Database, { userId, sessionId }: Caller) =>
   db
     .selectFrom("memberships")
     .innerJoin("communities", "communities.id", "memberships.communityId")
@@ -37,6 +37,6 @@ export const entriesOf = (db: Database, { userId, sessionId }: Caller) =>
         .as("signedInBeforeReissue"),
     ]);
 
-export type Entry = Awaited<
-  ReturnType<ReturnType<typeof entriesOf>["executeTakeFirstOrThrow"]>
+export type CardHolder = Awaited<
+  ReturnType<ReturnType<typeof cardHoldersOf>["executeTakeFirstOrThrow"]>
 >;

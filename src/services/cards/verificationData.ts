@@ -1,9 +1,9 @@
 import { queryOptions } from "@tanstack/react-query";
-import { getCardTrust } from "@/core/cards/routes";
-import type { SyncedTrust, Wallet } from "@/core/cards/schemas";
+import { getVerificationData } from "@/core/cards/routes";
+import type { SyncedVerificationData, SavedCards } from "@/core/cards/schemas";
 import { putCache, readCache, removeCacheByPrefix } from "@/src/database/cache";
 import { transaction } from "@/src/database/client";
-import { useKeptWallet } from "@/store/wallet";
+import { useSavedCardsStore } from "@/store/savedCards";
 import { api } from "../api/client";
 import { localKey, queryClient } from "../queryClient";
 
@@ -11,30 +11,30 @@ const keyOf = (communityId: string) => `cardTrust:${communityId}`;
 // Kept apart, so that a routine refresh need not read a long list to learn that it is current.
 const versionKeyOf = (communityId: string) => `${keyOf(communityId)}:version`;
 
-export const forgetTrust = (communityId: string): Promise<void> =>
+export const forgetVerificationData = (communityId: string): Promise<void> =>
   removeCacheByPrefix(keyOf(communityId));
 
 /** Downloads a community's keys and revocations, unless the device has that version. */
-export async function syncTrust(
+export async function syncVerificationData(
   id: string,
   version: string,
   signal: AbortSignal,
 ): Promise<void> {
   if ((await readCache(versionKeyOf(id))) === version) return;
-  const trust = await api(getCardTrust, { params: { id } });
+  const trust = await api(getVerificationData, { params: { id } });
   if (signal.aborted) return;
   await transaction(async (tx) => {
     await putCache(tx, keyOf(id), JSON.stringify(trust));
     await putCache(tx, versionKeyOf(id), trust.version);
   });
-  await queryClient.invalidateQueries(trustQuery(id));
+  await queryClient.invalidateQueries(verificationQuery(id));
 }
 
 /** Null on a phone that has never synced this community. */
-export const trustQuery = (id: string) =>
+export const verificationQuery = (id: string) =>
   queryOptions({
     queryKey: localKey([keyOf(id)]),
-    queryFn: async (): Promise<SyncedTrust | null> =>
+    queryFn: async (): Promise<SyncedVerificationData | null> =>
       JSON.parse((await readCache(keyOf(id))) ?? "null"),
     structuralSharing: false,
   });
@@ -42,9 +42,9 @@ export const trustQuery = (id: string) =>
 /** The lists are as fresh as the last contact that found them unchanged. */
 export function freshened(
   id: string,
-  trust: SyncedTrust | null | undefined,
-  wallet: Wallet | null,
-): SyncedTrust | null {
+  trust: SyncedVerificationData | null | undefined,
+  wallet: SavedCards | null,
+): SyncedVerificationData | null {
   if (!trust) return null;
   return wallet?.checkable[id] === trust.version &&
     wallet.updatedAt > trust.asOf
@@ -53,9 +53,11 @@ export function freshened(
 }
 
 /** What `trustQuery` has loaded. */
-export const currentTrust = (id: string): SyncedTrust | null =>
+export const currentVerificationData = (
+  id: string,
+): SyncedVerificationData | null =>
   freshened(
     id,
-    queryClient.getQueryData(trustQuery(id).queryKey),
-    useKeptWallet.getState().wallet,
+    queryClient.getQueryData(verificationQuery(id).queryKey),
+    useSavedCardsStore.getState().wallet,
   );

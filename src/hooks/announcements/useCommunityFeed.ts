@@ -1,18 +1,18 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
-import { postsIn, type BoardPage } from "@/core/announcements/board";
+import { postsIn, type FeedPage } from "@/core/announcements/board";
 import {
   getAnnouncement,
   listAnnouncements,
 } from "@/core/announcements/routes";
-import { storedBoard } from "@/src/database/queries/posts";
+import { storedFeed } from "@/src/database/queries/posts";
 import {
-  boardKey,
+  feedKey,
   copyKey,
-  fetchBoard,
+  fetchFeed,
   loadedPosts,
-} from "@/src/services/announcements/boards";
+} from "@/src/services/announcements/feeds";
 import { api } from "@/src/services/api/client";
 import { useServerQuery } from "../useServerQuery";
 import { useInbox } from "./useInbox";
@@ -20,7 +20,7 @@ import { useInbox } from "./useInbox";
 function useCopy(communityId: string) {
   const { data } = useQuery({
     queryKey: copyKey(communityId),
-    queryFn: () => storedBoard(communityId).read(),
+    queryFn: () => storedFeed(communityId).read(),
     staleTime: Infinity,
   });
   // A validity can run out with no signal, before the copy has been cleared.
@@ -31,18 +31,18 @@ function useCopy(communityId: string) {
 }
 
 /** A community's feed: the device's copy at once, then the server's pages. */
-export function useBoard(communityId: string) {
+export function useCommunityFeed(communityId: string) {
   const copy = useCopy(communityId);
   const live = useInfiniteQuery({
-    queryKey: boardKey(communityId),
+    queryKey: feedKey(communityId),
     initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor }): Promise<BoardPage> =>
+    queryFn: ({ pageParam: cursor }): Promise<FeedPage> =>
       cursor
         ? api(listAnnouncements, {
             params: { id: communityId },
             query: { cursor },
           })
-        : fetchBoard(communityId),
+        : fetchFeed(communityId),
     getNextPageParam: (page) => page.nextCursor ?? undefined,
     subscribed: useIsFocused(),
   });

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Problem } from "@/core/problems";
-import type { Shelf, ShelfKind } from "./shelf.types";
+import type { PhotoStore, PhotoStoreKind } from "./photoStore.types";
 
 // The systems stop writes a little before the disk is truly full.
 const SPARE_BYTES = 16 * 1024 * 1024;
@@ -9,9 +9,12 @@ function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-export function openShelf(kind: ShelfKind, shelfName: string): Shelf {
+export function openPhotoStore(
+  kind: PhotoStoreKind,
+  photoStoreName: string,
+): PhotoStore {
   const root = kind === "kept" ? Paths.document : Paths.cache;
-  const folder = new Directory(root, shelfName);
+  const folder = new Directory(root, photoStoreName);
   const file = (name: string) => new File(folder, name);
 
   return {

@@ -1,10 +1,13 @@
 import { Problem } from "@/core/problems";
-import type { Shelf, ShelfKind } from "./shelf.types";
+import type { PhotoStore, PhotoStoreKind } from "./photoStore.types";
 
 const SAVED_AT = "x-saved-at";
 
-export function openShelf(kind: ShelfKind, shelfName: string): Shelf {
-  const cacheName = `${shelfName}-${kind}`;
+export function openPhotoStore(
+  kind: PhotoStoreKind,
+  photoStoreName: string,
+): PhotoStore {
+  const cacheName = `${photoStoreName}-${kind}`;
   // Unlike `caches.open`, this does not bring a cleared shelf back.
   const find = (name: string) => caches.match(`/${name}`, { cacheName });
   const existing = async () =>

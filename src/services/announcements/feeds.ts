@@ -1,5 +1,5 @@
 import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
-import { mapPosts, postsIn, type BoardPage } from "@/core/announcements/board";
+import { mapPosts, postsIn, type FeedPage } from "@/core/announcements/board";
 import {
   getAnnouncement,
   getHighlights,
@@ -11,8 +11,8 @@ import { HOUR_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
 import {
   removeStoredPosts,
-  storedBoard,
-  type BoardCopy,
+  storedFeed,
+  type FeedCopy,
 } from "@/src/database/queries/posts";
 import { api } from "../api/client";
 import { forgetMedia, keepOffline } from "../media/files";
@@ -25,17 +25,17 @@ const COPY_LIFE_MS = 6 * HOUR_MS;
 
 const ofCommunity = (id: string) => ({ params: { id } });
 
-export const boardKey = (communityId: string) =>
+export const feedKey = (communityId: string) =>
   serverKey(listAnnouncements, ofCommunity(communityId));
 export const copyKey = (communityId: string) =>
   localKey(["board", communityId]);
 
 const postersOf = (posts: Announcement[]) =>
   new Set(posts.flatMap(({ posterUrl }) => posterUrl ?? []));
-const postersOfCopy = (copy: BoardCopy | null) =>
+const postersOfCopy = (copy: FeedCopy | null) =>
   postersOf(copy ? postsIn(copy) : []);
 
-type Pages = InfiniteData<BoardPage>;
+type Pages = InfiniteData<FeedPage>;
 
 /** The queries in memory that hold posts of this community. */
 function queriesOf(communityId: string) {
@@ -43,7 +43,7 @@ function queriesOf(communityId: string) {
     queryClient.getQueryCache().findAll({ queryKey }) as Query<Data>[];
   return {
     lists: [
-      ...find<Pages>(boardKey(communityId)),
+      ...find<Pages>(feedKey(communityId)),
       ...find<Pages>(serverKey(listPastActivities, ofCommunity(communityId))),
     ],
     singles: find<Announcement>([getAnnouncement.path]).filter(
@@ -63,9 +63,9 @@ export function loadedPosts(communityId: string): Announcement[] {
 
 async function changeCopy(
   communityId: string,
-  change: (copy: BoardCopy | null) => BoardCopy | null,
+  change: (copy: FeedCopy | null) => FeedCopy | null,
 ): Promise<void> {
-  const { before, after } = await storedBoard(communityId).change(change);
+  const { before, after } = await storedFeed(communityId).change(change);
   queryClient.setQueryData(copyKey(communityId), after);
   const kept = postersOfCopy(after);
   for (const url of postersOfCopy(before))
@@ -73,7 +73,7 @@ async function changeCopy(
 }
 
 /** Removes all that this device has of a community's posts. */
-export async function forgetBoard(communityId: string): Promise<void> {
+export async function forgetFeed(communityId: string): Promise<void> {
   const posters = postersOf(loadedPosts(communityId));
   const { lists, singles } = queriesOf(communityId);
   // Emptied, not removed: a screen that is open keeps its query, to show the refusal.
@@ -85,7 +85,7 @@ export async function forgetBoard(communityId: string): Promise<void> {
 }
 
 /** Fetches the first page with the highlights, and keeps it for reading with no signal. */
-export async function fetchBoard(communityId: string): Promise<BoardCopy> {
+export async function fetchFeed(communityId: string): Promise<FeedCopy> {
   // Read first: if a post lands during the fetch, the copy is taken for old, never for new.
   const { revision = 0 } =
     (await readInbox())?.communities.find(
@@ -103,14 +103,14 @@ export async function fetchBoard(communityId: string): Promise<BoardCopy> {
     return copy;
   } catch (error) {
     if (isProblem(error, "membersOnly", "notFound"))
-      await forgetBoard(communityId);
+      await forgetFeed(communityId);
     throw error;
   }
 }
 
 async function keepPosters(communityId: string): Promise<void> {
   const wanted = async () =>
-    postersOfCopy(await storedBoard(communityId).read());
+    postersOfCopy(await storedFeed(communityId).read());
   for (const url of await wanted()) {
     await keepOffline(url, "full");
     // The post or the membership may have gone during the download.
@@ -122,10 +122,10 @@ async function keepPosters(communityId: string): Promise<void> {
 export async function refreshCopies(): Promise<void> {
   const { communities = [] } = (await readInbox()) ?? {};
   for (const { communityId, revision } of communities) {
-    const copy = await storedBoard(communityId).read();
+    const copy = await storedFeed(communityId).read();
     const current =
       copy?.revision === revision && Date.now() - copy.fetchedAt < COPY_LIFE_MS;
-    if (!current) await fetchBoard(communityId);
+    if (!current) await fetchFeed(communityId);
   }
   // All the text first: on a weak signal it matters more.
   for (const { communityId } of communities) await keepPosters(communityId);

@@ -7,7 +7,7 @@ import { EmptyState, Loaded, type QueryLike } from "@/src/components/ui/States";
 import { useGarage, type GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { formatError } from "@/src/lib/format";
 
-interface FoundProps<Data> {
+interface RecordLoaderProps<Data> {
   /** Of the screen while it has nothing to show. */
   title: string;
   query: QueryLike<Data | null> & { isStale: boolean };
@@ -15,7 +15,11 @@ interface FoundProps<Data> {
 }
 
 /** Draws a record's screen once the record is up to date, so no form starts from an old copy. */
-export function Found<Data>({ title, query, children }: FoundProps<Data>) {
+export function RecordLoader<Data>({
+  title,
+  query,
+  children,
+}: RecordLoaderProps<Data>) {
   const { t } = useTranslation();
   const [fresh, setFresh] = useState(false);
   if (!fresh && query.data !== undefined && !query.isStale) setFresh(true);
@@ -43,11 +47,11 @@ export function Found<Data>({ title, query, children }: FoundProps<Data>) {
 export function WithVehicle({
   vehicleId,
   ...props
-}: Omit<FoundProps<GarageVehicle>, "query"> & { vehicleId?: string }) {
+}: Omit<RecordLoaderProps<GarageVehicle>, "query"> & { vehicleId?: string }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const garage = useGarage();
   const data =
     garage.data &&
     (garage.data.find((vehicle) => vehicle.id === (vehicleId ?? id)) ?? null);
-  return <Found query={{ ...garage, data }} {...props} />;
+  return <RecordLoader query={{ ...garage, data }} {...props} />;
 }

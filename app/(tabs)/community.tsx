@@ -11,7 +11,7 @@ export default function Communities() {
     <Screen
       tab
       layout="fill"
-      title={t("common.tabs.clubs")}
+      title={t("common.tabs.community")}
       actions={
         <IconButton
           variant="primary"

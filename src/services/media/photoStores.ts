@@ -1,20 +1,20 @@
 import { mediaIdOf } from "@/core/media/urls";
 import { Problem } from "@/core/problems";
-import { openShelf } from "@/src/platform/shelf";
+import { openPhotoStore } from "@/src/platform/photoStore";
 import { useSession } from "@/store/session";
 
 export type PhotoSize = "full" | "thumb";
 
-export const shelvesOf = (userId: string) => ({
+export const photoStoresOf = (userId: string) => ({
   /** The person's own photos in full: the source of uploads, also after a server is restored. */
-  own: openShelf("kept", `media-${userId}-own`),
+  own: openPhotoStore("kept", `media-${userId}-own`),
   /** Others' pictures that must show with no signal, such as those of a card. */
-  pinned: openShelf("kept", `media-${userId}-pinned`),
-  seen: openShelf("cache", `media-${userId}-seen`),
+  pinned: openPhotoStore("kept", `media-${userId}-pinned`),
+  seen: openPhotoStore("cache", `media-${userId}-seen`),
 });
 
 /** The shelves of whoever's records are on the device, also after their session has lapsed. */
-export function currentShelves() {
+export function currentPhotoStores() {
   const userId = useSession.getState().user?.id;
   /** Call after waiting for anything, so that nothing is written once the person has left. */
   function requireSamePerson(): void {
@@ -23,7 +23,7 @@ export function currentShelves() {
     }
   }
   if (!userId) throw new Problem("unauthorized");
-  return { ...shelvesOf(userId), requireSamePerson };
+  return { ...photoStoresOf(userId), requireSamePerson };
 }
 
 export const fileName = (url: string, size: PhotoSize = "full"): string =>

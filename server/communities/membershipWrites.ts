@@ -14,7 +14,7 @@ export const changedFields = <Values extends object>(
 ): string[] => Object.keys(changesOf(before, changes));
 
 /** A person's first entry in a community. It has no standing until `updateEntry` gives it one. */
-export function insertEntry(
+export function insertMembership(
   trx: Database,
   communityId: string,
   {
@@ -44,7 +44,7 @@ export function insertEntry(
 }
 
 /** Changes an entry under the community's lock, with all that follows: search, queue and cards. */
-export async function updateEntry(
+export async function updateMembership(
   trx: Database,
   before: MembershipRow,
   changes: Partial<MembershipRow>,

@@ -4,7 +4,7 @@ import { ErrorState } from "@/src/components/ui/States";
 import { reportCrash } from "@/src/services/crashReports";
 
 /** Takes the place of a screen that cannot be drawn. */
-export function Breakdown({
+export function ErrorScreen({
   error,
   retry,
 }: {

@@ -1,4 +1,4 @@
-import type { SyncedTrust } from "@/core/cards/schemas";
+import type { SyncedVerificationData } from "@/core/cards/schemas";
 import { prefixesOf, type Revocations } from "@/core/cards/serial";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
@@ -33,10 +33,10 @@ export async function trustVersion(
   return `${signingKeyId}-${count}-${sum ?? 0}`;
 }
 
-export async function trustOf(
+export async function verificationDataOf(
   { db, now }: Context,
   communityId: string,
-): Promise<SyncedTrust> {
+): Promise<SyncedVerificationData> {
   // Read in this order, the content is never older than its time and its version.
   return {
     asOf: new Date(now()).toISOString(),

@@ -38,7 +38,7 @@ function notesOn(t: TFunction, entry: Membership, today: string): string[] {
 }
 
 /** Where a person stands in a community, and what they can do from there. */
-export function Standing({
+export function MembershipNotice({
   community,
   membership,
 }: {

@@ -1,14 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import type { Wallet } from "@/core/cards/schemas";
-import { walletQuery } from "@/src/services/cards/wallet";
+import type { SavedCards } from "@/core/cards/schemas";
+import { savedCardsQuery } from "@/src/services/cards/savedCards";
 import { useDevice } from "@/src/services/device";
 import { statusOf, useSession } from "@/store/session";
-import { useKeptWallet } from "@/store/wallet";
+import { useSavedCardsStore } from "@/store/savedCards";
 
 /** The wallet on this device, if it is this person's and has not been revoked. */
-export function useWallet(): Wallet | null {
-  const { userId, wallet } = useKeptWallet();
+export function useSavedCards(): SavedCards | null {
+  const { userId, wallet } = useSavedCardsStore();
   const mayShow = useSession(
     ({ user, revoked }) => user?.id === userId && !revoked,
   );
@@ -16,12 +16,12 @@ export function useWallet(): Wallet | null {
 }
 
 /** Asks the server for changes when the screen comes into view. */
-export function useWalletRefresh(refetchInterval?: number) {
+export function useSavedCardsRefresh(refetchInterval?: number) {
   // The card shows before the database is open, but a refresh stores the scanner's lists there.
   const { openFor } = useDevice();
   const enabled = useSession(statusOf) === "active" && openFor !== undefined;
   return useQuery({
-    ...walletQuery,
+    ...savedCardsQuery,
     enabled,
     refetchInterval,
     subscribed: useIsFocused(),
