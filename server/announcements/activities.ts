@@ -8,6 +8,7 @@ import {
 } from "@/core/announcements/routes";
 import { Problem } from "@/core/problems";
 import { requireAdmin, requireMember, withAccess } from "../communities/access";
+import { localDates } from "../communities/localDates";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../database/paging";
 import { serve } from "../http/serve";
@@ -68,7 +69,7 @@ export function activityRoutes(app: FastifyInstance, context: Context): void {
       .crossJoin("memberships")
       .innerJoin("communities", "communities.id", "memberships.communityId")
       .whereRef("memberships.userId", "=", "attendances.userId")
-      .where(withAccess(now()))
+      .where(withAccess(localDates(now())))
       .select([
         "memberships.id as membershipId",
         "memberships.name",

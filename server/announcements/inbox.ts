@@ -9,7 +9,7 @@ import {
   setMuted,
 } from "@/core/announcements/routes";
 import { requireMember } from "../communities/access";
-import { hourly } from "../communities/hourly";
+import { localDates, type LocalDates } from "../communities/localDates";
 import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
@@ -19,23 +19,24 @@ import { feedsOf, isNew, ownRead, postsOf } from "./view";
 
 const UNREAD_POSTS = 20;
 
-const unreadByCommunity = hourly((db, values: { userId: string }, now) =>
-  feedsOf(db, values.userId, now)
-    .leftJoin("boards", "boards.communityId", "memberships.communityId")
-    .select([
-      "memberships.communityId",
-      "role",
-      "validUntil",
-      "timeZone",
-      "muted",
-      "lastPosition",
-      "revision",
-      sql<number>`(select count(*) from "announcements" left join "announcementReads" on ${ownRead}
+const unreadByCommunity = prepared(
+  (db, values: { userId: string } & LocalDates) =>
+    feedsOf(db, values.userId, values)
+      .leftJoin("boards", "boards.communityId", "memberships.communityId")
+      .select([
+        "memberships.communityId",
+        "role",
+        "validUntil",
+        "timeZone",
+        "muted",
+        "lastPosition",
+        "revision",
+        sql<number>`(select count(*) from "announcements" left join "announcementReads" on ${ownRead}
         where "announcements"."communityId" = "memberships"."communityId" and ${isNew})`.as(
-        "unread",
-      ),
-    ])
-    .orderBy("memberships.communityId"),
+          "unread",
+        ),
+      ])
+      .orderBy("memberships.communityId"),
 );
 
 const standingsOf = prepared((db, values: { userId: string }) =>
@@ -54,9 +55,9 @@ const standingsOf = prepared((db, values: { userId: string }) =>
     .where("status", "not in", ["left", "withdrawn"]),
 );
 
-const activitiesGoingTo = hourly(
-  (db, values: { userId: string; from: string }, now) =>
-    postsOf(db, values.userId, now)
+const activitiesGoingTo = prepared(
+  (db, values: { userId: string; from: string } & LocalDates) =>
+    postsOf(db, values.userId, values)
       .innerJoin("attendances", (join) =>
         join
           .onRef("attendances.announcementId", "=", "announcements.id")
@@ -77,8 +78,8 @@ const activitiesGoingTo = hourly(
       .$narrowType<{ eventAt: string }>(),
 );
 
-const unreadPosts = hourly((db, values: { userId: string }, now) =>
-  postsOf(db, values.userId, now)
+const unreadPosts = prepared((db, values: { userId: string } & LocalDates) =>
+  postsOf(db, values.userId, values)
     .select([
       "announcements.id",
       "announcements.communityId",
@@ -128,7 +129,10 @@ export function inboxRoutes(
     });
 
   serve(app, getInbox, async ({ caller: { userId } }) => {
-    const communities = await unreadByCommunity(db, { userId }, now());
+    const communities = await unreadByCommunity(db, {
+      userId,
+      ...localDates(now()),
+    });
     const standings = await standingsOf(db, { userId });
     const from = upcomingFrom(now());
     return {
@@ -143,12 +147,16 @@ export function inboxRoutes(
         ...row,
         open: row.joinMode === "open",
       })),
-      going: await activitiesGoingTo(db, { userId, from }, now()),
+      going: await activitiesGoingTo(db, {
+        userId,
+        from,
+        ...localDates(now()),
+      }),
     };
   });
 
   serve(app, listUnreadPosts, async ({ caller: { userId } }) => ({
-    items: await unreadPosts(db, { userId }, now()),
+    items: await unreadPosts(db, { userId, ...localDates(now()) }),
   }));
 
   serve(app, markRead, async ({ params, body, caller: { userId } }) => {

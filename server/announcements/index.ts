@@ -1,3 +1,4 @@
+import { localDates } from "../communities/localDates";
 import type { Database } from "../database/types";
 import type { Feature } from "../feature";
 import { deleteMedia } from "../media/holders";
@@ -30,7 +31,7 @@ export const announcements: Feature = {
 
   mediaReaders: {
     async [POSTER_HOLDER]({ db, now }, userId, postId) {
-      const post = await postsOf(db, userId, now())
+      const post = await postsOf(db, userId, localDates(now()))
         .select("announcements.id")
         .where("announcements.id", "=", postId)
         .executeTakeFirst();

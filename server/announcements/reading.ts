@@ -11,7 +11,8 @@ import {
 import type { Announcement } from "@/core/announcements/schemas";
 import { Problem } from "@/core/problems";
 import { requireMember } from "../communities/access";
-import { hourly } from "../communities/hourly";
+import { localDates, type LocalDates } from "../communities/localDates";
+import { prepared } from "../database/prepared";
 import type { Context } from "../context";
 import { pageText, readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
@@ -30,36 +31,38 @@ interface Reader {
   communityId: string;
 }
 
-const feedView = (db: Database, values: Reader, now: number) =>
-  viewOf(db, values.userId, now).where(
+const feedView = (db: Database, values: Reader & LocalDates) =>
+  viewOf(db, values.userId, values).where(
     "memberships.communityId",
     "=",
     values.communityId,
   );
 
-const feedPage = hourly((db, values: Reader & { before: number }, now) =>
-  feedView(db, values, now)
-    .where("position", "<", values.before)
-    .orderBy("position", "desc")
-    .limit(sql.lit(PAGE_SIZE + 1)),
+const feedPage = prepared(
+  (db, values: Reader & { before: number } & LocalDates) =>
+    feedView(db, values)
+      .where("position", "<", values.before)
+      .orderBy("position", "desc")
+      .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
-const pinnedPosts = hourly((db, values: Reader, now) =>
-  feedView(db, values, now)
+const pinnedPosts = prepared((db, values: Reader & LocalDates) =>
+  feedView(db, values)
     .where("pinnedAt", "is not", null)
     .orderBy("pinnedAt", "desc"),
 );
 
-const upcomingPosts = hourly((db, values: Reader & { from: string }, now) =>
-  feedView(db, values, now)
-    .where("eventAt", ">=", values.from)
-    .orderBy("eventAt")
-    .orderBy("position"),
+const upcomingPosts = prepared(
+  (db, values: Reader & { from: string } & LocalDates) =>
+    feedView(db, values)
+      .where("eventAt", ">=", values.from)
+      .orderBy("eventAt")
+      .orderBy("position"),
 );
 
-const pastPage = hourly(
-  (db, values: Reader & { eventAt: string; position: number }, now) =>
-    feedView(db, values, now)
+const pastPage = prepared(
+  (db, values: Reader & { eventAt: string; position: number } & LocalDates) =>
+    feedView(db, values)
       .where(({ eb, refTuple, tuple }) =>
         eb(
           refTuple("eventAt", "position"),
@@ -73,8 +76,9 @@ const pastPage = hourly(
       .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
-const onePost = hourly((db, values: { userId: string; id: string }, now) =>
-  viewOf(db, values.userId, now).where("announcements.id", "=", values.id),
+const onePost = prepared(
+  (db, values: { userId: string; id: string } & LocalDates) =>
+    viewOf(db, values.userId, values).where("announcements.id", "=", values.id),
 );
 
 /** The stored post, whoever asks. */
@@ -91,7 +95,7 @@ export async function readPost(
   id: string,
   userId: string,
 ): Promise<Announcement> {
-  const [row] = await onePost(db, { userId, id }, now());
+  const [row] = await onePost(db, { userId, id, ...localDates(now()) });
   if (row) return toAnnouncement(row);
   const { communityId } = await requirePostRow(db, id);
   await requireMember(db, communityId, userId, now());
@@ -110,7 +114,11 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
   serve(app, listAnnouncements, async ({ params, query, caller, reply }) => {
     const reader = { userId: caller.userId, communityId: params.id };
     const before = readCursor(query.cursor, feedCursor) ?? LAST_POSITION;
-    const rows = await feedPage(db, { ...reader, before }, now());
+    const rows = await feedPage(db, {
+      ...reader,
+      before,
+      ...localDates(now()),
+    });
     const page = toPage(
       await orRefuse(rows, reader),
       PAGE_SIZE,
@@ -125,8 +133,12 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
   serve(app, getHighlights, async ({ params, caller }) => {
     const reader = { userId: caller.userId, communityId: params.id };
     const from = upcomingFrom(now());
-    const pinned = await pinnedPosts(db, reader, now());
-    const upcoming = await upcomingPosts(db, { ...reader, from }, now());
+    const pinned = await pinnedPosts(db, { ...reader, ...localDates(now()) });
+    const upcoming = await upcomingPosts(db, {
+      ...reader,
+      from,
+      ...localDates(now()),
+    });
     await orRefuse([...pinned, ...upcoming], reader);
     return {
       pinned: pinned.map(toAnnouncement),
@@ -140,7 +152,12 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
       upcomingFrom(now()),
       0,
     ];
-    const rows = await pastPage(db, { ...reader, eventAt, position }, now());
+    const rows = await pastPage(db, {
+      ...reader,
+      eventAt,
+      position,
+      ...localDates(now()),
+    });
     const posts = (await orRefuse(rows, reader)).map(toAnnouncement);
     return toPage(posts, PAGE_SIZE, (post) => [post.eventAt, post.position]);
   });

@@ -1,13 +1,14 @@
 import { sql, type SqlBool } from "kysely";
 import { POST_LIMITS, type Announcement } from "@/core/announcements/schemas";
 import { accessQuery, withAccess } from "../communities/access";
+import type { LocalDates } from "../communities/localDates";
 import { jsonFlag, jsonText } from "../database/json";
 import type { Database } from "../database/types";
 import type { PostRow } from "./tables";
 
 /** The communities whose posts a person may read, with what is kept of them as a reader. */
-export const feedsOf = (db: Database, userId: string, now: number) =>
-  accessQuery(db, now)
+export const feedsOf = (db: Database, userId: string, dates: LocalDates) =>
+  accessQuery(db, dates)
     .where("memberships.userId", "=", userId)
     .leftJoin("boardReaders", (join) =>
       join
@@ -47,13 +48,13 @@ const going = sql<SqlBool | null>`case when "announcements"."kind" = 'activity'
   then (select "going" = 1 from "attendances" where "announcementId" = "announcements"."id" and "attendances"."userId" = "memberships"."userId") end`;
 
 // The inner `memberships` are those of the people going: one who has since left is not counted.
-const goingCount = (now: number) =>
+const goingCount = (dates: LocalDates) =>
   sql<number>`case when "announcements"."kind" = 'activity'
     then (select count(*) from "attendances" cross join "memberships"
       where "announcementId" = "announcements"."id" and "going" = 1
         and "memberships"."userId" = "attendances"."userId"
         and "memberships"."communityId" = "announcements"."communityId"
-        and ${withAccess(now)})
+        and ${withAccess(dates)})
     else 0 end`;
 
 const ofPost = (column: keyof PostRow) => sql.ref(`announcements.${column}`);
@@ -61,8 +62,8 @@ const isSet = (column: keyof PostRow) =>
   jsonFlag(sql`(${ofPost(column)} is not null)`);
 
 /** Posts as one person sees them, each as the JSON of an `Announcement`. */
-export const viewOf = (db: Database, userId: string, now: number) =>
-  postsOf(db, userId, now)
+export const viewOf = (db: Database, userId: string, dates: LocalDates) =>
+  postsOf(db, userId, dates)
     .leftJoin("users", "users.id", "announcements.authorId")
     .select(
       jsonText<Announcement>({
@@ -85,7 +86,7 @@ export const viewOf = (db: Database, userId: string, now: number) =>
         isNew: jsonFlag(isNew),
         readCount,
         going: jsonFlag(going),
-        goingCount: goingCount(now),
+        goingCount: goingCount(dates),
       }).as("json"),
     );
 

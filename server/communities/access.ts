@@ -4,6 +4,7 @@ import { dateInZone, TIME_ZONES } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
+import { localDates, type LocalDates } from "./localDates";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 export interface Access {
@@ -17,24 +18,22 @@ export const todayIn = (
 ): string => dateInZone(now, timeZone);
 
 /** Today's date where the community is, in a query that has `communities`. */
-export const communityToday = (now: number) =>
+export const communityToday = (dates: LocalDates) =>
   sql<string>`case "communities"."timeZone" ${sql.join(
-    TIME_ZONES.map(
-      (zone) => sql`when ${sql.lit(zone)} then ${dateInZone(now, zone)}`,
-    ),
+    TIME_ZONES.map((zone) => sql`when ${sql.lit(zone)} then ${dates[zone]}`),
     sql` `,
   )} end`;
 
 /** `hasAccess`, in a query that has `memberships` and `communities`. */
-export const withAccess = (now: number) =>
-  sql<SqlBool>`("memberships"."status" = 'active' and ("memberships"."role" = 'admin' or "memberships"."validUntil" is null or "memberships"."validUntil" >= ${communityToday(now)}))`;
+export const withAccess = (dates: LocalDates) =>
+  sql<SqlBool>`("memberships"."status" = 'active' and ("memberships"."role" = 'admin' or "memberships"."validUntil" is null or "memberships"."validUntil" >= ${communityToday(dates)}))`;
 
 /** Memberships that may read what is for members only, joined to their communities. */
-export const accessQuery = (db: Database, now: number) =>
+export const accessQuery = (db: Database, dates: LocalDates) =>
   db
     .selectFrom("memberships")
     .innerJoin("communities", "communities.id", "memberships.communityId")
-    .where(withAccess(now));
+    .where(withAccess(dates));
 
 type PersonIn = { communityId: string; userId: string };
 
@@ -219,7 +218,7 @@ export async function isMember(
   userId: string,
   now: number,
 ): Promise<boolean> {
-  const found = await accessQuery(db, now)
+  const found = await accessQuery(db, localDates(now))
     .select("memberships.id")
     .where("memberships.userId", "=", userId)
     .where("memberships.communityId", "=", communityId)
@@ -233,7 +232,7 @@ export async function activeMemberIds(
   communityId: string,
   now: number,
 ): Promise<string[]> {
-  const rows = await accessQuery(db, now)
+  const rows = await accessQuery(db, localDates(now))
     .select("memberships.userId")
     .where("memberships.communityId", "=", communityId)
     .execute();

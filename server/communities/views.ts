@@ -9,6 +9,7 @@ import type { Page } from "@/core/route";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
 import { communityToday, findMembership, todayIn, visibleTo } from "./access";
+import { localDates } from "./localDates";
 import { toMembership, toSettings } from "./rows";
 import { searchPatterns } from "./search";
 import type { CommunityRow, MembershipRow } from "./tables";
@@ -20,7 +21,7 @@ const NOTICE_MS = 30 * DAY_MS;
 // Two ranges of the status index; with `or` in one count, every entry would be tested.
 const memberCount = (now: number) =>
   sql<number>`(select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" is null)
-    + (select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" >= ${communityToday(now)})`.as(
+    + (select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" >= ${communityToday(localDates(now))})`.as(
     "memberCount",
   );
 

@@ -1,3 +1,4 @@
+import { localDates } from "../communities/localDates";
 import type { Database } from "../database/types";
 import type { Feature } from "../feature";
 import { removeStories } from "./moderation";
@@ -23,7 +24,7 @@ export const stories: Feature = {
   routes: storyRoutes,
   mediaReaders: {
     story: async ({ db, now }, userId, id) =>
-      !!(await visibleStories(db, userId, now())
+      !!(await visibleStories(db, userId, localDates(now()))
         .select("id")
         .where("id", "=", id)
         .executeTakeFirst()),

@@ -3,7 +3,8 @@ import { z } from "zod";
 import { Problem } from "@/core/problems";
 import type { Story } from "@/core/stories/routes";
 import { accessQuery } from "../communities/access";
-import { hourly } from "../communities/hourly";
+import { localDates, type LocalDates } from "../communities/localDates";
+import { prepared } from "../database/prepared";
 import type { Context } from "../context";
 import { pageText, readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
@@ -12,8 +13,12 @@ const PAGE_SIZE = 15;
 const feedKey = z.tuple([z.int(), z.uuid()]);
 
 /** An author keeps sight of their own Story after leaving its community, so they can delete it. */
-export const visibleStories = (db: Database, userId: string, now: number) => {
-  const joined = accessQuery(db, now)
+export const visibleStories = (
+  db: Database,
+  userId: string,
+  dates: LocalDates,
+) => {
+  const joined = accessQuery(db, dates)
     .select("communities.id")
     .where("memberships.userId", "=", userId);
   // One opaque test keeps the planner on the time index, so a page costs the same at any size.
@@ -24,8 +29,8 @@ export const visibleStories = (db: Database, userId: string, now: number) => {
     );
 };
 
-const withDetails = (db: Database, userId: string, now: number) =>
-  visibleStories(db, userId, now)
+const withDetails = (db: Database, userId: string, dates: LocalDates) =>
+  visibleStories(db, userId, dates)
     .leftJoin("users", "users.id", "stories.authorId")
     .leftJoin("communities as audience", "audience.id", "stories.communityId")
     .selectAll("stories")
@@ -67,31 +72,27 @@ const withoutRoute = (row: Row): Omit<Story, "route"> => ({
   createdAt: new Date(row.createdAt).toISOString(),
 });
 
-const selectOne = hourly((db, values: { userId: string; id: string }, now) =>
-  withDetails(db, values.userId, now).where("stories.id", "=", values.id),
+const selectOne = prepared(
+  (db, values: { userId: string; id: string } & LocalDates) =>
+    withDetails(db, values.userId, values).where("stories.id", "=", values.id),
 );
 
-const selectPage = hourly(
+const selectPage = prepared(
   (
     db,
-    {
-      userId,
-      createdAt,
-      id,
-    }: { userId: string; createdAt: number; id: string },
-    now,
+    values: { userId: string; createdAt: number; id: string } & LocalDates,
   ) =>
-    withDetails(db, userId, now)
+    withDetails(db, values.userId, values)
       .where(
         "stories.authorId",
         "not in",
         db
           .selectFrom("hiddenAuthors")
           .select("authorId")
-          .where("userId", "=", userId),
+          .where("userId", "=", values.userId),
       )
       .where(
-        sql<SqlBool>`("stories"."createdAt", "stories"."id") < (${createdAt}, ${id})`,
+        sql<SqlBool>`("stories"."createdAt", "stories"."id") < (${values.createdAt}, ${values.id})`,
       )
       .orderBy("stories.createdAt", "desc")
       .orderBy("stories.id", "desc")
@@ -103,7 +104,7 @@ export async function readStory(
   userId: string,
   id: string,
 ): Promise<Story> {
-  const [row] = await selectOne(db, { userId, id }, now());
+  const [row] = await selectOne(db, { userId, id, ...localDates(now()) });
   if (!row) throw new Problem("notFound");
   return { ...withoutRoute(row), route: JSON.parse(row.route) };
 }
@@ -118,7 +119,12 @@ export async function feedPage(
     Number.MAX_SAFE_INTEGER,
     "",
   ];
-  const rows = await selectPage(db, { userId, createdAt, id }, now());
+  const rows = await selectPage(db, {
+    userId,
+    createdAt,
+    id,
+    ...localDates(now()),
+  });
   return pageText(
     toPage(rows, PAGE_SIZE, (row) => [row.createdAt, row.id]),
     (row) =>
