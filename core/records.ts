@@ -8,7 +8,8 @@ import {
   requiredText,
   text,
 } from "./fields";
-import { DEFAULT_LEAD_DAYS } from "./garage/reminders";
+
+export const DEFAULT_LEAD_DAYS = 14;
 
 export const VEHICLE_TYPES = ["car", "motorcycle"] as const;
 export const FUELS = ["petrol", "diesel", "electric", "hybrid"] as const;

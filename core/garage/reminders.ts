@@ -2,8 +2,6 @@ import { addDays, addMonths, daysBetween } from "../dates";
 import type { RecordOf } from "../records";
 import type { Reading, Usage } from "./odometer";
 
-export const DEFAULT_LEAD_DAYS = 14;
-
 export const DUE_SOON_KM = 500;
 
 /** Further off than this, a guess from recent usage says nothing. */

@@ -1,6 +1,5 @@
 import { desc } from "drizzle-orm";
-import { DEFAULT_LEAD_DAYS } from "@/core/garage/reminders";
-import type { RecordOf } from "@/core/records";
+import { DEFAULT_LEAD_DAYS, type RecordOf } from "@/core/records";
 import { database } from "../client";
 import { settings } from "../schema";
 
