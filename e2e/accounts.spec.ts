@@ -2,7 +2,7 @@ import { getMe, listDevices } from "@/core/accounts/routes";
 import { askForCode, enterCode, signIn, signUp } from "./steps/accounts";
 import { admit, foundClub } from "./steps/communities";
 import { addPhotos, jpegFile } from "./steps/media";
-import { membershipAction } from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import { freshEmail } from "./support/server";
 import {
   button,

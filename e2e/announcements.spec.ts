@@ -7,7 +7,7 @@ import {
   listAnnouncements,
 } from "@/core/announcements/routes";
 import type { NewPost } from "@/core/announcements/schemas";
-import { membershipAction } from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import { plainPicture } from "@/server/media/testing/pictures";
 import { signIn } from "./steps/accounts";
 import { admit, foundClub, membershipKept } from "./steps/communities";

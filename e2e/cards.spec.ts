@@ -1,9 +1,9 @@
 import { rmSync } from "node:fs";
 import { reissueCard } from "@/core/cards/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import {
   editMembership,
   editOwnDetails,
-  membershipAction,
   updateCommunity,
 } from "@/core/communities/routes";
 import { addDays, dateInZone, DAY_MS, MINUTE_MS } from "@/core/dates";

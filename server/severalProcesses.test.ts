@@ -7,11 +7,8 @@ import {
   createAnnouncement,
   listAnnouncements,
 } from "@/core/announcements/routes";
-import {
-  createCommunity,
-  joinCommunity,
-  membershipAction,
-} from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
+import { createCommunity, joinCommunity } from "@/core/communities/routes";
 import { uploadMedia } from "@/core/media/routes";
 import { multipart, plainPicture } from "./media/testing/pictures";
 import { connectAs } from "./realtime/testing/sockets";

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { calendarDate } from "../fields";
 import { optionalMemberNo } from "./numbers";
-import { actionOptionsSchema, type ActionOptions } from "./requests";
+import { actionOptionsSchema, type ActionOptions } from "./actionOptions";
 
 /** An action's options as a form holds them. */
 export const actionFormSchema = z

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { calendarDate, email, id, mediaUrl, text } from "../fields";
+import { calendarDate, email, mediaUrl, text } from "../fields";
 import { Problem } from "../problems";
 import { normalisePlate } from "../records";
-import { MAX_QUESTIONS, termMonths, type Settings } from "./community";
+import { MAX_QUESTIONS, type Settings } from "./community";
 import { memberName, type Answer } from "./membership";
 import { memberNo } from "./numbers";
 
@@ -50,22 +50,6 @@ export const memberEditSchema = ownDetailsSchema
   })
   .partial();
 export type MemberEdit = z.infer<typeof memberEditSchema>;
-
-export const actionOptionsSchema = z
-  .object({
-    /** The same on every try of one request, which is then carried out once. */
-    requestId: id,
-    /** Shown to the person, on reject, suspend, remove and ban. */
-    reason: text(500),
-    /** On approve, in place of the next number. */
-    memberNo,
-    /** On approve and renew, in place of the community's term. Null for lifetime. */
-    validUntil: calendarDate.nullable(),
-    /** On approve and renew, in place of the community's term. */
-    months: termMonths,
-  })
-  .partial();
-export type ActionOptions = z.infer<typeof actionOptionsSchema>;
 
 type Asking = Pick<Settings, "form" | "rules">;
 

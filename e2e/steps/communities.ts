@@ -1,11 +1,9 @@
 import type { Page } from "@playwright/test";
 import type { NewCommunity } from "@/core/communities/community";
-import type { ActionOptions, Application } from "@/core/communities/requests";
-import {
-  createCommunity,
-  joinCommunity,
-  membershipAction,
-} from "@/core/communities/routes";
+import type { ActionOptions } from "@/core/communities/actionOptions";
+import type { Application } from "@/core/communities/requests";
+import { membershipAction } from "@/core/communities/actionRoutes";
+import { createCommunity, joinCommunity } from "@/core/communities/routes";
 import type { Account } from "../support/server";
 import { button, expect, field, tab, text } from "../support/test";
 

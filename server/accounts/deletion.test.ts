@@ -10,11 +10,8 @@ import {
   updateMe,
 } from "@/core/accounts/routes";
 import { markRead } from "@/core/announcements/routes";
-import {
-  deleteCommunity,
-  listSoleAdminships,
-  membershipAction,
-} from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
+import { deleteCommunity, listSoleAdminships } from "@/core/communities/routes";
 import { HOUR_MS } from "@/core/dates";
 import { seedClub } from "../announcements/testing/club";
 import { lockCommunity } from "../communities/access";

@@ -1,10 +1,10 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { deleteMe } from "@/core/accounts/routes";
 import { checkCard, reissueCard } from "@/core/cards/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import {
   deleteCommunity,
   editMembership,
-  membershipAction,
   updateCommunity,
 } from "@/core/communities/routes";
 import { DAY_MS } from "@/core/dates";

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { actOnMembers } from "@/core/communities/actionRoutes";
 import * as routes from "@/core/communities/routes";
 import { adminIds } from "./access";
 import { act, clubServer, codeOf } from "./testing/club";
@@ -53,7 +54,7 @@ describe("approval", () => {
     const ids = pending.map(({ id }) => id);
     await Promise.all([
       ...pending.map((membership) => act(club.admin, "approve", membership)),
-      second.call(routes.actOnMembers, {
+      second.call(actOnMembers, {
         params: club.params,
         body: { action: "approve", ids: ids.toReversed() },
       }),
@@ -104,7 +105,7 @@ describe("approval", () => {
       await other.applicant(),
     ];
     await act(gone, "withdraw", gone.membership);
-    const answer = await club.admin.call(routes.actOnMembers, {
+    const answer = await club.admin.call(actOnMembers, {
       params: club.params,
       body: {
         action: "reject",
@@ -188,7 +189,7 @@ describe("renewal", () => {
       requestId: randomUUID(),
     };
     const many = () =>
-      club.admin.call(routes.actOnMembers, { params: club.params, body });
+      club.admin.call(actOnMembers, { params: club.params, body });
     await many();
     expect((await many()).items).toMatchObject([{ validUntil: "2030-07-10" }]);
   });

@@ -8,7 +8,7 @@ import {
   type AdminAction,
 } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
-import type { ActionOptions } from "@/core/communities/requests";
+import type { ActionOptions } from "@/core/communities/actionOptions";
 import { effectiveStatus, grantedUntil } from "@/core/communities/status";
 import { MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";

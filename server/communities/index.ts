@@ -1,5 +1,6 @@
 import type { Feature } from "../feature";
 import { closeAccount, eraseAccount } from "./account";
+import { actionRoutes } from "./actionRoutes";
 import { mediaReaders } from "./pictures";
 import { communityRoutes, membershipRoutes } from "./routes";
 
@@ -7,6 +8,7 @@ export const communities: Feature = {
   routes(app, context) {
     communityRoutes(app, context);
     membershipRoutes(app, context);
+    actionRoutes(app, context);
   },
   mediaReaders,
   closeAccount,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { deleteMe } from "@/core/accounts/routes";
 import { MAX_FOUNDED } from "@/core/communities/community";
+import { listHistory } from "@/core/communities/actionRoutes";
 import * as routes from "@/core/communities/routes";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
 import { adminIds } from "./access";
@@ -122,7 +123,7 @@ describe("deleting an account", () => {
     await admin.call(deleteMe);
 
     const members = await successor.call(routes.listMembers, { params });
-    const history = await successor.call(routes.listHistory, { params });
+    const history = await successor.call(listHistory, { params });
     expect(members.items).toHaveLength(1);
     expect(history.items[0]).toMatchObject({
       action: "promote",

@@ -1,12 +1,9 @@
 import type { FastifyInstance } from "fastify";
-import { ACTIONS } from "@/core/communities/machine";
 import * as routes from "@/core/communities/routes";
 import type { Context } from "../context";
 import { serve } from "../http/serve";
 import { requireAdmin, requireMembershipAccess, todayIn } from "./access";
-import { actOnMany, actOnOne } from "./actions";
 import { changeMembership } from "./edits";
-import { pageOfHistory } from "./history";
 import { followCode, inviteOf, replaceCode } from "./invites";
 import { join } from "./joining";
 import { changeSettings, dissolveCommunity, foundCommunity } from "./lifecycle";
@@ -78,11 +75,6 @@ export function communityRoutes(app: FastifyInstance, context: Context): void {
       now(),
     ),
   );
-
-  serve(app, routes.listHistory, async ({ caller, params, query }) => {
-    await requireAdmin(db, params.id, caller.userId);
-    return pageOfHistory(db, params.id, query);
-  });
 }
 
 export function membershipRoutes(app: FastifyInstance, context: Context): void {
@@ -118,14 +110,5 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, routes.editOwnDetails, ({ caller, params, body }) =>
     changeMembership(context, params.id, caller.userId, "self", body),
-  );
-
-  for (const action of ACTIONS)
-    serve(app, routes.membershipAction(action), ({ caller, params, body }) =>
-      actOnOne(context, params.id, caller.userId, action, body),
-    );
-
-  serve(app, routes.actOnMembers, ({ caller, params, body }) =>
-    actOnMany(context, params.id, caller.userId, body),
   );
 }

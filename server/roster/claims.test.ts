@@ -1,10 +1,7 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from "vitest";
 import { deleteMe } from "@/core/accounts/routes";
-import {
-  getCommunity,
-  joinCommunity,
-  membershipAction,
-} from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
+import { getCommunity, joinCommunity } from "@/core/communities/routes";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import * as routes from "@/core/roster/routes";
 import { seedMember } from "../communities/testing/fixtures";

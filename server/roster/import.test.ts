@@ -3,12 +3,8 @@ import iconv from "iconv-lite";
 import { sql } from "kysely";
 import Papa from "papaparse";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import {
-  getCommunity,
-  listHistory,
-  listMembers,
-  membershipAction,
-} from "@/core/communities/routes";
+import { listHistory, membershipAction } from "@/core/communities/actionRoutes";
+import { getCommunity, listMembers } from "@/core/communities/routes";
 import { MAX_ROSTER_ROWS } from "@/core/roster/fields";
 import { seedMember } from "../communities/testing/fixtures";
 import { createTestServer, type TestServer } from "../testing/server";

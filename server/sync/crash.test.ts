@@ -6,7 +6,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { sql } from "kysely";
 import sharp from "sharp";
 import { expect, onTestFinished, test } from "vitest";
-import { membershipAction } from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import { uploadMedia } from "@/core/media/routes";
 import { isProblem } from "@/core/problems";
 import { pullChanges, pushChanges } from "@/core/sync/routes";

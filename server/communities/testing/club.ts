@@ -1,7 +1,9 @@
 import { afterAll, beforeAll } from "vitest";
 import type { NewCommunity } from "@/core/communities/community";
 import type { Action } from "@/core/communities/machine";
-import type { ActionOptions, Application } from "@/core/communities/requests";
+import type { ActionOptions } from "@/core/communities/actionOptions";
+import type { Application } from "@/core/communities/requests";
+import { listHistory, membershipAction } from "@/core/communities/actionRoutes";
 import * as routes from "@/core/communities/routes";
 import type { RouteInput } from "@/core/route";
 import {
@@ -15,7 +17,7 @@ export const act = (
   action: Action,
   { id }: { id: string },
   body: ActionOptions = {},
-) => person.call(routes.membershipAction(action), { params: { id }, body });
+) => person.call(membershipAction(action), { params: { id }, body });
 
 export const codeOf = (attempt: Promise<unknown>) =>
   attempt.then(
@@ -68,8 +70,7 @@ export function clubServer() {
         },
         list: async (query?: RouteInput<typeof routes.listMembers>["query"]) =>
           (await admin.call(routes.listMembers, { params, query })).items,
-        history: async () =>
-          (await admin.call(routes.listHistory, { params })).items,
+        history: async () => (await admin.call(listHistory, { params })).items,
       };
     },
   };

@@ -5,7 +5,7 @@ import {
   listUnreadPosts,
   setGoing,
 } from "@/core/announcements/routes";
-import { membershipAction } from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import {
   connectAs,
   openSocket,

@@ -1,8 +1,11 @@
 import { useTranslation } from "react-i18next";
 import type { AdminAction } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
-import type { ActionOptions } from "@/core/communities/requests";
-import { actOnMembers, membershipAction } from "@/core/communities/routes";
+import type { ActionOptions } from "@/core/communities/actionOptions";
+import {
+  actOnMembers,
+  membershipAction,
+} from "@/core/communities/actionRoutes";
 import type { Problem } from "@/core/problems";
 import { api } from "@/src/services/api/client";
 import { showMembers } from "@/src/services/communities/cache";

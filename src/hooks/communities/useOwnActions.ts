@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Community } from "@/core/communities/community";
 import type { OWN_ACTIONS } from "@/core/communities/machine";
-import { membershipAction } from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import { newId } from "@/src/platform/random";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";

@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import type { Membership } from "@/core/communities/membership";
-import { MAX_BULK, type listMembers } from "@/core/communities/routes";
+import { MAX_BULK } from "@/core/communities/actionRoutes";
+import { type listMembers } from "@/core/communities/routes";
 import type { useServerPages } from "../useServerQuery";
 
 type Pages = ReturnType<typeof useServerPages<typeof listMembers>>;

@@ -6,7 +6,7 @@ import {
   setGoing,
   setMuted,
 } from "@/core/announcements/routes";
-import { membershipAction } from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { seedClub } from "@/server/announcements/testing/club";
 import { seedMember } from "@/server/communities/testing/fixtures";

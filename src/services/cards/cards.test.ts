@@ -8,11 +8,8 @@ import {
   test,
   vi,
 } from "vitest";
-import {
-  editMembership,
-  editOwnDetails,
-  membershipAction,
-} from "@/core/communities/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
+import { editMembership, editOwnDetails } from "@/core/communities/routes";
 import { MINUTE_MS } from "@/core/dates";
 import { phoneOf, seedClub } from "@/server/cards/testing/holder";
 import { seedMember } from "@/server/communities/testing/fixtures";

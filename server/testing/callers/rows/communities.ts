@@ -3,6 +3,11 @@ import {
   OWN_ACTIONS,
   type AdminAction,
 } from "@/core/communities/machine";
+import {
+  actOnMembers,
+  listHistory,
+  membershipAction,
+} from "@/core/communities/actionRoutes";
 import * as routes from "@/core/communities/routes";
 import {
   holdAnswers,
@@ -128,7 +133,7 @@ export const rows = [
     routes.getInvite,
     routes.listMembers,
     routes.countMembers,
-    routes.listHistory,
+    listHistory,
   ].map((route) => callerRow({ route, allowed: ADMINS, request: ofCommunity })),
   callerRow({
     route: routes.replaceInvite,
@@ -192,7 +197,7 @@ export const rows = [
   }),
   ...ADMIN_ACTIONS.map((action) =>
     callerRow({
-      route: routes.membershipAction(action),
+      route: membershipAction(action),
       allowed: ADMINS,
       request: async (world) => ({
         ...(await ofSubject(world, SUBJECTS[action])),
@@ -202,7 +207,7 @@ export const rows = [
   ),
   ...(["approve", "renew", "restore", "promote"] as const).map((action) =>
     callerRow({
-      route: routes.membershipAction(action),
+      route: membershipAction(action),
       when: "one's own",
       allowed: ADMINS,
       request: (world, caller) => ({ ...ofCaller(world, caller), body: {} }),
@@ -210,13 +215,13 @@ export const rows = [
   ),
   ...OWN_ACTIONS.flatMap((action) => [
     callerRow({
-      route: routes.membershipAction(action),
+      route: membershipAction(action),
       when: "one's own",
       allowed: OWN[action],
       request: (world, caller) => ({ ...ofCaller(world, caller), body: {} }),
     }),
     callerRow({
-      route: routes.membershipAction(action),
+      route: membershipAction(action),
       when: "another's",
       allowed: [],
       request: async (world) => ({
@@ -229,7 +234,7 @@ export const rows = [
     }),
   ]),
   callerRow({
-    route: routes.actOnMembers,
+    route: actOnMembers,
     allowed: ADMINS,
     request: (world) => ({
       ...ofCommunity(world),

@@ -8,7 +8,7 @@ import {
 import type { Community } from "@/core/communities/community";
 import { takesReason, type AdminAction } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
-import type { ActionOptions } from "@/core/communities/requests";
+import type { ActionOptions } from "@/core/communities/actionOptions";
 import { grantedUntil } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";

@@ -4,7 +4,7 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import { useTranslation } from "react-i18next";
 import type { HistoryEntry } from "@/core/communities/history";
 import { OWN_ACTIONS, takesReason } from "@/core/communities/machine";
-import { listHistory } from "@/core/communities/routes";
+import { listHistory } from "@/core/communities/actionRoutes";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { dotted, formatDateTime, formatNumber } from "@/src/lib/format";
 import { View } from "react-native";

@@ -11,7 +11,7 @@ import {
   type AdminAction,
 } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
-import { listHistory } from "@/core/communities/routes";
+import { listHistory } from "@/core/communities/actionRoutes";
 import { isAdmitted } from "@/core/communities/status";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { MAX_BULK } from "@/core/communities/routes";
+import { MAX_BULK } from "@/core/communities/actionRoutes";
 import type { Selection } from "@/src/hooks/communities/useSelection";
 import { Toggle } from "../../ui/Choice";
 import { Text } from "../../ui/Text";
