@@ -7,6 +7,10 @@ import { roster } from "./roster";
 import { cards } from "./cards";
 import { announcements } from "./announcements";
 import { stories } from "./stories";
+import { mail } from "./mail";
+import { attendance } from "./attendance";
+import { dataExport } from "./export";
+import { operations } from "./operations";
 import type { Feature } from "./feature";
 
 export const features: Feature[] = [
@@ -19,4 +23,8 @@ export const features: Feature[] = [
   cards,
   announcements,
   stories,
+  mail,
+  attendance,
+  dataExport,
+  operations,
 ];

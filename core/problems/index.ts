@@ -10,6 +10,9 @@ import { cardsProblems } from "./cards";
 import { announcementsProblems } from "./announcements";
 import { tripsProblems } from "./trips";
 import { storiesProblems } from "./stories";
+import { approvalsProblems } from "./approvals";
+import { mailProblems } from "./mail";
+import { deviceProblems } from "./device";
 
 export type Language = "en" | "id";
 export type ProblemParams = Record<string, string | number>;
@@ -28,6 +31,9 @@ const problems = {
   ...announcementsProblems,
   ...tripsProblems,
   ...storiesProblems,
+  ...approvalsProblems,
+  ...mailProblems,
+  ...deviceProblems,
 } satisfies Record<string, { status: number } & Record<Language, string>>;
 
 export type ProblemCode = keyof typeof problems;

@@ -13,6 +13,17 @@ import { rosterMigration } from "../roster/tables";
 import { cardsMigration } from "../cards/tables";
 import { announcementsMigration } from "../announcements/tables";
 import { storiesMigration } from "../stories/tables";
+import { memberFieldsMigration } from "../communities/fieldsMigration";
+import { approvalsMigration } from "../communities/approvalTables";
+import { importsMigration } from "../roster/importsMigration";
+import { accountChangesMigration } from "../accounts/changesMigration";
+import { mailMigration } from "../mail/tables";
+import { activityChangesMigration } from "../announcements/changesMigration";
+import { printedCardsMigration } from "../cards/printedMigration";
+import { checkInsMigration } from "../attendance/tables";
+import { fieldMergeMigration } from "../sync/mergeMigration";
+import { storyRoutesMigration } from "../stories/routesMigration";
+import { operationsMigration } from "../operations/tables";
 import { OperatorError } from "../operatorError";
 import { secretsMigration } from "./secrets";
 import type { Database } from "./types";
@@ -28,6 +39,17 @@ const migrations: Record<string, Migration> = {
   "007-cards": cardsMigration,
   "008-announcements": announcementsMigration,
   "009-stories": storiesMigration,
+  "010-member-fields": memberFieldsMigration,
+  "011-approvals": approvalsMigration,
+  "012-imports": importsMigration,
+  "013-account-changes": accountChangesMigration,
+  "014-mail": mailMigration,
+  "015-activity-changes": activityChangesMigration,
+  "016-printed-cards": printedCardsMigration,
+  "017-check-ins": checkInsMigration,
+  "018-field-merge": fieldMergeMigration,
+  "019-story-routes": storyRoutesMigration,
+  "020-operations": operationsMigration,
 };
 
 export const MIGRATION_TABLES = [

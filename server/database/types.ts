@@ -7,6 +7,10 @@ import type { RosterTables } from "../roster/tables";
 import type { CardsTables } from "../cards/tables";
 import type { AnnouncementsTables } from "../announcements/tables";
 import type { StoriesTables } from "../stories/tables";
+import type { ApprovalTables } from "../communities/approvalTables";
+import type { MailTables } from "../mail/tables";
+import type { AttendanceTables } from "../attendance/tables";
+import type { OperationsTables } from "../operations/tables";
 
 /**
  * Columns keep to what SQLite and PostgreSQL share: flags are 0 or 1, dates and JSON are
@@ -21,7 +25,11 @@ export type Tables = {
   RosterTables &
   CardsTables &
   AnnouncementsTables &
-  StoriesTables;
+  StoriesTables &
+  ApprovalTables &
+  MailTables &
+  AttendanceTables &
+  OperationsTables;
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;

@@ -15,6 +15,10 @@ import { cards } from "./cards";
 import { announcements } from "./announcements";
 import { trips } from "./trips";
 import { stories } from "./stories";
+import { approvals } from "./approvals";
+import { mail } from "./mail";
+import { device } from "./device";
+import { attendance } from "./attendance";
 
 const textsIn = (language: Language) => ({
   common: common[language],
@@ -29,6 +33,10 @@ const textsIn = (language: Language) => ({
   announcements: announcements[language],
   trips: trips[language],
   stories: stories[language],
+  approvals: approvals[language],
+  mail: mail[language],
+  device: device[language],
+  attendance: attendance[language],
 });
 
 declare module "i18next" {

@@ -1,0 +1,3 @@
+import type { Migration } from "kysely";
+
+export const memberFieldsMigration: Migration = { async up() {} };

@@ -1,0 +1,5 @@
+import type { Migration } from "kysely";
+
+export type MailTables = object;
+
+export const mailMigration: Migration = { async up() {} };

@@ -1,0 +1,5 @@
+const en = {};
+
+const id: typeof en = {};
+
+export const mail = { en, id };
