@@ -3,16 +3,25 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import type { SignedIn, User } from "@/core/accounts/user";
 import { secureStorage } from "@/src/platform/secureStorage";
 
-interface Session {
+interface SavedSession {
   user: User | null;
   /** Null beside a user means that the session lapsed: their records and cards are still here. */
   tokens: Omit<SignedIn, "user"> | null;
   /** The session was ended on purpose from elsewhere, which also revoked this device's cards. */
   revoked: boolean;
+  /** The last account here was deleted. Sign-in says so. */
+  deleted: boolean;
 }
 
-export const useSession = create<Session>()(
-  persist((): Session => ({ user: null, tokens: null, revoked: false }), {
+const SIGNED_OUT: SavedSession = {
+  user: null,
+  tokens: null,
+  revoked: false,
+  deleted: false,
+};
+
+export const useSession = create<SavedSession>()(
+  persist(() => SIGNED_OUT, {
     name: "session",
     storage: createJSONStorage(() => secureStorage),
   }),
@@ -20,7 +29,7 @@ export const useSession = create<Session>()(
 
 export type SessionStatus = "signedOut" | "lapsed" | "active";
 
-export const statusOf = ({ user, tokens }: Session): SessionStatus =>
+export const statusOf = ({ user, tokens }: SavedSession): SessionStatus =>
   !user ? "signedOut" : tokens ? "active" : "lapsed";
 
 export const beginSession = ({
@@ -29,13 +38,13 @@ export const beginSession = ({
   refreshToken,
 }: SignedIn): void =>
   void useSession.setState({
+    ...SIGNED_OUT,
     user,
     tokens: { accessToken, refreshToken },
-    revoked: false,
   });
 
 export const lapseSession = (revoked: boolean): void =>
   void useSession.setState({ tokens: null, revoked });
 
-export const endSession = (): void =>
-  void useSession.setState({ user: null, tokens: null, revoked: false });
+export const endSession = ({ deleted = false } = {}): void =>
+  void useSession.setState({ ...SIGNED_OUT, deleted });

@@ -8,4 +8,5 @@ export type RealtimeEvent =
   | { type: "announcement.answered"; communityId: string; id: string }
   | { type: "announcement.read"; communityId: string }
   | { type: "story.created"; id: string }
+  | { type: "account.updated" }
   | { type: "sync.changed" };

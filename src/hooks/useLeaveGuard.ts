@@ -28,9 +28,8 @@ export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
     if (mayLeave) navigation.dispatch(data.action);
   });
   return (navigate) => {
-    // A slow save may end after its screen has been left, and must not close another.
-    if (gone.current) return;
     finished.current = true;
-    (navigate ?? goBack)();
+    // A slow save may end after its screen was left or covered, and must not close another.
+    if (!gone.current && navigation.isFocused()) (navigate ?? goBack)();
   };
 }

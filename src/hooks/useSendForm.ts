@@ -1,3 +1,4 @@
+import { useRef, useState } from "react";
 import type {
   DefaultValues,
   FieldValues,
@@ -5,6 +6,7 @@ import type {
   UseFormSetError,
 } from "react-hook-form";
 import type { z } from "zod";
+import { changesOf } from "@/core/communities/changes";
 import type { Problem } from "@/core/problems";
 import { formatError } from "@/src/lib/format";
 import { showToast } from "@/store/feedback";
@@ -24,29 +26,54 @@ export const besideField =
     return true;
   };
 
-interface Options<Output> {
-  send: (values: Output) => Promise<unknown>;
+interface Options<Input, Output> {
+  /** An edit sends `changes`, the fields changed here, so that it cannot undo someone else's. */
+  send: (values: Output, changes: Partial<Output>) => Promise<unknown>;
   /** Prefixes of the route paths whose queries this changes. */
   invalidates?: string[];
   /** Where to go once it is sent, if not back. */
   onward?: () => void;
+  /** In place of `besideField`. Return true where the screen shows the problem itself. */
+  onProblem?: (problem: Problem) => boolean;
+  /** Typed earlier over `original`. The form opens with it. */
+  draft?: DefaultValues<Input>;
+  /** False where leaving loses nothing worth a question: a sheet, one field, or a saved draft. */
+  askBeforeLeaving?: boolean;
 }
 
-/** A screen's form that goes to the server. Spread `button` on the one that sends it. */
+/** A form that goes to the server. Spread `button` on the one that sends it. */
 export function useSendForm<
   Input extends FieldValues,
   Output extends FieldValues,
 >(
   schema: z.ZodType<Output, Input>,
-  defaultValues: DefaultValues<Input>,
-  { send, invalidates, onward }: Options<Output>,
+  original: DefaultValues<Input>,
+  options: Options<Input, Output>,
 ) {
-  const { form, submit } = useZodForm(schema, defaultValues);
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const { run, busy } = useAction(send, {
-    invalidates,
-    onProblem: besideField(form),
-    onSuccess: () => leave(onward),
-  });
+  const { send, invalidates, onward, askBeforeLeaving = true } = options;
+  // As it was when the form opened: a refresh must not count as the person's own change.
+  const [opened] = useState(original);
+  const sentFields = useRef(new Set<string>());
+  const { form, submit } = useZodForm(schema, options.draft ?? opened);
+  const leave = useLeaveGuard(askBeforeLeaving && form.formState.isDirty);
+
+  function changesIn(values: Output): Partial<Output> {
+    const before: FieldValues = schema.safeParse(opened).data ?? opened;
+    // A try whose answer was lost may have been saved, so a field that was changed back is sent too.
+    for (const field of Object.keys(changesOf(before, values)))
+      sentFields.current.add(field);
+    return Object.fromEntries(
+      Object.entries(values).filter(([field]) => sentFields.current.has(field)),
+    ) as Partial<Output>;
+  }
+
+  const { run, busy } = useAction(
+    (values: Output) => send(values, changesIn(values)),
+    {
+      invalidates,
+      onProblem: options.onProblem ?? besideField(form),
+      onSuccess: () => leave(onward),
+    },
+  );
   return { form, button: { busy, onPress: submit(run) } };
 }

@@ -40,6 +40,7 @@ const PLAN: Record<RealtimeSignal["type"], Partial<Record<Job, number>>> = {
   "announcement.answered": { posts: ON_SCREEN_MS, inbox: ON_SCREEN_MS },
   "announcement.read": { inbox: OWN_MS },
   "story.created": { stories: ON_SCREEN_MS },
+  "account.updated": {},
   "sync.changed": {},
 };
 
