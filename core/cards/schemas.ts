@@ -49,6 +49,16 @@ export type SavedCards = z.infer<typeof savedCardsSchema>;
 export const verificationDataSchema = z.object({
   keys: z.array(publicKey),
   revocations: z.record(z.string(), z.number()),
+  /** Missing from what release 0.1.0 saved on a device. */
+  restoreGaps: z
+    .array(
+      z.object({
+        since: z.number(),
+        until: z.number(),
+        kept: z.record(z.string(), z.number()),
+      }),
+    )
+    .optional(),
   version: z.string(),
   asOf: z.string(),
 });

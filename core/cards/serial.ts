@@ -24,9 +24,29 @@ export const prefixesOf = (serial: string): string[] => [
 
 /**
  * One community's revocations: a serial prefix, and the second up to which cards issued
- * under it are void. This also reaches cards of which a restored server has no record.
+ * under it are void.
  */
 export type Revocations = Record<string, number>;
 
 export const revokedUpTo = (revocations: Revocations, serial: string): number =>
   Math.max(...prefixesOf(serial).map((prefix) => revocations[prefix] ?? 0));
+
+/**
+ * The seconds between a backup and its restore. Cards issued in them are void, since the server
+ * has forgotten them and may give their numbers to others.
+ */
+export interface RestoreGap {
+  since: number;
+  until: number;
+  /** The cards from the first of those seconds that the backup does hold: serial, and time of issue. */
+  kept: Record<string, number>;
+}
+
+export const isInGap = (
+  gap: RestoreGap,
+  serial: string,
+  issuedAt: number,
+): boolean =>
+  issuedAt >= gap.since &&
+  issuedAt <= gap.until &&
+  gap.kept[serial] !== issuedAt;

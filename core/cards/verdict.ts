@@ -1,12 +1,19 @@
 import { keyIdOf, type Code } from "./format";
 import type { Verdict } from "./schemas";
-import { revokedUpTo, serialOf, type Revocations } from "./serial";
+import {
+  isInGap,
+  revokedUpTo,
+  serialOf,
+  type RestoreGap,
+  type Revocations,
+} from "./serial";
 import { CODE_TOLERANCE_MS, hasExpired } from "./validity";
 
 /** What a checker knows. */
 export interface VerificationData {
   keys: string[];
   revocations: Revocations;
+  restoreGaps?: RestoreGap[];
   /** When a phone last fetched these. Null on the server, whose knowledge is current. */
   asOf: string | null;
 }
@@ -41,7 +48,10 @@ export function judge(
   const { name, memberNo, validUntil } = claims;
   const member = { name, memberNo, validUntil };
   const serial = serialOf(claims.holder, claims.deviceKey);
-  if (claims.issuedAt <= revokedUpTo(trust.revocations, serial)) {
+  if (
+    claims.issuedAt <= revokedUpTo(trust.revocations, serial) ||
+    trust.restoreGaps?.some((gap) => isInGap(gap, serial, claims.issuedAt))
+  ) {
     return { kind: "revoked", member };
   }
   if (hasExpired(claims, now)) return { kind: "expired", member };

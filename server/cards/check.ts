@@ -5,6 +5,7 @@ import { judge } from "@/core/cards/verdict";
 import type { Context } from "../context";
 import { readPortrait } from "../media/portrait";
 import { publicKeys } from "./keys";
+import { restoreGapsOf } from "./restore";
 import { revocationsOf } from "./verificationData";
 
 const serialIn = (claims: Claims) => serialOf(claims.holder, claims.deviceKey);
@@ -48,6 +49,7 @@ export async function liveVerdict(
     revocations: claims
       ? await revocationsOf(db, claims.communityId, serialIn(claims))
       : {},
+    restoreGaps: claims && (await restoreGapsOf(db, claims.communityId)),
     asOf: null,
   };
   const verdict = judge(code, { trust, communityId, now: now() });

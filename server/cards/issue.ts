@@ -18,8 +18,9 @@ import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
 import { cardHoldersOf, type CardHolder } from "./holders";
 import { signingKey } from "./keys";
+import { restoreGapsOf } from "./restore";
 import { revokeCards } from "./revoke";
-import { revocationsOf, trustVersion } from "./verificationData";
+import { revocationsOf, verificationVersion } from "./verificationData";
 
 interface Request {
   caller: Caller;
@@ -99,6 +100,7 @@ async function issue(trx: Database, communityId: string, request: Request) {
   const issuedAt = Math.max(
     Math.floor(now / 1000),
     revokedUpTo(await revocationsOf(trx, communityId, serial), serial) + 1,
+    ...(await restoreGapsOf(trx, communityId)).map((gap) => gap.until + 1),
     ...replaced.map((card) => card.issuedAt),
   );
   const claims = claimsFor(membership, request, issuedAt);
@@ -132,7 +134,7 @@ export async function cardsFor(
   if (due.length > 0) memberships = await cardHoldersOf(db, caller).execute();
 
   const updatedAt = new Date(request.now).toISOString();
-  const wallet: SavedCards = {
+  const saved: SavedCards = {
     cards: [],
     withheld: {},
     checkable: {},
@@ -149,14 +151,14 @@ export async function cardsFor(
       membership.cardEnabled &&
       hasAccess(membership, todayIn(membership, request.now))
     ) {
-      wallet.checkable[id] = await trustVersion(db, id, request.key.keyId);
+      saved.checkable[id] = await verificationVersion(db, id);
     }
     const reason = reasonFor(membership, request.now);
     if (reason || !credential) {
-      wallet.withheld[id] = reason ?? "revoked";
+      saved.withheld[id] = reason ?? "revoked";
       continue;
     }
-    wallet.cards.push({
+    saved.cards.push({
       ...claimsOf(credential),
       community: { id, name, logoUrl },
       membershipId: membership.id,
@@ -167,5 +169,5 @@ export async function cardsFor(
       checkUrl: config.publicUrl + CHECK_PAGE_PATH,
     });
   }
-  return wallet;
+  return saved;
 }

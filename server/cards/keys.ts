@@ -1,6 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { keyIdOf, publicKeyOf } from "@/core/cards/format";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
+import { OperatorError } from "../operatorError";
 
 async function addKey(db: Database, position: number): Promise<void> {
   const secretKey = randomBytes(32).toString("hex");
@@ -17,14 +19,16 @@ export async function ensureCardKeys(db: Database): Promise<void> {
   await addKey(db, 2);
 }
 
-export async function publicKeys(db: Database): Promise<string[]> {
-  const rows = await db
+const trustedKeys = prepared((db) =>
+  db
     .selectFrom("cardKeys")
     .select("publicKey")
-    .orderBy("position")
-    .execute();
-  return rows.map((row) => row.publicKey);
-}
+    .where("withdrawn", "=", 0)
+    .orderBy("position"),
+);
+
+export const publicKeys = async (db: Database): Promise<string[]> =>
+  (await trustedKeys(db, {})).map((row) => row.publicKey);
 
 export async function signingKey(db: Database) {
   const { position, publicKey, secretKey } = await db
@@ -38,6 +42,16 @@ export async function signingKey(db: Database) {
   return { position, keyId: keyIdOf(publicKey), secretKey };
 }
 
+async function retireSigningKey(trx: Database): Promise<void> {
+  const { position } = await signingKey(trx);
+  await addKey(trx, position + 2);
+  await trx
+    .updateTable("cardKeys")
+    .set({ secretKey: null })
+    .where("position", "=", position)
+    .execute();
+}
+
 /**
  * Starts signing with the key that checkers already know as the next, and publishes another.
  * The old secret is erased; its public half stays, so issued cards stay valid.
@@ -45,14 +59,56 @@ export async function signingKey(db: Database) {
 export function rotateCardKey(db: Database): Promise<{ keyId: string }> {
   return db.transaction().execute(async (trx) => {
     await ensureCardKeys(trx);
-    const { position } = await signingKey(trx);
-    await addKey(trx, position + 2);
-    await trx
-      .updateTable("cardKeys")
-      .set({ secretKey: null })
-      .where("position", "=", position)
-      .execute();
+    await retireSigningKey(trx);
     const { keyId } = await signingKey(trx);
     return { keyId };
+  });
+}
+
+export interface CardKey {
+  keyId: string;
+  state: "withdrawn" | "retired" | "signing" | "next";
+}
+
+/** Oldest first. */
+export async function listCardKeys(db: Database): Promise<CardKey[]> {
+  await ensureCardKeys(db);
+  const signing = await signingKey(db);
+  const rows = await db
+    .selectFrom("cardKeys")
+    .select(["position", "publicKey", "withdrawn"])
+    .orderBy("position")
+    .execute();
+  return rows.map(({ position, publicKey, withdrawn }) => {
+    const keyId = keyIdOf(publicKey);
+    if (withdrawn) return { keyId, state: "withdrawn" };
+    if (position === signing.position) return { keyId, state: "signing" };
+    return { keyId, state: position < signing.position ? "retired" : "next" };
+  });
+}
+
+/**
+ * Stops trusting a key that has leaked, and answers with the id of the key that signs from now on.
+ * Phones get new cards at their next contact. Cards printed with that key must be printed again.
+ */
+export function withdrawCardKey(
+  db: Database,
+  keyId: string,
+): Promise<{ keyId: string }> {
+  return db.transaction().execute(async (trx) => {
+    const keys = await trx.selectFrom("cardKeys").selectAll().execute();
+    const leaked = keys.find(
+      ({ publicKey }) => keyIdOf(publicKey) === keyId.toLowerCase(),
+    );
+    if (!leaked) throw new OperatorError(`There is no card key ${keyId}.`);
+    while ((await signingKey(trx)).position <= leaked.position) {
+      await retireSigningKey(trx);
+    }
+    await trx
+      .updateTable("cardKeys")
+      .set({ withdrawn: 1 })
+      .where("position", "=", leaked.position)
+      .execute();
+    return { keyId: (await signingKey(trx)).keyId };
   });
 }

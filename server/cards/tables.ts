@@ -1,8 +1,14 @@
-import type { Migration } from "kysely";
+import type { Generated, Migration } from "kysely";
 
 export interface CardsTables {
   /** Of the two that still have a secret, the first signs and the second is published ahead. */
-  cardKeys: { position: number; publicKey: string; secretKey: string | null };
+  cardKeys: {
+    position: number;
+    publicKey: string;
+    secretKey: string | null;
+    /** 1 once the operator has withdrawn it: nothing that it signed verifies. */
+    withdrawn: Generated<number>;
+  };
   /** The card that each signed-in device holds now. */
   cards: {
     sessionId: string;
@@ -21,6 +27,22 @@ export interface CardsTables {
     at: number;
     /** The member's own device, if they asked for it themselves. */
     trustedSessionId: string | null;
+  };
+  /** Times are in seconds. The QR carries `printedFor` and `printedAt`. */
+  printedCards: {
+    /** The membership's id at the time of printing. */
+    printedFor: string;
+    printedAt: number;
+    /** Differs from `printedFor` after a merge. */
+    membershipId: string;
+    voidedAt: number | null;
+  };
+  /** A `RestoreGap`, with `kept` as JSON. */
+  cardRestoreGaps: {
+    communityId: string;
+    since: number;
+    until: number;
+    kept: string;
   };
 }
 
