@@ -109,7 +109,7 @@ export async function buildServer(
   await rm(path.join(root, outdir), { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: [entry],
+    entryPoints: { main: entry, worker: "server/work/worker.ts" },
     outdir,
     outExtension: { ".js": ".mjs" },
     bundle: true,

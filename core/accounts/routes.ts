@@ -12,6 +12,11 @@ import {
 /** Shown in the list of signed-in devices. */
 export const deviceName = text(80).optional();
 
+/** The code of the invite or claim link that the person came by, for a server that limits sign-up. */
+const invite = text(64).optional();
+
+const language = z.enum(["en", "id"]).default("en");
+
 export const getServerInfo = route({
   method: "GET",
   path: "/auth/info",
@@ -30,7 +35,7 @@ export const requestCode = route({
   path: "/auth/otp/request",
   summary: "Send a one-time code to an address",
   public: true,
-  body: z.object({ email, language: z.enum(["en", "id"]).default("en") }),
+  body: z.object({ email, language, invite }),
 });
 
 export const verifyCode = route({
@@ -42,6 +47,7 @@ export const verifyCode = route({
     email,
     code: signInCode,
     deviceName,
+    invite,
     /** The account whose records the device still holds, in case a restore has lost it. */
     formerAccount: z.object({ id, createdAt: instant }).optional(),
   }),

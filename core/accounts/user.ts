@@ -14,7 +14,7 @@ export const signInCode = z
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
-  /** Empty until a new person has given one. */
+  /** Empty until the person gives one, or joins or claims a membership. */
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
   createdAt: z.string(),

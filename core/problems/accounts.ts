@@ -31,28 +31,43 @@ export const accountsProblems = {
   },
   deviceSignedOut: {
     status: 401,
-    en: "This device was signed out. Sign in to continue.",
-    id: "Perangkat ini telah dikeluarkan. Masuk untuk melanjutkan.",
+    en: "This device was signed out from another device. Sign in to continue.",
+    id: "Perangkat ini dikeluarkan lewat perangkat lain. Masuk lagi untuk melanjutkan.",
+  },
+  accountDeleted: {
+    status: 401,
+    en: "This account was deleted.",
+    id: "Akun ini sudah dihapus.",
+  },
+  emailUnchanged: {
+    status: 400,
+    en: "This is already your address.",
+    id: "Alamat ini sudah Anda pakai sekarang.",
+  },
+  emailTaken: {
+    status: 409,
+    en: "This address already has an account. Use another address, or sign in with this one and delete that account first.",
+    id: "Alamat ini sudah punya akun. Pakai alamat lain, atau masuk dengan alamat ini dan hapus dulu akun tersebut.",
   },
   passkeysUnavailable: {
     status: 409,
     en: "Passkeys do not work at this server's address. Sign in with a code.",
-    id: "Kunci sandi tidak berfungsi di alamat server ini. Masuklah dengan kode.",
+    id: "Passkey tidak bisa dipakai di alamat server ini. Masuk dengan kode saja.",
   },
   passkeyRefused: {
     status: 400,
     en: "The passkey could not be confirmed. Try again.",
-    id: "Kunci sandi tidak dapat dipastikan. Coba lagi.",
+    id: "Passkey gagal diverifikasi. Coba lagi.",
   },
   passkeyUnknown: {
     status: 400,
     en: "This passkey was removed from its account. Sign in with a code.",
-    id: "Kunci sandi ini sudah dihapus dari akunnya. Masuklah dengan kode.",
+    id: "Passkey ini sudah dihapus dari akunnya. Masuk dengan kode saja.",
   },
   passkeyExists: {
     status: 409,
     en: "This device already has a passkey for your account.",
-    id: "Perangkat ini sudah punya kunci sandi untuk akun Anda.",
+    id: "Perangkat ini sudah punya passkey untuk akun Anda.",
   },
   badServer: {
     status: 400,

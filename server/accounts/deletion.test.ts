@@ -12,7 +12,7 @@ import {
 import { markRead } from "@/core/announcements/routes";
 import { membershipAction } from "@/core/communities/actionRoutes";
 import { deleteCommunity, listSoleAdminships } from "@/core/communities/routes";
-import { HOUR_MS } from "@/core/dates";
+import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { seedClub } from "../announcements/testing/club";
 import { lockCommunity } from "../communities/access";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
@@ -50,7 +50,7 @@ test("closing ends every way in at once, and frees the address for an empty acco
     (
       await server.anonymous.send(refreshSession, { body: { refreshToken } })
     ).json().code,
-  ).toBe("deviceSignedOut");
+  ).toBe("accountDeleted");
   expect(
     (
       await server.anonymous.send(verifyPasskey, {
@@ -66,6 +66,23 @@ test("closing ends every way in at once, and frees the address for an empty acco
   const again = await server.signIn("ana@example.com");
   expect(again.user.id).not.toBe(phone.user.id);
   expect(again.user.avatarUrl).toBeNull();
+});
+
+test("a device that comes back after the account was erased learns that it was deleted", async () => {
+  const phone = await server.signIn("ana@example.com");
+  const { refreshToken } = await server.signIn("ana@example.com");
+  const refresh = () =>
+    server.anonymous.call(refreshSession, { body: { refreshToken } });
+  await phone.call(deleteMe);
+
+  server.setTime(Date.now() + 300 * DAY_MS);
+  await server.runJobs();
+  expect(await findTraces([phone.user.id])).toEqual([]);
+  await expect(refresh()).rejects.toMatchObject({ code: "accountDeleted" });
+
+  server.setTime(Date.now() + 400 * DAY_MS);
+  await server.runJobs();
+  await expect(refresh()).rejects.toMatchObject({ code: "unauthorized" });
 });
 
 test("a sole admin is refused, with nothing changed or announced, until they name a successor", async () => {

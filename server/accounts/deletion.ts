@@ -24,9 +24,9 @@ async function runHooks(
   };
   await context.db.transaction().execute(async (trx) => {
     await first(trx);
-    // Before any post or Story, as admins take them, or the two could block each other.
+    // Communities are locked before posts and Stories, in the order that admins lock them, to avoid a deadlock.
     await lockCommunitiesOf(trx, userId);
-    // A feature builds on those before it, so it lets go first.
+    // In reverse, since each feature depends on those before it.
     for (const feature of context.features.toReversed()) {
       await feature[hook]?.(trx, userId, { ...context, bus });
     }
@@ -72,6 +72,17 @@ export async function closeAccount(
   { bus, now }: Context,
 ): Promise<void> {
   bus.publish({ endedSessions: await endSessions(trx, { userId }, now()) });
+  await trx
+    .insertInto("deletedAccountSessions")
+    .columns(["familyHash", "endedAt"])
+    .expression(
+      trx
+        .selectFrom("sessions")
+        .select(["familyHash", "endedAt"])
+        .where("userId", "=", userId),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   await trx.deleteFrom("passkeys").where("userId", "=", userId).execute();
   await deleteMedia(trx, AVATAR, [userId]);
   // The address is free at once: signing in with it again starts an empty account.

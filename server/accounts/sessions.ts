@@ -64,6 +64,13 @@ export function startSession(
   });
 }
 
+const wasAccountDeleted = (db: Database, familyHash: string) =>
+  db
+    .selectFrom("deletedAccountSessions")
+    .select("endedAt")
+    .where("familyHash", "=", familyHash)
+    .executeTakeFirst();
+
 /**
  * A refresh token works until a successor of it is used, so a lost response signs nobody
  * out. Used after that, it must have been copied, and the session ends.
@@ -83,8 +90,12 @@ export async function renewSession(
         .where("familyHash", "=", hashToken(family))
         .where("lastSeenAt", ">", now - SESSION_IDLE_LIFE)
         .returning(["id", "userId", "refreshHashes", "endedAt"])
-        .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
-      if (session.endedAt !== null) throw new Problem("deviceSignedOut");
+        .executeTakeFirst();
+      if (!session || session.endedAt !== null) {
+        if (await wasAccountDeleted(trx, hashToken(family)))
+          throw new Problem("accountDeleted");
+        throw new Problem(session ? "deviceSignedOut" : "unauthorized");
+      }
       const caller = { sessionId: session.id, userId: session.userId };
 
       const hash = hashToken(presented);

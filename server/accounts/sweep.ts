@@ -11,8 +11,10 @@ export async function sweepExpired({ db, now }: Context): Promise<void> {
   }
   await db.deleteFrom("counters").where("resetsAt", "<=", now()).execute();
   // A session that only lapsed stays listed, so that its device's cards can still be revoked.
-  await db
-    .deleteFrom("sessions")
-    .where("endedAt", "<=", now() - SESSION_IDLE_LIFE)
-    .execute();
+  for (const table of ["sessions", "deletedAccountSessions"] as const) {
+    await db
+      .deleteFrom(table)
+      .where("endedAt", "<=", now() - SESSION_IDLE_LIFE)
+      .execute();
+  }
 }

@@ -25,6 +25,8 @@ export interface AccountsTables {
     /** The row stays, so that the device can be told why its token is refused. */
     endedAt: number | null;
   };
+  /** Lets a device learn that its account was deleted. Nothing here points to the person. */
+  deletedAccountSessions: { familyHash: string; endedAt: number };
   accessTokens: {
     hash: string;
     sessionId: string;

@@ -22,7 +22,7 @@ export async function readUser(db: Database, id: string): Promise<User> {
     .executeTakeFirstOrThrow();
 }
 
-/** Holds off the closing of this account, and refuses once it is closed. It comes before a community's lock. */
+/** Locks the account against deletion, and refuses a deleted one. Take it before a community's lock. */
 export const lockUser = (trx: Database, id: string): Promise<User> =>
   trx
     .updateTable("users")
@@ -31,6 +31,21 @@ export const lockUser = (trx: Database, id: string): Promise<User> =>
     .where("deletedAt", "is", null)
     .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
+
+/** Gives an account that has no name yet the one on its membership, so that nobody is asked twice. */
+export async function adoptName(
+  trx: Database,
+  userId: string,
+  name: string,
+): Promise<void> {
+  await trx
+    .updateTable("users")
+    .set({ displayName: name })
+    .where("id", "=", userId)
+    .where("displayName", "=", "")
+    .where("deletedAt", "is", null)
+    .execute();
+}
 
 export function findOrCreateUser(
   { db, now }: Context,

@@ -19,9 +19,9 @@ const WORDS = {
     back: "Return to Garasi",
   },
   id: {
-    add: "Tambah kunci sandi",
-    signIn: "Masuk dengan kunci sandi",
-    hint: "Ponsel akan meminta sidik jari, wajah, atau kunci layar Anda.",
+    add: "Tambah passkey",
+    signIn: "Masuk dengan passkey",
+    hint: "HP akan meminta sidik jari, wajah, atau kunci layar Anda.",
     go: "Lanjut",
     failed: "Belum berhasil. Coba lagi, atau tutup halaman ini dan pakai kode.",
     back: "Kembali ke Garasi",
