@@ -7,6 +7,7 @@ export type RealtimeEvent =
   | { type: "announcement.deleted"; communityId: string; id: string }
   | { type: "announcement.answered"; communityId: string; id: string }
   | { type: "announcement.read"; communityId: string }
+  | { type: "checkIns.changed"; communityId: string; id: string }
   | { type: "story.created"; id: string }
   | { type: "account.updated" }
   | { type: "sync.changed" };

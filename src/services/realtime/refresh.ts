@@ -41,6 +41,7 @@ const PLAN: Record<RealtimeSignal["type"], Partial<Record<Job, number>>> = {
   "announcement.read": { inbox: OWN_MS },
   "story.created": { stories: ON_SCREEN_MS },
   "account.updated": {},
+  "checkIns.changed": {},
   "sync.changed": {},
 };
 
