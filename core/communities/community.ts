@@ -1,11 +1,20 @@
 import { z } from "zod";
 import { TIME_ZONES } from "../dates";
-import { id, mediaUrl, requiredText, text } from "../fields";
+import { calendarDate, id, mediaUrl, requiredText, text } from "../fields";
+import { MAX_AMOUNT_IDR } from "../records";
+import {
+  askedFields,
+  clubFieldSchema,
+  clubFieldsSchema,
+  fieldId,
+} from "./clubFields";
+import { MEMBER_DETAILS, optionalEmail, TEXT_DETAIL_KEYS } from "./details";
 import { membershipSchema } from "./membership";
 import { MAX_NEXT_NUMBER, memberNo, numberPrefix } from "./numbers";
 
 export const MAX_FOUNDED = 20;
-export const MAX_QUESTIONS = 5;
+export const MAX_CONTACTS = 5;
+export const MAX_CARD_DETAILS = 2;
 
 export const JOIN_MODES = ["open", "approval"] as const;
 export const ASKS = ["off", "optional", "required"] as const;
@@ -13,29 +22,49 @@ export type Ask = (typeof ASKS)[number];
 
 export const termMonths = z.int().min(1).max(120);
 
-const questionSchema = z.object({
-  id: requiredText(40),
-  label: requiredText(120),
-  kind: z.enum(["text", "photo"]),
-  required: z.boolean(),
-});
-export type Question = z.infer<typeof questionSchema>;
-
-/** What an applicant is asked besides their name. */
+/** What an applicant is asked besides their name, and the club's own fields. */
 export const applicationFormSchema = z.object({
   photo: z.enum(ASKS),
   phone: z.enum(ASKS),
   vehicle: z.enum(ASKS),
   mustAcceptRules: z.boolean(),
-  questions: z
-    .array(questionSchema)
-    .max(MAX_QUESTIONS)
-    .refine(
-      (list) => new Set(list.map((each) => each.id)).size === list.length,
-      "invalid",
-    ),
+  questions: clubFieldsSchema,
 });
 export type ApplicationForm = z.infer<typeof applicationFormSchema>;
+
+/** 0 where nothing is to be paid. */
+const duesAmount = z.int().min(0).max(MAX_AMOUNT_IDR);
+
+export const duesSchema = z.object({
+  joinIdr: duesAmount,
+  renewIdr: duesAmount,
+  /** How to pay. */
+  instructions: text(1000),
+  /** Whether a picture of the transfer is asked for. */
+  proof: z.enum(ASKS),
+});
+export type Dues = z.infer<typeof duesSchema>;
+
+/** Someone to ask. The phone number and the address may be empty. */
+export const contactSchema = z.object({
+  name: requiredText(80),
+  phone: text(30).default(""),
+  email: optionalEmail.default(""),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+/** `MM-DD`, checked against a leap year. */
+const dayOfYear = z
+  .string()
+  .refine((day) => calendarDate.safeParse(`2000-${day}`).success, "badDate");
+
+/** What `cardDetails` may name: no picture, and nothing that admins keep to themselves. */
+export const cardDetailKeys = ({ questions }: ApplicationForm): string[] => [
+  ...TEXT_DETAIL_KEYS.filter((key) => MEMBER_DETAILS[key].askedBy),
+  ...askedFields(questions)
+    .filter(({ kind }) => kind !== "photo")
+    .map((field) => field.id),
+];
 
 /** All that an admin can edit. */
 export const settingsSchema = z.object({
@@ -54,6 +83,21 @@ export const settingsSchema = z.object({
   nextNumber: z.int().min(0).max(MAX_NEXT_NUMBER),
   /** Null for lifetime. */
   termMonths: termMonths.nullable(),
+  /** The day on which every term ends; null where each runs from its own start. */
+  termEnd: dayOfYear.nullable(),
+  /** Whoever joins in these last months before `termEnd` gets the next year too. */
+  lateJoinMonths: z.int().min(0).max(11),
+  dues: duesSchema,
+  contacts: z.array(contactSchema).max(MAX_CONTACTS),
+  printedCards: z.boolean(),
+  /** Null for the standard card. */
+  cardColor: z
+    .string()
+    .regex(/^#[0-9a-fA-F]{6}$/)
+    .toLowerCase()
+    .nullable(),
+  /** Keys of member details, or ids of the club's fields. */
+  cardDetails: z.array(fieldId).max(MAX_CARD_DETAILS),
   form: applicationFormSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -72,6 +116,13 @@ export const DEFAULT_SETTINGS: Settings = {
   numberDigits: 4,
   nextNumber: 1,
   termMonths: null,
+  termEnd: null,
+  lateJoinMonths: 0,
+  dues: { joinIdr: 0, renewIdr: 0, instructions: "", proof: "off" },
+  contacts: [],
+  printedCards: false,
+  cardColor: null,
+  cardDetails: [],
   form: {
     photo: "optional",
     phone: "optional",
@@ -100,6 +151,8 @@ export const communitySchema = settingsSchema.extend({
   memberCount: z.number(),
   /** Applications and requests to renew that wait; 0 for all but admins. */
   waitingCount: z.number(),
+  /** Fields that were removed while members had values in them; for admins only. */
+  removedFields: z.array(clubFieldSchema).optional(),
   membership: membershipSchema.nullable(),
 });
 export type Community = z.infer<typeof communitySchema>;

@@ -1,19 +1,12 @@
 import { z } from "zod";
 import { requiredText } from "../fields";
+import { answerSchema } from "./clubFields";
+import { DETAIL_KEYS, mapDetails } from "./details";
 import { RENEWALS } from "./machine";
+import { matchesShape } from "./matches";
 import { ROLES, STATUSES } from "./status";
 
 export const memberName = requiredText(80);
-
-/** It keeps the question's words, since an admin may change the questions later. */
-const answerSchema = z.object({
-  questionId: z.string(),
-  label: z.string(),
-  kind: z.enum(["text", "photo"]),
-  /** The text, or the picture's URL. */
-  value: z.string(),
-});
-export type Answer = z.infer<typeof answerSchema>;
 
 /** Goes only to its own person and to the community's admins. */
 export const membershipSchema = z.object({
@@ -27,11 +20,9 @@ export const membershipSchema = z.object({
   /** The last valid day in the community's time zone; null for lifetime. */
   validUntil: z.string().nullable(),
   name: z.string(),
-  photoUrl: z.string().nullable(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  plate: z.string().nullable(),
-  vehicle: z.string().nullable(),
+  ...mapDetails(DETAIL_KEYS, () => z.string().nullable()),
+  /** The number that an applicant says they already have. Nobody has checked it. */
+  statedMemberNo: z.string().nullish(),
   answers: z.array(answerSchema),
   rulesAcceptedAt: z.string().nullable(),
   /** An admin's words on the last rejection, suspension, removal or ban. */
@@ -39,6 +30,11 @@ export const membershipSchema = z.object({
   renewal: z.enum(RENEWALS).nullable(),
   /** Set while it waits in the queue. */
   requestedAt: z.string().nullable(),
+  /** A picture of the transfer, while the request waits. */
+  proofUrl: z.string().nullish(),
+  ...matchesShape,
+  /** When they last stopped being a member. */
+  endedAt: z.string().nullish(),
   createdAt: z.string(),
   updatedAt: z.string(),
 });

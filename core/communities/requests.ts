@@ -1,52 +1,50 @@
 import { z } from "zod";
-import { calendarDate, email, mediaUrl, text } from "../fields";
+import { calendarDate, mediaUrl } from "../fields";
 import { Problem } from "../problems";
-import { normalisePlate } from "../records";
-import { MAX_QUESTIONS, type Settings } from "./community";
-import { memberName, type Answer } from "./membership";
-import { memberNo } from "./numbers";
+import {
+  answerInputs,
+  answerTo,
+  askedFields,
+  valueFault,
+  type AnswerInput,
+  type ClubField,
+} from "./clubFields";
+import type { ApplicationForm, Ask, Settings } from "./community";
+import {
+  DETAIL_KEYS,
+  detailInputs,
+  mapDetails,
+  MEMBER_DETAILS,
+  OWN_DETAIL_KEYS,
+  type DetailKey,
+} from "./details";
+import { memberName } from "./membership";
+import { memberNo, statedMemberNo } from "./numbers";
 
-const MAX_ANSWER = 1000;
-
-/** What members keep up to date themselves. Empty text clears a field. */
-export const ownDetailsSchema = z
-  .object({
-    photoUrl: mediaUrl.nullable(),
-    phone: text(30).nullable(),
-    plate: text(20).overwrite(normalisePlate).nullable(),
-    /** Make and model. */
-    vehicle: text(160).nullable(),
-  })
-  .partial();
+/** What members keep up to date themselves. Only the details and answers that are sent change. */
+export const ownDetailsSchema = detailInputs(OWN_DETAIL_KEYS).extend({
+  answers: answerInputs.optional(),
+});
 export type OwnDetails = z.infer<typeof ownDetailsSchema>;
 
 export const applicationSchema = ownDetailsSchema.extend({
   name: memberName,
+  /** The number that they already have in the club, for admins to check. */
+  statedMemberNo: statedMemberNo.nullish(),
+  /** A picture of the transfer. */
+  proofUrl: mediaUrl.nullish(),
   acceptsRules: z.boolean().optional(),
-  answers: z
-    .array(
-      z.object({ questionId: text(40), value: text(MAX_ANSWER).nullable() }),
-    )
-    .max(MAX_QUESTIONS)
-    .optional(),
 });
 export type Application = z.infer<typeof applicationSchema>;
 
-/** What an admin may correct. */
-export const memberEditSchema = ownDetailsSchema
-  .omit({ photoUrl: true })
+/** What an admin may correct. The address can change only while the entry is unclaimed. */
+export const memberEditSchema = detailInputs(DETAIL_KEYS)
   .extend({
     name: memberName,
     memberNo,
     /** Null for lifetime. */
     validUntil: calendarDate.nullable(),
-    /** Only while the entry is unclaimed. */
-    email: z
-      .string()
-      .trim()
-      .transform((typed) => typed || null)
-      .nullable()
-      .pipe(email.nullable()),
+    answers: answerInputs,
   })
   .partial();
 export type MemberEdit = z.infer<typeof memberEditSchema>;
@@ -56,64 +54,70 @@ type Asking = Pick<Settings, "form" | "rules">;
 export const mustAcceptRules = ({ form, rules }: Asking): boolean =>
   form.mustAcceptRules && rules !== "";
 
-const answerTo = ({ answers = [] }: Application, questionId: string) =>
-  answers.find((answer) => answer.questionId === questionId)?.value ?? "";
-
-/** The required details that these would leave empty. Those that are left out are not judged. */
-export function detailFaults({ form }: Asking, details: OwnDetails): Problem[] {
-  const asked = {
-    photoUrl: form.photo,
-    phone: form.phone,
-    plate: form.vehicle,
-  };
-  return (["photoUrl", "phone", "plate"] as const)
-    .filter((field) => asked[field] === "required")
-    .filter((field) => details[field] !== undefined && !details[field])
-    .map((field) => new Problem("required", { field }));
+/** Whether a club asks its applicants for this detail. */
+export function askFor(form: ApplicationForm, key: DetailKey): Ask {
+  const { askedBy, neverRequired } = MEMBER_DETAILS[key];
+  const ask = askedBy ? form[askedBy] : "off";
+  return ask === "required" && neverRequired ? "optional" : ask;
 }
+
+/** The answers that their fields cannot hold. Fields that are left out are not judged. */
+export const answerFaults = (
+  fields: ClubField[],
+  answers: AnswerInput[] = [],
+  by: "self" | "admin" = "self",
+): Problem[] =>
+  answers.flatMap(({ questionId, value }, index) => {
+    const field = fields.find(({ id }) => id === questionId);
+    if (!field) return [];
+    const code = value
+      ? valueFault(field, value)
+      : by === "self" && field.required && "required";
+    return code ? [new Problem(code, { field: `answers.${index}.value` })] : [];
+  });
+
+/** What a member may not save. Details and answers that are left out are not judged. */
+export const detailFaults = (
+  { form }: Pick<Settings, "form">,
+  details: OwnDetails,
+): Problem[] => [
+  ...OWN_DETAIL_KEYS.filter((key) => askFor(form, key) === "required")
+    .filter((key) => details[key] !== undefined && !details[key])
+    .map((field) => new Problem("required", { field })),
+  ...answerFaults(askedFields(form.questions), details.answers),
+];
+
+/** One answer for each of these fields, in their order. */
+export const answersFor = (
+  fields: ClubField[],
+  answers: AnswerInput[] | undefined,
+): AnswerInput[] =>
+  fields.map(({ id }) => ({ questionId: id, value: answerTo(answers, id) }));
 
 /** All that keeps an application from meeting what its community asks. */
 export function applicationFaults(
   community: Asking,
-  application: Application,
+  application: Omit<Application, "name">,
 ): Problem[] {
-  const { photoUrl = null, phone = null, plate = null } = application;
-  const faults = detailFaults(community, { photoUrl, phone, plate });
-  community.form.questions.forEach((question, index) => {
-    const value = answerTo(application, question.id);
-    const field = `answers.${index}.value`;
-    if (!value && question.required)
-      faults.push(new Problem("required", { field }));
-    if (
-      value &&
-      question.kind === "photo" &&
-      !mediaUrl.safeParse(value).success
-    )
-      faults.push(new Problem("invalid", { field }));
+  const faults = detailFaults(community, {
+    ...mapDetails(OWN_DETAIL_KEYS, (key) => application[key] ?? null),
+    answers: answersFor(
+      askedFields(community.form.questions),
+      application.answers,
+    ),
   });
   if (mustAcceptRules(community) && !application.acceptsRules)
     faults.push(new Problem("rulesNotAccepted", { field: "acceptsRules" }));
   return faults;
 }
 
-/** The answers to the community's present questions, in their order. */
-export const answersOf = (
-  { form }: Asking,
-  application: Application,
-): Answer[] =>
-  form.questions
-    .map(({ id: questionId, label, kind }) => ({
-      questionId,
-      label,
-      kind,
-      value: answerTo(application, questionId),
-    }))
-    .filter(({ value }) => value !== "");
-
-/** The schema of one community's form. */
-export const applicationFor = (community: Asking) =>
-  applicationSchema.superRefine((application, context) => {
-    for (const { code, params } of applicationFaults(community, application))
+/** A form's schema that also shows these faults, each at its field. */
+export const withFaults = <Schema extends z.ZodType>(
+  schema: Schema,
+  faultsOf: (values: z.output<Schema>) => Problem[],
+) =>
+  schema.superRefine((values, context) => {
+    for (const { code, params } of faultsOf(values))
       context.addIssue({
         code: "custom",
         message: code,
@@ -121,5 +125,8 @@ export const applicationFor = (community: Asking) =>
       });
   });
 
-export const answerPictures = (answers: Answer[]): string[] =>
-  answers.filter(({ kind }) => kind === "photo").map(({ value }) => value);
+/** The schema of one community's form. */
+export const applicationFor = (community: Asking) =>
+  withFaults(applicationSchema, (application) =>
+    applicationFaults(community, application),
+  );

@@ -36,8 +36,8 @@ export const communitiesProblems = {
   },
   memberNoTaken: {
     status: 409,
-    en: "Number {{memberNo}} belongs or once belonged to someone else.",
-    id: "Nomor {{memberNo}} sedang atau pernah dipakai orang lain.",
+    en: "Number {{memberNo}} belongs to another member or former member.",
+    id: "Nomor {{memberNo}} sudah dipakai anggota lain atau mantan anggota.",
   },
   badMemberNo: {
     status: 400,
@@ -53,6 +53,31 @@ export const communitiesProblems = {
     status: 400,
     en: "Enter a phone number like 0812 3456 7890.",
     id: "Masukkan nomor telepon seperti 0812 3456 7890.",
+  },
+  badMemberPlate: {
+    status: 400,
+    en: "Enter a plate like B 1234 XYZ. Put a comma between plates, up to 10.",
+    id: "Isi nopol seperti B 1234 XYZ. Kalau lebih dari satu, pisahkan dengan koma (maksimal 10).",
+  },
+  noOptions: {
+    status: 400,
+    en: "Add at least one choice.",
+    id: "Tambahkan minimal satu pilihan.",
+  },
+  repeatedOption: {
+    status: 400,
+    en: "The same choice is in the list twice.",
+    id: "Ada pilihan yang dobel.",
+  },
+  notAnOption: {
+    status: 400,
+    en: "Choose one from the list.",
+    id: "Pilih salah satu dari daftar.",
+  },
+  noRulesToAccept: {
+    status: 400,
+    en: "Write the rules, or stop asking applicants to accept them.",
+    id: "Isi peraturannya dulu, atau matikan kewajiban menyetujuinya.",
   },
   rulesNotAccepted: {
     status: 400,

@@ -24,9 +24,12 @@ export const communityToday = (dates: LocalDates) =>
     sql` `,
   )} end`;
 
+/** Hides a deleted community, in a query that has `communities`. */
+export const notDeleted = sql<SqlBool>`"communities"."deletedAt" is null`;
+
 /** `hasAccess`, in a query that has `memberships` and `communities`. */
 export const withAccess = (dates: LocalDates) =>
-  sql<SqlBool>`("memberships"."status" = 'active' and ("memberships"."role" = 'admin' or "memberships"."validUntil" is null or "memberships"."validUntil" >= ${communityToday(dates)}))`;
+  sql<SqlBool>`(${notDeleted} and "memberships"."status" = 'active' and ("memberships"."role" = 'admin' or "memberships"."validUntil" is null or "memberships"."validUntil" >= ${communityToday(dates)}))`;
 
 /** Memberships that may read what is for members only, joined to their communities. */
 export const accessQuery = (db: Database, dates: LocalDates) =>
@@ -54,7 +57,7 @@ export const findMembership = async (
 
 /** Whether a person may know that the community exists, in a query that has `communities`. */
 export const visibleTo = (userId: string) =>
-  sql<SqlBool>`("communities"."listed" = 1
+  sql<SqlBool>`${notDeleted} and ("communities"."listed" = 1
     or exists (select 1 from "memberships" as "own" where "own"."communityId" = "communities"."id" and "own"."userId" = ${userId} and "own"."status" in ('pending', 'active', 'suspended', 'rejected'))
     or exists (select 1 from "invitees" where "invitees"."communityId" = "communities"."id" and "invitees"."userId" = ${userId}))`;
 
@@ -135,11 +138,11 @@ export async function lockCommunity(
   communityId: string,
 ): Promise<CommunityRow> {
   const community = await lockIfThere(trx, communityId);
-  if (!community) throw new Problem("notFound");
+  if (!community || community.deletedAt) throw new Problem("notFound");
   return community;
 }
 
-/** Those in which a person has an entry, less any that were deleted while this waited. */
+/** Those in which a person has a membership. It includes deleted ones that are still kept. */
 export async function lockCommunitiesOf(
   trx: Database,
   userId: string,
@@ -192,7 +195,9 @@ export async function requireMembershipAccess(
       .selectFrom("communities")
       .selectAll()
       .where("id", "=", membership.communityId)
-      .executeTakeFirstOrThrow();
+      .where(notDeleted)
+      .executeTakeFirst();
+    if (!community) throw new Problem("notFound");
     return { community, membership };
   }
   if (who === "self") throw new Problem("forbidden");
@@ -200,7 +205,7 @@ export async function requireMembershipAccess(
   return { community, membership };
 }
 
-/** `requireEntryAccess` under the community's lock. */
+/** `requireMembershipAccess` under the community's lock. */
 export async function lockMembership(
   trx: Database,
   membershipId: string,
@@ -259,6 +264,7 @@ export async function requireOtherAdmin(
   community: CommunityRow,
   membership: MembershipRow,
 ): Promise<void> {
+  if (community.deletedAt) return;
   if (isAdmin(membership) && (await adminIds(trx, community.id)).length < 2)
     throw new Problem("lastAdmin", { community: community.name });
 }

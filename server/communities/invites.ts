@@ -1,7 +1,7 @@
 import { invitePath } from "@/core/communities/invite";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
-import { lockAsAdmin, lockCommunity } from "./access";
+import { lockAsAdmin, lockCommunity, notDeleted } from "./access";
 import { reachedBy, writeHistory } from "./history";
 import { newInviteCode } from "./rows";
 
@@ -51,6 +51,7 @@ export const followCode = (
       .selectFrom("communities")
       .select("id")
       .where("inviteCode", "=", inviteCode)
+      .where(notDeleted)
       .executeTakeFirst();
     const community = found && (await lockCommunity(trx, found.id));
     if (community?.inviteCode !== inviteCode)

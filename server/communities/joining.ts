@@ -1,7 +1,8 @@
+import { askedFields, withAnswers } from "@/core/communities/clubFields";
 import { canApply } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import {
-  answersOf,
+  answersFor,
   applicationFaults,
   type Application,
 } from "@/core/communities/requests";
@@ -10,14 +11,14 @@ import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { claimByEmail } from "../roster/claims";
-import { lockCommunity, requireVisible, todayIn } from "./access";
+import { lockCommunity, requireVisible } from "./access";
 import { grantTerm } from "./actions";
 import { cleanDetails } from "./edits";
 import { insertMembership, updateMembership } from "./membershipWrites";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
 import { holdAnswers, holdPhoto } from "./pictures";
-import { toMembership, toSettings } from "./rows";
+import { fieldValuesOf, membershipView, toSettings } from "./rows";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 async function submit(
@@ -32,8 +33,19 @@ async function submit(
   const [fault] = applicationFaults(settings, application);
   if (fault) throw fault;
 
-  const { name, acceptsRules, answers: _, ...details } = application;
-  const answers = answersOf(settings, application);
+  const {
+    name,
+    acceptsRules,
+    answers: _,
+    proofUrl: __,
+    ...details
+  } = application;
+  const asked = askedFields(settings.form.questions);
+  const answers = withAnswers(
+    fieldValuesOf(membership),
+    asked,
+    answersFor(asked, application.answers),
+  );
   const admitted = community.joinMode === "open" && !membership.needsApproval;
   const term =
     admitted && (await grantTerm(trx, community, membership, {}, now));
@@ -45,6 +57,7 @@ async function submit(
       ...term,
       name,
       email,
+      statedMemberNo: application.statedMemberNo || null,
       answers: JSON.stringify(answers),
       rulesAcceptedAt: acceptsRules ? new Date(now).toISOString() : null,
       status: admitted ? "active" : "pending",
@@ -53,7 +66,7 @@ async function submit(
     now,
   );
   await holdPhoto(trx, after.id, after.photoUrl, userId);
-  await holdAnswers(trx, after.id, answers, userId);
+  await holdAnswers(trx, community, after, userId);
   await writeHistory(
     trx,
     {
@@ -130,5 +143,5 @@ export async function join(
       return { community, membership };
     });
   publishMemberships(bus, communityId, [membership]);
-  return toMembership(membership, todayIn(community, now()));
+  return membershipView(community, now(), "self")(membership);
 }

@@ -3,10 +3,10 @@ import { changesOf } from "@/core/communities/changes";
 import {
   DEFAULT_SETTINGS,
   MAX_FOUNDED,
-  namesCommunity,
   type NewCommunity,
   type Settings,
 } from "@/core/communities/community";
+import { inClubFormat } from "@/core/communities/numbers";
 import { Problem } from "@/core/problems";
 import { lockUser } from "../accounts/users";
 import { revokeCards } from "../cards/revoke";
@@ -19,7 +19,7 @@ import {
   updateMembership,
 } from "./membershipWrites";
 import { writeHistory } from "./history";
-import { deleteLogo, deleteMemberPictures, holdLogo } from "./pictures";
+import { holdLogo } from "./pictures";
 import { newInviteCode, settingsColumns, toSettings } from "./rows";
 
 /** Answers with the new community's id. */
@@ -63,7 +63,15 @@ export async function foundCommunity(
       {
         status: "active",
         role: "admin",
-        ...(await grantTerm(trx, community, membership, { memberNo }, now())),
+        ...(await grantTerm(
+          trx,
+          community,
+          membership,
+          { memberNo: memberNo && inClubFormat(community, memberNo) },
+          now(),
+        )),
+        automaticNumber: Number(!memberNo),
+        automaticDate: 1,
       },
       now(),
     );
@@ -107,48 +115,6 @@ export async function changeSettings(
   });
   bus.publish({
     audience: { membersOf: communityId },
-    event: { type: "community.updated", communityId },
-  });
-}
-
-export async function dissolveCommunity(
-  context: Context,
-  communityId: string,
-  userId: string,
-  confirmation: string,
-): Promise<void> {
-  const memberships = await context.db.transaction().execute(async (trx) => {
-    const { community } = await lockAsAdmin(trx, communityId, userId);
-    if (!namesCommunity(confirmation, community.name))
-      throw new Problem("confirmationMismatch", { field: "confirm" });
-
-    const people = await trx
-      .selectFrom("memberships")
-      .select(["id", "userId"])
-      .where("communityId", "=", communityId)
-      .execute();
-    await revokeCards(trx, { communityId }, context.now());
-    for (const feature of context.features)
-      await feature.eraseCommunity?.(trx, communityId, context);
-    await deleteLogo(trx, communityId);
-    await deleteMemberPictures(
-      trx,
-      people.map(({ id }) => id),
-    );
-    // At once, or each membership's cascade would look its own rows up.
-    for (const table of ["memberNumbers", "communityHistory"] as const)
-      await trx
-        .deleteFrom(table)
-        .where("communityId", "=", communityId)
-        .execute();
-    await trx.deleteFrom("communities").where("id", "=", communityId).execute();
-    return people;
-  });
-  // By name, since nobody is a member any more.
-  context.bus.publish({
-    audience: {
-      users: memberships.flatMap((membership) => membership.userId ?? []),
-    },
     event: { type: "community.updated", communityId },
   });
 }

@@ -6,7 +6,9 @@ import { expiringUntil } from "@/core/communities/status";
 import type { Page } from "@/core/route";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
-import { toMembership } from "./rows";
+import { todayIn } from "./access";
+import { membershipView } from "./rows";
+import type { CommunityRow } from "./tables";
 import { searchPatterns } from "./search";
 import { sortKey } from "./views";
 
@@ -46,10 +48,12 @@ function condition(
 
 export async function pageOfMembers(
   db: Database,
-  communityId: string,
+  community: CommunityRow,
   { status, q, cursor }: { status?: MemberFilter; q?: string; cursor?: string },
-  today: string,
+  now: number,
 ): Promise<Page<Membership>> {
+  const communityId = community.id;
+  const today = todayIn(community, now);
   const order =
     status === "waiting" || status === "pending" ? "requestedAt" : "sortName";
   const after = readCursor(cursor, sortKey);
@@ -62,13 +66,7 @@ export async function pageOfMembers(
   const holder = q
     ? await filtered
         .selectAll()
-        .where("id", "=", (eb) =>
-          eb
-            .selectFrom("memberNumbers")
-            .select("membershipId")
-            .where("communityId", "=", communityId)
-            .where("numberKey", "=", numberKey(q)),
-        )
+        .where("numberKey", "=", numberKey(q))
         .executeTakeFirst()
     : undefined;
 
@@ -94,7 +92,10 @@ export async function pageOfMembers(
 
   const page = toPage(rows, PAGE, (row) => [row[order], row.id]);
   if (holder && !after) page.items.unshift(holder);
-  return { ...page, items: page.items.map((row) => toMembership(row, today)) };
+  return {
+    ...page,
+    items: page.items.map(membershipView(community, now, "admin")),
+  };
 }
 
 export function countByStatus(

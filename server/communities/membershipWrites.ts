@@ -13,7 +13,7 @@ export const changedFields = <Values extends object>(
   changes: Partial<Values>,
 ): string[] => Object.keys(changesOf(before, changes));
 
-/** A person's first entry in a community. It has no standing until `updateEntry` gives it one. */
+/** A person's first entry in a community. It counts as withdrawn until `updateMembership` gives it a status. */
 export function insertMembership(
   trx: Database,
   communityId: string,
@@ -53,6 +53,8 @@ export async function updateMembership(
   const at = new Date(now).toISOString();
   const changed = { ...before, ...changes };
   const columns = {
+    ...(changed.memberNo !== before.memberNo && { automaticNumber: 0 }),
+    ...(changed.validUntil !== before.validUntil && { automaticDate: 0 }),
     ...changes,
     ...searchColumns(changed),
     requestedAt: isWaiting(changed) ? (before.requestedAt ?? at) : null,

@@ -2,62 +2,77 @@ import { formatMemberNo, numberKey } from "@/core/communities/numbers";
 import { Problem } from "@/core/problems";
 import type { Database } from "../database/types";
 
-const CANDIDATES = 50;
+/** Those who have any of these numbers, former members included. */
+export const holdersOf = (
+  db: Database,
+  communityId: string,
+  numbers: string[],
+) =>
+  db
+    .selectFrom("memberships")
+    .where("communityId", "=", communityId)
+    .where("numberKey", "in", numbers.map(numberKey));
 
-/** Takes the first number from the community's next one on that nobody has had. Needs the lock. */
-export async function allocateNumber(
+/** Takes the next free numbers of the community's series. Needs the lock. */
+export async function allocateNumbers(
   trx: Database,
   communityId: string,
-  membershipId: string,
-): Promise<string> {
+  count: number,
+): Promise<string[]> {
   const format = await trx
     .selectFrom("communities")
     .select(["numberPrefix", "numberDigits", "nextNumber"])
     .where("id", "=", communityId)
     .executeTakeFirstOrThrow();
-  for (let first = format.nextNumber; ; first += CANDIDATES) {
-    const keys = Array.from({ length: CANDIDATES }, (_, step) =>
-      numberKey(formatMemberNo(format, first + step)),
+  const numbers: string[] = [];
+  let { nextNumber } = format;
+  for (let size = 20; numbers.length < count; size = 1000) {
+    const candidates = Array.from({ length: size }, (_, step) =>
+      formatMemberNo(format, nextNumber + step),
     );
-    const taken = await trx
-      .selectFrom("memberNumbers")
+    const holders = await holdersOf(trx, communityId, candidates)
       .select("numberKey")
-      .where("communityId", "=", communityId)
-      .where("numberKey", "in", keys)
       .execute();
-    const free = keys.findIndex((key) =>
-      taken.every((row) => row.numberKey !== key),
-    );
-    if (free < 0) continue;
-    const memberNo = formatMemberNo(format, first + free);
-    await reserveNumber(trx, communityId, membershipId, memberNo);
-    await trx
-      .updateTable("communities")
-      .set({ nextNumber: first + free + 1 })
-      .where("id", "=", communityId)
-      .execute();
-    return memberNo;
+    const taken = new Set(holders.map((holder) => holder.numberKey));
+    for (const candidate of candidates) {
+      if (numbers.length === count) break;
+      if (!taken.has(numberKey(candidate))) numbers.push(candidate);
+      nextNumber++;
+    }
   }
+  await trx
+    .updateTable("communities")
+    .set({ nextNumber })
+    .where("id", "=", communityId)
+    .execute();
+  return numbers;
 }
 
-/** Ties a number to a membership for good, or refuses if it was ever another's. */
-export async function reserveNumber(
+export async function allocateNumber(
+  trx: Database,
+  communityId: string,
+  _membershipId?: string,
+): Promise<string> {
+  const [number = ""] = await allocateNumbers(trx, communityId, 1);
+  return number;
+}
+
+/** Refuses a number that someone else has. A member may always keep their own. Needs the lock. */
+export async function requireFreeNumber(
   trx: Database,
   communityId: string,
   membershipId: string,
   memberNo: string,
 ): Promise<void> {
-  const key = numberKey(memberNo);
-  const holder = await trx
-    .insertInto("memberNumbers")
-    .values({ communityId, numberKey: key, membershipId })
-    .onConflict((conflict) =>
-      conflict
-        .columns(["communityId", "numberKey"])
-        .doUpdateSet({ numberKey: key }),
-    )
-    .returning("membershipId")
-    .executeTakeFirstOrThrow();
-  if (holder.membershipId !== membershipId)
+  const holders = await holdersOf(trx, communityId, [memberNo])
+    .select(["id", "memberNo"])
+    .execute();
+  const others = holders.filter(({ id }) => id !== membershipId);
+  const keeps = holders.some(
+    (holder) => holder.id === membershipId && holder.memberNo === memberNo,
+  );
+  if (others.length > 0 && !keeps)
     throw new Problem("memberNoTaken", { memberNo, field: "memberNo" });
 }
+
+export const reserveNumber = requireFreeNumber;

@@ -1,10 +1,10 @@
-import type { Answer } from "@/core/communities/membership";
-import { answerPictures } from "@/core/communities/requests";
 import { isAdmin, isAdmitted } from "@/core/communities/status";
 import type { Database } from "../database/types";
 import type { MediaReader } from "../feature";
 import { deleteMedia, setHeldMedia } from "../media/holders";
 import { findMembership, findVisible, isMember } from "./access";
+import { fieldValuesOf, storedFieldsOf } from "./rows";
+import type { CommunityRow, MembershipRow } from "./tables";
 
 const LOGO = "communityLogo";
 const PHOTO = "memberPhoto";
@@ -30,18 +30,19 @@ export const holdPhoto = (
   userId: string,
 ) => setHeldMedia(trx, { kind: PHOTO, id: membershipId }, [url], userId);
 
-export const holdAnswers = (
+/** Holds the pictures among a member's answers. Those that are new must be this person's uploads. */
+export function holdAnswers(
   trx: Database,
-  membershipId: string,
-  answers: Answer[],
+  community: CommunityRow,
+  membership: Pick<MembershipRow, "id" | "answers">,
   userId: string,
-) =>
-  setHeldMedia(
-    trx,
-    { kind: ANSWERS, id: membershipId },
-    answerPictures(answers),
-    userId,
-  );
+) {
+  const values = fieldValuesOf(membership);
+  const urls = storedFieldsOf(community)
+    .filter(({ kind }) => kind === "photo")
+    .map(({ id }) => values[id]);
+  return setHeldMedia(trx, { kind: ANSWERS, id: membership.id }, urls, userId);
+}
 
 export const deleteLogo = (trx: Database, communityId: string) =>
   deleteMedia(trx, LOGO, [communityId]);

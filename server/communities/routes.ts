@@ -3,12 +3,13 @@ import * as routes from "@/core/communities/routes";
 import type { Context } from "../context";
 import { serve } from "../http/serve";
 import { requireAdmin, requireMembershipAccess, todayIn } from "./access";
+import { dissolveCommunity } from "./deletion";
 import { changeMembership } from "./edits";
 import { followCode, inviteOf, replaceCode } from "./invites";
 import { join } from "./joining";
-import { changeSettings, dissolveCommunity, foundCommunity } from "./lifecycle";
+import { changeSettings, foundCommunity } from "./lifecycle";
 import { countByStatus, pageOfMembers } from "./members";
-import { toMembership } from "./rows";
+import { membershipView } from "./rows";
 import {
   soleAdminships,
   viewCommunity,
@@ -86,7 +87,7 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, routes.listMembers, async ({ caller, params, query }) => {
     const { community } = await requireAdmin(db, params.id, caller.userId);
-    return pageOfMembers(db, params.id, query, todayIn(community, now()));
+    return pageOfMembers(db, community, query, now());
   });
 
   serve(app, routes.countMembers, async ({ caller, params }) => {
@@ -101,7 +102,8 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
       caller.userId,
       "either",
     );
-    return toMembership(membership, todayIn(community, now()));
+    const viewer = membership.userId === caller.userId ? "self" : "admin";
+    return membershipView(community, now(), viewer)(membership);
   });
 
   serve(app, routes.editMembership, ({ caller, params, body }) =>

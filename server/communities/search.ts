@@ -1,3 +1,12 @@
+import type { FieldValues } from "@/core/communities/clubFields";
+import {
+  DETAIL_KEYS,
+  MEMBER_DETAILS,
+  type DetailKey,
+  type DetailKind,
+} from "@/core/communities/details";
+import { numberKey } from "@/core/communities/numbers";
+import { platesIn } from "@/core/communities/plates";
 import { fold } from "@/core/communities/search";
 import type { MembershipRow } from "./tables";
 
@@ -7,19 +16,43 @@ export const sortNameOf = (name: string): string =>
 
 const compact = (text: string | null) => fold(text ?? "").replaceAll(" ", "");
 
-/** To be written whenever one of these four changes. */
-export function searchColumns({
-  name,
-  memberNo,
-  plate,
-  phone,
-}: Pick<MembershipRow, "name" | "memberNo" | "plate" | "phone">) {
-  const folded = fold(name);
-  const localPhone = phone?.startsWith("+62") ? `0${phone.slice(3)}` : null;
-  const others = [memberNo, plate, phone, localPhone].map(compact);
+const SEARCH_WORDS: Record<DetailKind, (value: string) => string[]> = {
+  photo: () => [],
+  email: (address) => [compact(address)],
+  phone: (phone) => [phone, phone.replace(/^\+62/, "0")].map(compact),
+  plates: (plates) => platesIn(plates).map(compact),
+  text: (text) => [fold(text)],
+};
+
+/** An index holds the column, and PostgreSQL refuses entries of over 2,700 bytes. */
+const MAX_SEARCH_BYTES = 2000;
+
+const capped = (text: string) =>
+  Buffer.byteLength(text) > MAX_SEARCH_BYTES
+    ? Buffer.from(text).toString("utf8", 0, MAX_SEARCH_BYTES)
+    : text;
+
+type Searched = Pick<MembershipRow, "name" | "memberNo"> &
+  Partial<Pick<MembershipRow, DetailKey | "answers">>;
+
+/** The columns that follow from a member's name, number, details and answers. */
+export function searchColumns(member: Searched) {
+  const { name, memberNo, answers = "{}" } = member;
+  const words = [
+    fold(name),
+    compact(memberNo),
+    ...DETAIL_KEYS.flatMap((key) => {
+      const value = member[key];
+      return value ? SEARCH_WORDS[MEMBER_DETAILS[key].kind](value) : [];
+    }),
+    ...Object.values(JSON.parse(answers) as FieldValues)
+      .filter((value) => !value.startsWith("/media/"))
+      .map(fold),
+  ];
   return {
     sortName: sortNameOf(name),
-    search: [folded, ...others].join(" ").trim(),
+    search: capped(words.join(" ")),
+    numberKey: memberNo ? numberKey(memberNo) : null,
   };
 }
 

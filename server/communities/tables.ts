@@ -1,4 +1,5 @@
 import { sql, type Generated, type Migration, type Selectable } from "kysely";
+import type { MemberDetails } from "@/core/communities/details";
 import type { HistoryAction } from "@/core/communities/history";
 import type { Renewal } from "@/core/communities/machine";
 import type { Role, StoredStatus } from "@/core/communities/status";
@@ -23,6 +24,20 @@ export interface CommunitiesTables {
     termMonths: number | null;
     /** JSON of an `ApplicationForm`. */
     form: string;
+    /** JSON of the `ClubField[]` that were removed while members had values in them. */
+    removedFields: Generated<string>;
+    termEnd: string | null;
+    lateJoinMonths: number;
+    /** JSON of `Dues`. */
+    dues: string;
+    /** JSON of `Contact[]`. */
+    contacts: string;
+    printedCards: number;
+    cardColor: string | null;
+    /** JSON of a list of keys. */
+    cardDetails: string;
+    /** Set while a deleted community can still be brought back. Nobody may see it meanwhile. */
+    deletedAt: string | null;
     inviteCode: string;
     sortName: string;
     search: string;
@@ -30,7 +45,7 @@ export interface CommunitiesTables {
     createdAt: string;
   };
   /** One row a person and community, kept through leaving and joining again. */
-  memberships: {
+  memberships: MemberDetails & {
     id: string;
     communityId: string;
     /** Null for an imported entry that nobody has claimed. */
@@ -41,23 +56,27 @@ export interface CommunitiesTables {
     memberNo: string | null;
     validUntil: string | null;
     name: string;
-    photoUrl: string | null;
-    email: string | null;
-    phone: string | null;
-    plate: string | null;
-    vehicle: string | null;
-    /** JSON of `Answer[]`. */
+    statedMemberNo: string | null;
+    /** 1 while a founder has the number that founding gave them, which an import may replace. */
+    automaticNumber: Generated<number>;
+    /** The same for their last valid day. */
+    automaticDate: Generated<number>;
+    /** JSON of `FieldValues`: read it with `fieldValuesOf`. */
     answers: Generated<string>;
     rulesAcceptedAt: string | null;
     reason: string | null;
     renewal: Renewal | null;
     /** Set exactly while the row is in the queue. */
     requestedAt: string | null;
+    proofUrl: string | null;
+    endedAt: string | null;
     /** 1 after leaving under suspension: even an open community then asks its admins. */
     needsApproval: Generated<number>;
-    /** This and `search` come from `searchColumns`. */
+    /** This, `search` and `numberKey` come from `searchColumns`. */
     sortName: string;
     search: string;
+    /** Not unique, since numbers such as `7` and `007` could once be two people's. */
+    numberKey: string | null;
     createdAt: string;
     updatedAt: string;
   };
@@ -79,6 +98,9 @@ export interface CommunitiesTables {
     /** JSON of `HistoryDetails`. */
     details: string;
     requestId: string | null;
+    /** JSON of what undoing the action needs. */
+    undo: string | null;
+    undoneAt: string | null;
     createdAt: string;
   };
 }

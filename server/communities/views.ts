@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { z } from "zod";
+import { askedFields } from "@/core/communities/clubFields";
 import type { Community, Listing } from "@/core/communities/community";
 import { isAdmin } from "@/core/communities/status";
 import { DAY_MS } from "@/core/dates";
@@ -8,9 +9,14 @@ import { Problem } from "@/core/problems";
 import type { Page } from "@/core/route";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
-import { communityToday, findMembership, todayIn, visibleTo } from "./access";
+import {
+  communityToday,
+  findMembership,
+  notDeleted,
+  visibleTo,
+} from "./access";
 import { localDates } from "./localDates";
-import { toMembership, toSettings } from "./rows";
+import { membershipView, removedFieldsOf, toSettings } from "./rows";
 import { searchPatterns } from "./search";
 import type { CommunityRow, MembershipRow } from "./tables";
 
@@ -37,16 +43,22 @@ const visibleCommunities = (db: Database, userId: string, now: number) =>
     .select([memberCount(now), waitingCount])
     .where(visibleTo(userId));
 
-const toCommunity = (
+function toCommunity(
   row: CommunityRow & { memberCount: number; waitingCount: number },
   own: MembershipRow | undefined,
   now: number,
-): Community => ({
-  ...toSettings(row),
-  memberCount: row.memberCount,
-  waitingCount: isAdmin(own) ? row.waitingCount : 0,
-  membership: own ? toMembership(own, todayIn(row, now)) : null,
-});
+): Community {
+  const { form, ...settings } = toSettings(row);
+  const admin = isAdmin(own);
+  return {
+    ...settings,
+    form: admin ? form : { ...form, questions: askedFields(form.questions) },
+    removedFields: admin ? removedFieldsOf(row) : undefined,
+    memberCount: row.memberCount,
+    waitingCount: admin ? row.waitingCount : 0,
+    membership: own ? membershipView(row, now, "self")(own) : null,
+  };
+}
 
 export async function viewCommunity(
   db: Database,
@@ -105,6 +117,7 @@ export async function viewListed(
     .selectAll()
     .select(memberCount(now))
     .where("listed", "=", 1)
+    .where(notDeleted)
     .orderBy("sortName")
     .orderBy("id")
     .limit(PAGE + 1);
@@ -129,6 +142,7 @@ export const soleAdminships = (db: Database, userId: string) =>
     .select(["communities.id", "communities.name"])
     .where("own.userId", "=", userId)
     .where("own.role", "=", "admin")
+    .where(notDeleted)
     .where(
       sql<boolean>`not exists (select 1 from "memberships" where "communityId" = "own"."communityId" and "role" = 'admin' and "userId" <> "own"."userId")`,
     )

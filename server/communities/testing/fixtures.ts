@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS, type Settings } from "@/core/communities/community";
 import { addDays, dateInZone } from "@/core/dates";
 import { batches } from "../../database/batches";
 import type { Context } from "../../context";
-import { allocateNumber, reserveNumber } from "../numbers";
+import { allocateNumber } from "../numbers";
 import { newInviteCode, settingsColumns } from "../rows";
 import { searchColumns } from "../search";
 import type { MembershipRow } from "../tables";
@@ -67,9 +67,11 @@ export async function seedMember(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (row.memberNo) await reserveNumber(db, communityId, row.id, row.memberNo);
-  else if (!["pending", "rejected", "withdrawn"].includes(row.status))
-    row.memberNo = await allocateNumber(db, communityId, row.id);
+  if (
+    !row.memberNo &&
+    !["pending", "rejected", "withdrawn"].includes(row.status)
+  )
+    row.memberNo = await allocateNumber(db, communityId);
   return db
     .updateTable("memberships")
     .set({ memberNo: row.memberNo, ...searchColumns(row) })
@@ -136,16 +138,6 @@ export async function seedCrowd(
   await db.transaction().execute(async (trx) => {
     for (const batch of batches(rows)) {
       await trx.insertInto("memberships").values(batch).execute();
-      await trx
-        .insertInto("memberNumbers")
-        .values(
-          batch.map(({ id, memberNo }) => ({
-            communityId,
-            numberKey: memberNo,
-            membershipId: id,
-          })),
-        )
-        .execute();
     }
   });
 }

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import type { Community, Question } from "@/core/communities/community";
+import { answerPictures } from "@/core/communities/clubFields";
+import type { Community } from "@/core/communities/community";
 import {
-  answerPictures,
-  answersOf,
+  answersFor,
   applicationFor,
   mustAcceptRules,
   type Application,
@@ -50,21 +50,12 @@ function RulesField({
   );
 }
 
-const inOrderOf = (
-  questions: Question[],
-  answers: Application["answers"] = [],
-) =>
-  questions.map(({ id }) => ({
-    questionId: id,
-    value: answers.find((each) => each.questionId === id)?.value ?? "",
-  }));
-
 /** Someone who applies again starts from what they sent before. */
 const startingValues = ({ form, membership }: Community): Application => ({
   ...detailsOf(membership),
   name: membership?.name ?? useSession.getState().user?.displayName ?? "",
   acceptsRules: false,
-  answers: inOrderOf(form.questions, membership?.answers),
+  answers: answersFor(form.questions, membership?.answers),
 });
 
 export function ApplicationScreen({ community }: { community: Community }) {
@@ -80,7 +71,7 @@ export function ApplicationScreen({ community }: { community: Community }) {
       async send(body) {
         await uploadNow([
           body.photoUrl,
-          ...answerPictures(answersOf(community, body)),
+          ...answerPictures(asks.questions, body.answers),
         ]);
         const membership = await api(joinCommunity, { params: { id }, body });
         showOwnMembership(community, membership);
@@ -99,7 +90,7 @@ export function ApplicationScreen({ community }: { community: Community }) {
     () =>
       form.setValue(
         "answers",
-        inOrderOf(asks.questions, form.getValues("answers")),
+        answersFor(asks.questions, form.getValues("answers")),
       ),
     [form, asks.questions],
   );

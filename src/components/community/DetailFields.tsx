@@ -67,7 +67,7 @@ export function DetailFields<Values extends OwnDetails>({
   // react-hook-form cannot narrow a form to some of its fields.
   const control = bound as unknown as DetailsControl;
   const asked = useAskedLabel();
-  const label = (field: keyof OwnDetails, ask: Ask) =>
+  const label = (field: Exclude<keyof OwnDetails, "answers">, ask: Ask) =>
     asked(t(`communities.fields.${field}`), ask === "required");
   return (
     <>

@@ -3,7 +3,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ASKS, MAX_QUESTIONS } from "@/core/communities/community";
+import { MAX_FIELDS } from "@/core/communities/clubFields";
+import { ASKS } from "@/core/communities/community";
 import { newId } from "@/src/platform/random";
 import { Button, IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
@@ -82,7 +83,7 @@ export function QuestionFields({ control }: { control: SettingsControl }) {
           </Card>
         );
       })}
-      {questions.fields.length < MAX_QUESTIONS && (
+      {questions.fields.length < MAX_FIELDS && (
         <Button
           variant="secondary"
           icon={Plus}

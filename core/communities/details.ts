@@ -1,0 +1,108 @@
+import { z } from "zod";
+import { email, mediaUrl, text } from "../fields";
+import type { Language } from "../problems";
+import { typedPlates } from "./plates";
+
+/** An address, or empty text. */
+export const optionalEmail = text(254)
+  .toLowerCase()
+  .refine((typed) => !typed || email.safeParse(typed).success, "badEmail");
+
+/** How each kind of detail is typed. The server also makes a phone number international. */
+export const DETAIL_SCHEMAS = {
+  photo: mediaUrl,
+  email: optionalEmail,
+  phone: text(30),
+  plates: typedPlates,
+  text: text(160),
+};
+export type DetailKind = keyof typeof DETAIL_SCHEMAS;
+
+export interface Detail {
+  kind: DetailKind;
+  /** Also its title in a spreadsheet. */
+  label: Record<Language, string>;
+  /** The setting of the application form that asks for it. Without one, only admins edit it. */
+  askedBy?: "photo" | "phone" | "vehicle";
+  /** It may stay empty even where that setting is `required`. */
+  neverRequired?: true;
+}
+
+const details = {
+  photoUrl: {
+    kind: "photo",
+    label: { en: "Photo", id: "Foto" },
+    askedBy: "photo",
+  },
+  email: { kind: "email", label: { en: "E-mail", id: "E-mail" } },
+  phone: {
+    kind: "phone",
+    label: { en: "Phone", id: "No. HP" },
+    askedBy: "phone",
+  },
+  plate: {
+    kind: "plates",
+    label: { en: "Plate", id: "Nopol" },
+    askedBy: "vehicle",
+  },
+  vehicle: {
+    kind: "text",
+    label: { en: "Vehicle", id: "Kendaraan" },
+    askedBy: "vehicle",
+    neverRequired: true,
+  },
+} as const satisfies Record<string, Detail>;
+
+export type DetailKey = keyof typeof details;
+type KeysWith<Shape> = {
+  [Key in DetailKey]: (typeof details)[Key] extends Shape ? Key : never;
+}[DetailKey];
+export type OwnDetailKey = KeysWith<{ askedBy: string }>;
+export type TextDetailKey = Exclude<DetailKey, KeysWith<{ kind: "photo" }>>;
+
+/**
+ * What every club may know of a member besides name, number and validity. Schemas, forms, search,
+ * import, export, claims and merges all read this. A new one needs only its column in `memberships`.
+ */
+export const MEMBER_DETAILS: Record<DetailKey, Detail> = details;
+export type MemberDetails = Record<DetailKey, string | null>;
+
+export const DETAIL_KEYS = Object.keys(details) as DetailKey[];
+/** Those that an applicant gives and a member keeps up to date. */
+export const OWN_DETAIL_KEYS = DETAIL_KEYS.filter(
+  (key): key is OwnDetailKey => !!MEMBER_DETAILS[key].askedBy,
+);
+/** Those that a spreadsheet or a table can hold. */
+export const TEXT_DETAIL_KEYS = DETAIL_KEYS.filter(
+  (key): key is TextDetailKey => MEMBER_DETAILS[key].kind !== "photo",
+);
+
+export const isDetailKey = (key: string): key is DetailKey =>
+  Object.hasOwn(details, key);
+
+/** An object with a value for each of these details. */
+export const mapDetails = <Key extends DetailKey, Value>(
+  keys: readonly Key[],
+  valueOf: (key: Key) => Value,
+) =>
+  Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<
+    Key,
+    Value
+  >;
+
+/** Each detail from the first of these members that has it. */
+export const pickDetails = (
+  ...members: Partial<MemberDetails>[]
+): MemberDetails =>
+  mapDetails(
+    DETAIL_KEYS,
+    (key) => members.find((member) => member[key])?.[key] ?? null,
+  );
+
+/** These details as a caller sends them. Null or empty text clears one. */
+export const detailInputs = <Key extends DetailKey>(keys: readonly Key[]) =>
+  z.object(
+    mapDetails(keys, (key) =>
+      DETAIL_SCHEMAS[MEMBER_DETAILS[key].kind].nullable().optional(),
+    ),
+  );
