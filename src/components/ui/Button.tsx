@@ -1,15 +1,12 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import { useEffect, useState, type ReactNode } from "react";
-import {
-  ActivityIndicator,
-  Pressable,
-  type PressableProps,
-} from "react-native";
+import { ActivityIndicator } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { useColors } from "@/src/theme/useColors";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
 
 const buttonVariants = cva(
   "flex-row items-center justify-center gap-2 border active:opacity-70",
@@ -53,12 +50,8 @@ function Spinner({ color, children }: { color: string; children: ReactNode }) {
   );
 }
 
-export interface ButtonProps extends Omit<
-  PressableProps,
-  "children" | "onPress"
-> {
+export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
-  onPress: () => unknown;
   icon?: LucideIcon;
   variant?: keyof typeof INK;
   /** A round button shows only its icon; the label is for screen readers. */
@@ -68,7 +61,6 @@ export interface ButtonProps extends Omit<
 
 export function Button({
   label,
-  onPress,
   icon,
   variant = "primary",
   shape = "block",
@@ -83,12 +75,11 @@ export function Button({
     <Icon icon={icon} size={shape === "round" ? 20 : 18} color={ink} />
   );
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
       className={cn(
         buttonVariants({ variant, shape }),
         disabled && "opacity-40",
@@ -106,7 +97,7 @@ export function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 

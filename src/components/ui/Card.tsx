@@ -1,6 +1,7 @@
-import { Pressable, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 export function Card({
   onPress,
@@ -13,9 +14,9 @@ export function Card({
   );
   if (!onPress) return <View className={classes} {...props} />;
   return (
-    <Pressable
+    <Touchable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className={cn(classes, "active:bg-pressed")}
       {...props}
     />

@@ -5,6 +5,7 @@ import { Pressable, ScrollView, View, type ViewProps } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { Icon, tint } from "./Icon";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 export interface Option<Value> {
   value: Value;
@@ -24,7 +25,8 @@ interface ChipProps {
 export function Chip({ label, icon, selected, onPress, onLayout }: ChipProps) {
   const ink = selected ? "success" : "secondary";
   return (
-    <Pressable
+    <Touchable
+      repeatable={selected !== undefined}
       role={selected === undefined ? "button" : "radio"}
       aria-checked={selected}
       onPress={onPress}
@@ -38,7 +40,7 @@ export function Chip({ label, icon, selected, onPress, onLayout }: ChipProps) {
       <Text variant="smallLabel" tone={ink} className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -7,6 +7,7 @@ import { useFeedback } from "@/store/feedback";
 import { Button } from "./Button";
 import { IconTile } from "./Icon";
 import { Text } from "./Text";
+import { TapGuard } from "./Touchable";
 
 /** Draws the question that `confirm` asked. */
 export function Dialog() {
@@ -61,6 +62,7 @@ export function Dialog() {
           </View>
         </View>
       </View>
+      <TapGuard />
     </DialogLayer>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useId } from "react";
 import { create } from "zustand";
 import { Dialog } from "./Dialog";
 import { Toast } from "./Toast";
+import { TapGuard } from "./Touchable";
 
 const useHosts = create<string[]>(() => []);
 
@@ -17,11 +18,11 @@ export function Overlays() {
     return () =>
       useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
   }, [id]);
-  if (!onTop) return null;
   return (
     <>
-      <Toast />
-      <Dialog />
+      {onTop && <Toast />}
+      {onTop && <Dialog />}
+      <TapGuard />
     </>
   );
 }

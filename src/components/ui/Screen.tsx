@@ -33,6 +33,7 @@ function Header({ title, subtitle, tab, actions }: ScreenProps) {
     >
       {!tab && (
         <IconButton
+          repeatable
           icon={ChevronLeft}
           label={t("common.back")}
           onPress={goBack}
