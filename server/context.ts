@@ -3,6 +3,7 @@ import type { Database } from "./database/types";
 import type { Feature } from "./feature";
 import type { MediaStore } from "./media/stores/store";
 import type { Bus } from "./realtime/bus";
+import type { WorkQueue } from "./work/queue";
 
 /** What routes and jobs work with. */
 export interface Context {
@@ -10,6 +11,7 @@ export interface Context {
   db: Database;
   bus: Bus;
   store: MediaStore;
+  work: WorkQueue;
   /** For work that spans all of them, such as erasing an account. */
   features: Feature[];
   /** Milliseconds since 1970. Tests move it. */

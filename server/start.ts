@@ -13,14 +13,20 @@ import { openStore } from "./media/stores";
 import { explained } from "./operatorError";
 import { createLocalBus } from "./realtime/bus";
 import { createPostgresBus } from "./realtime/postgresBus";
+import { createWorkQueue } from "./work/queue";
+import type { TaskRunner } from "./work/tasks";
+import { createWorkerProcess } from "./work/workerProcess";
 
 const GRACE_MS = 8000;
+/** A post makes every open app connect at once. Past the default of 511, they would wait for TCP to try again. */
+const BACKLOG = 4096;
 
 export interface ServerOptions {
   /** In place of the one that the settings name. The server migrates it, and closes it. */
   db?: Database;
   now?: () => number;
   features?: Feature[];
+  runner?: TaskRunner;
 }
 
 /** Takes no new connections, and gives the requests under way time to finish. */
@@ -48,13 +54,15 @@ export async function createServer(
       })
     : createLocalBus();
   const { now = Date.now, features = allFeatures } = options;
-  const context: Context = { config, db, bus, store, features, now };
+  const work = createWorkQueue(options.runner ?? createWorkerProcess());
+  const context: Context = { config, db, bus, store, work, features, now };
   const built = (app = await buildApp(context));
   return {
     app: built,
     context,
     async close(): Promise<void> {
       await drain(built);
+      await work.close();
       await bus.close();
       await db.destroy();
     },
@@ -66,7 +74,7 @@ export async function startServer(config: Config, options?: ServerOptions) {
   const { app, context, close } = await createServer(config, options);
   await app.ready();
   await explained("Cannot listen (HOST, PORT)", () =>
-    app.listen({ port: config.port, host: config.host }),
+    app.listen({ port: config.port, host: config.host, backlog: BACKLOG }),
   ).catch(async (error: unknown) => {
     await close();
     throw error;

@@ -70,6 +70,21 @@ export const generalProblems = {
     en: "Too many requests. Wait a minute and try again.",
     id: "Terlalu banyak permintaan. Tunggu semenit lalu coba lagi.",
   },
+  serverBusy: {
+    status: 429,
+    en: "The server is busy with other files. Try again in a minute.",
+    id: "Server sedang sibuk memproses file lain. Coba lagi sebentar lagi.",
+  },
+  tooMuchWork: {
+    status: 413,
+    en: "This needs more time or memory than the server allows. Try a smaller one.",
+    id: "Ini terlalu berat untuk diproses server. Coba yang lebih kecil.",
+  },
+  tooManyValues: {
+    status: 413,
+    en: "A request may hold at most {{max}} values.",
+    id: "Satu permintaan paling banyak berisi {{max}} nilai.",
+  },
   unexpected: {
     status: 500,
     en: "Something went wrong. Try again.",

@@ -2,17 +2,17 @@ export const mediaProblems = {
   fileMissing: {
     status: 400,
     en: "Choose a file to send.",
-    id: "Pilih berkas yang akan dikirim.",
+    id: "Pilih file yang akan dikirim.",
   },
   fileTooLarge: {
     status: 413,
     en: "This file is larger than {{megabytes}} MB.",
-    id: "Berkas ini lebih besar dari {{megabytes}} MB.",
+    id: "File ini lebih besar dari {{megabytes}} MB.",
   },
   notAPicture: {
     status: 415,
     en: "This could not be read as a picture. Use a JPEG, PNG or WebP file.",
-    id: "Berkas ini tidak dapat dibaca sebagai gambar. Gunakan JPEG, PNG atau WebP.",
+    id: "File ini tidak bisa dibaca sebagai gambar. Gunakan JPEG, PNG atau WebP.",
   },
   tooManyPixels: {
     status: 413,

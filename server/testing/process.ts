@@ -15,13 +15,13 @@ import {
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
-async function bundle() {
+async function bundle(entry: string, name: string) {
   const { build } = await import("esbuild");
-  const program = "dist/testing/main.mjs";
+  const program = `dist/testing/${name}.mjs`;
   // Test files build it side by side, so each moves a whole file into place.
   const outfile = `${program}.${randomUUID()}`;
   await build({
-    entryPoints: ["server/main.ts"],
+    entryPoints: [entry],
     outfile,
     bundle: true,
     format: "esm",
@@ -35,7 +35,10 @@ async function bundle() {
 let bundled: Promise<string> | undefined;
 
 /** The program as its source now stands, without the web app. */
-export const buildProgram = () => (bundled ??= bundle());
+export const buildProgram = () =>
+  (bundled ??= bundle("server/work/worker.ts", "worker").then(() =>
+    bundle("server/main.ts", "main"),
+  ));
 
 export const freshEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 

@@ -8,6 +8,7 @@ import { openPostgres, openSqlite } from "../database/open";
 import { localClient } from "../http/localClient";
 import type { BusMessage } from "../realtime/bus";
 import { createServer } from "../start";
+import { inProcess } from "../work/inProcess";
 import { createPostgresDatabase, postgresUrl } from "./database";
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
@@ -34,6 +35,7 @@ export async function createTestServer(env: Record<string, string> = {}) {
   const { app, context, close } = await createServer(config, {
     db: env.DATA_DIR ? undefined : openOwn(),
     now: () => Date.now() + clockOffset,
+    runner: inProcess,
   });
   const published: BusMessage[] = [];
   context.bus.subscribe((message) => published.push(message));

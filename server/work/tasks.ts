@@ -34,3 +34,8 @@ export async function runTask({
     return { code: error.code, params: error.params };
   }
 }
+
+export interface TaskRunner {
+  run: (request: TaskRequest, signal?: AbortSignal) => Promise<TaskResult>;
+  close: () => Promise<void>;
+}

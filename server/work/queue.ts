@@ -1,0 +1,55 @@
+import PQueue from "p-queue";
+import { MEGABYTE } from "@/core/media/limits";
+import { Problem } from "@/core/problems";
+import { createMemoryBudget } from "./memoryBudget";
+import type { TaskInput, TaskName, TaskOutput, TaskRunner } from "./tasks";
+
+export const WORK_LIMITS = {
+  taskMs: 30_000,
+  /** A task counts as this much at least, which also limits how many can wait. */
+  smallestTaskBytes: MEGABYTE / 4,
+};
+
+export type WorkQueue = ReturnType<typeof createWorkQueue>;
+
+/** Of the file that is a task's input, or one of its fields. */
+const fileBytes = (input: unknown): number =>
+  (ArrayBuffer.isView(input) ? [input] : Object.values(input ?? {}))
+    .filter((value) => ArrayBuffer.isView(value))
+    .reduce((sum, file) => sum + file.byteLength, 0);
+
+/** Runs heavy work one task at a time, so that its memory never adds up. */
+export function createWorkQueue(
+  runner: TaskRunner,
+  taskMs = WORK_LIMITS.taskMs,
+) {
+  const queue = new PQueue({ concurrency: 1 });
+  const budget = createMemoryBudget();
+
+  return {
+    /** Input and output are copied between processes, where a `Buffer` becomes a `Uint8Array`. */
+    async run<Name extends TaskName>(
+      name: Name,
+      input: TaskInput<Name>,
+      userId: string,
+    ): Promise<TaskOutput<Name>> {
+      // Whoever has the least waiting goes first, so one account cannot hold up the rest.
+      const priority = -budget.heldBy(userId);
+      const release = budget.hold(
+        userId,
+        Math.max(fileBytes(input), WORK_LIMITS.smallestTaskBytes),
+      );
+      const result = await queue
+        .add(() => runner.run({ name, input }, AbortSignal.timeout(taskMs)), {
+          priority,
+        })
+        .finally(release);
+      if ("code" in result) throw new Problem(result.code, result.params);
+      return result.output as TaskOutput<Name>;
+    },
+    async close(): Promise<void> {
+      queue.clear();
+      await runner.close();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import Tinypool from "tinypool";
+import { MEGABYTE } from "@/core/media/limits";
+import { Problem } from "@/core/problems";
+import type { TaskRunner } from "./tasks";
+
+const HEAP_MB = 150;
+const IDLE_MS = 60_000;
+
+/**
+ * Runs tasks in a child process that starts when it is needed and ends when it is idle. Unlike a
+ * thread, it can be stopped in the middle of a native library, and gives all its memory back.
+ * The build puts the worker beside the program.
+ */
+export function createWorkerProcess(
+  worker = new URL("worker.mjs", import.meta.url),
+): TaskRunner {
+  const pool = new Tinypool({
+    filename: worker.href,
+    runtime: "child_process",
+    serialization: "advanced",
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_MS,
+    execArgv: [`--max-old-space-size=${HEAP_MB}`, "--max-semi-space-size=8"],
+    // The heap that a workbook left behind must not add to the next picture's memory.
+    maxMemoryLimitBeforeRecycle: (HEAP_MB / 2) * MEGABYTE,
+    // Otherwise glibc keeps what each of sharp's threads has freed.
+    env: { MALLOC_ARENA_MAX: "1" },
+  });
+  // A worker that dies while idle is replaced at the next task. Unheard, this would end the server.
+  pool.on("error", () => {});
+
+  return {
+    run: (request, signal) =>
+      pool.run(request, { signal }).catch((cause: Error) => {
+        const outOfMemory = cause.message === "Worker exited unexpectedly";
+        throw signal?.aborted || outOfMemory
+          ? new Problem("tooMuchWork", {}, { cause })
+          : Object.assign(new Error(), cause);
+      }),
+    close: () => pool.destroy(),
+  };
+}
