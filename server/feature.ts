@@ -1,4 +1,5 @@
 import type { FastifyInstance } from "fastify";
+import type { CommunityRow, MembershipRow } from "./communities/tables";
 import type { Context } from "./context";
 import type { Database } from "./database/types";
 
@@ -22,6 +23,13 @@ export interface Feature {
   jobs?: Job[];
   /** By the kind of thing that holds the picture. */
   mediaReaders?: Record<string, MediaReader>;
+  /** Runs before an application: answers with a membership that was waiting for this person, now theirs. */
+  claimOnJoin?: (
+    trx: Database,
+    community: CommunityRow,
+    userId: string,
+    now: number,
+  ) => Promise<MembershipRow | undefined>;
   /** Runs inside `DELETE /me`: hides the person at once, or throws a problem to refuse. */
   closeAccount?: (
     trx: Database,

@@ -9,6 +9,7 @@ import type { Database } from "./database/types";
 import type { Feature } from "./feature";
 import { features as allFeatures } from "./features";
 import { startJobs } from "./jobs";
+import { createMailer } from "./mail/mailer";
 import { openStore } from "./media/stores";
 import { explained } from "./operatorError";
 import { createLocalBus } from "./realtime/bus";
@@ -54,14 +55,25 @@ export async function createServer(
       })
     : createLocalBus();
   const { now = Date.now, features = allFeatures } = options;
+  const mailer = createMailer(config, now);
   const work = createWorkQueue(options.runner ?? createWorkerProcess());
-  const context: Context = { config, db, bus, store, work, features, now };
+  const context: Context = {
+    config,
+    db,
+    bus,
+    store,
+    mailer,
+    work,
+    features,
+    now,
+  };
   const built = (app = await buildApp(context));
   return {
     app: built,
     context,
     async close(): Promise<void> {
       await drain(built);
+      await mailer.close();
       await work.close();
       await bus.close();
       await db.destroy();
