@@ -65,6 +65,7 @@ const settings = z.object({
   SENTRY_DSN: url(HTTP, "https://key@sentry.example.org/1").optional(),
   RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
   STORAGE_LIMIT_MB: wholeNumber(1, 1_000_000).default(4096),
+  DISK_RESERVE_MB: wholeNumber(0, 1_000_000_000).default(200),
   LOG_LEVEL: z
     .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`)
     .default("info"),
@@ -157,6 +158,7 @@ export function readConfig(env: Record<string, string | undefined>) {
     sentryDsn: values.SENTRY_DSN,
     rateLimit: values.RATE_LIMIT,
     storageLimitMb: values.STORAGE_LIMIT_MB,
+    diskReserveMb: values.DISK_RESERVE_MB,
     logLevel: values.LOG_LEVEL,
     webDir: values.WEB_DIR && path.resolve(values.WEB_DIR),
   };

@@ -20,7 +20,7 @@ async function expectEverything(server: TestServer, facts) {
     const get = (url: string) =>
       server.app.inject({ url, headers: headers[who] });
     // A restore starts a new cursor, and a Story's route now hides more.
-    const { cursor, route, ...kept } = body;
+    const { cursor, serverTime, route, ...kept } = body;
     expect((await get(url)).json(), url).toMatchObject(kept);
     for (const [picture] of JSON.stringify(body).matchAll(/\/media\/[\w-]+/g)) {
       expect((await get(picture)).statusCode, picture).toBe(200);

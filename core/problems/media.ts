@@ -19,6 +19,11 @@ export const mediaProblems = {
     en: "This picture has more than {{megapixels}} megapixels.",
     id: "Gambar ini lebih dari {{megapixels}} megapiksel.",
   },
+  pictureTooLong: {
+    status: 413,
+    en: "One side of this picture is longer than {{max}} pixels.",
+    id: "Salah satu sisi gambar ini lebih dari {{max}} piksel.",
+  },
   storageFull: {
     status: 413,
     en: "Your photos fill the {{megabytes}} MB that this server allows. Those that you remove free their room after 30 days.",

@@ -1,55 +1,43 @@
+import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
 import { Problem } from "@/core/problems";
-import { networkOf } from "../accounts/network";
 import { findCaller } from "../accounts/sessions";
 import type { Context } from "../context";
+import { requireDiskRoom } from "../operations/disk";
+import { holdBody, registerBodyBudget } from "./bodyBudget";
 import { registerJsonParser } from "./json";
-import { createRateLimit } from "./rateLimit";
-import { securityHeaders } from "./securityHeaders";
-
-/** A whole meet shares one Wi-Fi, so a network may ask as much as this many accounts. */
-const ACCOUNTS_PER_NETWORK = 10;
+import { registerRateLimit } from "./rateLimit";
+import { API_HEADERS, pageHelmet, PAGE_HEADERS } from "./securityHeaders";
 
 /** What every request passes before its body is read. */
 export async function registerGuards(
   app: FastifyInstance,
   context: Context,
 ): Promise<void> {
-  const { rateLimit } = context.config;
-  const headers = securityHeaders(context.config);
-  const spendForAccount = createRateLimit(context, rateLimit);
-  const spendForNetwork = createRateLimit(
-    context,
-    rateLimit * ACCOUNTS_PER_NETWORK,
-  );
-
+  await app.register(helmet, pageHelmet(context.config));
+  const limitRate = await registerRateLimit(app, context);
+  registerBodyBudget(app);
   registerJsonParser(app);
   app.decorateRequest("caller", null);
-  app.addHook("onRequest", async (request, reply) => {
-    const { config, url } = request.routeOptions;
-    // The web app's files and screens touch no data, and one visit asks for dozens.
-    if (request.is404 || "file" in config) {
-      reply.headers(headers.page);
-      return;
-    }
-    reply.headers(
-      config.public && request.method !== "POST" ? headers.page : headers.api,
-    );
 
-    const token = config.public
+  app.addHook("onRequest", async (request, reply) => {
+    const { config } = request.routeOptions;
+    const reads = request.method === "GET" || request.method === "HEAD";
+    const isPublic = config.public || request.is404;
+    if (isPublic && reads) reply.headers(PAGE_HEADERS).helmet();
+    else reply.headers(API_HEADERS);
+    // The web app's files and screens touch no data, and one visit asks for dozens.
+    if (reads && (request.is404 || "file" in config)) return;
+
+    const token = isPublic
       ? undefined
       : request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const caller = token ? await findCaller(context, token) : null;
-    // Counted apart, so that scrolling past a club's faces cannot hold up a save.
-    const picture = request.method === "GET" && url === "/media/:id";
-    const wait = await (caller
-      ? spendForAccount(picture ? `pictures ${caller.userId}` : caller.userId)
-      : spendForNetwork(networkOf(request)));
-    if (wait > 0) {
-      reply.header("retry-after", wait);
-      throw new Problem("rateLimited");
-    }
-    if (!caller && !config.public) throw new Problem("unauthorized");
-    request.caller = caller;
+    request.caller = token ? await findCaller(context, token) : null;
+    await limitRate(reply);
+    if (request.is404) throw new Problem("notFound");
+    if (!request.caller && !isPublic) throw new Problem("unauthorized");
+    if (reads) return;
+    requireDiskRoom(context.config, request.method, config.url);
+    holdBody(reply);
   });
 }

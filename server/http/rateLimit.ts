@@ -1,72 +1,59 @@
+import rateLimit from "@fastify/rate-limit";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { MINUTE_MS } from "@/core/dates";
-import { addToCounter, type Count } from "../accounts/counters";
+import { Problem } from "@/core/problems";
+import { addToCounter } from "../accounts/counters";
+import { networkOf } from "../accounts/network";
 import { hashToken } from "../accounts/tokens";
 import type { Context } from "../context";
 
-/** A process takes this part of a limit at a time from the count that all processes share. */
-const SHARE = 1 / 20;
+/** A whole meet shares one Wi-Fi, so a network may ask as much as this many accounts. */
+const ACCOUNTS_PER_NETWORK = 10;
+const REMEMBERED_CALLERS = 20_000;
+/** With several processes, a caller is counted in the database too once past this part of the limit. */
+const UNSHARED_PART = 1 / 10;
 
-interface Allowance {
-  left: number;
-  resetsAt: number;
-  /** Whether the shared count has nothing more to give in this minute. */
-  last: boolean;
-  refill?: Promise<void>;
+function keyOf(request: FastifyRequest): string {
+  const { caller, method, url } = request;
+  if (!caller) return networkOf(request);
+  // Counted apart, so that scrolling past members' faces cannot hold up a save.
+  const isPicture = method === "GET" && url.startsWith("/media/");
+  return isPicture ? `pictures ${caller.userId}` : caller.userId;
 }
 
-/**
- * Allows `limit` requests a minute for each key, in all processes together. A request only
- * counts down in memory; the database is asked once for each share, and never for a refusal.
- */
-export function createRateLimit({ config, db, now }: Context, limit: number) {
-  // The embedded database has one process, which can take the whole limit without asking.
-  const share = config.databaseUrl ? Math.ceil(limit * SHARE) : limit;
-  const allowances = new Map<string, Allowance>();
-  let sweptAt = now();
+/** Answers with the check that counts a request against its account, or else its network. */
+export async function registerRateLimit(
+  app: FastifyInstance,
+  { config, db, now }: Context,
+) {
+  await app.register(rateLimit, {
+    global: false,
+    keyGenerator: keyOf,
+    max: ({ caller }) => config.rateLimit * (caller ? 1 : ACCOUNTS_PER_NETWORK),
+    timeWindow: MINUTE_MS,
+    cache: REMEMBERED_CALLERS,
+  });
+  const count = app.createRateLimit();
 
-  async function takeShare(key: string): Promise<Count> {
-    return config.databaseUrl
-      ? addToCounter(
-          db,
-          { key: hashToken(key), windowMs: MINUTE_MS },
-          share,
-          now(),
-        )
-      : { count: share, resetsAt: now() + MINUTE_MS };
+  function refuse(reply: FastifyReply, waitMs: number): never {
+    reply.header("retry-after", Math.ceil(waitMs / 1000));
+    throw new Problem("rateLimited");
   }
 
-  async function refill(key: string, allowance: Allowance): Promise<void> {
-    const { count, resetsAt } = await takeShare(key);
-    allowance.left = Math.min(share, limit - (count - share));
-    allowance.last = count >= limit;
-    allowance.resetsAt = resetsAt;
-  }
+  return async (reply: FastifyReply): Promise<void> => {
+    const here = await count(reply.request);
+    if (here.isAllowed) return;
+    if (here.isExceeded) refuse(reply, here.ttl);
 
-  function open(key: string, time: number): Allowance {
-    if (time - sweptAt > MINUTE_MS) {
-      sweptAt = time;
-      for (const [other, { resetsAt }] of allowances) {
-        if (resetsAt <= time) allowances.delete(other);
-      }
-    }
-    const allowance = { left: 0, last: false, resetsAt: time + MINUTE_MS };
-    allowances.set(key, allowance);
-    return allowance;
-  }
-
-  /** Counts one request. Answers 0 if it may go on, or else the seconds to wait. */
-  return async function spend(key: string): Promise<number> {
-    const time = now();
-    const known = allowances.get(key);
-    const allowance = known && known.resetsAt > time ? known : open(key, time);
-    while (allowance.left <= 0) {
-      if (allowance.last) return Math.ceil((allowance.resetsAt - time) / 1000);
-      allowance.refill ??= refill(key, allowance).finally(() => {
-        allowance.refill = undefined;
-      });
-      await allowance.refill;
-    }
-    allowance.left--;
-    return 0;
+    const used = here.max - here.remaining;
+    const firstShared = Math.ceil(here.max * UNSHARED_PART);
+    if (!config.databaseUrl || used < firstShared) return;
+    const everywhere = await addToCounter(
+      db,
+      { key: hashToken(here.key), windowMs: MINUTE_MS },
+      used === firstShared ? used : 1,
+      now(),
+    );
+    if (everywhere.count > here.max) refuse(reply, everywhere.resetsAt - now());
   };
 }

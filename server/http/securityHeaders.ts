@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
+import type { FastifyHelmetOptions } from "@fastify/helmet";
 import type { Config } from "../config";
 
 /** The app's page may run the inline scripts that it was built with, and no others. */
@@ -17,51 +18,48 @@ function inlineScriptHashes(webDir: string | undefined): string[] {
   );
 }
 
-// There is no upgrade-insecure-requests: it would break plain http on a local network.
-function pagePolicy({ webDir, sentryDsn }: Config): string {
+/** For pages only: Helmet builds its headers for each request, and none of them bears on JSON. */
+export function pageHelmet({
+  webDir,
+  sentryDsn,
+  publicUrl,
+}: Config): FastifyHelmetOptions {
   const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
-  return Object.entries({
-    "default-src": ["'self'"],
-    "script-src": [
-      "'self'",
-      "'wasm-unsafe-eval'",
-      ...inlineScriptHashes(webDir),
-    ],
-    // React Native for Web writes its styles into the page.
-    "style-src": ["'self'", "'unsafe-inline'"],
-    "img-src": ["'self'", "blob:", "data:"],
-    "connect-src": ["'self'", "blob:", "data:", ...crashReports],
-    "object-src": ["'none'"],
-    "base-uri": ["'none'"],
-    "form-action": ["'self'"],
-    "frame-ancestors": ["'none'"],
-  })
-    .map(([directive, sources]) => `${directive} ${sources.join(" ")}`)
-    .join("; ");
+  return {
+    global: false,
+    contentSecurityPolicy: {
+      // The defaults have upgrade-insecure-requests, which breaks plain http on a local network.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: [
+          "'self'",
+          "'wasm-unsafe-eval'",
+          ...inlineScriptHashes(webDir),
+        ],
+        // React Native for Web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "blob:", "data:"],
+        connectSrc: ["'self'", "blob:", "data:", ...crashReports],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: publicUrl.startsWith("https:") && {
+      includeSubDomains: false,
+    },
+    xFrameOptions: { action: "deny" },
+  };
 }
 
-/** Made once. Answers of the API get only the few that bear on data, since each header costs time. */
-export function securityHeaders(config: Config) {
-  const always = {
-    "x-content-type-options": "nosniff",
-    ...(config.publicUrl.startsWith("https:") && {
-      "strict-transport-security": "max-age=31536000",
-    }),
-  };
-  return {
-    api: {
-      ...always,
-      "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
-      "cache-control": "no-store",
-    },
-    page: {
-      ...always,
-      "content-security-policy": pagePolicy(config),
-      "x-frame-options": "DENY",
-      "referrer-policy": "no-referrer",
-      "cross-origin-opener-policy": "same-origin",
-      "cross-origin-resource-policy": "same-origin",
-      "permissions-policy": "camera=(self), geolocation=(self), microphone=()",
-    },
-  };
-}
+/** Helmet has no setting for this one. */
+export const PAGE_HEADERS = {
+  "permissions-policy": "camera=(self), geolocation=(self), microphone=()",
+};
+
+export const API_HEADERS = {
+  "cache-control": "no-store",
+  "x-content-type-options": "nosniff",
+};

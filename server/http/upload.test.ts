@@ -2,7 +2,7 @@ import { PassThrough } from "node:stream";
 import { afterAll, expect, test } from "vitest";
 import { sendPicture } from "../media/testing/pictures";
 import { createTestServer } from "../testing/server";
-import { UPLOAD_ROOM } from "./upload";
+import { BYTES_PER_ACCOUNT } from "../work/memoryBudget";
 
 const server = await createTestServer();
 afterAll(() => server.close());
@@ -29,7 +29,7 @@ test("one account's uploads hold only so much memory, and give it back", async (
   const [ana, budi] = [await server.signIn(), await server.signIn()];
   for (let round = 0; round < 2; round++) {
     const uploads = [1, 2, 3, 4].map(() =>
-      unfinishedUpload(ana, UPLOAD_ROOM.account / 4 + 1000),
+      unfinishedUpload(ana, BYTES_PER_ACCOUNT / 4 + 1000),
     );
     expect(await Promise.race(uploads.map(({ response }) => response))).toBe(
       429,

@@ -1,6 +1,7 @@
 import type { FastifyReply } from "fastify";
 import { MEGABYTE } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
+import { bodyCounter } from "./bodyBudget";
 
 export interface Upload {
   bytes: Buffer;
@@ -8,39 +9,18 @@ export interface Upload {
   fields: Record<string, unknown>;
 }
 
-/** Uploads wait in memory until they are answered. One account cannot take all the room. */
-export const UPLOAD_ROOM = { process: 256 * MEGABYTE, account: 48 * MEGABYTE };
-
-const held = new Map<string, number>();
-
-function hold(key: string, bytes: number): number {
-  const total = (held.get(key) ?? 0) + bytes;
-  if (total > 0) held.set(key, total);
-  else held.delete(key);
-  return total;
-}
-
-async function readWithinRoom(
+async function readCounted(
   file: AsyncIterable<Buffer>,
-  { request, raw }: FastifyReply,
+  reply: FastifyReply,
 ): Promise<Buffer> {
-  const account = request.caller?.userId ?? request.ip;
+  const countedAlready = reply.request.headers["content-length"];
+  const count = countedAlready ? undefined : bodyCounter(reply);
   const chunks: Buffer[] = [];
-  let size = 0;
-  try {
-    for await (const chunk of file) {
-      chunks.push(chunk);
-      size += chunk.length;
-      const [own, all] = [hold(account, chunk.length), hold("", chunk.length)];
-      if (own > UPLOAD_ROOM.account || all > UPLOAD_ROOM.process)
-        throw new Problem("rateLimited");
-    }
-    return Buffer.concat(chunks);
-  } finally {
-    const release = () => [account, ""].forEach((key) => hold(key, -size));
-    if (raw.destroyed) release();
-    else raw.once("close", release);
+  for await (const chunk of file) {
+    count?.(chunk.length);
+    chunks.push(chunk);
   }
+  return Buffer.concat(chunks);
 }
 
 /** The one file of a multipart request, with the fields before and after it. */
@@ -63,7 +43,7 @@ export async function readUpload(
     for await (const part of request.parts({ limits })) {
       if (part.type === "field") fields.set(part.fieldname, part.value);
       else {
-        const bytes = await readWithinRoom(part.file, reply);
+        const bytes = await readCounted(part.file, reply);
         if (part.file.truncated) throw new RequestFileTooLargeError();
         file = { bytes, filename: part.filename };
       }

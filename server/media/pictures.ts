@@ -1,19 +1,22 @@
+import type { Metadata } from "sharp";
 import {
   MAX_PICTURE_MEGAPIXELS,
+  MEGABYTE,
   PICTURE_SIDE,
   THUMBNAIL_SIDE,
 } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
 
 export interface Picture {
-  full: Buffer;
-  thumb: Buffer;
+  full: Uint8Array;
+  thumb: Uint8Array;
 }
 
 /** Loaded at the first upload: it would add a fifth to an idle server's memory. */
 async function loadSharp() {
   const { default: sharp } = await import("sharp");
   sharp.cache(false);
+  sharp.concurrency(1);
   // Strangers' bytes reach only these three decoders, never the ones for SVG, TIFF and the rest.
   sharp.block({ operation: ["VipsForeignLoad"] });
   sharp.unblock({
@@ -34,18 +37,33 @@ const fitting = (side: number) =>
     withoutEnlargement: true,
   }) as const;
 
+const MAX_SIDE = 16_384;
+const MAX_DECODED_BYTES = 96 * MEGABYTE;
+
+/** Most pictures are read a few lines at a time. Progressive, interlaced and WebP ones are held whole. */
+function megapixelLimit({ format, isProgressive, channels, depth }: Metadata) {
+  if (!isProgressive && format !== "webp") return MAX_PICTURE_MEGAPIXELS;
+  const sampleBytes = format === "png" && depth === "uchar" ? 1 : 2;
+  const fits = Math.floor(MAX_DECODED_BYTES / (channels * sampleBytes) / 1e6);
+  return Math.min(fits, MAX_PICTURE_MEGAPIXELS);
+}
+
+function requireReadableSize(metadata: Metadata): void {
+  const { width, height } = metadata;
+  const megapixels = megapixelLimit(metadata);
+  if (width * height > megapixels * 1e6)
+    throw new Problem("tooManyPixels", { megapixels });
+  if (Math.max(width, height) > MAX_SIDE)
+    throw new Problem("pictureTooLong", { max: MAX_SIDE });
+}
+
 /** Upright, downsized JPEGs in sRGB that carry none of the upload's metadata. */
-export async function preparePicture(upload: Buffer): Promise<Picture> {
+export async function preparePicture(upload: Uint8Array): Promise<Picture> {
   const sharp = await (loaded ??= loadSharp());
   try {
     // Some cameras write harmless faults that the default level refuses.
     const input = sharp(upload, { failOn: "error", limitInputPixels: false });
-    const { width, height } = await input.metadata();
-    if (width * height > MAX_PICTURE_MEGAPIXELS * 1e6) {
-      throw new Problem("tooManyPixels", {
-        megapixels: MAX_PICTURE_MEGAPIXELS,
-      });
-    }
+    requireReadableSize(await input.metadata());
     const full = await input
       .autoOrient()
       .resize(fitting(PICTURE_SIDE))

@@ -13,6 +13,15 @@ export async function readPortrait(
     .select("file")
     .where("id", "=", mediaIdOf(url))
     .executeTakeFirst();
-  const thumb = row?.file && (await store.get(storeKeys(row.file).thumb));
-  return thumb ? toPortrait(thumb) : null;
+  if (!row?.file) return null;
+  const keys = storeKeys(row.file);
+  const stored = await store.get(keys.portrait);
+  if (stored) return stored;
+
+  const thumb = await store.get(keys.thumb);
+  if (!thumb) return null;
+  const portrait = await toPortrait(thumb);
+  // A card is checked even when the disk has no room for this.
+  await store.put(keys.portrait, portrait).catch(() => {});
+  return portrait;
 }

@@ -18,7 +18,8 @@ export async function copyPictures(
   const missing: string[] = [];
 
   async function copy(file: string): Promise<void> {
-    for (const key of Object.values(storeKeys(file))) {
+    const { full, thumb } = storeKeys(file);
+    for (const key of [full, thumb]) {
       const bytes = await from.get(key);
       if (bytes) await to.put(key, bytes);
       else if (!(await to.get(key))) return void missing.push(file);

@@ -6,7 +6,6 @@ import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { claimMedia } from "./holders";
-import { preparePicture } from "./pictures";
 import { storeKeys } from "./stores/store";
 import { dropTrashEntry, trashFiles } from "./trash";
 
@@ -46,7 +45,7 @@ async function requireRoom(
 
 /** Stores a picture and answers with its URL. The first upload under an id is the one that stays. */
 export async function savePicture(
-  { db, store, config, now }: Context,
+  { db, store, work, config, now }: Context,
   ownerId: string,
   upload: Buffer,
   id: string = randomUUID(),
@@ -54,7 +53,7 @@ export async function savePicture(
   const url = mediaUrlOf(id);
   if (!(await needsFile(db, id, ownerId))) return url;
 
-  const { full, thumb } = await preparePicture(upload);
+  const { full, thumb } = await work.run("preparePicture", upload, ownerId);
   const bytes = full.length + thumb.length;
   await requireRoom(db, ownerId, bytes, config.storageLimitMb);
 

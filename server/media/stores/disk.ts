@@ -1,4 +1,5 @@
-import { mkdir, open, readFile, rm } from "node:fs/promises";
+import { randomUUID } from "node:crypto";
+import { mkdir, open, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { MediaStore } from "./store";
 
@@ -15,13 +16,15 @@ export function createDiskStore(root: string): MediaStore {
       const file = path.join(root, key);
       const folder = path.dirname(file);
       const created = await mkdir(folder, { recursive: true, mode: 0o700 });
-      const handle = await open(file, "w", 0o600);
+      // Under another name until it is whole, so that nobody reads half a file.
+      const partial = `${file}.${randomUUID()}`;
       try {
-        await handle.writeFile(bytes);
-        await handle.sync();
-      } finally {
-        await handle.close();
+        await writeFile(partial, bytes, { mode: 0o600, flush: true });
+      } catch (error) {
+        await rm(partial, { force: true });
+        throw error;
       }
+      await rename(partial, file);
       await flushFolder(folder);
       if (created) await flushFolder(path.dirname(created));
     },

@@ -10,5 +10,10 @@ export interface MediaStore {
 /** Spread over 256 folders, so that none grows huge. */
 export function storeKeys(file: string) {
   const stem = `${file.slice(0, 2)}/${file}`;
-  return { full: `${stem}.jpg`, thumb: `${stem}.thumb.jpg` };
+  return {
+    full: `${stem}.jpg`,
+    thumb: `${stem}.thumb.jpg`,
+    /** Made from the thumbnail when it is first needed. */
+    portrait: `${stem}.portrait.jpg`,
+  };
 }

@@ -1,0 +1,37 @@
+import { statfsSync } from "node:fs";
+import { MEGABYTE } from "@/core/media/limits";
+import { Problem } from "@/core/problems";
+import type { Config } from "../config";
+
+export const DISK_STATES = ["ok", "low", "full"] as const;
+
+/** The writes that can add megabytes at a time. */
+const BULK = /^\/(media|sync\/push|stories|communities(\/:id\/roster)?)$/;
+/** Signing in, joining, approval, cards and check-ins. */
+const ESSENTIAL =
+  /^\/(auth|me$|invites|claims|memberships|cards)|\/(memberships|member-actions|claim-offer|check-ins)$/;
+
+export function freeBytes(folder: string): number {
+  const { bavail, bsize } = statfsSync(folder);
+  return bavail * bsize;
+}
+
+/** Low within the reserve, and full within the last quarter of it. */
+export function diskState(config: Config): (typeof DISK_STATES)[number] {
+  if (config.databaseUrl && config.s3) return "ok";
+  const freeMb = freeBytes(config.dataDir) / MEGABYTE;
+  if (freeMb >= config.diskReserveMb) return "ok";
+  return freeMb >= config.diskReserveMb / 4 ? "low" : "full";
+}
+
+/** Keeps the last of the disk for what a community cannot do without. Deleting always works. */
+export function requireDiskRoom(
+  config: Config,
+  method: string,
+  path: string,
+): void {
+  if (method === "DELETE" || ESSENTIAL.test(path)) return;
+  const state = diskState(config);
+  if (state === "full" || (state === "low" && BULK.test(path)))
+    throw new Problem("serverDiskFull");
+}
