@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 
 export interface Count {
@@ -27,3 +28,33 @@ export function addToCounter(
     .returning(["count", "resetsAt"])
     .executeTakeFirstOrThrow();
 }
+
+/** Takes back what was added. The window may have started again since, so it stops at zero. */
+export async function takeFromCounter(
+  db: Database,
+  key: string,
+  amount: number,
+): Promise<void> {
+  await db
+    .updateTable("counters")
+    .set({
+      count: sql`case when count > ${amount} then count - ${amount} else 0 end`,
+    })
+    .where("key", "=", key)
+    .execute();
+}
+
+const liveCounter = prepared((db, values: { key: string; now: number }) =>
+  db
+    .selectFrom("counters")
+    .select(["count", "resetsAt"])
+    .where("key", "=", values.key)
+    .where("resetsAt", ">", values.now),
+);
+
+/** Undefined where nothing was counted in the present window. */
+export const readCounter = async (
+  db: Database,
+  key: string,
+  now: number,
+): Promise<Count | undefined> => (await liveCounter(db, { key, now }))[0];

@@ -1,73 +1,41 @@
-import type { FastifyBaseLogger } from "fastify";
 import { CODE_MINUTES } from "@/core/accounts/user";
 import { Problem, type Language } from "@/core/problems";
-import type { Config } from "../config";
+import type { Context } from "../context";
+import { MailFailure } from "../mail/mailer";
 
-type CodeSender = (
-  email: string,
-  code: string,
-  language: Language,
-) => Promise<void>;
+export type CodeUse = "signIn" | "newAddress";
 
-const MESSAGES: Record<
-  Language,
-  (code: string) => { subject: string; text: string }
-> = {
-  en: (code) => ({
-    subject: `${code} is your Garasi code`,
-    text: `Your code for signing in to Garasi:\n\n${code}\n\nIt works once, for ${CODE_MINUTES} minutes. Give it to nobody, not even a club admin.\nIf you did not ask for it, ignore this mail.\n`,
-  }),
-  id: (code) => ({
-    subject: `${code} adalah kode Garasi Anda`,
-    text: `Kode Anda untuk masuk ke Garasi:\n\n${code}\n\nKode ini berlaku sekali, selama ${CODE_MINUTES} menit. Jangan berikan kepada siapa pun, termasuk admin klub.\nJika Anda tidak memintanya, abaikan e-mail ini.\n`,
-  }),
-};
+const WORDS = {
+  en: {
+    subject: "is your Garasi code",
+    signIn: "Your code for signing in to Garasi:",
+    newAddress: "Your code for moving your Garasi account to this address:",
+    advice: `It works once, for ${CODE_MINUTES} minutes. Give it to nobody, not even a club admin.\nIf you did not ask for it, ignore this mail.`,
+  },
+  id: {
+    subject: "adalah kode Garasi Anda",
+    signIn: "Kode Anda untuk masuk ke Garasi:",
+    newAddress: "Kode untuk memakai alamat email ini di akun Garasi Anda:",
+    advice: `Kode ini hanya bisa dipakai sekali dan berlaku ${CODE_MINUTES} menit. Jangan berikan kepada siapa pun, termasuk admin komunitas.\nKalau Anda tidak memintanya, abaikan email ini.`,
+  },
+} satisfies Record<Language, object>;
 
-const SMTP_TIMEOUT_MS = 10_000;
-
-/** Sends codes by mail, or prints them in the terminal where no mail server is set. */
-export async function createCodeSender(
-  { smtpUrl, mailFrom, publicUrl }: Config,
-  log: FastifyBaseLogger,
-): Promise<CodeSender> {
-  if (!smtpUrl) {
-    return async (email, code) =>
-      console.log(`Sign-in code for ${email}: ${code}`);
+/** Mails a code while the person waits, or prints it in the terminal where no mail server is set. */
+export async function deliverCode(
+  { config, mailer }: Context,
+  mail: { email: string; code: string; language: Language; use: CodeUse },
+): Promise<void> {
+  const { email, code, language, use } = mail;
+  if (!config.smtpUrl) return console.log(`Sign-in code for ${email}: ${code}`);
+  const words = WORDS[language];
+  try {
+    await mailer.sendUrgent({
+      to: email,
+      subject: `${code} ${words.subject}`,
+      text: `${words[use]}\n\n${code}\n\n${words.advice}\n`,
+    });
+  } catch (cause) {
+    const refused = cause instanceof MailFailure && cause.addressRefused;
+    throw new Problem(refused ? "addressRefused" : "mailFailed", {}, { cause });
   }
-  const { createTransport } = await import("nodemailer");
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
-  const from = mailFrom ?? `Garasi <no-reply@${new URL(publicUrl).hostname}>`;
-
-  return async (email, code, language) => {
-    try {
-      await transport.sendMail({
-        from,
-        to: { name: "", address: email },
-        ...MESSAGES[language](code),
-      });
-    } catch (error) {
-      const failure = error as {
-        code?: string;
-        command?: string;
-        responseCode?: number;
-      };
-      // Not the mail server's words: they can quote the message, code and all.
-      log.error(
-        {
-          cause: failure.code,
-          command: failure.command,
-          status: failure.responseCode,
-        },
-        "sign-in mail was not sent",
-      );
-      const refused =
-        failure.command === "RCPT TO" && Number(failure.responseCode) >= 500;
-      throw new Problem(refused ? "addressRefused" : "mailFailed");
-    }
-  };
 }

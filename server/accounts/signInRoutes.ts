@@ -7,9 +7,9 @@ import {
 } from "@/core/accounts/routes";
 import type { Context } from "../context";
 import { serve } from "../http/serve";
+import { saveMailProfile } from "../mail/preferences";
 import { createCodes } from "./codes";
 import { createAccountIds } from "./ids";
-import { createCodeSender } from "./mail";
 import { networkOf } from "./network";
 import { passkeyOrigin } from "./passkeys/attempts";
 import { lostAccountId } from "./restore";
@@ -23,7 +23,6 @@ export async function signInRoutes(
   const { config } = context;
   const codes = await createCodes(context);
   const ids = await createAccountIds(context.db);
-  const sendCode = await createCodeSender(config, app.log);
 
   serve(app, getServerInfo, async () => ({
     codeDelivery: config.smtpUrl ? ("mail" as const) : ("terminal" as const),
@@ -32,13 +31,12 @@ export async function signInRoutes(
   }));
 
   // No account is looked up, so known and unknown addresses get the same answer.
-  serve(app, requestCode, async ({ body: { email, language }, request }) => {
-    const code = await codes.issue({ email, network: networkOf(request) });
-    await sendCode(email, code, language);
-  });
+  serve(app, requestCode, ({ body: { email, language }, request }) =>
+    codes.send({ email, network: networkOf(request) }, language),
+  );
 
   serve(app, verifyCode, async ({ body, request }) => {
-    await codes.redeem(
+    const { language } = await codes.redeem(
       { email: body.email, network: networkOf(request) },
       body.code,
     );
@@ -46,6 +44,7 @@ export async function signInRoutes(
     const id =
       lost && ids.wasMadeFor(body.email, lost) ? lost : ids.make(body.email);
     const user = await findOrCreateUser(context, body.email, "", id);
+    if (language) await saveMailProfile(context.db, user.id, { language });
     return startSession(context, user, body.deviceName);
   });
 
