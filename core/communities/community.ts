@@ -132,8 +132,25 @@ export const DEFAULT_SETTINGS: Settings = {
   },
 };
 
-export const newCommunitySchema = settingsSchema
-  .partial()
+/** Only what is sent changes, also within `form`. */
+export const settingsChangesSchema = settingsSchema
+  .extend({ form: applicationFormSchema.partial() })
+  .partial();
+export type SettingsChanges = z.infer<typeof settingsChangesSchema>;
+
+export const withSettings = <Before extends Settings>(
+  before: Before,
+  changes: SettingsChanges,
+): Before => ({
+  ...before,
+  ...changes,
+  form: { ...before.form, ...changes.form },
+});
+
+export const lacksRules = ({ form, rules }: Pick<Settings, "form" | "rules">) =>
+  form.mustAcceptRules && rules === "";
+
+export const newCommunitySchema = settingsChangesSchema
   .required({ name: true })
   .extend({
     /** Chosen by the caller, so that a retry finds the community that it already made. */
@@ -148,6 +165,7 @@ export const communitySchema = settingsSchema.extend({
   id: z.string(),
   nextNumber: z.number(),
   createdAt: z.string(),
+  /** For outsiders, only those who have joined with an account. */
   memberCount: z.number(),
   /** Applications and requests to renew that wait; 0 for all but admins. */
   waitingCount: z.number(),

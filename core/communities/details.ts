@@ -37,7 +37,7 @@ const details = {
   email: { kind: "email", label: { en: "E-mail", id: "E-mail" } },
   phone: {
     kind: "phone",
-    label: { en: "Phone", id: "No. HP" },
+    label: { en: "Phone number", id: "Nomor HP" },
     askedBy: "phone",
   },
   plate: {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { calendarDate, mediaUrl } from "../fields";
+import { calendarDate, id, mediaUrl } from "../fields";
 import { Problem } from "../problems";
 import {
   answerInputs,
@@ -8,6 +8,7 @@ import {
   valueFault,
   type AnswerInput,
   type ClubField,
+  type FieldValues,
 } from "./clubFields";
 import type { ApplicationForm, Ask, Settings } from "./community";
 import {
@@ -49,6 +50,14 @@ export const memberEditSchema = detailInputs(DETAIL_KEYS)
   .partial();
 export type MemberEdit = z.infer<typeof memberEditSchema>;
 
+/** A member whom an admin adds. Left out, the number is the next one and the validity one term. */
+export const newMemberSchema = memberEditSchema.extend({
+  /** Chosen by the caller, so that a retry finds the entry that it already made. */
+  id: id.optional(),
+  name: memberName,
+});
+export type NewMember = z.infer<typeof newMemberSchema>;
+
 type Asking = Pick<Settings, "form" | "rules">;
 
 export const mustAcceptRules = ({ form, rules }: Asking): boolean =>
@@ -61,15 +70,17 @@ export function askFor(form: ApplicationForm, key: DetailKey): Ask {
   return ask === "required" && neverRequired ? "optional" : ask;
 }
 
-/** The answers that their fields cannot hold. Fields that are left out are not judged. */
+/** The answers that their fields cannot hold. Those that are left out, or are as `stored`, are not judged. */
 export const answerFaults = (
   fields: ClubField[],
   answers: AnswerInput[] = [],
   by: "self" | "admin" = "self",
+  stored?: FieldValues,
 ): Problem[] =>
   answers.flatMap(({ questionId, value }, index) => {
     const field = fields.find(({ id }) => id === questionId);
-    if (!field) return [];
+    if (!field || (stored && (stored[questionId] ?? "") === (value ?? "")))
+      return [];
     const code = value
       ? valueFault(field, value)
       : by === "self" && field.required && "required";

@@ -5,17 +5,22 @@ import {
   communitySchema,
   listingSchema,
   newCommunitySchema,
-  settingsSchema,
+  settingsChangesSchema,
 } from "./community";
+import {
+  MAX_PASTED,
+  MAX_SEARCH,
+  memberFilterSchema,
+  memberOrderSchema,
+} from "./memberList";
 import { membershipSchema } from "./membership";
 import {
   applicationSchema,
   memberEditSchema,
+  newMemberSchema,
   ownDetailsSchema,
 } from "./requests";
-import { STATUSES } from "./status";
 
-export const MAX_SEARCH = 100;
 const searchQuery = cursorQuery.extend({ q: text(MAX_SEARCH).optional() });
 
 export const createCommunity = route({
@@ -61,7 +66,7 @@ export const updateCommunity = route({
   path: "/communities/:id",
   summary: "Change a community's settings",
   params: idParams,
-  body: settingsSchema.partial(),
+  body: settingsChangesSchema,
   response: communitySchema,
 });
 
@@ -109,28 +114,53 @@ export const joinCommunity = route({
   response: membershipSchema,
 });
 
-/** Besides the statuses: views of the member list that an admin works from. */
-export const MEMBER_VIEWS = [
-  /** Applications and requests to renew, oldest first. */
-  "waiting",
-  /** Active, expired and suspended. */
-  "current",
-  "expiring",
-  "admins",
-  "unclaimed",
-  /** Left, removed, rejected and withdrawn. */
-  "former",
-] as const;
-export const memberFilter = z.enum([...STATUSES, ...MEMBER_VIEWS]);
-export type MemberFilter = z.infer<typeof memberFilter>;
-
 export const listMembers = route({
   method: "GET",
   path: "/communities/:id/memberships",
-  summary: "Members by name; `q` searches name, number, plate and phone",
+  summary:
+    "Members by name, or by `sort`; `q` searches numbers, details and fields",
   params: idParams,
-  query: searchQuery.extend({ status: memberFilter.optional() }),
+  query: cursorQuery.extend({
+    ...memberFilterSchema.shape,
+    ...memberOrderSchema.shape,
+  }),
   response: pageOf(membershipSchema),
+});
+
+export const selectMembers = route({
+  method: "POST",
+  path: "/communities/:id/member-selection",
+  summary:
+    "The ids of all who pass a filter, or whose number is in a pasted list",
+  params: idParams,
+  body: memberFilterSchema.extend({ numbers: text(MAX_PASTED).optional() }),
+  response: z.object({
+    ids: z.array(z.string()),
+    /** The first 50 in full. */
+    items: z.array(membershipSchema),
+    /** What in the list is nobody's number. */
+    notFound: z.array(z.string()),
+  }),
+});
+
+export const addMember = route({
+  method: "POST",
+  path: "/communities/:id/entries",
+  summary: "Add a member who has no account yet",
+  params: idParams,
+  body: newMemberSchema,
+  response: membershipSchema,
+});
+
+export const MAX_DELETED_AT_ONCE = 1000;
+
+export const deleteEntries = route({
+  method: "POST",
+  path: "/communities/:id/entries/delete",
+  summary: "Delete entries that nobody has claimed; claimed ones are kept",
+  params: idParams,
+  body: z.object({ ids: z.array(id).min(1).max(MAX_DELETED_AT_ONCE) }),
+  response: z.object({ deleted: z.number(), kept: z.number() }),
 });
 
 export const countMembers = route({
@@ -143,6 +173,8 @@ export const countMembers = route({
     expiring: z.number(),
     expired: z.number(),
     suspended: z.number(),
+    /** Those of them who have no account yet. */
+    unclaimed: z.number(),
   }),
 });
 
@@ -157,7 +189,7 @@ export const getMembership = route({
 export const editMembership = route({
   method: "PATCH",
   path: "/memberships/:id",
-  summary: "Correct a member's name, number, validity or contact details",
+  summary: "Correct a member's name, number, validity, details or fields",
   params: idParams,
   body: memberEditSchema,
   response: membershipSchema,
@@ -166,7 +198,7 @@ export const editMembership = route({
 export const editOwnDetails = route({
   method: "PATCH",
   path: "/memberships/:id/details",
-  summary: "Change my own photo, phone number or vehicle",
+  summary: "Change my own details, or my answers to the fields that I am asked",
   params: idParams,
   body: ownDetailsSchema,
   response: membershipSchema,

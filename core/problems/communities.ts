@@ -59,6 +59,21 @@ export const communitiesProblems = {
     en: "Enter a plate like B 1234 XYZ. Put a comma between plates, up to 10.",
     id: "Isi nopol seperti B 1234 XYZ. Kalau lebih dari satu, pisahkan dengan koma (maksimal 10).",
   },
+  tooManyFields: {
+    status: 409,
+    en: "A community can have at most {{max}} fields.",
+    id: "Satu komunitas maksimal punya {{max}} kolom.",
+  },
+  tooManyRemovedFields: {
+    status: 409,
+    en: "At most {{max}} removed fields are kept. Erase some of them first.",
+    id: "Arsip kolom maksimal {{max}}. Hapus permanen sebagian dulu.",
+  },
+  fieldNotRemoved: {
+    status: 409,
+    en: "This field is still in use. Remove it before erasing its values.",
+    id: "Kolom ini masih dipakai. Arsipkan dulu sebelum menghapus isinya.",
+  },
   noOptions: {
     status: 400,
     en: "Add at least one choice.",

@@ -1,12 +1,5 @@
 import { askedFields, withAnswers } from "@/core/communities/clubFields";
-import {
-  DETAIL_KEYS,
-  mapDetails,
-  MEMBER_DETAILS,
-  type MemberDetails,
-} from "@/core/communities/details";
 import type { Membership } from "@/core/communities/membership";
-import { normalisePhone } from "@/core/communities/phone";
 import {
   answerFaults,
   detailFaults,
@@ -14,104 +7,107 @@ import {
 } from "@/core/communities/requests";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
+import type { Database } from "../database/types";
 import { lockMembership } from "./access";
-import { changedFields, updateMembership } from "./membershipWrites";
+import { cleanDetails } from "./details";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
+import { changedFields, updateMembership } from "./membershipWrites";
 import { requireFreeNumber } from "./numbers";
 import { holdAnswers, holdPhoto } from "./pictures";
-import { fieldsOf, fieldValuesOf, membershipView, toSettings } from "./rows";
+import { fieldValuesOf, membershipView, toSettings } from "./rows";
+import type { CommunityRow, MembershipRow } from "./tables";
 
-/** Details as they are stored: empty text is null, and a phone number is international. */
-export function cleanDetails<Details extends Partial<MemberDetails>>(
-  details: Details,
-): Details {
-  const sent = DETAIL_KEYS.filter((key) => details[key] !== undefined);
-  const clean = mapDetails(sent, (key) => {
-    const value = details[key];
-    if (!value) return null;
-    return MEMBER_DETAILS[key].kind === "phone"
-      ? requirePhone(value, key)
-      : value;
-  });
-  return { ...details, ...clean };
+interface Editor {
+  userId: string;
+  as: "admin" | "self";
 }
 
-export function requirePhone(typed: string, field: string): string {
-  const phone = normalisePhone(typed);
-  if (!phone) throw new Problem("badPhone", { field });
-  return phone;
+/** Checks and saves an edit under the lock. Answers with the row and the names of what changed. */
+export async function applyEdit(
+  trx: Database,
+  community: CommunityRow,
+  membership: MembershipRow,
+  editor: Editor,
+  edit: MemberEdit,
+  now: number,
+): Promise<{ after: MembershipRow; fields: string[] }> {
+  const { form } = toSettings(community);
+  const byAdmin = editor.as === "admin";
+  const editable = byAdmin ? form.questions : askedFields(form.questions);
+  const values = fieldValuesOf(membership);
+  const changes = {
+    ...edit,
+    ...cleanDetails(edit),
+    answers: JSON.stringify(withAnswers(values, editable, edit.answers ?? [])),
+  };
+  const fields = changedFields(
+    { ...membership, answers: JSON.stringify(values) },
+    changes,
+  );
+  if (fields.length === 0) return { after: membership, fields };
+
+  if (!byAdmin && !["active", "pending"].includes(membership.status))
+    throw new Problem("membersOnly");
+  const [fault] = [
+    ...(byAdmin ? [] : detailFaults({ form }, { ...edit, answers: [] })),
+    ...answerFaults(editable, edit.answers, editor.as, values),
+  ];
+  if (fault) throw fault;
+  // A claimed entry shows the address that its person has proved.
+  if (fields.includes("email") && membership.userId)
+    throw new Problem("invalid", { field: "email" });
+  if (edit.memberNo)
+    await requireFreeNumber(trx, community.id, membership.id, edit.memberNo);
+
+  const after = await updateMembership(trx, membership, changes, now);
+  if (fields.includes("photoUrl"))
+    await holdPhoto(trx, after.id, after.photoUrl, editor.userId);
+  if (fields.includes("answers"))
+    await holdAnswers(trx, community, after, editor.userId);
+  return { after, fields };
 }
 
 export async function changeMembership(
   { db, bus, now }: Context,
   membershipId: string,
-  actorId: string,
-  who: "admin" | "self",
-  { answers, ...edit }: MemberEdit,
+  editor: Editor,
+  edit: MemberEdit,
 ): Promise<Membership> {
   const { community, after } = await db.transaction().execute(async (trx) => {
     const { community, membership } = await lockMembership(
       trx,
       membershipId,
-      actorId,
-      who,
+      editor.userId,
+      editor.as,
     );
-    const all = fieldsOf(community);
-    const editable = who === "admin" ? all : askedFields(all);
-    const [badAnswer] = answerFaults(editable, answers, who);
-    if (badAnswer) throw badAnswer;
-    const values = fieldValuesOf(membership);
-    const changes = {
-      ...cleanDetails(edit),
-      answers: JSON.stringify(withAnswers(values, editable, answers ?? [])),
-    };
-    const fields = changedFields(
-      { ...membership, answers: JSON.stringify(values) },
-      changes,
-    );
-    if (fields.length === 0) return { community, after: membership };
-
-    if (who === "self") {
-      if (membership.status !== "active" && membership.status !== "pending")
-        throw new Problem("membersOnly");
-      const [fault] = detailFaults(toSettings(community), edit);
-      if (fault) throw fault;
-    }
-    // A claimed entry shows the address that its person has proved.
-    if (fields.includes("email") && membership.userId)
-      throw new Problem("invalid", { field: "email" });
-    if (changes.memberNo)
-      await requireFreeNumber(
-        trx,
-        community.id,
-        membership.id,
-        changes.memberNo,
-      );
-
-    const after = await updateMembership(trx, membership, changes, now());
-    if (fields.includes("photoUrl"))
-      await holdPhoto(trx, membership.id, after.photoUrl, actorId);
-    if (fields.includes("answers"))
-      await holdAnswers(trx, community, after, actorId);
-    const details = {
-      fields,
-      ...(fields.includes("memberNo") && { memberNo: changes.memberNo }),
-      ...(fields.includes("validUntil") && { validUntil: changes.validUntil }),
-    };
-    await writeHistory(
+    const { after, fields } = await applyEdit(
       trx,
-      {
-        communityId: community.id,
-        membershipId,
-        actorId,
-        action: "edit",
-        details,
-      },
+      community,
+      membership,
+      editor,
+      edit,
       now(),
     );
+    const details = {
+      fields,
+      ...(fields.includes("memberNo") && { memberNo: edit.memberNo }),
+      ...(fields.includes("validUntil") && { validUntil: edit.validUntil }),
+    };
+    if (fields.length > 0)
+      await writeHistory(
+        trx,
+        {
+          communityId: community.id,
+          membershipId,
+          actorId: editor.userId,
+          action: "edit",
+          details,
+        },
+        now(),
+      );
     return { community, after };
   });
   publishMemberships(bus, community.id, [after]);
-  return membershipView(community, now(), who)(after);
+  return membershipView(community, now(), editor.as)(after);
 }

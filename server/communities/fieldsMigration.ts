@@ -110,7 +110,24 @@ export const memberFieldsMigration: Migration = {
     await db.schema
       .createIndex("memberships_number")
       .on("memberships")
-      .columns(["communityId", "numberKey", "id"])
+      .columns(["communityId", "numberKey"])
+      .execute();
+    // Now also with what the member table sorts by.
+    await db.schema.dropIndex("memberships_list").execute();
+    await db.schema
+      .createIndex("memberships_list")
+      .on("memberships")
+      .columns([
+        "communityId",
+        "sortName",
+        "id",
+        "status",
+        "validUntil",
+        "role",
+        "userId",
+        "numberKey",
+        "search",
+      ])
       .execute();
   },
 };

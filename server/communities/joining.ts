@@ -1,3 +1,4 @@
+import type { User } from "@/core/accounts/user";
 import { askedFields, withAnswers } from "@/core/communities/clubFields";
 import { canApply } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
@@ -7,13 +8,12 @@ import {
   type Application,
 } from "@/core/communities/requests";
 import { Problem } from "@/core/problems";
-import { lockUser } from "../accounts/users";
+import { adoptName, lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
-import { claimByEmail } from "../roster/claims";
 import { lockCommunity, requireVisible } from "./access";
 import { grantTerm } from "./actions";
-import { cleanDetails } from "./edits";
+import { cleanDetails, completeDetails } from "./details";
 import { insertMembership, updateMembership } from "./membershipWrites";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
@@ -33,13 +33,7 @@ async function submit(
   const [fault] = applicationFaults(settings, application);
   if (fault) throw fault;
 
-  const {
-    name,
-    acceptsRules,
-    answers: _,
-    proofUrl: __,
-    ...details
-  } = application;
+  const { name, acceptsRules } = application;
   const asked = askedFields(settings.form.questions);
   const answers = withAnswers(
     fieldValuesOf(membership),
@@ -53,7 +47,7 @@ async function submit(
     trx,
     membership,
     {
-      ...cleanDetails(details),
+      ...cleanDetails(application),
       ...term,
       name,
       email,
@@ -94,54 +88,52 @@ async function barredAs(trx: Database, communityId: string, email: string) {
   return membership?.status;
 }
 
+async function joinLocked(
+  trx: Database,
+  { features, now }: Context,
+  community: CommunityRow,
+  person: Pick<User, "id" | "email" | "displayName">,
+  application: Application,
+): Promise<MembershipRow> {
+  const userId = person.id;
+  let claimed: MembershipRow | undefined;
+  for (const { claimOnJoin } of features)
+    claimed ??= await claimOnJoin?.(trx, community, userId, now());
+  const { membership: own } = await requireVisible(trx, community.id, userId);
+  if (claimed && !canApply(claimed))
+    return completeDetails(trx, community, claimed, application, userId, now());
+
+  const status = canApply(own)
+    ? await barredAs(trx, community.id, person.email)
+    : own?.status;
+  if (status === "banned" || status === "suspended") throw new Problem(status);
+  if (own && !canApply(own)) return own;
+  const blank =
+    own ?? (await insertMembership(trx, community.id, person, now()));
+  return submit(trx, community, blank, person, application, now());
+}
+
 /** Asking again while pending or admitted changes nothing, so a retry is safe. */
 export async function join(
-  { db, bus, now }: Context,
+  context: Context,
   communityId: string,
   userId: string,
   application: Application,
 ): Promise<Membership> {
-  const { community, membership } = await db
-    .transaction()
-    .execute(async (trx) => {
-      const person = await lockUser(trx, userId);
-      const community = await lockCommunity(trx, communityId);
-      const claimed = await claimByEmail(trx, community, userId, now());
-      const { membership: own } = await requireVisible(
-        trx,
-        communityId,
-        userId,
-      );
-      if (claimed && !canApply(claimed)) {
-        const photoUrl = application.photoUrl ?? claimed.photoUrl;
-        await holdPhoto(trx, claimed.id, photoUrl, userId);
-        const membership = await updateMembership(
-          trx,
-          claimed,
-          { photoUrl },
-          now(),
-        );
-        return { community, membership };
-      }
-
-      const status = canApply(own)
-        ? await barredAs(trx, communityId, person.email)
-        : own?.status;
-      if (status === "banned" || status === "suspended")
-        throw new Problem(status);
-      if (own && !canApply(own)) return { community, membership: own };
-      const blank =
-        own ?? (await insertMembership(trx, communityId, person, now()));
-      const membership = await submit(
-        trx,
-        community,
-        blank,
-        person,
-        application,
-        now(),
-      );
-      return { community, membership };
-    });
-  publishMemberships(bus, communityId, [membership]);
-  return membershipView(community, now(), "self")(membership);
+  const { db, bus, now } = context;
+  const { community, joined } = await db.transaction().execute(async (trx) => {
+    const person = await lockUser(trx, userId);
+    const community = await lockCommunity(trx, communityId);
+    const joined = await joinLocked(
+      trx,
+      context,
+      community,
+      person,
+      application,
+    );
+    if (!person.displayName) await adoptName(trx, userId, joined.name);
+    return { community, joined };
+  });
+  publishMemberships(bus, communityId, [joined]);
+  return membershipView(community, now(), "self")(joined);
 }

@@ -1,26 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { changesOf } from "@/core/communities/changes";
 import {
   DEFAULT_SETTINGS,
   MAX_FOUNDED,
   type NewCommunity,
-  type Settings,
 } from "@/core/communities/community";
 import { inClubFormat } from "@/core/communities/numbers";
 import { Problem } from "@/core/problems";
 import { lockUser } from "../accounts/users";
-import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
-import { lockAsAdmin } from "./access";
 import { grantTerm } from "./actions";
-import {
-  changedFields,
-  insertMembership,
-  updateMembership,
-} from "./membershipWrites";
+import { insertMembership, updateMembership } from "./membershipWrites";
 import { writeHistory } from "./history";
 import { holdLogo } from "./pictures";
-import { newInviteCode, settingsColumns, toSettings } from "./rows";
+import { newInviteCode, settingsColumns } from "./rows";
+import { checkedSettings } from "./settings";
 
 /** Answers with the new community's id. */
 export async function foundCommunity(
@@ -44,7 +37,7 @@ export async function foundCommunity(
     const community = await trx
       .insertInto("communities")
       .values({
-        ...settingsColumns({ ...DEFAULT_SETTINGS, ...chosen }),
+        ...settingsColumns(checkedSettings(DEFAULT_SETTINGS, chosen)),
         id,
         founderId: userId,
         inviteCode: newInviteCode(),
@@ -82,39 +75,4 @@ export async function foundCommunity(
     );
   });
   return id;
-}
-
-export async function changeSettings(
-  { db, bus, now }: Context,
-  communityId: string,
-  userId: string,
-  changes: Partial<Settings>,
-): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    const { community } = await lockAsAdmin(trx, communityId, userId);
-    const before = toSettings(community);
-    const fields = changedFields(before, changes);
-    if (fields.length === 0) return;
-
-    const after = { ...before, ...changes };
-    await trx
-      .updateTable("communities")
-      // Setting the id, even to itself, would make SQLite visit every row that points to it.
-      .set(changesOf(community, settingsColumns(after)))
-      .where("id", "=", communityId)
-      .execute();
-    await holdLogo(trx, communityId, after.logoUrl, userId);
-    const turnedOff = before.cardEnabled && !after.cardEnabled;
-    if (turnedOff || fields.includes("timeZone"))
-      await revokeCards(trx, { communityId }, now());
-    await writeHistory(
-      trx,
-      { communityId, actorId: userId, action: "settings", details: { fields } },
-      now(),
-    );
-  });
-  bus.publish({
-    audience: { membersOf: communityId },
-    event: { type: "community.updated", communityId },
-  });
 }

@@ -1,118 +1,211 @@
-import { sql, type RawBuilder, type SqlBool } from "kysely";
+import { sql, type Expression } from "kysely";
+import { z } from "zod";
+import {
+  itemsOfList,
+  MAX_PASTED_NUMBERS,
+  numbersWithin,
+  type MemberFilter,
+  type MemberOrder,
+} from "@/core/communities/memberList";
 import type { Membership } from "@/core/communities/membership";
-import { numberKey } from "@/core/communities/numbers";
-import type { MemberFilter } from "@/core/communities/routes";
-import { expiringUntil } from "@/core/communities/status";
+import { inClubFormat, numberKey } from "@/core/communities/numbers";
+import { Problem } from "@/core/problems";
 import type { Page } from "@/core/route";
+import { batches } from "../database/batches";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
 import { todayIn } from "./access";
+import { fieldValue } from "./fields";
+import { filteredMembers, requireField } from "./memberFilters";
+import { holdersOf } from "./numbers";
 import { membershipView } from "./rows";
+import { matchesSearch, platePattern } from "./search";
 import type { CommunityRow } from "./tables";
-import { searchPatterns } from "./search";
-import { sortKey } from "./views";
 
 const PAGE = 50;
+const MAX_EXACT = 10;
 
-// As an expression it cannot use the status index, which for a page would mean sorting every match.
-const UNINDEXED_STATUS = sql`("status" || '')`;
+type Members = ReturnType<typeof filteredMembers>;
 
-function condition(
-  filter: MemberFilter,
+/** Those whose very number or plate was typed. "007" is also a part of many phone numbers. */
+async function exactMatches(members: Members, q?: string): Promise<string[]> {
+  if (!q) return [];
+  const first = members.select("id").limit(MAX_EXACT);
+  const plate = platePattern(q);
+  const rows = [
+    ...(await first.where("numberKey", "=", numberKey(q)).execute()),
+    ...(plate ? await first.where("search", "like", plate).execute() : []),
+  ];
+  return [...new Set(rows.map(({ id }) => id))];
+}
+
+/** What a list is ordered by, ending with the id. None of them is ever null. */
+function sortKeys(
+  community: CommunityRow,
+  { status, sort, sortField, order }: MemberFilter & MemberOrder,
   today: string,
-  status = UNINDEXED_STATUS,
-): RawBuilder<SqlBool> {
-  switch (filter) {
-    case "waiting":
-      return sql`"requestedAt" is not null`;
-    case "pending":
-      return sql`"requestedAt" is not null and ${status} = 'pending'`;
-    case "active":
-      return sql`${status} = 'active' and ("validUntil" is null or "validUntil" >= ${today})`;
-    case "expiring":
-      return sql`${status} = 'active' and "validUntil" between ${today} and ${expiringUntil(today)}`;
-    case "expired":
-      return sql`${status} = 'active' and "validUntil" < ${today}`;
-    case "current":
-      return sql`${status} in ('active', 'suspended')`;
-    case "former":
-      return sql`${status} in ('left', 'removed', 'rejected', 'withdrawn')`;
-    case "admins":
-      return sql`"role" = 'admin'`;
-    case "unclaimed":
-      return sql`${status} in ('active', 'suspended') and coalesce("userId", '') = ''`;
+): Expression<string>[] {
+  const id = sql.ref<string>("id");
+  const byName = [sql.ref<string>("sortName"), id];
+  // Short, since a cursor carries it. Empty cells come last in both directions.
+  const cell = (value: Expression<string | null>) => [
+    sql<string>`coalesce('1' || lower(substr(${value}, 1, 36)), ${sql.lit(order === "desc" ? "0" : "2")})`,
+    ...byName,
+  ];
+  if (sortField) return cell(fieldValue(requireField(community, sortField).id));
+  switch (sort) {
+    case undefined:
+      return status === "waiting" || status === "pending"
+        ? [sql.ref("requestedAt"), id]
+        : byName;
+    case "name":
+      return byName;
+    case "status":
+      return [
+        sql`case when "status" = 'active' and "validUntil" < ${today} then 'expired' else "status" end`,
+        ...byName,
+      ];
+    case "validUntil":
+      return [sql`coalesce("validUntil", 'lifetime')`, ...byName];
+    case "joined":
+      return [
+        sql`case when "userId" is null then 'no' else 'yes' end`,
+        ...byName,
+      ];
     default:
-      return sql`"status" = ${filter}`;
+      return cell(sql.ref(sort === "memberNo" ? "numberKey" : sort));
   }
 }
 
-export async function pageOfMembers(
+/** Everyone who passes the filter, in order: the exact matches of a search, then a query for the rest. */
+async function orderedMembers(
   db: Database,
   community: CommunityRow,
-  { status, q, cursor }: { status?: MemberFilter; q?: string; cursor?: string },
+  options: MemberFilter & MemberOrder,
   now: number,
-): Promise<Page<Membership>> {
-  const communityId = community.id;
+) {
   const today = todayIn(community, now);
-  const order =
-    status === "waiting" || status === "pending" ? "requestedAt" : "sortName";
-  const after = readCursor(cursor, sortKey);
-  const filtered = db
-    .selectFrom("memberships")
-    .where("communityId", "=", communityId)
-    .where(status ? condition(status, today) : sql<SqlBool>`true`);
+  const members = filteredMembers(db, community, options, today);
+  const exact = await exactMatches(members, options.q);
+  const keys = sortKeys(community, options, today);
+  let rest = members.select("id");
+  if (exact.length > 0) rest = rest.where("id", "not in", exact);
+  if (options.q) rest = rest.where(matchesSearch(options.q));
+  for (const key of keys) rest = rest.orderBy(key, options.order ?? "asc");
+  return { exact, rest, keys };
+}
 
-  // "007" is also a part of many phone numbers, so the holder of that very number goes first.
-  const holder = q
-    ? await filtered
-        .selectAll()
-        .where("numberKey", "=", numberKey(q))
-        .executeTakeFirst()
-    : undefined;
-
-  let ids = filtered
-    .select("id")
-    .orderBy(order)
-    .orderBy("id")
-    .limit(PAGE + 1);
-  if (holder) ids = ids.where("id", "<>", holder.id);
-  for (const pattern of q ? searchPatterns(q) : [])
-    ids = ids.where("search", "like", pattern);
-  if (after)
-    ids = ids.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple(order, "id"), ">", tuple(...after)),
-    );
+async function rowsInOrder(db: Database, ids: string[]) {
+  if (ids.length === 0) return [];
   const rows = await db
     .selectFrom("memberships")
     .selectAll()
     .where("id", "in", ids)
-    .orderBy(order)
-    .orderBy("id")
     .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
 
-  const page = toPage(rows, PAGE, (row) => [row[order], row.id]);
-  if (holder && !after) page.items.unshift(holder);
+const cursorKey = z.array(z.string().regex(/^[^\0]*$/));
+
+export async function pageOfMembers(
+  db: Database,
+  community: CommunityRow,
+  options: MemberFilter & MemberOrder & { cursor?: string },
+  now: number,
+): Promise<Page<Membership>> {
+  const { exact, rest, keys } = await orderedMembers(
+    db,
+    community,
+    options,
+    now,
+  );
+  let query = rest
+    .select(keys.map((key, index) => sql<string>`${key}`.as(`key${index}`)))
+    .limit(PAGE + 1);
+  const after = readCursor(options.cursor, cursorKey.length(keys.length));
+  if (after)
+    query = query.where(
+      sql`(${sql.join(keys)})`,
+      options.order === "desc" ? "<" : ">",
+      sql`(${sql.join(after)})`,
+    );
+  const { items, nextCursor } = toPage(await query.execute(), PAGE, (row) =>
+    keys.map((_, index) => row[`key${index}`]),
+  );
+  const rows = await rowsInOrder(db, [
+    ...(after ? [] : exact),
+    ...items.map(({ id }) => id),
+  ]);
   return {
-    ...page,
-    items: page.items.map(membershipView(community, now, "admin")),
+    items: rows.map(membershipView(community, now, "admin")),
+    nextCursor,
   };
 }
 
-export function countByStatus(
+/** Who has the numbers in a pasted list, and the items that name nobody. `7` also finds `VR-007`. */
+async function findByNumbers(
   db: Database,
-  communityId: string,
-  today: string,
+  community: CommunityRow,
+  pasted: string,
 ) {
-  const count = <Filter extends MemberFilter>(filter: Filter) =>
-    sql<number>`(select count(*) from "memberships" where "communityId" = ${communityId} and ${condition(filter, today, sql.ref("status"))})`.as(
-      filter,
-    );
-  return db
-    .selectNoFrom([
-      count("active"),
-      count("expiring"),
-      count("expired"),
-      count("suspended"),
-    ])
-    .executeTakeFirstOrThrow();
+  const items = itemsOfList(pasted);
+  const typed = new Set([...items, ...items.flatMap(numbersWithin)]);
+  if (typed.size > MAX_PASTED_NUMBERS)
+    throw new Problem("tooMany", { max: MAX_PASTED_NUMBERS, field: "numbers" });
+  const spellings = new Set(
+    [...typed].flatMap((number) => [number, inClubFormat(community, number)]),
+  );
+  const byKey = new Map<string | null, string>();
+  const byNumber = new Map<string | null, string>();
+  for (const batch of batches([...spellings]))
+    for (const holder of await holdersOf(db, community.id, batch)
+      .select(["id", "memberNo", "numberKey"])
+      .execute()) {
+      byKey.set(holder.numberKey, holder.id);
+      byNumber.set(holder.memberNo, holder.id);
+    }
+  const holderOf = (number: string) =>
+    byNumber.get(number) ??
+    byKey.get(numberKey(number)) ??
+    byKey.get(numberKey(inClubFormat(community, number)));
+
+  const ids = new Set<string>();
+  const notFound: string[] = [];
+  for (const item of items) {
+    const within = holderOf(item) ? [] : numbersWithin(item);
+    for (const number of within.length > 0 ? within : [item]) {
+      const id = holderOf(number);
+      if (id) ids.add(id);
+      else notFound.push(within.length > 1 ? number : item);
+    }
+  }
+  return { ids: [...ids], notFound };
+}
+
+async function findByFilter(
+  db: Database,
+  community: CommunityRow,
+  filter: MemberFilter,
+  now: number,
+) {
+  const { exact, rest } = await orderedMembers(db, community, filter, now);
+  const ids = (await rest.execute()).map(({ id }) => id);
+  return { ids: [...exact, ...ids], notFound: [] };
+}
+
+export async function selectionOf(
+  db: Database,
+  community: CommunityRow,
+  { numbers, ...filter }: MemberFilter & { numbers?: string },
+  now: number,
+) {
+  const found = await (numbers === undefined
+    ? findByFilter(db, community, filter, now)
+    : findByNumbers(db, community, numbers));
+  const first = await rowsInOrder(db, found.ids.slice(0, PAGE));
+  return {
+    ...found,
+    items: first.map(membershipView(community, now, "admin")),
+  };
 }

@@ -7,9 +7,12 @@ import { dissolveCommunity } from "./deletion";
 import { changeMembership } from "./edits";
 import { followCode, inviteOf, replaceCode } from "./invites";
 import { join } from "./joining";
-import { changeSettings, foundCommunity } from "./lifecycle";
-import { countByStatus, pageOfMembers } from "./members";
+import { foundCommunity } from "./lifecycle";
+import { countByStatus } from "./memberFilters";
+import { pageOfMembers, selectionOf } from "./members";
 import { membershipView } from "./rows";
+import { changeSettings } from "./settings";
+import { addMember, deleteUnclaimed } from "./unclaimed";
 import {
   soleAdminships,
   viewCommunity,
@@ -48,7 +51,7 @@ export function communityRoutes(app: FastifyInstance, context: Context): void {
   );
 
   serve(app, routes.updateCommunity, async ({ caller, params, body }) => {
-    await changeSettings(context, params.id, caller.userId, body);
+    await changeSettings(context, params.id, caller.userId, () => body);
     return viewCommunity(db, params.id, caller.userId, now());
   });
 
@@ -90,6 +93,19 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
     return pageOfMembers(db, community, query, now());
   });
 
+  serve(app, routes.selectMembers, async ({ caller, params, body }) => {
+    const { community } = await requireAdmin(db, params.id, caller.userId);
+    return selectionOf(db, community, body, now());
+  });
+
+  serve(app, routes.addMember, ({ caller, params, body }) =>
+    addMember(context, params.id, caller.userId, body),
+  );
+
+  serve(app, routes.deleteEntries, ({ caller, params, body }) =>
+    deleteUnclaimed(context, params.id, caller.userId, body.ids),
+  );
+
   serve(app, routes.countMembers, async ({ caller, params }) => {
     const { community } = await requireAdmin(db, params.id, caller.userId);
     return countByStatus(db, params.id, todayIn(community, now()));
@@ -107,10 +123,20 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
   });
 
   serve(app, routes.editMembership, ({ caller, params, body }) =>
-    changeMembership(context, params.id, caller.userId, "admin", body),
+    changeMembership(
+      context,
+      params.id,
+      { userId: caller.userId, as: "admin" },
+      body,
+    ),
   );
 
   serve(app, routes.editOwnDetails, ({ caller, params, body }) =>
-    changeMembership(context, params.id, caller.userId, "self", body),
+    changeMembership(
+      context,
+      params.id,
+      { userId: caller.userId, as: "self" },
+      body,
+    ),
   );
 }

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from "kysely";
 import type { FieldValues } from "@/core/communities/clubFields";
 import {
   DETAIL_KEYS,
@@ -51,7 +52,7 @@ export function searchColumns(member: Searched) {
   ];
   return {
     sortName: sortNameOf(name),
-    search: capped(words.join(" ")),
+    search: capped(`${words.join(" ")} `),
     numberKey: memberNo ? numberKey(memberNo) : null,
   };
 }
@@ -68,3 +69,22 @@ export function searchPatterns(query: string): string[] {
     .slice(0, MAX_WORDS)
     .map((word) => `%${word}%`);
 }
+
+/** Whether the `search` column has every word of the query. */
+export const matchesSearch = (query: string) =>
+  sql<SqlBool>`${sql.join(
+    searchPatterns(query).map((pattern) => sql`"search" like ${pattern}`),
+    sql` and `,
+  )}`;
+
+/** Finds exactly this plate, if the query looks like one. */
+export function platePattern(query: string): string | undefined {
+  const plate = compact(query);
+  return /^[a-z]{1,2}\d{1,5}[a-z]{0,3}$/.test(plate)
+    ? `% ${plate} %`
+    : undefined;
+}
+
+/** False only for members who have this value nowhere. One whose `search` may have been cut always passes. */
+export const mayContain = (value: string) =>
+  sql<SqlBool>`("search" like ${`% ${fold(value)} %`} or octet_length("search") >= ${sql.lit(MAX_SEARCH_BYTES)})`;

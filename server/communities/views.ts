@@ -17,17 +17,25 @@ import {
 } from "./access";
 import { localDates } from "./localDates";
 import { membershipView, removedFieldsOf, toSettings } from "./rows";
-import { searchPatterns } from "./search";
+import { matchesSearch } from "./search";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 const PAGE = 30;
 /** How long a rejection or a removal stays in a person's list, so that they learn of it. */
 const NOTICE_MS = 30 * DAY_MS;
 
-// Two ranges of the status index; with `or` in one count, every entry would be tested.
-const memberCount = (now: number) =>
-  sql<number>`(select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" is null)
-    + (select count(*) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" >= ${communityToday(localDates(now))})`.as(
+/** Counts active members, or with `"userId"` those who have an account. */
+const activeMembers = (now: number, counted = sql`*`) =>
+  // Two ranges of the status index; with `or` in one count, every entry would be tested.
+  sql<number>`(select count(${counted}) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" is null)
+    + (select count(${counted}) from "memberships" where "communityId" = "communities"."id" and "status" = 'active' and "validUntil" >= ${communityToday(localDates(now))})`;
+
+/** Anyone can import thousands of rows, so outsiders are told only of people who have joined. */
+const joinedMembers = (now: number) => activeMembers(now, sql.ref("userId"));
+
+const memberCount = (userId: string, now: number) =>
+  sql<number>`case when exists (select 1 from "memberships" where "userId" = ${userId} and "communityId" = "communities"."id" and "status" || '' = 'active')
+    then ${activeMembers(now)} else ${joinedMembers(now)} end`.as(
     "memberCount",
   );
 
@@ -40,7 +48,7 @@ const visibleCommunities = (db: Database, userId: string, now: number) =>
   db
     .selectFrom("communities")
     .selectAll()
-    .select([memberCount(now), waitingCount])
+    .select([memberCount(userId, now), waitingCount])
     .where(visibleTo(userId));
 
 function toCommunity(
@@ -105,7 +113,7 @@ export async function viewOwnCommunities(
   return rows.map((row) => toCommunity(row, own.get(row.id), now));
 }
 
-export const sortKey = z.tuple([text(200), text(36)]);
+const sortKey = z.tuple([text(200), text(36)]);
 
 export async function viewListed(
   db: Database,
@@ -115,14 +123,13 @@ export async function viewListed(
   let query = db
     .selectFrom("communities")
     .selectAll()
-    .select(memberCount(now))
+    .select(joinedMembers(now).as("memberCount"))
     .where("listed", "=", 1)
     .where(notDeleted)
     .orderBy("sortName")
     .orderBy("id")
     .limit(PAGE + 1);
-  for (const pattern of q ? searchPatterns(q) : [])
-    query = query.where("search", "like", pattern);
+  if (q) query = query.where(matchesSearch(q));
   const after = readCursor(cursor, sortKey);
   if (after)
     query = query.where(({ eb, refTuple, tuple }) =>

@@ -6,7 +6,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Community, Listing } from "@/core/communities/community";
 import { inviteCodeIn, invitePath } from "@/core/communities/invite";
-import { discoverCommunities, MAX_SEARCH } from "@/core/communities/routes";
+import { MAX_SEARCH } from "@/core/communities/memberList";
+import { discoverCommunities } from "@/core/communities/routes";
 import { fold } from "@/core/communities/search";
 import {
   usePullInboxOnFocus,

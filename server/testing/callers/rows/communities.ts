@@ -8,6 +8,7 @@ import {
   listHistory,
   membershipAction,
 } from "@/core/communities/actionRoutes";
+import * as fieldRoutes from "@/core/communities/fieldRoutes";
 import * as routes from "@/core/communities/routes";
 import {
   holdAnswers,
@@ -85,6 +86,29 @@ const photoOf =
       world.server.context.db,
       params.id,
       url,
+      world.people.subject.user.id,
+    );
+  };
+
+const CHAPTER = {
+  id: "chapter",
+  label: "Chapter",
+  kind: "text",
+  required: false,
+} as const;
+
+const answerOf =
+  (whose: "subject" | "member", adminOnly: boolean) =>
+  async (world: World, url: string) => {
+    const { id } =
+      whose === "member"
+        ? world.entries.member!
+        : (await ofSubject(world)).params;
+    const questions = [{ ...CHAPTER, kind: "photo", adminOnly }];
+    await holdAnswers(
+      world.server.context.db,
+      { form: JSON.stringify({ questions }), removedFields: "[]" },
+      { id, answers: JSON.stringify({ [CHAPTER.id]: url }) },
       world.people.subject.user.id,
     );
   };
@@ -249,13 +273,52 @@ export const rows = [
   ),
   pictureRow("a member's photo", MEMBERS, photoOf("active")),
   pictureRow("an applicant's photo", ADMINS, photoOf("pending")),
-  pictureRow("an answer", ADMINS, async (world, value) => {
-    const { params } = await ofSubject(world);
-    await holdAnswers(
-      world.server.context.db,
-      params.id,
-      [{ questionId: "dues", label: "Dues", kind: "photo", value }],
-      world.people.subject.user.id,
-    );
+  pictureRow("an answer", ADMINS, answerOf("subject", false)),
+  pictureRow("one's own answer", MEMBERS, answerOf("member", false)),
+  pictureRow("one's own, kept by admins", ADMINS, answerOf("member", true)),
+  callerRow({
+    route: routes.selectMembers,
+    allowed: ADMINS,
+    request: (world) => ({ ...ofCommunity(world), body: { numbers: "1, 2" } }),
+  }),
+  callerRow({
+    route: routes.addMember,
+    allowed: ADMINS,
+    request: (world) => ({ ...ofCommunity(world), body: { name: "Ana" } }),
+  }),
+  callerRow({
+    route: routes.deleteEntries,
+    allowed: ADMINS,
+    request: async (world) => ({
+      ...ofCommunity(world),
+      body: { ids: [(await world.seed(null)).id] },
+    }),
+  }),
+  callerRow({
+    route: fieldRoutes.saveField,
+    allowed: ADMINS,
+    request: (world) => ({ ...ofCommunity(world), body: { field: CHAPTER } }),
+  }),
+  ...[fieldRoutes.listFieldValues, fieldRoutes.removeField].map((route) =>
+    callerRow({
+      route,
+      allowed: ADMINS,
+      async request(world) {
+        const { params } = ofCommunity(world);
+        const body = { field: CHAPTER };
+        await world.people.founder.call(fieldRoutes.saveField, {
+          params,
+          body,
+        });
+        return { params: { ...params, fieldId: CHAPTER.id } };
+      },
+    }),
+  ),
+  callerRow({
+    route: fieldRoutes.eraseFieldValues,
+    allowed: ADMINS,
+    request: ({ community }) => ({
+      params: { id: community.id, fieldId: "gone" },
+    }),
   }),
 ];

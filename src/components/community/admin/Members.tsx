@@ -6,12 +6,9 @@ import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import type { Community } from "@/core/communities/community";
 import { can } from "@/core/communities/machine";
+import { MAX_SEARCH } from "@/core/communities/memberList";
 import type { Membership } from "@/core/communities/membership";
-import {
-  countMembers,
-  listMembers,
-  MAX_SEARCH,
-} from "@/core/communities/routes";
+import { countMembers, listMembers } from "@/core/communities/routes";
 import { useSelection } from "@/src/hooks/communities/useSelection";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useDebounced } from "@/src/hooks/useDebounced";
