@@ -1,8 +1,7 @@
 import Papa from "papaparse";
 import { Problem } from "@/core/problems";
 import { bestTable, HEADER_SEARCH_ROWS } from "./columns";
-import { MAX_SHEET_ROWS, type Grid, type Sheet } from "./fields";
-import { NEEDS_GUARD } from "./text";
+import { MAX_SHEET_ROWS, type Sheet } from "./fields";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 
@@ -33,7 +32,3 @@ export function parseCsv(content: string): Sheet {
   if (error) throw new Problem("rosterBadQuote", { row: (error.row ?? 0) + 1 });
   return { name: null, grid: data };
 }
-
-/** CSV that a spreadsheet opens as UTF-8 and as text: nothing in it can run as a formula. */
-export const toCsv = (grid: Grid): string =>
-  `${Papa.BYTE_ORDER_MARK}${Papa.unparse(grid, { escapeFormulae: NEEDS_GUARD })}\r\n`;

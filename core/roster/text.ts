@@ -1,7 +1,6 @@
-const PLAIN = /^[!-~]+( [!-~]+)*$/;
+import { unescapeFormula } from "@/core/csv";
 
-/** What a spreadsheet would run as a formula, with any apostrophes that guard against it. */
-export const NEEDS_GUARD = /^'*[=+\-@\t\r]/;
+const PLAIN = /^[!-~]+( [!-~]+)*$/;
 
 /** Text as it was meant, without what word processors and chat apps add. */
 export const tidyText = (text: string): string =>
@@ -20,9 +19,7 @@ export const tidyText = (text: string): string =>
 
 /** Also takes off the guard that our own export puts on. */
 export const tidyCell = (cell: string): string =>
-  tidyText(
-    cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell,
-  );
+  tidyText(unescapeFormula(cell));
 
 /** Lower-case words without accents or punctuation, for comparing titles and names. */
 export const wordsOf = (text: string): string[] =>

@@ -1,5 +1,5 @@
 import { effectiveStatus } from "@/core/communities/status";
-import { toCsv } from "@/core/roster/csv";
+import { toCsv } from "@/core/csv";
 import { ROSTER_FIELDS } from "@/core/roster/fields";
 import { lockAsAdmin, todayIn } from "../communities/access";
 import { writeHistory } from "../communities/history";

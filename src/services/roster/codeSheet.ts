@@ -1,4 +1,4 @@
-import { toCsv } from "@/core/roster/csv";
+import { toCsv } from "@/core/csv";
 import { issueClaimCodes } from "@/core/roster/routes";
 import type { RouteInput } from "@/core/route";
 import { t } from "@/src/i18n";
