@@ -57,9 +57,9 @@ export function adminRoutes(app: FastifyInstance, context: Context): void {
     const { community } = await requireAdmin(db, params.id, caller.userId);
     const page = await pageOfMembers(
       db,
-      params.id,
+      community,
       { ...query, status: "unclaimed" },
-      todayIn(community, now()),
+      now(),
     );
     const entries = page.items.filter(isClaimable);
     const expiries = await codeExpiries(

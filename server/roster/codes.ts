@@ -142,3 +142,13 @@ export const findClaimedWith = (
     .where("codeHash", "=", codeHash)
     .where("userId", "=", userId)
     .executeTakeFirst();
+
+/** The community that a working code is for. It counts no try. */
+export async function communityOfClaimCode(
+  db: Database,
+  code: string,
+  now: number,
+): Promise<string | undefined> {
+  const hash = await loadCodeHasher(db);
+  return (await findEntryByCode(db, hash(code), now))?.communityId;
+}

@@ -1,5 +1,6 @@
 import type { Feature } from "../feature";
 import { adminRoutes } from "./adminRoutes";
+import { claimByEmail } from "./claims";
 import { memberRoutes } from "./memberRoutes";
 
 export const roster: Feature = {
@@ -7,6 +8,7 @@ export const roster: Feature = {
     adminRoutes(app, context);
     memberRoutes(app, context);
   },
+  claimOnJoin: claimByEmail,
   jobs: [
     {
       name: "sweep-claim-codes",
