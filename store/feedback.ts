@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 export interface Toast {
   message: string;
-  tone?: "success" | "danger";
+  tone?: "success" | "warning" | "danger";
   action?: { label: string; run: () => void };
 }
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { calendarDate, id, text } from "../fields";
+import { calendarDate, id, mediaUrl, text } from "../fields";
 import { termMonths } from "./community";
 import { memberNo } from "./numbers";
 
@@ -15,6 +15,10 @@ export const actionOptionsSchema = z
     validUntil: calendarDate.nullable(),
     /** On approve and renew, in place of the community's term. */
     months: termMonths,
+    /** On approve: the unclaimed entry that the applicant is, or null for a new member whatever they match. */
+    asMembershipId: id.nullable(),
+    /** On request-renewal: a picture of the transfer. */
+    proofUrl: mediaUrl.nullable(),
   })
   .partial();
 export type ActionOptions = z.infer<typeof actionOptionsSchema>;

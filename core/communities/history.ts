@@ -14,7 +14,17 @@ export const HISTORY_ACTIONS = [
   "claim-code",
   "claim",
   "undo-claim",
+  "move-code",
+  "move",
+  "merge",
+  "undo",
+  "delete-account",
+  "add",
+  "delete-entries",
+  "erase-field",
   "reissue-card",
+  "print-cards",
+  "void-printed-card",
   "post",
   "edit-post",
   "delete-post",
@@ -30,8 +40,17 @@ const detailsSchema = z.object({
   fields: z.array(z.string()).optional(),
   added: z.number().optional(),
   updated: z.number().optional(),
+  count: z.number().optional(),
   /** Of a post. */
   title: z.string().optional(),
+  /** The picture of the transfer that came with the request. */
+  proofUrl: z.string().optional(),
+  /** The applicant was given an entry that was already on the roster. */
+  matched: z.boolean().optional(),
+  /** What an `undo` took back. */
+  undid: z.enum(HISTORY_ACTIONS).optional(),
+  /** The member has since deleted their account. */
+  accountDeleted: z.boolean().optional(),
 });
 export type HistoryDetails = z.infer<typeof detailsSchema>;
 
@@ -43,6 +62,11 @@ export const historyEntrySchema = z.object({
   membershipId: z.string().nullable(),
   memberName: z.string().nullable(),
   details: detailsSchema,
+  /** Set while it can be undone: its request, and how many members that request changed. */
+  undo: z.object({ requestId: z.string(), count: z.number() }).nullable(),
+  undoneAt: z.string().nullable(),
+  /** On `delete-account`: the address is still banned. */
+  banned: z.boolean(),
   createdAt: z.string(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

@@ -8,6 +8,7 @@ const applicant: State = {
   role: "member",
   validUntil: "2030-01-01",
   userId: "ana",
+  memberNo: null,
   renewal: null,
 };
 

@@ -25,6 +25,7 @@ export type Renewal = (typeof RENEWALS)[number];
 export interface State extends MembershipState {
   /** Null for an imported entry that nobody has claimed. */
   userId: string | null;
+  memberNo: string | null;
   renewal: Renewal | null;
 }
 
@@ -66,7 +67,7 @@ const TRANSITIONS: Record<Action, Transition> = {
     done: is("removed"),
   },
   ban: { allowed: ({ status }) => status !== "banned", done: is("banned") },
-  unban: { allowed: is("banned"), done: is("removed") },
+  unban: { allowed: is("banned"), done: is("removed", "withdrawn") },
   promote: {
     allowed: ({ status, role, userId }) =>
       status === "active" && role === "member" && userId !== null,
@@ -115,7 +116,10 @@ const exit = (status: Change["status"]): Change => ({
 });
 
 /** Where an allowed action leads. Numbers and dates are the caller's to set. */
-export function advance(action: Action, { status }: State): Change {
+export function advance(
+  action: Action,
+  { status, userId, memberNo }: State,
+): Change {
   const applying = status === "pending";
   switch (action) {
     case "approve":
@@ -131,8 +135,10 @@ export function advance(action: Action, { status }: State): Change {
     case "suspend":
       return exit("suspended");
     case "remove":
-    case "unban":
       return exit("removed");
+    case "unban":
+      // Someone who only ever applied was never removed.
+      return exit(userId && !memberNo ? "withdrawn" : "removed");
     case "ban":
       return exit("banned");
     case "leave":

@@ -81,23 +81,9 @@ export function renewedUntil(
 export const isShorter = (next: string | null, current: string | null) =>
   next !== null && (current === null || next < current);
 
-/** The last valid day after an approval or a renewal. Null is lifetime. */
-export function grantedUntil(
-  membership: Dated,
-  months: number | null,
-  today: string,
-): string | null {
-  if (isAdmitted(membership))
-    return renewedUntil(membership.validUntil, months, today);
-  // Someone who comes back keeps the time that they had paid for.
-  const fresh = renewedUntil(today, months, today);
-  const paidFor = membership.validUntil ?? fresh;
-  return isShorter(fresh, paidFor) ? paidFor : fresh;
-}
-
 type CardFace = Dated & { name: string; memberNo: string | null };
 
-/** Whether the cards issued before a change would say too much after it. */
+/** Whether a change must revoke the member's cards. */
 export const outdatesCards = (before: CardFace, after: CardFace): boolean =>
   isAdmitted(before) &&
   (!isAdmitted(after) ||

@@ -2,10 +2,12 @@ import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { findMembership, lockCommunitiesOf, requireOtherAdmin } from "./access";
+import { keepBan } from "./bans";
 import { publishMemberships } from "./events";
+import { detachHistory, writeHistoryEntries } from "./history";
 import { deleteMemberPictures } from "./pictures";
 
-/** Takes a person out of every community. Their numbers stay taken. */
+/** Takes a person out of every community. History and bans stay, without their name or address. */
 export async function closeAccount(
   trx: Database,
   userId: string,
@@ -18,6 +20,20 @@ export async function closeAccount(
     if (membership.memberNo)
       await revokeCards(trx, { membershipIds: [membership.id] }, now());
     await deleteMemberPictures(trx, [membership.id]);
+    await detachHistory(trx, membership.id);
+    if (membership.memberNo || membership.status === "banned") {
+      const details = {
+        accountDeleted: true,
+        memberNo: membership.memberNo ?? undefined,
+      };
+      const entryId = await writeHistoryEntries(
+        trx,
+        community.id,
+        [{ action: "delete-account", actorId: null, details }],
+        now(),
+      );
+      await keepBan(trx, membership, entryId);
+    }
     await trx
       .deleteFrom("memberships")
       .where("id", "=", membership.id)

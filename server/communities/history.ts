@@ -1,44 +1,56 @@
-import { z } from "zod";
-import type {
-  HistoryAction,
-  HistoryDetails,
-  HistoryEntry,
-} from "@/core/communities/history";
-import type { Page } from "@/core/route";
-import { readCursor, toPage } from "../database/paging";
+import type { HistoryAction, HistoryDetails } from "@/core/communities/history";
+import { batches } from "../database/batches";
 import type { Database } from "../database/types";
 
 export interface NewHistoryEntry {
   communityId: string;
   /** A user id. */
-  actorId: string;
+  actorId: string | null;
   action: HistoryAction;
   membershipId?: string;
   /** No names or contact details: names are looked up on reading, so that they go with an account. */
   details?: HistoryDetails;
   requestId?: string;
+  /** From `undoRecord`, for what can be undone. */
+  undo?: string;
 }
 
-/** Call it under the community's lock, which keeps the entries' ids apart. */
+/** Answers with the last entry's id. Call it under the community's lock, which keeps the ids apart. */
+export async function writeHistoryEntries(
+  trx: Database,
+  communityId: string,
+  entries: Omit<NewHistoryEntry, "communityId">[],
+  now: number,
+): Promise<number> {
+  const { last } = await trx
+    .selectFrom("communityHistory")
+    .select(({ fn }) => fn.max<number | null>("id").as("last"))
+    .where("communityId", "=", communityId)
+    .executeTakeFirstOrThrow();
+  let id = last ?? 0;
+  const createdAt = new Date(now).toISOString();
+  for (const batch of batches(entries))
+    await trx
+      .insertInto("communityHistory")
+      .values(
+        batch.map(({ details = {}, ...entry }) => ({
+          ...entry,
+          communityId,
+          id: ++id,
+          details: JSON.stringify(details),
+          createdAt,
+        })),
+      )
+      .execute();
+  return id;
+}
+
 export async function writeHistory(
   trx: Database,
-  { details = {}, ...membership }: NewHistoryEntry,
+  entry: NewHistoryEntry,
   now: number,
 ): Promise<void> {
-  await trx
-    .insertInto("communityHistory")
-    .values((eb) => ({
-      ...membership,
-      id: eb
-        .selectFrom("communityHistory")
-        .select(({ fn, lit, eb }) =>
-          eb(fn.coalesce(fn.max("id"), lit(0)), "+", 1).as("next"),
-        )
-        .where("communityId", "=", membership.communityId),
-      details: JSON.stringify(details),
-      createdAt: new Date(now).toISOString(),
-    }))
-    .execute();
+  await writeHistoryEntries(trx, entry.communityId, [entry], now);
 }
 
 /** The memberships on which this request has been carried out before; null stands for the community. */
@@ -46,53 +58,90 @@ export async function reachedBy(
   trx: Database,
   actorId: string,
   requestId: string | undefined,
+  among?: string[],
 ): Promise<Set<string | null>> {
-  if (!requestId) return new Set();
-  const memberships = await trx
+  if (!requestId || among?.length === 0) return new Set();
+  let query = trx
     .selectFrom("communityHistory")
-    .select("membershipId")
-    .where("actorId", "=", actorId)
-    .where("requestId", "=", requestId)
-    .execute();
-  return new Set(memberships.map((membership) => membership.membershipId));
+    .select(["membershipId", "actorId"])
+    .where("requestId", "=", requestId);
+  if (among) query = query.where("membershipId", "in", among);
+  const entries = await query.execute();
+  return new Set(
+    entries
+      .filter((entry) => entry.actorId === actorId)
+      .map((entry) => entry.membershipId),
+  );
 }
 
-export const lastEntryAbout = (db: Database, membershipId: string) =>
-  db
+/** These leave a membership as it is. */
+const NO_CHANGE: HistoryAction[] = [
+  "undo",
+  "claim-code",
+  "move-code",
+  "reissue-card",
+  "print-cards",
+  "void-printed-card",
+];
+
+/** By membership id, the last change that has not been undone. */
+export async function lastChanges(db: Database, membershipIds: string[]) {
+  const entries =
+    membershipIds.length === 0
+      ? []
+      : await db
+          .selectFrom("memberships")
+          .innerJoin("communityHistory as entry", (join) =>
+            join
+              .onRef("entry.membershipId", "=", "memberships.id")
+              .on("entry.id", "=", (eb) =>
+                eb
+                  .selectFrom("communityHistory")
+                  .select("communityHistory.id")
+                  .whereRef(
+                    "communityHistory.membershipId",
+                    "=",
+                    "memberships.id",
+                  )
+                  .where("communityHistory.action", "not in", NO_CHANGE)
+                  .where("communityHistory.undoneAt", "is", null)
+                  .orderBy("communityHistory.id", "desc")
+                  .limit(1),
+              ),
+          )
+          .select([
+            "memberships.id as membershipId",
+            "entry.id",
+            "entry.action",
+            "entry.actorId",
+            "entry.createdAt",
+          ])
+          .where("memberships.id", "in", membershipIds)
+          .execute();
+  return new Map(entries.map((entry) => [entry.membershipId, entry]));
+}
+
+/** Keeps what was done to a membership that is about to go with its account, without anything that names the person. */
+export async function detachHistory(
+  trx: Database,
+  membershipId: string,
+): Promise<void> {
+  const entries = await trx
     .selectFrom("communityHistory")
-    .select(["action", "actorId", "createdAt"])
+    .select(["id", "details"])
     .where("membershipId", "=", membershipId)
-    .orderBy("id", "desc")
-    .limit(1)
-    .executeTakeFirst();
-
-const PAGE = 50;
-
-export async function pageOfHistory(
-  db: Database,
-  communityId: string,
-  { cursor, membershipId }: { cursor?: string; membershipId?: string },
-): Promise<Page<HistoryEntry>> {
-  let query = db
-    .selectFrom("communityHistory as entry")
-    .leftJoin("memberships as member", "member.id", "entry.membershipId")
-    .leftJoin("memberships as actor", (join) =>
-      join
-        .onRef("actor.userId", "=", "entry.actorId")
-        .onRef("actor.communityId", "=", "entry.communityId"),
-    )
-    .selectAll("entry")
-    .select(["actor.name as actorName", "member.name as memberName"])
-    .where("entry.communityId", "=", communityId)
-    .orderBy("entry.id", "desc")
-    .limit(PAGE + 1);
-  if (membershipId)
-    query = query.where("entry.membershipId", "=", membershipId);
-  const before = readCursor(cursor, z.int32());
-  if (before !== undefined) query = query.where("entry.id", "<", before);
-  const memberships = (await query.execute()).map((row) => ({
-    ...row,
-    details: JSON.parse(row.details) as HistoryDetails,
-  }));
-  return toPage(memberships, PAGE, (membership) => membership.id);
+    .execute();
+  for (const entry of entries) {
+    const details: HistoryDetails = {
+      ...(JSON.parse(entry.details) as HistoryDetails),
+      proofUrl: undefined,
+      accountDeleted: true,
+    };
+    await trx
+      .updateTable("communityHistory")
+      .set({ membershipId: null, undo: null, details: JSON.stringify(details) })
+      .where("membershipId", "=", membershipId)
+      .where("id", "=", entry.id)
+      .execute();
+  }
 }

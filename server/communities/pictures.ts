@@ -5,6 +5,7 @@ import type { Database } from "../database/types";
 import type { MediaReader } from "../feature";
 import { deleteMedia, holdClaimedMedia, setHeldMedia } from "../media/holders";
 import { findMembership, findVisible, isMember } from "./access";
+import { PROOF_KINDS } from "./approvalPictures";
 import { fieldValuesOf, storedFieldsOf } from "./rows";
 import type { CommunityRow, MembershipRow } from "./tables";
 
@@ -114,7 +115,7 @@ export async function deleteMemberPictures(
   trx: Database,
   membershipIds: string[],
 ): Promise<void> {
-  for (const kind of MEMBER_PICTURES)
+  for (const kind of [...MEMBER_PICTURES, ...PROOF_KINDS])
     await deleteMedia(trx, kind, membershipIds);
 }
 
@@ -140,4 +141,7 @@ export const mediaReaders: Record<string, MediaReader> = {
   [PHOTO]: memberPictureReader("members"),
   [ANSWERS]: memberPictureReader("self"),
   [ADMIN_ONLY]: memberPictureReader("nobody"),
+  ...Object.fromEntries(
+    PROOF_KINDS.map((kind) => [kind, memberPictureReader("self")]),
+  ),
 };

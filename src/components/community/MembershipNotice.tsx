@@ -30,10 +30,10 @@ function notesOn(t: TFunction, entry: Membership, today: string): string[] {
     state !== "active" &&
       state !== "left" &&
       state !== "withdrawn" &&
-      t(`communities.standing.${state}`, { date }),
-    renewal === "requested" && t("communities.standing.renewalRequested"),
-    renewal === "declined" && t("communities.standing.renewalDeclined"),
-    reason && t("communities.standing.reason", { reason }),
+      t(`approvals.notice.${state}`, { date }),
+    renewal === "requested" && t("approvals.notice.renewalRequested"),
+    renewal === "declined" && t("approvals.notice.renewalDeclined"),
+    reason && t("approvals.notice.reason", { reason }),
   ].filter((note) => typeof note === "string");
 }
 
@@ -109,7 +109,7 @@ export function MembershipNotice({
       </Card>
       {/* Members are asked above their feed. */}
       {membership.status === "pending" && (
-        <NotificationPrompt reason={t("communities.standing.notify")} />
+        <NotificationPrompt reason={t("approvals.notice.notify")} />
       )}
       {isAdmin(membership) && (
         <Row
@@ -119,7 +119,7 @@ export function MembershipNotice({
           meta={
             waitingCount > 0
               ? t("communities.requests", counted(waitingCount))
-              : t("communities.queue.emptyTitle")
+              : t("approvals.queue.emptyTitle")
           }
           onPress={() => router.push(`/community/${id}/admin`)}
         />

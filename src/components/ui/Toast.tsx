@@ -20,7 +20,7 @@ export function Toast() {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => showToast(null),
-      toast.action || toast.tone === "danger" ? 8000 : 2500,
+      toast.action || (toast.tone ?? "success") !== "success" ? 8000 : 2500,
     );
     return () => clearTimeout(timer);
   }, [toast]);
@@ -37,7 +37,7 @@ export function Toast() {
         className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-lg border border-line bg-pressed px-4 py-1.5"
       >
         <Icon
-          icon={tone === "danger" ? CircleAlert : CircleCheck}
+          icon={tone === "success" ? CircleCheck : CircleAlert}
           color={tone}
         />
         <Text variant="smallLabel" className="max-w-md shrink">

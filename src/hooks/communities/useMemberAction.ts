@@ -46,7 +46,7 @@ export function useMemberAction({
     onSuccess({ items, skipped }, { action }) {
       showMembers([...items, ...skipped]);
       onDone?.();
-      const done = t(`communities.history.actions.${action}`);
+      const done = t(`approvals.history.actions.${action}`);
       const count = items.length;
       if (skipped.length > 0) {
         const names = skipped.slice(0, NAMES_SHOWN).map(({ name }) => name);
@@ -62,7 +62,7 @@ export function useMemberAction({
       showToast({
         message:
           count === 1
-            ? t("communities.act.doneOne", { done, name: items[0]?.name })
+            ? t("approvals.act.doneOne", { done, name: items[0]?.name })
             : t("communities.act.doneMany", { done, count }),
       });
     },

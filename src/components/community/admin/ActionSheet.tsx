@@ -9,7 +9,7 @@ import type { Community } from "@/core/communities/community";
 import { takesReason, type AdminAction } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import type { ActionOptions } from "@/core/communities/actionOptions";
-import { grantedUntil } from "@/core/communities/status";
+import { grantedUntil } from "@/core/communities/term";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { confirmDiscard } from "@/src/hooks/useLeaveGuard";
@@ -45,7 +45,9 @@ function TermFields({
   const term = useWatch({ control, name: "term" });
   const today = todayIn(community);
   const end =
-    member && typeof term === "number" && grantedUntil(member, term, today);
+    member &&
+    typeof term === "number" &&
+    grantedUntil(member, community, today, { months: term });
   const months = new Set([
     community.termMonths ?? USUAL_MONTHS,
     USUAL_MONTHS,
@@ -56,15 +58,13 @@ function TermFields({
       <FormChips<ActionInput, ActionInput["term"]>
         control={control}
         name="term"
-        label={t("communities.act.term")}
+        label={t("approvals.act.term")}
         hint={
-          end
-            ? t("communities.act.newEnd", { date: formatDate(end) })
-            : undefined
+          end ? t("approvals.act.newEnd", { date: formatDate(end) }) : undefined
         }
         options={[
           ...[...months].map((value) => ({ value, label: termOf(t, value) })),
-          { value: "date", label: t("communities.act.untilDate") },
+          { value: "date", label: t("approvals.act.untilDate") },
           { value: "lifetime", label: t("communities.lifetime") },
         ]}
       />
@@ -114,7 +114,7 @@ export function ActionSheet({
     },
   });
   const member = members.length === 1 ? members[0] : undefined;
-  const label = t(`communities.actions.${action}`);
+  const label = t(`approvals.actions.${action}`);
   return (
     <Sheet
       open
@@ -124,14 +124,14 @@ export function ActionSheet({
       }}
       title={
         member
-          ? t("communities.act.on", { action: label, name: member.name })
-          : t("communities.act.onMany", {
+          ? t("approvals.act.on", { action: label, name: member.name })
+          : t("approvals.act.onMany", {
               action: label,
               count: members.length,
             })
       }
     >
-      <Text tone="secondary">{t(`communities.effects.${action}`)}</Text>
+      <Text tone="secondary">{t(`approvals.effects.${action}`)}</Text>
       {action === "approve" && member?.status === "pending" && (
         <FormText
           control={control}
@@ -151,8 +151,8 @@ export function ActionSheet({
           inputClassName="min-h-20"
           control={control}
           name="reason"
-          label={t("communities.act.reason")}
-          hint={t("communities.act.reasonHint")}
+          label={t("approvals.act.reason")}
+          hint={t("approvals.act.reasonHint")}
         />
       )}
       <Button

@@ -26,11 +26,11 @@ function detailsOf(t: TFunction, { details }: HistoryEntry): string {
     memberNo && t("communities.numbered", { memberNo }),
     validUntil !== undefined && validity(t, validUntil),
     added !== undefined &&
-      t("communities.history.added", { n: formatNumber(added) }),
+      t("approvals.history.added", { n: formatNumber(added) }),
     updated !== undefined &&
-      t("communities.history.updated", { n: formatNumber(updated) }),
+      t("approvals.history.updated", { n: formatNumber(updated) }),
     title,
-    reason && t("communities.standing.reason", { reason }),
+    reason && t("approvals.notice.reason", { reason }),
   );
 }
 
@@ -58,7 +58,7 @@ export function HistoryCard({
                 ? "success"
                 : "neutral"
           }
-          label={t(`communities.history.actions.${action}`)}
+          label={t(`approvals.history.actions.${action}`)}
         />
         {memberName && onPress ? (
           <Text variant="label" className="shrink">
@@ -75,8 +75,8 @@ export function HistoryCard({
         {dotted(
           formatDateTime(entry.createdAt),
           !OWN_DOING.includes(action) &&
-            t("communities.history.by", {
-              name: actorName ?? t("communities.history.deletedAccount"),
+            t("approvals.history.by", {
+              name: actorName ?? t("approvals.history.deletedAccount"),
             }),
         )}
       </Text>
@@ -104,7 +104,7 @@ export function History({ communityId: id }: { communityId: string }) {
       empty={
         <EmptyState
           icon={ScrollText}
-          title={t("communities.history.emptyTitle")}
+          title={t("approvals.history.emptyTitle")}
         />
       }
     />

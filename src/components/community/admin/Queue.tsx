@@ -32,8 +32,8 @@ export function Queue({ community }: { community: Community }) {
     pages.items?.filter((entry) => selection.ticked.has(entry.id)) ?? [];
   const count = members.length;
   const many = (action: "approve" | "reject") =>
-    t("communities.act.onMany", {
-      action: t(`communities.actions.${action}`),
+    t("approvals.act.onMany", {
+      action: t(`approvals.actions.${action}`),
       count,
     });
 
@@ -62,10 +62,10 @@ export function Queue({ community }: { community: Community }) {
         empty={
           <EmptyState
             icon={Inbox}
-            title={t("communities.queue.emptyTitle")}
-            hint={t("communities.queue.emptyHint")}
+            title={t("approvals.queue.emptyTitle")}
+            hint={t("approvals.queue.emptyHint")}
             action={{
-              label: t("communities.queue.invite"),
+              label: t("approvals.queue.invite"),
               icon: UserPlus,
               onPress: () => router.push(`/community/${id}/invite`),
             }}

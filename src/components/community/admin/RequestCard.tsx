@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Community } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
-import { grantedUntil } from "@/core/communities/status";
+import { grantedUntil } from "@/core/communities/term";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { dotted, formatDateTime } from "@/src/lib/format";
@@ -32,10 +32,10 @@ function Decision({
   const { t } = useTranslation();
   const approve = useMemberAction();
   const named = (action: "approve" | "reject") => {
-    const label = t(`communities.actions.${action}`);
+    const label = t(`approvals.actions.${action}`);
     return {
       label,
-      "aria-label": t("communities.act.on", {
+      "aria-label": t("approvals.act.on", {
         action: label,
         name: entry.name,
       }),
@@ -91,10 +91,10 @@ export function RequestCard({
   const lines = [
     numberAndValidity(t, entry),
     !applying &&
-      t("communities.queue.renewsTo", {
+      t("approvals.queue.renewsTo", {
         validity: validity(
           t,
-          grantedUntil(entry, community.termMonths, todayIn(community)),
+          grantedUntil(entry, community, todayIn(community)),
         ),
       }),
     dotted(entry.vehicle, entry.plate),
@@ -102,7 +102,7 @@ export function RequestCard({
     ...answers
       .filter(({ kind }) => kind === "text")
       .map(({ label, value }) => `${label} — ${value}`),
-    pictures > 0 && t("communities.queue.pictures", { count: pictures }),
+    pictures > 0 && t("approvals.queue.pictures", { count: pictures }),
   ].filter(Boolean);
   return (
     <Card className="gap-0 p-0">
@@ -136,7 +136,7 @@ export function RequestCard({
                 )}
               </View>
               <Text variant="meta">
-                {t("communities.queue.asked", {
+                {t("approvals.queue.asked", {
                   time: formatDateTime(entry.requestedAt ?? entry.updatedAt),
                 })}
               </Text>
