@@ -5,7 +5,11 @@ const server = await createTestServer();
 afterAll(() => server.close());
 
 test("answers health checks and describes its routes without a token", async () => {
-  expect((await server.app.inject("/health")).json()).toEqual({ status: "ok" });
+  expect((await server.app.inject("/health")).json()).toEqual({
+    status: "ok",
+    disk: "ok",
+    mail: "off",
+  });
   expect(
     (await server.app.inject("/openapi.json")).json().paths,
   ).toHaveProperty("/health");

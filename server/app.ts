@@ -2,23 +2,12 @@ import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { z } from "zod";
-import { route } from "@/core/route";
 import type { Context } from "./context";
 import { sendError } from "./http/errors";
 import { registerGuards } from "./http/guards";
 import { logSerializers } from "./http/logging";
 import { registerSchemas } from "./http/schemas";
-import { serve } from "./http/serve";
 import { registerWebApp } from "./http/webApp";
-
-const health = route({
-  method: "GET",
-  path: "/health",
-  summary: "Whether the server and its database answer",
-  public: true,
-  response: z.object({ status: z.literal("ok") }),
-});
 
 /** Time for the largest upload on a poor mobile connection. */
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
@@ -56,10 +45,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     },
   });
 
-  serve(app, health, async () => {
-    await context.db.selectFrom("secrets").select("name").limit(1).execute();
-    return { status: "ok" as const };
-  });
   app.get(
     "/openapi.json",
     { config: { public: true }, schema: { hide: true } },

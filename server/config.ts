@@ -1,6 +1,7 @@
 import { isIP } from "node:net";
 import path from "node:path";
 import { z } from "zod";
+import { email } from "@/core/fields";
 import { OperatorError } from "./operatorError";
 
 const wholeNumber = (min: number, max: number) => {
@@ -28,6 +29,8 @@ function isAddressRange(range: string): boolean {
   return NAMED_RANGES.includes(range) || (+bits >= 1 && +bits <= widest);
 }
 
+const isEmail = (value: string) => email.safeParse(value).success;
+
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
 
 const settings = z.object({
@@ -48,6 +51,28 @@ const settings = z.object({
     )
     .optional(),
   DATA_DIR: z.string().default("data"),
+  BACKUP_DIR: z.string().optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z
+    .string()
+    .refine(isEmail, "must be an e-mail address")
+    .optional(),
+  SIGN_UP: z
+    .enum(["open", "invited"], "must be open or invited")
+    .default("open"),
+  FOUNDERS: z
+    .string()
+    .transform((value) =>
+      value
+        .toLowerCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
+    .refine(
+      (list) => list.every(isEmail),
+      "must list e-mail addresses, like ana@example.org,budi@example.org",
+    )
+    .optional(),
   DATABASE_URL: url(
     /^postgres(ql)?:\/\//,
     "postgres://user:password@host/garasi",
@@ -112,6 +137,20 @@ function readS3(values: Settings): S3Settings | undefined {
   };
 }
 
+/** A misspelt name in a settings file would leave its setting at the default, unnoticed. */
+export function requireKnownSettings(names: string[]): void {
+  const known = Object.keys(settings.shape);
+  const letters = (name: string) =>
+    name.toUpperCase().replace(/[^A-Z0-9]/g, "");
+  const faults = names
+    .filter((name) => !known.includes(name))
+    .map((name) => {
+      const meant = known.find((each) => letters(each) === letters(name));
+      return `${name} is not a setting${meant ? `. Did you mean ${meant}?` : ""}`;
+    });
+  if (faults.length > 0) refuse(faults);
+}
+
 export type Config = ReturnType<typeof readConfig>;
 
 /** An empty setting counts as not set. Errors never repeat a value: it may hold a password. */
@@ -148,6 +187,12 @@ export function readConfig(env: Record<string, string | undefined>) {
     // The server speaks no TLS itself, so https means a proxy in front of it.
     trustProxy: values.TRUST_PROXY ?? (https ? ["loopback"] : false),
     dataDir: path.resolve(values.DATA_DIR),
+    backupDir: values.BACKUP_DIR && path.resolve(values.BACKUP_DIR),
+    operatorName: values.OPERATOR_NAME,
+    operatorEmail: values.OPERATOR_EMAIL,
+    signUp: values.SIGN_UP,
+    /** The addresses that may found a community. Anyone may where it is not set. */
+    founders: values.FOUNDERS,
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,

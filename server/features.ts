@@ -14,6 +14,8 @@ import { operations } from "./operations";
 import type { Feature } from "./feature";
 
 export const features: Feature[] = [
+  // First, so that it notes a deleted account last, once no other feature can refuse.
+  operations,
   accounts,
   media,
   sync,
@@ -26,5 +28,4 @@ export const features: Feature[] = [
   mail,
   attendance,
   dataExport,
-  operations,
 ];

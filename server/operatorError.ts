@@ -11,9 +11,11 @@ export async function explained<Result>(
   } catch (cause) {
     if (cause instanceof OperatorError || !(cause instanceof Error))
       throw cause;
+    // `fetch` says only that it failed, and keeps the reason in its own cause.
+    const root = cause.cause instanceof Error ? cause.cause : cause;
     // Node gives no message of its own when every address of a host refuses.
-    const [first = cause] =
-      cause instanceof AggregateError ? (cause.errors as Error[]) : [];
+    const [first = root] =
+      root instanceof AggregateError ? (root.errors as Error[]) : [];
     throw new OperatorError(`${failure}: ${first.message}`, { cause });
   }
 }

@@ -1,5 +1,5 @@
 import type { AddressInfo } from "node:net";
-import type { FastifyInstance } from "fastify";
+import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import { buildApp } from "./app";
 import type { Config } from "./config";
 import type { Context } from "./context";
@@ -27,7 +27,7 @@ export interface ServerOptions {
   db?: Database;
   now?: () => number;
   features?: Feature[];
-  runner?: TaskRunner;
+  createRunner?: () => TaskRunner;
 }
 
 /** Takes no new connections, and gives the requests under way time to finish. */
@@ -39,24 +39,21 @@ async function drain(app: FastifyInstance): Promise<void> {
   clearTimeout(deadline);
 }
 
-/** The whole server, neither listening nor running jobs. */
-export async function createServer(
+/** What routes, jobs and the operator's commands work with. */
+export async function openContext(
   config: Config,
   options: ServerOptions = {},
+  onLoss: (error: unknown) => void = () => {},
 ) {
   const store = await openStore(config);
   const db = options.db ?? (await openDatabase(config));
   await migrate(db);
-  let app: FastifyInstance | undefined;
   const bus = config.databaseUrl
-    ? await createPostgresBus(config.databaseUrl, {
-        onLoss: (err) =>
-          app?.log.warn({ err }, "lost PostgreSQL, reconnecting"),
-      })
+    ? await createPostgresBus(config.databaseUrl, { onLoss })
     : createLocalBus();
   const { now = Date.now, features = allFeatures } = options;
   const mailer = createMailer(config, now);
-  const work = createWorkQueue(options.runner ?? createWorkerProcess());
+  const work = createWorkQueue(options.createRunner ?? createWorkerProcess);
   const context: Context = {
     config,
     db,
@@ -67,16 +64,31 @@ export async function createServer(
     features,
     now,
   };
-  const built = (app = await buildApp(context));
   return {
-    app: built,
     context,
     async close(): Promise<void> {
-      await drain(built);
       await mailer.close();
       await work.close();
       await bus.close();
       await db.destroy();
+    },
+  };
+}
+
+/** The whole server, neither listening nor running jobs. */
+export async function createServer(config: Config, options?: ServerOptions) {
+  let log: FastifyBaseLogger | undefined;
+  const { context, close } = await openContext(config, options, (err) =>
+    log?.warn({ err }, "lost PostgreSQL, reconnecting"),
+  );
+  const app = await buildApp(context);
+  log = app.log;
+  return {
+    app,
+    context,
+    async close(): Promise<void> {
+      await drain(app);
+      await close();
     },
   };
 }

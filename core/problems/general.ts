@@ -55,6 +55,16 @@ export const generalProblems = {
     en: "You are not allowed to do this.",
     id: "Anda tidak diizinkan melakukan ini.",
   },
+  inviteNeeded: {
+    status: 403,
+    en: "New accounts need an invitation here. Open your community's invite link and sign in from there.",
+    id: "Akun baru hanya bisa dibuat lewat undangan. Buka link undangan komunitas Anda, lalu masuk dari sana.",
+  },
+  foundingNotAllowed: {
+    status: 403,
+    en: "On this server, only people chosen by its operator can start a community.",
+    id: "Di server ini, komunitas hanya bisa dibuat oleh orang yang ditunjuk pengelola.",
+  },
   notFound: {
     status: 404,
     en: "This was not found. It may have been deleted.",

@@ -1,4 +1,5 @@
 import type { User } from "@/core/accounts/user";
+import { readSetting, writeSetting } from "../database/secrets";
 import type { Database } from "../database/types";
 
 const GAP = "restoreGap";
@@ -8,9 +9,6 @@ export async function prepareRestoredAccounts(
   db: Database,
   now: number,
 ): Promise<void> {
-  // Devices have rotated their tokens since the backup, which must not look like theft.
-  await db.updateTable("sessions").set({ refreshHashes: "[]" }).execute();
-
   const newest = await db
     .selectFrom("users")
     .select("createdAt")
@@ -21,12 +19,22 @@ export async function prepareRestoredAccounts(
     newest?.createdAt ?? "",
     new Date(now).toISOString(),
   ]);
-  await db
-    .insertInto("secrets")
-    .values({ name: GAP, value })
-    .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
-    .execute();
+  await writeSetting(db, GAP, value);
 }
+
+/** From the newest account in the last backup that was restored, until that restore. */
+async function lastGap(db: Database) {
+  const [from = "", until = ""] = JSON.parse(
+    (await readSetting(db, GAP)) ?? "[]",
+  ) as string[];
+  return { from, until };
+}
+
+export const wasRestoredAfter = async (
+  db: Database,
+  instant: number,
+): Promise<boolean> =>
+  (await lastGap(db)).until > new Date(instant).toISOString();
 
 /**
  * A device keeps its records under the person's id, so an account that a restore lost gets its
@@ -37,13 +45,7 @@ export async function lostAccountId(
   former: Pick<User, "id" | "createdAt"> | undefined,
 ): Promise<string | undefined> {
   if (!former) return undefined;
-  const gap = await db
-    .selectFrom("secrets")
-    .select("value")
-    .where("name", "=", GAP)
-    .executeTakeFirst();
-  if (!gap) return undefined;
-  const [from, until] = JSON.parse(gap.value) as [string, string];
+  const { from, until } = await lastGap(db);
   if (former.createdAt <= from || former.createdAt > until) return undefined;
   const taken = await db
     .selectFrom("users")

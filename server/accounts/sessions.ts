@@ -8,6 +8,8 @@ import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
+import { newRefreshToken, wasIssuedAfter } from "./refreshTokens";
+import { wasRestoredAfter } from "./restore";
 import { hashToken, newToken } from "./tokens";
 import { lockUser, readUser } from "./users";
 
@@ -40,9 +42,9 @@ export function startSession(
 ): Promise<SignedIn> {
   const sessionId = randomUUID();
   const family = newToken();
-  const refreshToken = `${family}.${newToken()}`;
   return db.transaction().execute(async (trx) => {
     await lockUser(trx, user.id);
+    const refreshToken = await newRefreshToken(trx, family, now());
     await trx
       .insertInto("sessions")
       .values({
@@ -86,10 +88,10 @@ export async function renewSession(
     .execute<SignedIn | { endedSessions: string[] }>(async (trx) => {
       const session = await trx
         .updateTable("sessions")
-        .set({ lastSeenAt: now })
+        .set((eb) => ({ lastSeenAt: eb.ref("lastSeenAt") }))
         .where("familyHash", "=", hashToken(family))
         .where("lastSeenAt", ">", now - SESSION_IDLE_LIFE)
-        .returning(["id", "userId", "refreshHashes", "endedAt"])
+        .returning(["id", "userId", "refreshHashes", "lastSeenAt", "endedAt"])
         .executeTakeFirst();
       if (!session || session.endedAt !== null) {
         if (await wasAccountDeleted(trx, hashToken(family)))
@@ -102,16 +104,20 @@ export async function renewSession(
       const [lastUsed, ...successors] = JSON.parse(
         session.refreshHashes,
       ) as string[];
-      // After a restore none is known, and any token of the family is taken.
-      if (lastUsed && hash !== lastUsed && !successors.includes(hash)) {
-        return { endedSessions: await endSessions(trx, caller, now) };
+      if (hash !== lastUsed && !successors.includes(hash)) {
+        if (!(await wasRestoredAfter(trx, session.lastSeenAt)))
+          return { endedSessions: await endSessions(trx, caller, now) };
+        // The device went on rotating its token after the backup, which is no theft.
+        if (!(await wasIssuedAfter(trx, presented, session.lastSeenAt)))
+          throw new Problem("unauthorized");
       }
-      const refreshToken = `${family}.${newToken()}`;
+      const refreshToken = await newRefreshToken(trx, family, now);
       const siblings =
         hash === lastUsed ? successors.slice(1 - MAX_SUCCESSORS) : [];
       await trx
         .updateTable("sessions")
         .set({
+          lastSeenAt: now,
           refreshHashes: JSON.stringify([
             hash,
             ...siblings,

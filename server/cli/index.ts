@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { parseArgs, parseEnv } from "node:util";
-import { readConfig } from "../config";
+import { readConfig, requireKnownSettings } from "../config";
 import { explained, OperatorError } from "../operatorError";
 import { commands } from "./commands";
 
@@ -8,8 +8,8 @@ const USAGE = [
   "Usage: garasi [COMMAND] [--settings FILE]",
   "",
   ...Object.entries(commands).map(
-    ([name, { argument = "", summary }]) =>
-      `  ${`${name} ${argument}`.padEnd(24)}${summary}`,
+    ([name, { takes = [], summary }]) =>
+      `  ${[name, ...takes].join(" ").padEnd(34)}${summary}`,
   ),
   "",
   "Settings come from the environment, then from FILE's NAME=value lines.",
@@ -36,18 +36,17 @@ export async function runCommand(
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
   if (!command)
     throw new OperatorError(`There is no command "${name}".\n\n${USAGE}`);
-  if (rest.length !== (command.argument ? 1 : 0) || rest[0] === "") {
-    throw new OperatorError(
-      `Usage: garasi ${name} ${command.argument ?? ""}`.trim(),
-    );
-  }
+  const { takes = [] } = command;
+  if (rest.length !== takes.length || rest.includes(""))
+    throw new OperatorError(`Usage: garasi ${[name, ...takes].join(" ")}`);
 
   const { settings } = values;
   const fromFile = settings
     ? await explained("Cannot read the settings", async () =>
-        parseEnv(await readFile(settings, "utf8")),
+        parseEnv(new TextDecoder().decode(await readFile(settings))),
       )
     : {};
+  requireKnownSettings(Object.keys(fromFile));
   const config = readConfig({ ...defaults, ...fromFile, ...env });
-  return command.run(config, rest[0] ?? "");
+  return command.run(config, ...rest);
 }

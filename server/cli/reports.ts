@@ -1,9 +1,7 @@
 import type { Database } from "../database/types";
 import { OperatorError } from "../operatorError";
 import { listReports, takeDownStory } from "../stories/moderation";
-
-/** What people wrote must not steer the terminal, or pass for a line of the list. */
-const printable = (text: string) => text.replace(/[\p{Cc}\p{Cf}]+/gu, " ");
+import { printable } from "./text";
 
 export async function describeReports(db: Database): Promise<string> {
   const stories = new Map<string, string>();

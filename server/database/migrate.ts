@@ -52,6 +52,8 @@ const migrations: Record<string, Migration> = {
   "020-operations": operationsMigration,
 };
 
+export const LATEST_MIGRATION = Object.keys(migrations).at(-1) ?? "";
+
 export const MIGRATION_TABLES = [
   DEFAULT_MIGRATION_TABLE,
   DEFAULT_MIGRATION_LOCK_TABLE,

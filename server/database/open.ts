@@ -13,7 +13,7 @@ import {
   ValueNode,
 } from "kysely";
 import type { Config } from "../config";
-import { explained } from "../operatorError";
+import { explained, OperatorError } from "../operatorError";
 import { JSON_OBJECT } from "./json";
 import { createSqliteDriver } from "./sqliteDriver";
 import type { Database } from "./types";
@@ -52,6 +52,8 @@ export function openSqlite(file: string): Database {
   // On macOS a plain fsync does not reach the disk.
   database.pragma("fullfsync = ON");
   database.pragma("foreign_keys = ON");
+  // What is deleted is overwritten, so that it cannot be read from the file.
+  database.pragma("secure_delete = ON");
   database.pragma("temp_store = MEMORY");
   database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   return new Kysely({
@@ -89,6 +91,9 @@ export function openPostgres(connectionString: string): Database {
 export const sqliteFile = (dataDir: string): string =>
   path.join(dataDir, "garasi.db");
 
+export const movedMarker = (dataDir: string): string =>
+  path.join(dataDir, "moved-to-postgres");
+
 /** Opens the database that the settings name, and makes sure that it answers. */
 export function openDatabase({
   databaseUrl,
@@ -96,6 +101,10 @@ export function openDatabase({
 }: Config): Promise<Database> {
   if (!databaseUrl) {
     return explained(`Cannot keep data in ${dataDir} (DATA_DIR)`, () => {
+      if (existsSync(movedMarker(dataDir)))
+        throw new OperatorError(
+          `This server moved to PostgreSQL, so its garasi.db is out of date. Set DATABASE_URL. To go back to the old data, delete ${movedMarker(dataDir)}.`,
+        );
       // The database holds the signing keys.
       mkdirSync(dataDir, { recursive: true, mode: 0o700 });
       const file = sqliteFile(dataDir);

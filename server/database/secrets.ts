@@ -26,3 +26,28 @@ export async function loadSecret(db: Database, name: string): Promise<string> {
     .executeTakeFirstOrThrow();
   return value;
 }
+
+/** The same table keeps the few other values that belong to the whole server. */
+export async function writeSetting(
+  db: Database,
+  name: string,
+  value: string,
+): Promise<void> {
+  await db
+    .insertInto("secrets")
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
+    .execute();
+}
+
+export async function readSetting(
+  db: Database,
+  name: string,
+): Promise<string | undefined> {
+  const row = await db
+    .selectFrom("secrets")
+    .select("value")
+    .where("name", "=", name)
+    .executeTakeFirst();
+  return row?.value;
+}

@@ -12,6 +12,8 @@ export async function copyPictures(
   db: Database,
   from: MediaStore,
   to: MediaStore,
+  /** A cheaper way to put a file in place. It answers whether that worked. */
+  reuse?: (key: string) => Promise<boolean>,
 ): Promise<{ copied: number; missing: number }> {
   const rows = await db.selectFrom("media").select("file").distinct().execute();
   const files = rows.flatMap((row) => row.file ?? []);
@@ -20,6 +22,7 @@ export async function copyPictures(
   async function copy(file: string): Promise<void> {
     const { full, thumb } = storeKeys(file);
     for (const key of [full, thumb]) {
+      if (await reuse?.(key)) continue;
       const bytes = await from.get(key);
       if (bytes) await to.put(key, bytes);
       else if (!(await to.get(key))) return void missing.push(file);

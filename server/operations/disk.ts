@@ -3,8 +3,6 @@ import { MEGABYTE } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
 import type { Config } from "../config";
 
-export const DISK_STATES = ["ok", "low", "full"] as const;
-
 /** The writes that can add megabytes at a time. */
 const BULK = /^\/(media|sync\/push|stories|communities(\/:id\/roster)?)$/;
 /** Signing in, joining, approval, cards and check-ins. */
@@ -17,7 +15,7 @@ export function freeBytes(folder: string): number {
 }
 
 /** Low within the reserve, and full within the last quarter of it. */
-export function diskState(config: Config): (typeof DISK_STATES)[number] {
+export function diskState(config: Config): "ok" | "low" | "full" {
   if (config.databaseUrl && config.s3) return "ok";
   const freeMb = freeBytes(config.dataDir) / MEGABYTE;
   if (freeMb >= config.diskReserveMb) return "ok";

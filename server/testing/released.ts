@@ -2,7 +2,7 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { unzipSync } from "fflate";
 import { onTestFinished } from "vitest";
-import { closing } from "../cli/data";
+import { closing } from "../database/existing";
 import { copyDatabase, describeTables } from "../database/copy";
 import { migrate, schemaVersion } from "../database/migrate";
 import { openPostgres, openSqlite, sqliteFile } from "../database/open";

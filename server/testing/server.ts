@@ -35,7 +35,7 @@ export async function createTestServer(env: Record<string, string> = {}) {
   const { app, context, close } = await createServer(config, {
     db: env.DATA_DIR ? undefined : openOwn(),
     now: () => Date.now() + clockOffset,
-    runner: inProcess,
+    createRunner: () => inProcess,
   });
   const published: BusMessage[] = [];
   context.bus.subscribe((message) => published.push(message));

@@ -20,9 +20,10 @@ const fileBytes = (input: unknown): number =>
 
 /** Runs heavy work one task at a time, so that its memory never adds up. */
 export function createWorkQueue(
-  runner: TaskRunner,
+  createRunner: () => TaskRunner,
   taskMs = WORK_LIMITS.taskMs,
 ) {
+  const runner = createRunner();
   const queue = new PQueue({ concurrency: 1 });
   const budget = createMemoryBudget();
 
@@ -46,6 +47,14 @@ export function createWorkQueue(
         .finally(release);
       if ("code" in result) throw new Problem(result.code, result.params);
       return result.output as TaskOutput<Name>;
+    },
+    /** For a job that takes minutes: it gets a process of its own, and no time limit. */
+    async runApart<Name extends TaskName>(
+      name: Name,
+      input: TaskInput<Name>,
+    ): Promise<void> {
+      const own = createRunner();
+      await own.run({ name, input }).finally(own.close);
     },
     async close(): Promise<void> {
       queue.clear();

@@ -31,6 +31,9 @@ const en = {
   missingTitle: "Nothing here",
   missingHint: "The link may be old or mistyped.",
   toGarage: "Go to Garage",
+  restored:
+    "The server went back to its backup of {{when}}. Approvals, removals and posts after that are lost. Please repeat them.",
+  understood: "Got it",
   tabs: {
     index: "Garage",
     costs: "Costs",
@@ -75,6 +78,9 @@ const id: typeof en = {
   missingTitle: "Tidak ada apa-apa di sini",
   missingHint: "Tautannya mungkin sudah lama atau salah ketik.",
   toGarage: "Ke Garasi",
+  restored:
+    "Server dipulihkan dari backup {{when}}. Persetujuan, pengeluaran anggota, dan pengumuman setelah itu hilang. Mohon diulang.",
+  understood: "Mengerti",
   tabs: {
     index: "Garasi",
     costs: "Biaya",

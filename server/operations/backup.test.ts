@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, rmSync, statSync } from "node:fs";
 import path from "node:path";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { getMe } from "@/core/accounts/routes";
 import { checkCard, getCardKeys } from "@/core/cards/routes";
 import { listMissingMedia } from "@/core/media/routes";
@@ -8,26 +8,10 @@ import { pullChanges, pushChanges } from "@/core/sync/routes";
 import { anExpense, aVehicle } from "@/core/sync/testing/samples";
 import { seedClub } from "../cards/testing/holder";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
-import { createPostgresDatabase, postgresUrl } from "../testing/database";
+import { postgresUrl } from "../testing/database";
 import { scratchFolder } from "../testing/folders";
-import { createTestServer } from "../testing/server";
-import { runCommand } from ".";
-
-async function emptyPlace(kind) {
-  const DATA_DIR = path.join(scratchFolder(), "data");
-  if (kind === "SQLite") return { DATA_DIR };
-  const { url, drop } = await createPostgresDatabase();
-  onTestFinished(drop);
-  return { DATA_DIR, DATABASE_URL: url };
-}
-
-async function serve(place) {
-  const server = await createTestServer(place);
-  let closed;
-  const close = () => (closed ??= server.close());
-  onTestFinished(close);
-  return { ...server, close };
-}
+import { emptyPlace, serve } from "./testing/places";
+import { runCommand } from "../cli";
 
 const stamped = (entity, row) => ({
   entity,
@@ -121,6 +105,17 @@ test("a picture that the backup lacks is asked of its owner's device", async () 
   ).toEqual([photo]);
 });
 
+test("a backup that finds none of its pictures fails, and leaves nothing", async () => {
+  const place = await emptyPlace("SQLite");
+  await fill(await serve(place));
+  rmSync(path.join(place.DATA_DIR, "media"), { recursive: true });
+  const folder = scratchFolder();
+  await expect(runCommand(["backup", folder], place)).rejects.toThrow(
+    "none of the 1 pictures",
+  );
+  expect(readdirSync(folder)).toEqual([]);
+});
+
 test("commands refuse the wrong place and leave it as it was", async () => {
   const place = await emptyPlace("SQLite");
   const folder = scratchFolder();
@@ -169,5 +164,8 @@ test.runIf(postgresUrl)(
     await server.close();
     await runCommand(["move-to-postgres"], moved);
     expect(await data.expectOn(await serve(moved))).toBe(false);
+    await expect(serve({ DATA_DIR: moved.DATA_DIR })).rejects.toThrow(
+      "moved to PostgreSQL",
+    );
   },
 );

@@ -2,9 +2,9 @@ import { existsSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import type { Config } from "../config";
-import { schemaVersion } from "../database/migrate";
-import { openDatabase, sqliteFile } from "../database/open";
-import type { Database } from "../database/types";
+import { schemaVersion } from "./migrate";
+import { openDatabase, sqliteFile } from "./open";
+import type { Database } from "./types";
 import { OperatorError } from "../operatorError";
 import { LISTENER_NAME } from "../realtime/postgresBus";
 

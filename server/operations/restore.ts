@@ -1,68 +1,30 @@
-import { existsSync, mkdirSync, mkdtempSync, readdirSync } from "node:fs";
-import { chmod, copyFile, rename, rm, writeFile } from "node:fs/promises";
+import { existsSync, mkdirSync, mkdtempSync } from "node:fs";
+import { chmod, copyFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { sql } from "kysely";
 import { prepareRestoredAccounts } from "../accounts/restore";
+import { prepareRestoredCards } from "../cards/restore";
 import type { Config } from "../config";
 import { copyDatabase, describeTables } from "../database/copy";
+import { closing, requireStopped } from "../database/existing";
 import { migrate } from "../database/migrate";
-import { openDatabase, openSqlite } from "../database/open";
+import { movedMarker, openDatabase, openSqlite } from "../database/open";
 import type { Database } from "../database/types";
 import { mediaFolder, openStore } from "../media/stores";
-import { createDiskStore } from "../media/stores/disk";
 import type { MediaStore } from "../media/stores/store";
 import { copyPictures } from "../media/transfer";
 import { OperatorError } from "../operatorError";
+import { openContext } from "../start";
 import { startEpoch } from "../sync/cursor";
-import { closing, requireStopped, withExistingData } from "./data";
-
-// Not the server's own file name: a backup must go through `restore`, so that devices notice it.
-const databaseIn = (folder: string) => path.join(folder, "backup.db");
-const storeIn = (folder: string) => createDiskStore(mediaFolder(folder));
-
-const describePictures = ({ copied = 0, missing = 0 }) =>
-  `Pictures copied: ${copied}.` +
-  (missing > 0
-    ? ` Not found: ${missing}; their owners' devices can send them again.`
-    : "");
-
-/** Writes the database as it is at one instant into a SQLite file, whichever kind it is. */
-function snapshot(config: Config, file: string): Promise<void> {
-  return withExistingData(config, async (db, version) => {
-    // Readable by its owner only: it holds the signing keys.
-    await writeFile(file, "", { flag: "wx", mode: 0o600 });
-    if (!config.databaseUrl) {
-      await sql`vacuum into ${file}`.execute(db);
-      return;
-    }
-    await closing(openSqlite(file), async (copy) => {
-      await migrate(copy, version);
-      const tables = await describeTables(copy);
-      await db
-        .transaction()
-        .setIsolationLevel("repeatable read")
-        .execute((trx) => copyDatabase(trx, copy, tables));
-    });
-  });
-}
-
-export async function backUp(config: Config, folder: string): Promise<string> {
-  if (existsSync(folder) && readdirSync(folder).length > 0) {
-    throw new OperatorError(`${folder} is not empty. Name a new folder.`);
-  }
-  const store = await openStore(config);
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  // It gets its real name last, so a backup that was cut short cannot pass for a whole one.
-  const partial = `${databaseIn(folder)}.partial`;
-  await snapshot(config, partial);
-  const pictures = await closing(openSqlite(partial), (copy) =>
-    copyPictures(copy, store, storeIn(folder)),
-  );
-  // `vacuum into` does not flush its file; appending nothing does.
-  await writeFile(partial, "", { flag: "a", flush: true });
-  await rename(partial, databaseIn(folder));
-  return `Backed up to ${folder}. ${describePictures(pictures)}`;
-}
+import {
+  backupFileIn,
+  describePictures,
+  snapshot,
+  storeIn,
+  takenAt,
+} from "./backup";
+import { deletedAccountsIn } from "./deletedAccounts";
+import { removeAccount } from "./removal";
+import { addRestoreNotices } from "./restoreNotices";
 
 /** Fills the configured database and store from a SQLite database. Overwrites nobody's data. */
 async function fill(
@@ -97,8 +59,8 @@ async function withWorkingCopy<Result>(
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const scratch = mkdtempSync(path.join(dataDir, "working-"));
   try {
-    await write(databaseIn(scratch));
-    return await closing(openSqlite(databaseIn(scratch)), async (copy) => {
+    await write(backupFileIn(scratch));
+    return await closing(openSqlite(backupFileIn(scratch)), async (copy) => {
       await migrate(copy);
       return work(copy);
     });
@@ -107,23 +69,54 @@ async function withWorkingCopy<Result>(
   }
 }
 
+/** Deletes again the accounts that were deleted after the backup. Answers with how many there were. */
+async function repeatDeletions(
+  config: Config,
+  copy: Database,
+  folder: string,
+): Promise<number> {
+  const places = [path.dirname(folder), config.backupDir ?? []].flat();
+  const deleted = new Set(
+    (await Promise.all(places.map(deletedAccountsIn))).flat(),
+  );
+  const accounts = await copy
+    .selectFrom("users")
+    .select("id")
+    .where("deletedAt", "is", null)
+    .execute();
+  const ids = accounts.map(({ id }) => id).filter((id) => deleted.has(id));
+  // The copy is SQLite whatever the server uses, and is closed by its owner.
+  const { context } = await openContext(
+    { ...config, databaseUrl: undefined },
+    { db: copy },
+  );
+  for (const id of ids) await removeAccount(context, id);
+  return ids.length;
+}
+
 export async function restore(config: Config, folder: string): Promise<string> {
-  if (!existsSync(databaseIn(folder))) {
+  if (!existsSync(backupFileIn(folder))) {
     throw new OperatorError(`${folder} does not hold a finished backup.`);
   }
-  const pictures = await withWorkingCopy(
+  return withWorkingCopy(
     config,
     async (file) => {
-      await copyFile(databaseIn(folder), file);
+      await copyFile(backupFileIn(folder), file);
       await chmod(file, 0o600);
     },
     async (copy) => {
       await startEpoch(copy);
       await prepareRestoredAccounts(copy, Date.now());
-      return fill(config, copy, storeIn(folder));
+      await prepareRestoredCards(copy, Date.now());
+      // What waited then has been sent since.
+      await copy.deleteFrom("mailOutbox").execute();
+      const deleted = await repeatDeletions(config, copy, folder);
+      const restoredTo = await takenAt(copy, folder);
+      await addRestoreNotices(copy, restoredTo);
+      const pictures = await fill(config, copy, storeIn(folder));
+      return `Restored from ${folder}, as of ${restoredTo}. ${describePictures(pictures ?? {})} Accounts deleted since, and left out: ${deleted}.`;
     },
   );
-  return `Restored from ${folder}. ${describePictures(pictures ?? {})}`;
 }
 
 export async function moveToPostgres(config: Config): Promise<string> {
@@ -141,6 +134,7 @@ export async function moveToPostgres(config: Config): Promise<string> {
     (file) => snapshot(embedded, file),
     (copy) => fill(config, copy, onDisk ? storeIn(config.dataDir) : undefined),
   );
+  await writeFile(movedMarker(config.dataDir), "");
   return [
     "Moved to PostgreSQL. Start the server with these settings from now on.",
     pictures ? describePictures(pictures) : "The pictures stay where they are.",
