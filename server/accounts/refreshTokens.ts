@@ -16,15 +16,17 @@ export const newRefreshToken = (
   db: Database,
   family: string,
   now: number,
-): Promise<string> => signed(db, `${family}.${newToken()}.${now}`);
+): Promise<string> => signed(db, `${family}.${newToken()}.${now.toString(36)}`);
 
 export async function wasIssuedAfter(
   db: Database,
   token: string,
   instant: number,
 ): Promise<boolean> {
-  const [family, random, issuedAt] = token.split(".");
+  const [family, random, issuedAt = ""] = token.split(".");
   const genuine = await signed(db, `${family}.${random}.${issuedAt}`);
   // Hashes are compared, so that the time taken says nothing of the signature.
-  return hashToken(genuine) === hashToken(token) && Number(issuedAt) > instant;
+  return (
+    hashToken(genuine) === hashToken(token) && parseInt(issuedAt, 36) > instant
+  );
 }

@@ -26,7 +26,10 @@ test("after a restore, only a token that is newer than the backup is taken, and 
   await db.updateTable("sessions").set(backup).execute();
   await prepareRestoredAccounts(db, now());
 
-  const redated = retired.refreshToken.replace(/\.\d+\./, `.${now()}.`);
+  const redated = retired.refreshToken
+    .split(".")
+    .with(2, now().toString(36))
+    .join(".");
   for (const refreshToken of [retired.refreshToken, redated])
     await expect(refresh({ refreshToken })).rejects.toMatchObject({
       code: "unauthorized",

@@ -33,7 +33,7 @@ test("passes on a server that is set up right, and sends the test mail", async (
   const server = await serve(settings);
   await server.signIn();
   await backUpNightly(server.context);
-  const PUBLIC_URL = await server.app.listen({ host: "127.0.0.1" });
+  const PUBLIC_URL = await server.app.listen({ host: "127.0.0.1", port: 0 });
 
   const report = await runCommand(["check"], { ...settings, PUBLIC_URL });
   expect(report.match(/^ok /gm)).toHaveLength(7);

@@ -12,7 +12,7 @@ import { sendPicture } from "../media/testing/pictures";
 import { createTestServer } from "../testing/server";
 import { freeBytes } from "./disk";
 
-const server = await createTestServer();
+const server = await createTestServer({ LOG_LEVEL: "silent" });
 afterAll(() => server.close());
 
 test.each([
