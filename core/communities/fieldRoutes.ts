@@ -46,15 +46,18 @@ export const removeField = route({
   response: communitySchema,
 });
 
+const usageSchema = z.object({
+  filled: z.number(),
+  values: z.array(z.object({ value: z.string(), count: z.number() })),
+});
+export type FieldUsage = z.infer<typeof usageSchema>;
+
 export const listFieldValues = route({
   method: "GET",
   path: "/communities/:id/fields/:fieldId/values",
   summary: "How many people have a value in a field, and its commonest values",
   params: fieldParams,
-  response: z.object({
-    filled: z.number(),
-    values: z.array(z.object({ value: z.string(), count: z.number() })),
-  }),
+  response: usageSchema,
 });
 
 export const eraseFieldValues = route({

@@ -1,11 +1,13 @@
 import { z } from "zod";
 import { calendarDate, id, mediaUrl } from "../fields";
 import { Problem } from "../problems";
+import { changesOf } from "./changes";
 import {
   answerInputs,
   answerTo,
   askedFields,
   valueFault,
+  withAnswers,
   type AnswerInput,
   type ClubField,
   type FieldValues,
@@ -18,6 +20,7 @@ import {
   MEMBER_DETAILS,
   OWN_DETAIL_KEYS,
   type DetailKey,
+  type OwnDetailKey,
 } from "./details";
 import { memberName } from "./membership";
 import { memberNo, statedMemberNo } from "./numbers";
@@ -70,6 +73,9 @@ export function askFor(form: ApplicationForm, key: DetailKey): Ask {
   return ask === "required" && neverRequired ? "optional" : ask;
 }
 
+export const askedDetails = (form: ApplicationForm): OwnDetailKey[] =>
+  OWN_DETAIL_KEYS.filter((key) => askFor(form, key) !== "off");
+
 /** The answers that their fields cannot hold. Those that are left out, or are as `stored`, are not judged. */
 export const answerFaults = (
   fields: ClubField[],
@@ -104,6 +110,30 @@ export const answersFor = (
   answers: AnswerInput[] | undefined,
 ): AnswerInput[] =>
   fields.map(({ id }) => ({ questionId: id, value: answerTo(answers, id) }));
+
+/** The same, with those emptied that do not suit their field as it is now. */
+export const fittingAnswers = (
+  fields: ClubField[],
+  answers: AnswerInput[] | undefined,
+): AnswerInput[] =>
+  fields.map((field) => {
+    const value = answerTo(answers, field.id);
+    const isPicture = mediaUrl.safeParse(value).success;
+    const fits =
+      !valueFault(field, value) && isPicture === (field.kind === "photo");
+    return { questionId: field.id, value: fits ? value : "" };
+  });
+
+/** An edit with only the answers that differ from those that its form opened with. */
+export const withChangedAnswers = <Edit extends Pick<OwnDetails, "answers">>(
+  edit: Edit,
+  opened: AnswerInput[],
+): Edit => ({
+  ...edit,
+  answers: edit.answers?.filter(
+    ({ questionId, value }) => (value ?? "") !== answerTo(opened, questionId),
+  ),
+});
 
 /** All that keeps an application from meeting what its community asks. */
 export function applicationFaults(
@@ -141,3 +171,13 @@ export const applicationFor = (community: Asking) =>
   withFaults(applicationSchema, (application) =>
     applicationFaults(community, application),
   );
+
+/** The schema of a member's own edit. What was empty when it opened may stay empty. */
+export function ownDetailsFor(form: ApplicationForm, opened: OwnDetails) {
+  const fields = askedFields(form.questions);
+  const stored = withAnswers({}, fields, opened.answers ?? []);
+  return withFaults(ownDetailsSchema, ({ answers, ...details }) => [
+    ...detailFaults({ form }, changesOf(opened, details)),
+    ...answerFaults(fields, answers, "self", stored),
+  ]);
+}

@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { MINUTE_MS, TIME_ZONES, ZONES, type TimeZone } from "../dates";
-import { settingsSchema, termMonths, type Settings } from "./community";
+import {
+  lacksRules,
+  settingsSchema,
+  termMonths,
+  type Settings,
+} from "./community";
 import { optionalMemberNo } from "./numbers";
 
 const typedInt = (range: z.ZodInt) =>
@@ -24,7 +29,16 @@ export const settingsFormSchema = settingsSchema
     /** The founder's. */
     memberNo: optionalMemberNo,
   })
-  .transform(({ fixedTerm, ...values }, context) => {
+  .transform(({ fixedTerm, ...typed }, context) => {
+    if (lacksRules(typed))
+      context.addIssue({
+        code: "custom",
+        message: "noRulesToAccept",
+        path: ["rules"],
+      });
+    // The fields have their own editor, and an import may add some while this form is open.
+    const { questions: _, ...form } = typed.form;
+    const values = { ...typed, form };
     if (!fixedTerm) return { ...values, termMonths: null };
     const months = typedInt(termMonths).safeParse(values.termMonths);
     if (months.success) return { ...values, termMonths: months.data };

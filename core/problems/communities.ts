@@ -79,6 +79,11 @@ export const communitiesProblems = {
     en: "Add at least one choice.",
     id: "Tambahkan minimal satu pilihan.",
   },
+  badOptions: {
+    status: 400,
+    en: "Use up to 200 choices of up to 80 characters, one on each line.",
+    id: "Maksimal 200 pilihan, masing-masing 80 karakter, satu per baris.",
+  },
   repeatedOption: {
     status: 400,
     en: "The same choice is in the list twice.",

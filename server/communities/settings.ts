@@ -60,6 +60,8 @@ export async function changeSettings(
     const before = toSettings(community);
     const after = checkedSettings(before, changesTo(before));
     const fields = changedFields(before, after);
+    const renamed = [...renames.values()].some((list) => list.length > 0);
+    if (renamed && !fields.includes("form")) fields.push("form");
     if (fields.length === 0) return;
 
     if (fields.includes("form")) {

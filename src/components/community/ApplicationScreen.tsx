@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { answerPictures } from "@/core/communities/clubFields";
+import { askedFields } from "@/core/communities/clubFields";
 import type { Community } from "@/core/communities/community";
 import {
-  answersFor,
   applicationFor,
+  askedDetails,
+  fittingAnswers,
   mustAcceptRules,
   type Application,
 } from "@/core/communities/requests";
@@ -15,52 +16,30 @@ import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";
 import { CLUB_PATHS } from "@/src/services/communities/paths";
-import { uploadNow } from "@/src/services/media/uploads";
 import { showToast } from "@/store/feedback";
 import { useSession } from "@/store/session";
-import { FormPhoto } from "../media/PhotoField";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Toggle } from "../ui/Choice";
-import { Field } from "../ui/Field";
-import { FormText, useField, type Bound } from "../ui/Form";
+import { FormText } from "../ui/Form";
 import { Screen } from "../ui/Screen";
-import { Text } from "../ui/Text";
-import { DetailFields, detailsOf, useAskedLabel } from "./DetailFields";
-
-function RulesField({
-  rules,
-  ...bound
-}: Bound<Application> & { rules: string }) {
-  const { t } = useTranslation();
-  const { value, onChange, error } = useField(bound);
-  return (
-    <Field label={t("communities.fields.rules")} error={error}>
-      <Card>
-        <Text>{rules}</Text>
-      </Card>
-      <Toggle
-        checkbox
-        label={t("communities.apply.accept")}
-        value={!!value}
-        onChange={onChange}
-      />
-    </Field>
-  );
-}
+import {
+  inputValues,
+  MemberInputs,
+  RulesInput,
+  uploadInputs,
+} from "./form/MemberInputs";
 
 /** Someone who applies again starts from what they sent before. */
 const startingValues = ({ form, membership }: Community): Application => ({
-  ...detailsOf(membership),
+  ...inputValues(askedDetails(form), [], membership),
   name: membership?.name ?? useSession.getState().user?.displayName ?? "",
+  statedMemberNo: membership?.statedMemberNo ?? "",
   acceptsRules: false,
-  answers: answersFor(form.questions, membership?.answers),
+  answers: fittingAnswers(askedFields(form.questions), membership?.answers),
 });
 
 export function ApplicationScreen({ community }: { community: Community }) {
   const { t } = useTranslation();
-  const asked = useAskedLabel();
   const { id, name, form: asks } = community;
   const { form, button } = useSendForm(
     applicationFor(community),
@@ -69,10 +48,7 @@ export function ApplicationScreen({ community }: { community: Community }) {
       invalidates: CLUB_PATHS,
       onward: () => router.dismissTo(`/community/${id}`),
       async send(body) {
-        await uploadNow([
-          body.photoUrl,
-          ...answerPictures(asks.questions, body.answers),
-        ]);
+        await uploadInputs(asks.questions, body);
         const membership = await api(joinCommunity, { params: { id }, body });
         showOwnMembership(community, membership);
         showToast({
@@ -85,12 +61,12 @@ export function ApplicationScreen({ community }: { community: Community }) {
     },
   );
   const { control } = form;
-  // An admin may change the questions while this is being filled in.
+  // An admin may change the fields while this is being filled in.
   useEffect(
     () =>
       form.setValue(
         "answers",
-        answersFor(asks.questions, form.getValues("answers")),
+        fittingAnswers(askedFields(asks.questions), form.getValues("answers")),
       ),
     [form, asks.questions],
   );
@@ -117,30 +93,20 @@ export function ApplicationScreen({ community }: { community: Community }) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <DetailFields control={control} asks={asks} />
-      {asks.questions.map((question, index) => {
-        const props = {
-          control,
-          name: `answers.${index}.value` as const,
-          label: asked(question.label, question.required),
-        };
-        return question.kind === "photo" ? (
-          <FormPhoto key={question.id} {...props} />
-        ) : (
-          <FormText
-            key={question.id}
-            multiline
-            inputClassName="min-h-20"
-            {...props}
-          />
-        );
-      })}
-      {mustAcceptRules(community) && (
-        <RulesField
+      {!community.membership?.memberNo && (
+        <FormText
           control={control}
-          name="acceptsRules"
-          rules={community.rules}
+          name="statedMemberNo"
+          label={t("communities.apply.number")}
+          hint={t("communities.apply.numberHint")}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
         />
+      )}
+      <MemberInputs control={control} form={asks} />
+      {mustAcceptRules(community) && (
+        <RulesInput control={control} rules={community.rules} />
       )}
       <Banner icon={Lock} message={t("communities.apply.privacy")} />
     </Screen>

@@ -13,6 +13,7 @@ import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { StaleNotice, type QueryLike } from "../ui/States";
 import { OwnMembership, Profile } from "./About";
+import { GettingStarted } from "./GettingStarted";
 import { MembershipNotice } from "./MembershipNotice";
 import { placeAndSize } from "./words";
 
@@ -27,7 +28,7 @@ export function CommunityDetail({
   const todayIn = useTodayIn();
   const { id, name, membership } = community;
   const header = { title: name, subtitle: placeAndSize(t, community) };
-  const standing = membership &&
+  const notice = membership &&
     membership.status !== "withdrawn" &&
     membership.status !== "left" && (
       <MembershipNotice community={community} membership={membership} />
@@ -49,7 +50,12 @@ export function CommunityDetail({
         <CommunityFeed
           communityId={id}
           isAdmin={isAdmin(membership)}
-          header={standing}
+          header={
+            <>
+              {notice}
+              {isAdmin(membership) && <GettingStarted community={community} />}
+            </>
+          }
         />
       </Screen>
     );
@@ -62,7 +68,7 @@ export function CommunityDetail({
         mayJoin && (
           <Button
             label={t(
-              standing
+              notice
                 ? "communities.detail.applyAgain"
                 : "communities.detail.join",
             )}
@@ -72,7 +78,7 @@ export function CommunityDetail({
       }
     >
       <StaleNotice query={query} />
-      {standing}
+      {notice}
       <Profile community={community} />
       <Banner icon={Lock} message={t("communities.detail.membersOnly")} />
       {(mayJoin || membership?.status === "pending") && <ClaimCodeEntry />}

@@ -1,30 +1,37 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { changesOf } from "@/core/communities/changes";
+import { askedFields } from "@/core/communities/clubFields";
 import type { Community } from "@/core/communities/community";
-import { ownDetailsSchema, type OwnDetails } from "@/core/communities/requests";
+import {
+  askedDetails,
+  ownDetailsFor,
+  withChangedAnswers,
+} from "@/core/communities/requests";
 import { editOwnDetails } from "@/core/communities/routes";
 import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";
 import { CLUB_PATHS } from "@/src/services/communities/paths";
-import { uploadNow } from "@/src/services/media/uploads";
 import { showToast } from "@/store/feedback";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
-import { DetailFields, detailsOf } from "./DetailFields";
+import { inputValues, MemberInputs, uploadInputs } from "./form/MemberInputs";
 
 export function OwnDetailsScreen({ community }: { community: Community }) {
   const { t } = useTranslation();
-  const { membership } = community;
-  const [opened] = useState(() => detailsOf(membership));
-  const { form, button } = useSendForm(ownDetailsSchema, opened, {
+  // Answers go by position, so the form keeps the fields that it opened with.
+  const [{ form: asks, membership }] = useState(community);
+  const opened = inputValues(
+    askedDetails(asks),
+    askedFields(asks.questions),
+    membership,
+  );
+  const { form, button } = useSendForm(ownDetailsFor(asks, opened), opened, {
     invalidates: CLUB_PATHS,
-    async send(values) {
-      // Only what was changed here, or saving would undo an admin's correction.
-      const body = changesOf<OwnDetails>(opened, values);
-      await uploadNow([body.photoUrl]);
+    async send(_, changes) {
+      const body = withChangedAnswers(changes, opened.answers);
+      await uploadInputs(asks.questions, body);
       const params = { id: membership?.id ?? "" };
       showOwnMembership(community, await api(editOwnDetails, { params, body }));
       showToast({ message: t("common.saved") });
@@ -37,7 +44,7 @@ export function OwnDetailsScreen({ community }: { community: Community }) {
       subtitle={community.name}
       footer={<Button label={t("common.save")} {...button} />}
     >
-      <DetailFields control={form.control} asks={community.form} />
+      <MemberInputs control={form.control} form={asks} />
       <Banner message={t("communities.apply.nameHint")} />
     </Screen>
   );

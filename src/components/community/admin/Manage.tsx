@@ -20,6 +20,7 @@ import { TextField } from "../../ui/Field";
 import { Row } from "../../ui/Row";
 import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
+import { FieldsLink } from "../fields/FieldsLink";
 
 function CardToggle({
   community: { id, cardEnabled },
@@ -134,6 +135,7 @@ export function Manage({ community }: { community: Community }) {
         meta={t("communities.manage.rosterHint")}
         onPress={open("roster")}
       />
+      <FieldsLink community={community} />
       <Row
         icon={Settings}
         title={t("communities.form.editTitle")}

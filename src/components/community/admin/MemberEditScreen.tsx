@@ -1,8 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { changesOf } from "@/core/communities/changes";
+import type { Community } from "@/core/communities/community";
+import { DETAIL_KEYS } from "@/core/communities/details";
 import type { Membership } from "@/core/communities/membership";
-import { memberEditSchema, type MemberEdit } from "@/core/communities/requests";
+import {
+  memberEditSchema,
+  withChangedAnswers,
+} from "@/core/communities/requests";
 import { editMembership } from "@/core/communities/routes";
 import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
@@ -13,24 +17,31 @@ import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { FormDate, FormText } from "../../ui/Form";
 import { Screen } from "../../ui/Screen";
-import { DetailFields, detailsOf } from "../DetailFields";
+import { inputValues, MemberInputs, uploadInputs } from "../form/MemberInputs";
 
-const ASKS = { photo: "off", phone: "optional", vehicle: "optional" } as const;
-
-export function MemberEditScreen({ member }: { member: Membership }) {
+export function MemberEditScreen(current: {
+  community: Community;
+  member: Membership;
+}) {
   const { t } = useTranslation();
-  const [opened] = useState(() => ({
-    ...detailsOf(member),
+  // Answers go by position, so the form keeps the fields that it opened with.
+  const [{ community, member }] = useState(current);
+  const fields = community.form.questions;
+  // A member with an account has the address that they sign in with.
+  const details = DETAIL_KEYS.filter(
+    (key) => key !== "email" || !member.userId,
+  );
+  const opened = {
+    ...inputValues(details, fields, member),
     name: member.name,
     memberNo: member.memberNo ?? undefined,
     validUntil: member.validUntil,
-    email: member.email,
-  }));
+  };
   const { form, button } = useSendForm(memberEditSchema, opened, {
     invalidates: CLUB_PATHS,
-    async send(values) {
-      // Only what was changed here, or saving would undo another admin's renewal.
-      const body = changesOf<MemberEdit>(opened, values);
+    async send(_, changes) {
+      const body = withChangedAnswers(changes, opened.answers);
+      await uploadInputs(fields, body);
       const params = { id: member.id };
       showMembers([await api(editMembership, { params, body })]);
       showToast({ message: t("common.saved") });
@@ -66,20 +77,18 @@ export function MemberEditScreen({ member }: { member: Membership }) {
             label={t("communities.fields.validUntil")}
             hint={t("communities.member.lifetimeHint")}
           />
-          <Banner message={t("communities.member.revokeHint")} />
+          {member.userId !== null && (
+            <Banner message={t("communities.member.revokeHint")} />
+          )}
         </>
       ) : null}
-      {!member.userId && (
-        <FormText
-          control={control}
-          name="email"
-          label={t("communities.fields.email")}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-        />
-      )}
-      <DetailFields forAnother control={control} asks={ASKS} />
+      <MemberInputs
+        byAdmin
+        control={control}
+        form={community.form}
+        details={details}
+        fields={fields}
+      />
     </Screen>
   );
 }

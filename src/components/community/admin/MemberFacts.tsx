@@ -3,6 +3,9 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Phone from "lucide-react-native/icons/phone";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { Answer } from "@/core/communities/clubFields";
+import type { Community } from "@/core/communities/community";
+import { TEXT_DETAIL_KEYS } from "@/core/communities/details";
 import type { Membership } from "@/core/communities/membership";
 import { isAdmitted } from "@/core/communities/status";
 import { useAction } from "@/src/hooks/useAction";
@@ -14,6 +17,7 @@ import { Button } from "../../ui/Button";
 import { Card, Fact, Stat } from "../../ui/Card";
 import { Section } from "../../ui/Section";
 import { Text } from "../../ui/Text";
+import { answerText } from "../members/answerText";
 import { StatusBadge } from "../StatusBadge";
 
 export function MemberSummary({
@@ -64,6 +68,12 @@ export function MemberSummary({
           )}
         </View>
       ) : null}
+      {member.status === "pending" && (
+        <Fact
+          label={t("communities.fields.statedMemberNo")}
+          value={member.statedMemberNo}
+        />
+      )}
       {reason ? (
         <Text tone="secondary">
           {t("communities.standing.reason", { reason })}
@@ -76,17 +86,15 @@ export function MemberSummary({
   );
 }
 
-const CONTACT = ["phone", "email", "vehicle", "plate"] as const;
-
 export function Contact({ member }: { member: Membership }) {
   const { t } = useTranslation();
   const open = useAction((url: string) => openURL(url));
   const { phone } = member;
-  if (!CONTACT.some((field) => member[field])) return null;
+  if (!TEXT_DETAIL_KEYS.some((field) => member[field])) return null;
   return (
     <Section title={t("communities.member.contact")}>
       <Card>
-        {CONTACT.map((field) => (
+        {TEXT_DETAIL_KEYS.map((field) => (
           <Fact
             key={field}
             label={t(`communities.fields.${field}`)}
@@ -118,33 +126,57 @@ export function Contact({ member }: { member: Membership }) {
   );
 }
 
+/** Up to this many letters, a label and its value share a line. */
+const ONE_LINE = 40;
+
+function AnswerFact({ answer }: { answer: Answer }) {
+  const { label, kind, value } = answer;
+  if (kind !== "photo" && label.length + value.length <= ONE_LINE)
+    return <Fact label={label} value={answerText(answer)} />;
+  return (
+    <View className="gap-1">
+      <Text tone="secondary">{label}</Text>
+      {kind === "photo" ? (
+        <PhotoCarousel urls={[value]} />
+      ) : (
+        <Text selectable className="font-semibold">
+          {answerText(answer)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A member's values in the club's fields, grouped by who sees them. */
 export function Answers({
+  community: { form },
   member: { answers, rulesAcceptedAt },
 }: {
+  community: Community;
   member: Membership;
 }) {
   const { t } = useTranslation();
-  if (answers.length === 0 && !rulesAcceptedAt) return null;
-  return (
-    <Section title={t("communities.member.application")}>
-      <Card>
-        {answers.map(({ questionId, label, kind, value }) => (
-          <View key={questionId} className="gap-1">
-            <Text tone="secondary">{label}</Text>
-            {kind === "photo" ? (
-              <PhotoCarousel urls={[value]} />
-            ) : (
-              <Text selectable className="font-semibold">
-                {value}
-              </Text>
-            )}
-          </View>
-        ))}
-        <Fact
-          label={t("communities.member.rulesAccepted")}
-          value={rulesAcceptedAt && formatDate(rulesAcceptedAt)}
-        />
-      </Card>
-    </Section>
-  );
+  function groupOf({ questionId }: Answer) {
+    const field = form.questions.find(({ id }) => id === questionId);
+    if (!field) return "removed";
+    return field.adminOnly ? "admins" : "asked";
+  }
+  return (["asked", "admins", "removed"] as const).map((group) => {
+    const shown = answers.filter((answer) => groupOf(answer) === group);
+    const accepted = group === "asked" ? rulesAcceptedAt : null;
+    if (shown.length === 0 && !accepted) return null;
+    return (
+      <Section key={group} title={t(`communities.member.groups.${group}`)}>
+        <Card>
+          {shown.map((answer) => (
+            <AnswerFact key={answer.questionId} answer={answer} />
+          ))}
+          <Fact
+            label={t("communities.member.rulesAccepted")}
+            value={accepted && formatDate(accepted)}
+          />
+        </Card>
+      </Section>
+    );
+  });
 }

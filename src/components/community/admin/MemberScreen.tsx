@@ -13,6 +13,7 @@ import {
 import type { Membership } from "@/core/communities/membership";
 import { listHistory } from "@/core/communities/actionRoutes";
 import { isAdmitted } from "@/core/communities/status";
+import { useDeleteEntries } from "@/src/hooks/communities/useDeleteEntries";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useServerPages } from "@/src/hooks/useServerQuery";
@@ -74,6 +75,7 @@ export function MemberScreen({
   const [chosen, choose] = useState<AdminAction>();
   // A decision leads back to the queue, where the next request waits.
   const approve = useMemberAction({ onDone: goBack });
+  const deletion = useDeleteEntries(community.id, goBack);
   const waiting = isWaiting(member);
   const usual = (["renew", "restore"] as const).find((action) =>
     can(action, member),
@@ -128,7 +130,7 @@ export function MemberScreen({
     >
       <StaleNotice query={query} />
       <MemberSummary member={member} today={todayIn(community)} />
-      <Answers member={member} />
+      <Answers community={community} member={member} />
       <Contact member={member} />
       <MemberClaim membership={member} />
       <Section title={t("communities.member.actions")}>
@@ -163,6 +165,15 @@ export function MemberScreen({
               {...offer(action)}
             />
           ))}
+          {member.userId === null && (
+            <Button
+              className="grow basis-2/5"
+              variant="danger"
+              label={t("communities.deleteEntries.button")}
+              busy={deletion.busy}
+              onPress={() => deletion.ask([member.id])}
+            />
+          )}
         </View>
       </Section>
       <MemberHistory member={member} />

@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { MAX_BULK } from "@/core/communities/actionRoutes";
 import type { Selection } from "@/src/hooks/communities/useSelection";
+import { formatNumber } from "@/src/lib/format";
+import { Button } from "../../ui/Button";
 import { Toggle } from "../../ui/Choice";
 import { Text } from "../../ui/Text";
 
@@ -15,9 +16,7 @@ export function SelectAll({ selection }: { selection: Selection }) {
         label={t("communities.list.selectAll")}
         value={selection.all}
         disabled={!selection.offersAll}
-        onChange={(all) =>
-          all ? void selection.selectAll() : selection.clear()
-        }
+        onChange={(all) => (all ? selection.selectAll() : selection.clear())}
       />
     </View>
   );
@@ -26,18 +25,30 @@ export function SelectAll({ selection }: { selection: Selection }) {
 /** Under a list, while something in it is ticked. Its children are the buttons. */
 export function SelectionBar({
   count,
+  onClear,
   children,
-}: PropsWithChildren<{ count: number }>) {
+}: PropsWithChildren<{ count: number; onClear?: () => void }>) {
   const { t } = useTranslation();
   if (count === 0) return null;
   return (
-    <View className="gap-2 border-t border-hairline px-4 py-3">
-      <Text role="status" variant="meta">
-        {t("communities.list.selected", { count })}
-        {count === MAX_BULK &&
-          `. ${t("communities.list.limit", { max: MAX_BULK })}`}
-      </Text>
-      <View className="flex-row flex-wrap gap-2">{children}</View>
+    <View className="flex-row flex-wrap items-center gap-2 border-t border-hairline px-4 py-3">
+      <View className="grow-[20] basis-64 flex-row items-center">
+        <Text role="status" variant="smallLabel">
+          {t("communities.list.selected", { n: formatNumber(count) })}
+        </Text>
+        {onClear && (
+          <Button
+            variant="ghost"
+            shape="pill"
+            className="-my-2"
+            label={t("communities.list.selectNone")}
+            onPress={onClear}
+          />
+        )}
+      </View>
+      <View className="max-w-full grow flex-row flex-wrap gap-2">
+        {children}
+      </View>
     </View>
   );
 }

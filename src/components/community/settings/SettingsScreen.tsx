@@ -5,13 +5,15 @@ import { useTranslation } from "react-i18next";
 import {
   DEFAULT_SETTINGS,
   type Community,
-  type Settings,
+  type SettingsChanges,
+  withSettings,
 } from "@/core/communities/community";
 import { createCommunity, updateCommunity } from "@/core/communities/routes";
 import {
   settingsFormSchema,
   toSettingsForm,
   zoneNear,
+  type SettingsOutput,
 } from "@/core/communities/settingsForm";
 import { changesOf } from "@/core/communities/changes";
 import { useSendForm } from "@/src/hooks/useSendForm";
@@ -24,50 +26,50 @@ import { showToast } from "@/store/feedback";
 import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
-import { QuestionFields } from "./QuestionFields";
+import { FieldsLink } from "../fields/FieldsLink";
+import { ApplicationFields } from "./ApplicationFields";
 import { SettingsFields } from "./SettingsFields";
 
-/** Only what was changed: an approval may have moved the next number meanwhile. */
-async function change(before: Community, settings: Settings) {
-  const body = changesOf(before, settings);
-  if (Object.keys(body).length === 0) return before;
+async function change(id: string, body: SettingsChanges) {
   await uploadNow([body.logoUrl]);
-  return api(updateCommunity, { params: { id: before.id }, body });
+  return api(updateCommunity, { params: { id }, body });
 }
 
-async function found(id: string, settings: Settings, memberNo?: string) {
+async function create(id: string, { memberNo, ...settings }: SettingsOutput) {
   await uploadNow([settings.logoUrl]);
   const made = await api(createCommunity, {
     body: { ...settings, id, memberNo },
   });
   // An earlier try, whose answer was lost, may have made it before the form was edited.
-  return change(made, { ...settings, nextNumber: made.nextNumber });
+  const wanted = withSettings(made, {
+    ...settings,
+    nextNumber: made.nextNumber,
+  });
+  const edited = changesOf(made, wanted);
+  return Object.keys(edited).length > 0 ? change(id, edited) : made;
 }
 
 /** Edits a community, or starts one. */
 export function SettingsScreen({ community }: { community?: Community }) {
   const { t } = useTranslation();
-  const [opened] = useState(community);
   const [id] = useState(() => community?.id ?? newId());
-  const [showQuestions, setShowQuestions] = useState(!!community);
+  const [showApplication, setShowApplication] = useState(!!community);
   const { form, button } = useSendForm(
     settingsFormSchema,
     toSettingsForm(
-      opened ?? {
+      community ?? {
         ...DEFAULT_SETTINGS,
         timeZone: zoneNear(new Date().getTimezoneOffset()),
       },
     ),
     {
       invalidates: CLUB_PATHS,
-      onward: opened ? undefined : () => router.replace(`/community/${id}`),
-      async send({ memberNo, ...settings }) {
+      onward: community ? undefined : () => router.replace(`/community/${id}`),
+      async send(settings, changes) {
         showCommunity(
-          await (opened
-            ? change(opened, settings)
-            : found(id, settings, memberNo)),
+          await (community ? change(id, changes) : create(id, settings)),
         );
-        if (opened) showToast({ message: t("common.saved") });
+        if (community) showToast({ message: t("common.saved") });
       },
     },
   );
@@ -87,16 +89,17 @@ export function SettingsScreen({ community }: { community?: Community }) {
       }
     >
       <SettingsFields control={form.control} founding={!community} />
-      {showQuestions ? (
+      {showApplication ? (
         <Section title={t("communities.form.application")}>
-          <QuestionFields control={form.control} />
+          <ApplicationFields control={form.control} />
+          {community && <FieldsLink community={community} />}
         </Section>
       ) : (
         <Button
           variant="secondary"
           icon={ChevronDown}
           label={t("communities.form.application")}
-          onPress={() => setShowQuestions(true)}
+          onPress={() => setShowApplication(true)}
         />
       )}
     </Screen>

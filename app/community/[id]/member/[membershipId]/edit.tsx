@@ -6,7 +6,9 @@ export default function EditMember() {
   const { t } = useTranslation();
   return (
     <WithMember title={t("communities.member.edit")}>
-      {(_, member) => <MemberEditScreen member={member} />}
+      {(community, member) => (
+        <MemberEditScreen community={community} member={member} />
+      )}
     </WithMember>
   );
 }
