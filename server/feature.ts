@@ -1,5 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import type { CommunityRow, MembershipRow } from "./communities/tables";
+import type { Application } from "@/core/communities/requests";
 import type { Context } from "./context";
 import type { Database } from "./database/types";
 
@@ -29,6 +30,7 @@ export interface Feature {
     community: CommunityRow,
     userId: string,
     now: number,
+    application: Application,
   ) => Promise<MembershipRow | undefined>;
   /** Runs inside `DELETE /me`: hides the person at once, or throws a problem to refuse. */
   closeAccount?: (

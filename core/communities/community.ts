@@ -171,6 +171,8 @@ export const communitySchema = settingsSchema.extend({
   waitingCount: z.number(),
   /** Fields that were removed while members had values in them; for admins only. */
   removedFields: z.array(clubFieldSchema).optional(),
+  /** Set for someone removed from an invite-only community: only its name and their membership are real. */
+  statusOnly: z.boolean().optional(),
   membership: membershipSchema.nullable(),
 });
 export type Community = z.infer<typeof communitySchema>;

@@ -63,7 +63,7 @@ export function fieldRoutes(app: FastifyInstance, context: Context): void {
         {
           communityId,
           actorId,
-          action: "settings",
+          action: "erase-field",
           details: { title: field.label },
         },
         now(),

@@ -98,7 +98,7 @@ async function joinLocked(
   const userId = person.id;
   let claimed: MembershipRow | undefined;
   for (const { claimOnJoin } of features)
-    claimed ??= await claimOnJoin?.(trx, community, userId, now());
+    claimed ??= await claimOnJoin?.(trx, community, userId, now(), application);
   const { membership: own } = await requireVisible(trx, community.id, userId);
   if (claimed && !canApply(claimed))
     return completeDetails(trx, community, claimed, application, userId, now());

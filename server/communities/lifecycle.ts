@@ -8,7 +8,7 @@ import { inClubFormat } from "@/core/communities/numbers";
 import { Problem } from "@/core/problems";
 import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
-import { grantTerm } from "./actions";
+import { grantTerm } from "./applications";
 import { insertMembership, updateMembership } from "./membershipWrites";
 import { writeHistory } from "./history";
 import { holdLogo } from "./pictures";

@@ -8,6 +8,7 @@ import { changeMembership } from "./edits";
 import { followCode, inviteOf, replaceCode } from "./invites";
 import { join } from "./joining";
 import { foundCommunity } from "./lifecycle";
+import { withMatches } from "./matches";
 import { countByStatus } from "./memberFilters";
 import { pageOfMembers, selectionOf } from "./members";
 import { membershipView } from "./rows";
@@ -90,7 +91,11 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, routes.listMembers, async ({ caller, params, query }) => {
     const { community } = await requireAdmin(db, params.id, caller.userId);
-    return pageOfMembers(db, community, query, now());
+    const page = await pageOfMembers(db, community, query, now());
+    return {
+      ...page,
+      items: await withMatches(db, community, page.items, now()),
+    };
   });
 
   serve(app, routes.selectMembers, async ({ caller, params, body }) => {
@@ -119,7 +124,9 @@ export function membershipRoutes(app: FastifyInstance, context: Context): void {
       "either",
     );
     const viewer = membership.userId === caller.userId ? "self" : "admin";
-    return membershipView(community, now(), viewer)(membership);
+    const view = membershipView(community, now(), viewer)(membership);
+    if (viewer === "self") return view;
+    return (await withMatches(db, community, [view], now()))[0];
   });
 
   serve(app, routes.editMembership, ({ caller, params, body }) =>

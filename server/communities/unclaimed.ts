@@ -8,7 +8,7 @@ import type { Context } from "../context";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
 import { lockAsAdmin } from "./access";
-import { grantTerm } from "./actions";
+import { grantTerm } from "./applications";
 import { applyEdit } from "./edits";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
@@ -48,7 +48,7 @@ async function insertEntry(
       communityId,
       membershipId: id,
       actorId,
-      action: "approve",
+      action: "add",
       details: term,
     },
     now,
@@ -123,11 +123,11 @@ export async function deleteUnclaimed(
       deleted.push(...unclaimed);
       await nextTurn();
     }
-    const details = { updated: deleted.length };
+    const details = { count: deleted.length };
     if (deleted.length > 0)
       await writeHistory(
         trx,
-        { communityId, actorId, action: "import", details },
+        { communityId, actorId, action: "delete-entries", details },
         now(),
       );
   });

@@ -18,6 +18,7 @@ import {
 import { localDates } from "./localDates";
 import { membershipView, removedFieldsOf, toSettings } from "./rows";
 import { matchesSearch } from "./search";
+import { viewStatusOnly } from "./statusOnly";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 const PAGE = 30;
@@ -77,8 +78,11 @@ export async function viewCommunity(
   const row = await visibleCommunities(db, userId, now)
     .where("id", "=", communityId)
     .executeTakeFirst();
-  if (!row) throw new Problem("notFound");
-  return toCommunity(row, await findMembership(db, communityId, userId), now);
+  const own = await findMembership(db, communityId, userId);
+  if (row) return toCommunity(row, own, now);
+  const [ended] = await viewStatusOnly(db, own ? [own] : [], now);
+  if (!ended) throw new Problem("notFound");
+  return ended;
 }
 
 /** Two queries, however many there are. */
@@ -110,7 +114,13 @@ export async function viewOwnCommunities(
     .orderBy("sortName")
     .orderBy("id")
     .execute();
-  return rows.map((row) => toCommunity(row, own.get(row.id), now));
+  const hidden = memberships.filter(
+    (each) => !rows.some(({ id }) => id === each.communityId),
+  );
+  return [
+    ...rows.map((row) => toCommunity(row, own.get(row.id), now)),
+    ...(await viewStatusOnly(db, hidden, now)),
+  ];
 }
 
 const sortKey = z.tuple([text(200), text(36)]);

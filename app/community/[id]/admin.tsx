@@ -34,7 +34,6 @@ export default function CommunityAdmin() {
       {(community) => (
         <Screen
           layout="fill"
-          wide={wide}
           title={title}
           subtitle={community.name}
           actions={

@@ -49,7 +49,7 @@ export function MemberSummary({
             {member.renewal === "requested" && (
               <Badge
                 tone="warning"
-                label={t("communities.history.actions.request-renewal")}
+                label={t("approvals.history.actions.request-renewal")}
               />
             )}
           </View>
@@ -75,9 +75,7 @@ export function MemberSummary({
         />
       )}
       {reason ? (
-        <Text tone="secondary">
-          {t("communities.standing.reason", { reason })}
-        </Text>
+        <Text tone="secondary">{t("approvals.notice.reason", { reason })}</Text>
       ) : null}
       {member.role === "admin" && member.status === "expired" && (
         <Text tone="secondary">{t("communities.member.expiredAdminHint")}</Text>

@@ -81,7 +81,7 @@ export function MemberScreen({
     can(action, member),
   );
   const offer = (action: AdminAction) => ({
-    label: t(`communities.actions.${action}`),
+    label: t(`approvals.actions.${action}`),
     onPress: () => choose(action),
   });
 
@@ -112,7 +112,7 @@ export function MemberScreen({
             />
             <Button
               className="flex-1"
-              label={t("communities.actions.approve")}
+              label={t("approvals.actions.approve")}
               busy={approve.busy}
               onPress={() =>
                 approve.run({

@@ -78,7 +78,6 @@ export function Members({
       {...pages}
       // Another search, filter or order starts at the top.
       key={JSON.stringify(query)}
-      flush={asTable}
       keyOf={(member) => member.id}
       renderItem={(member) =>
         asTable ? (

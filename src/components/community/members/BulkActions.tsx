@@ -34,7 +34,7 @@ export function BulkActions({
     const ids = selection.ids.filter((id) => !failing.has(id));
     const label =
       ids.length === members.length
-        ? t("communities.act.onMany", { action: name, count: ids.length })
+        ? t("approvals.act.onMany", { action: name, count: ids.length })
         : name;
     return { members, ids, label };
   }
@@ -45,7 +45,7 @@ export function BulkActions({
       <SelectionBar count={selection.count} onClear={selection.clear}>
         {ACTIONS.map((action) => {
           const { label, ...chosen } = narrowed(
-            t(`communities.actions.${action}`),
+            t(`approvals.actions.${action}`),
             (member) => can(action, member),
           );
           if (chosen.members.length === 0) return null;
