@@ -87,6 +87,21 @@ export const updateMe = route({
   response: userSchema,
 });
 
+export const requestEmailChange = route({
+  method: "POST",
+  path: "/me/email/request",
+  summary: "Send a one-time code to the address that the account is to move to",
+  body: z.object({ email, language }),
+});
+
+export const changeEmail = route({
+  method: "PUT",
+  path: "/me/email",
+  summary: "Move the account to a new address, and tell the old one",
+  body: z.object({ email, code: signInCode }),
+  response: userSchema,
+});
+
 export const deleteMe = route({
   method: "DELETE",
   path: "/me",

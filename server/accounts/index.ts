@@ -1,6 +1,7 @@
 import type { Feature } from "../feature";
 import { closeAccount, eraseAccount, eraseClosedAccounts } from "./deletion";
 import { deviceRoutes } from "./deviceRoutes";
+import { emailRoutes } from "./emailRoutes";
 import { passkeyPageRoutes } from "./passkeys/page";
 import { passkeyRoutes } from "./passkeys/routes";
 import { profileRoutes } from "./profileRoutes";
@@ -12,6 +13,7 @@ export const accounts: Feature = {
   async routes(app, context) {
     await signInRoutes(app, context);
     profileRoutes(app, context);
+    await emailRoutes(app, context);
     deviceRoutes(app, context);
     passkeyRoutes(app, context);
     passkeyPageRoutes(app, context);

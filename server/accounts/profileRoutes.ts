@@ -4,15 +4,15 @@ import type { Context } from "../context";
 import { serve } from "../http/serve";
 import { setHeldMedia } from "../media/holders";
 import { closeEverywhere } from "./deletion";
-import { AVATAR, lockUser, readUser } from "./users";
+import { AVATAR, lockUser, publishAccount, readUser } from "./users";
 
 export function profileRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
 
   serve(app, getMe, ({ caller }) => readUser(db, caller.userId));
 
-  serve(app, updateMe, ({ caller: { userId }, body }) =>
-    db.transaction().execute(async (trx) => {
+  serve(app, updateMe, async ({ caller: { userId }, body }) => {
+    const user = await db.transaction().execute(async (trx) => {
       await lockUser(trx, userId);
       if (body.avatarUrl !== undefined) {
         await setHeldMedia(
@@ -30,8 +30,10 @@ export function profileRoutes(app: FastifyInstance, context: Context): void {
           .execute();
       }
       return readUser(trx, userId);
-    }),
-  );
+    });
+    publishAccount(context.bus, userId);
+    return user;
+  });
 
   serve(app, deleteMe, ({ caller }) => closeEverywhere(context, caller.userId));
 }

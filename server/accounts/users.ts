@@ -3,6 +3,7 @@ import type { User } from "@/core/accounts/user";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
+import type { Bus } from "../realtime/bus";
 
 export const AVATAR = "avatar";
 
@@ -31,6 +32,13 @@ export const lockUser = (trx: Database, id: string): Promise<User> =>
     .where("deletedAt", "is", null)
     .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow(() => new Problem("unauthorized"));
+
+/** Tells a person's devices that their name, picture or address changed. Call it after the commit. */
+export const publishAccount = (bus: Bus, userId: string): void =>
+  bus.publish({
+    audience: { users: [userId] },
+    event: { type: "account.updated" },
+  });
 
 /** Gives an account that has no name yet the one on its membership, so that nobody is asked twice. */
 export async function adoptName(
