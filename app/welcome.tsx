@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { displayName } from "@/core/accounts/user";
-import { Entrance } from "@/src/components/account/Entrance";
+import { SignInFrame } from "@/src/components/account/SignInFrame";
 import { SignOutLink } from "@/src/components/account/SignOutLink";
 import { Button } from "@/src/components/ui/Button";
 import { FormText } from "@/src/components/ui/Form";
@@ -16,7 +16,7 @@ export default function Welcome() {
   const { form, submit } = useZodForm(schema, { displayName: "" });
   const save = useAction(saveProfile);
   return (
-    <Entrance
+    <SignInFrame
       title={t("accounts.welcomeTitle")}
       hint={t("accounts.welcomeHint")}
     >
@@ -36,6 +36,6 @@ export default function Welcome() {
         onPress={submit(save.run)}
       />
       <SignOutLink label={t("accounts.signOut")} />
-    </Entrance>
+    </SignInFrame>
   );
 }

@@ -30,6 +30,26 @@ function screenPaths() {
   return new RegExp(`^/((${screens.join("|")})([/?].*)?|\\?.*)?$`);
 }
 
+/**
+ * Expo's page waits for its stylesheet and all its scripts. That suits the service worker, which
+ * has them. The page for a first visit paints at once, and the app fetches the common script later.
+ */
+async function writePages() {
+  const page = await readFile(path.join(WEB, "index.html"), "utf8");
+  await writeFile(path.join(WEB, "offline.html"), page);
+
+  const [stylesheet] = page.match(/<link rel="stylesheet"[^>]*>/);
+  const [common, url] = page.match(
+    /<script src="([^"]*__common-[^"]*)" defer><\/script>/,
+  );
+  await writeFile(
+    path.join(WEB, "index.html"),
+    page
+      .replace(stylesheet, `<meta name="common-script" content="${url}">`)
+      .replace(common, stylesheet),
+  );
+}
+
 async function writeServiceWorker() {
   const { generateSW } = await import("workbox-build");
   await generateSW({
@@ -37,10 +57,10 @@ async function writeServiceWorker() {
     globPatterns: ["**/*"],
     // The default would skip SQLite's wasm, which lies under assets/node_modules.
     // Sentry is fetched only where a DSN is set.
-    globIgnores: ["metadata.json", "**/sentry-*.js"],
+    globIgnores: ["index.html", "metadata.json", "**/sentry-*.js"],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
-    navigateFallback: "/index.html",
+    navigateFallback: "/offline.html",
     navigateFallbackAllowlist: [screenPaths()],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
@@ -96,6 +116,7 @@ export function buildWeb() {
       ["export", "--platform", "web", "--output-dir", "dist/web"],
       { NODE_ENV: "production" },
     );
+    await writePages();
     await writeServiceWorker();
     await compress();
   });

@@ -1,3 +1,5 @@
+import { LINK_HINTS } from "@/core/links/words";
+
 const en = {
   tagline: "Your vehicles, their upkeep and your clubs, in one place.",
   email: "E-mail",
@@ -6,7 +8,7 @@ const en = {
   code: "Code",
   codeTitle: "Enter your code",
   codeSent:
-    "Six digits were sent to {{email}}. They work for {{minutes}} minutes.",
+    "Six digits were sent to {{email}}. They work for {{minutes}} minutes. Check your spam folder too.",
   codePrinted: "The six digits for {{email}} work for {{minutes}} minutes.",
   terminal: "This server sends no mail. The code appears in its terminal.",
   signIn: "Sign in",
@@ -15,6 +17,14 @@ const en = {
   otherEmail: "Use another address",
   withPasskey: "Use a passkey",
   lapsed: "Sign in again to go on. Your records are still on this device.",
+  revoked:
+    "This device was signed out from another one. Sign in again to go on. Your records are still here.",
+  wasDeleted:
+    "Your account was deleted, and its records and cards were removed from this device.",
+  link: LINK_HINTS.en,
+  brokenLink:
+    "This link does not work any more. Ask for a new one, or sign in if you are already a member.",
+  privacy: "Privacy",
   forget: "Remove my records from this device",
   serverIs: "Server: {{host}}",
   serverAddress: "Server address",
@@ -26,6 +36,13 @@ const en = {
   continue: "Continue",
 
   profile: "Profile",
+  addName: "Add your name",
+  changeEmail: "Change e-mail address",
+  newEmail: "New address",
+  changeEmailHint:
+    "A code goes to the new address, and the old one is told of the change. Your records, clubs and cards stay as they are.",
+  confirmEmail: "Change address",
+  emailChanged: "You now sign in with {{email}}",
   photo: "Photo",
   garage: "Garage",
   leadDays: "Reminder lead days",
@@ -99,20 +116,29 @@ const en = {
 const id: typeof en = {
   tagline: "Kendaraan, perawatan, dan klub Anda di satu tempat.",
   email: "E-mail",
-  emailHint: "Baru di sini? Akun dibuat saat Anda masuk.",
+  emailHint: "Belum punya akun? Otomatis dibuat saat Anda masuk.",
   sendCode: "Kirim kode",
   code: "Kode",
   codeTitle: "Masukkan kode Anda",
-  codeSent: "Enam angka telah dikirim ke {{email}}, berlaku {{minutes}} menit.",
-  codePrinted: "Enam angka untuk {{email}} berlaku {{minutes}} menit.",
+  codeSent:
+    "Kode 6 angka sudah dikirim ke {{email}}, berlaku {{minutes}} menit. Cek juga folder spam.",
+  codePrinted: "Kode 6 angka untuk {{email}} berlaku {{minutes}} menit.",
   terminal: "Server ini tidak mengirim e-mail. Kode muncul di terminalnya.",
   signIn: "Masuk",
   resend: "Kirim kode baru",
   resent: "Kode baru sedang dikirim",
   otherEmail: "Pakai alamat lain",
-  withPasskey: "Pakai kunci sandi",
+  withPasskey: "Masuk dengan passkey",
   lapsed:
     "Masuk lagi untuk melanjutkan. Catatan Anda masih ada di perangkat ini.",
+  revoked:
+    "Perangkat ini dikeluarkan lewat perangkat lain. Masuk lagi untuk melanjutkan. Catatan Anda masih ada.",
+  wasDeleted:
+    "Akun Anda sudah dihapus, begitu juga catatan dan kartunya di perangkat ini.",
+  link: LINK_HINTS.id,
+  brokenLink:
+    "Link ini sudah tidak berlaku. Minta link baru, atau langsung masuk kalau sudah jadi anggota.",
+  privacy: "Privasi",
   forget: "Hapus catatan saya dari perangkat ini",
   serverIs: "Server: {{host}}",
   serverAddress: "Alamat server",
@@ -124,6 +150,13 @@ const id: typeof en = {
   continue: "Lanjut",
 
   profile: "Profil",
+  addName: "Isi nama Anda",
+  changeEmail: "Ganti alamat e-mail",
+  newEmail: "Alamat baru",
+  changeEmailHint:
+    "Kode dikirim ke alamat baru, dan alamat lama mendapat pemberitahuan. Catatan, klub, dan kartu Anda tidak berubah.",
+  confirmEmail: "Ganti alamat",
+  emailChanged: "Sekarang Anda masuk dengan {{email}}",
   photo: "Foto",
   garage: "Garasi",
   leadDays: "Pengingat servis (hari sebelumnya)",
@@ -140,21 +173,21 @@ const id: typeof en = {
   account: "Akun",
   version: "Garasi {{version}}",
 
-  passkeys: "Kunci sandi",
+  passkeys: "Passkey",
   passkeysHint: "Masuk dengan sidik jari, wajah, atau kunci layar",
-  noPasskeys: "Belum ada kunci sandi",
+  noPasskeys: "Belum ada passkey",
   noPasskeysHint:
-    "Dengan kunci sandi Anda masuk lewat sidik jari, wajah, atau kunci layar, tanpa menunggu kode.",
-  addPasskey: "Tambah kunci sandi",
-  passkey: "Kunci sandi",
-  passkeyAdded: "Kunci sandi ditambahkan",
+    "Dengan passkey Anda masuk lewat sidik jari, wajah, atau kunci layar, tanpa menunggu kode.",
+  addPasskey: "Tambah passkey",
+  passkey: "Passkey",
+  passkeyAdded: "Passkey ditambahkan",
   added: "Ditambahkan {{date}}",
   lastUsed: "Terakhir dipakai {{date}}",
   remove: "Hapus",
   removeNamed: "Hapus {{name}}",
-  removePasskeyTitle: "Hapus kunci sandi ini?",
+  removePasskeyTitle: "Hapus passkey ini?",
   removePasskeyMessage:
-    "Kunci ini tidak bisa lagi dipakai untuk masuk. Kode lewat e-mail tetap bisa.",
+    "Passkey ini tidak bisa lagi dipakai untuk masuk. Kode lewat e-mail tetap bisa.",
 
   devices: "Perangkat",
   devicesHint: "Perangkat yang memakai akun Anda",
@@ -176,7 +209,7 @@ const id: typeof en = {
   signOutAnyway: "Tetap keluar",
 
   deleteAccount: "Hapus akun",
-  deleteWarning: "Ini tidak dapat dibatalkan.",
+  deleteWarning: "Tidak bisa dibatalkan.",
   deleteNow: "Saat itu juga",
   deleteNowHint:
     "Anda keluar dari semua perangkat dan klub, lalu kartu dan Cerita Anda ditarik.",
@@ -185,8 +218,8 @@ const id: typeof en = {
     "Kendaraan, servis, biaya, perjalanan, dan foto Anda dihapus dari server.",
   deleteKept: "Yang tetap ada",
   deleteKeptHint:
-    "Kiriman yang Anda tulis sebagai admin tetap milik klub, tanpa nama Anda.",
-  soleAdmin: "Urus klub Anda dahulu",
+    "Pengumuman yang Anda tulis sebagai admin tetap milik klub, tanpa nama Anda.",
+  soleAdmin: "Urus klub Anda dulu",
   soleAdminHint:
     "Anda satu-satunya admin. Jadikan anggota lain admin, atau hapus komunitasnya.",
   deleteTitle: "Hapus akun Anda?",

@@ -19,6 +19,7 @@ import { approvals } from "./approvals";
 import { mail } from "./mail";
 import { device } from "./device";
 import { attendance } from "./attendance";
+import { install } from "./install";
 
 const textsIn = (language: Language) => ({
   common: common[language],
@@ -37,6 +38,7 @@ const textsIn = (language: Language) => ({
   mail: mail[language],
   device: device[language],
   attendance: attendance[language],
+  install: install[language],
 });
 
 declare module "i18next" {

@@ -1,2 +1,13 @@
-/** A phone has the whole app already. */
+// The phone app works offline as it is installed, and its store updates it.
+
+export type OfflineState = "builtIn" | "saved" | "unsupported";
+
+export const knownOfflineState = (): OfflineState | undefined => "builtIn";
+
+export const saveAppOffline = async (): Promise<OfflineState> => "builtIn";
+
+export async function whenNetworkIsIdle(): Promise<void> {}
+
+export async function watchForUpdates(): Promise<void> {}
+
 export function keepAppOffline(): void {}

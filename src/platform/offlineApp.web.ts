@@ -1,15 +1,81 @@
-const screens = require.context("../../app", true, /\.tsx$/, "lazy");
+import { HOUR_MS } from "@/core/dates";
+import { Problem } from "@/core/problems";
+import { useAppUpdate } from "@/store/offlineApp";
+import type { OfflineState } from "./offlineApp";
 
-/** One at a time, so that a tap never waits for more than one. */
-async function loadOtherScreens() {
-  for (const file of screens.keys()) await screens(file);
+const WORKER_URL = "/sw.js";
+const IDLE_MS = 1500;
+
+export function knownOfflineState(): OfflineState | undefined {
+  if (__DEV__ || !navigator.serviceWorker) return "unsupported";
+  return navigator.serviceWorker.controller ? "saved" : undefined;
 }
 
-/** Fetches what the first screen did without. */
+/**
+ * Installs the service worker, which caches the whole app. Rejects if a download fails.
+ * The next try fetches only the files that are still missing.
+ */
+export async function saveAppOffline(): Promise<OfflineState> {
+  const known = knownOfflineState();
+  if (known) return known;
+  try {
+    const { installing } = await navigator.serviceWorker.register(WORKER_URL);
+    await new Promise((resolve, reject) => {
+      void navigator.serviceWorker.ready.then(resolve);
+      installing?.addEventListener("statechange", () => {
+        if (installing.state === "redundant")
+          reject(new Problem("unreachable"));
+      });
+    });
+  } catch (error) {
+    // The browser's settings forbid service workers.
+    if (error instanceof DOMException && error.name === "SecurityError")
+      return "unsupported";
+    throw error;
+  }
+  return "saved";
+}
+
+/** Resolves once no request has finished for a moment, so that saving the app slows nothing that a person waits for. */
+export const whenNetworkIsIdle = (): Promise<void> =>
+  new Promise((resolve) => {
+    let timer = setTimeout(finish, IDLE_MS);
+    const requests = new PerformanceObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(finish, IDLE_MS);
+    });
+    requests.observe({ type: "resource" });
+    function finish() {
+      requests.disconnect();
+      resolve();
+    }
+  });
+
+let watching = false;
+
+/** Looks for a newer build now, on each return to the app or the network, and every hour. */
+export async function watchForUpdates(): Promise<void> {
+  const { Workbox } = await import("workbox-window");
+  if (watching) return;
+  watching = true;
+  const workbox = new Workbox(WORKER_URL);
+  workbox.addEventListener("waiting", () => useAppUpdate.setState({ apply }));
+  const registration = await workbox.register();
+
+  function apply() {
+    // Another tab may have applied it already.
+    if (!registration?.waiting) return location.reload();
+    workbox.addEventListener("controlling", () => location.reload());
+    workbox.messageSkipWaiting();
+  }
+
+  const check = () => document.hidden || workbox.update().catch(() => {});
+  document.addEventListener("visibilitychange", check);
+  addEventListener("online", check);
+  setInterval(check, HOUR_MS);
+  await check();
+}
+
 export function keepAppOffline(): void {
-  if (__DEV__) return;
-  // The worker caches the whole app for offline use.
-  void navigator.serviceWorker?.register("/sw.js");
-  // A screen that fails to load now is fetched again when it is opened.
-  loadOtherScreens().catch(() => {});
+  saveAppOffline().catch(() => {});
 }

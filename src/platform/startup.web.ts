@@ -1,25 +1,11 @@
-import { fonts } from "@/src/theme/fonts";
 import { useSession } from "@/store/session";
+import { loadFonts } from "./fonts.web";
+import { watchInstallation } from "./install.web";
+import { loadLaunchScreens } from "./scripts.web";
 
-/**
- * Naming a file here puts it in the first download without running it. The router then has these
- * screens at once, where it would fetch layout after layout and hold each back for 300 ms.
- */
-export const firstDownload = [
-  require.context(
-    "../../app",
-    true,
-    /^\.\/(_layout|sign-in|\(tabs\)\/.*|card\/.*)\.tsx$/,
-  ),
-  require.context("../database", false, /\/files\.ts$/),
-];
-
-// Text shows in the fallback until a font arrives, and stays in it if none does.
-for (const [family, uri] of Object.entries(fonts)) {
-  const face = new FontFace(family, `url("${uri}")`, { display: "swap" });
-  document.fonts.add(face);
-  face.load().catch(() => {});
-}
+loadLaunchScreens();
+watchInstallation();
+loadFonts();
 
 // Asks the browser not to evict records that have not synced yet.
 void navigator.storage?.persist?.();

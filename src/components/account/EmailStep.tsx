@@ -1,55 +1,58 @@
 import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
+import Unlink from "lucide-react-native/icons/unlink";
 import { useTranslation } from "react-i18next";
-import { requestCode } from "@/core/accounts/routes";
-import { CachedCards } from "@/src/components/card/CachedCards";
+import { CardShortcuts } from "@/src/components/install/CardShortcuts";
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
-import { FormText } from "@/src/components/ui/Form";
-import { showBeside } from "@/src/hooks/account/showBeside";
+import { useLink } from "@/src/hooks/account/useLink";
 import { useServerInfo } from "@/src/hooks/account/useServerInfo";
 import { useAction } from "@/src/hooks/useAction";
-import { useZodForm } from "@/src/hooks/useZodForm";
 import { canChooseServer } from "@/src/platform/server";
 import { sendCode } from "@/src/services/account/signIn";
 import { useSession } from "@/store/session";
-import { Entrance } from "./Entrance";
+import { EmailForm } from "./EmailForm";
+import { PrivacyLink } from "./PrivacyLink";
 import { ServerChoice } from "./ServerChoice";
+import { SignInFrame } from "./SignInFrame";
 import { SignOutLink } from "./SignOutLink";
 
-const schema = requestCode.body.pick({ email: true });
 const signInWithPasskey = async () =>
   (await import("@/src/services/account/passkeys")).signInWithPasskey();
 
 export function EmailStep({ lastTyped }: { lastTyped?: string }) {
   const { t } = useTranslation();
-  const lapsed = useSession((session) => session.user);
+  const { user: lapsed, revoked, deleted } = useSession();
   const { address, passkeysWork } = useServerInfo();
-  const { form, submit } = useZodForm(schema, {
-    email: lastTyped ?? lapsed?.email ?? "",
-  });
-  const request = useAction(sendCode, { onProblem: showBeside(form, "email") });
+  const { link, community, isBroken } = useLink();
   const passkey = useAction(signInWithPasskey);
-  const send = submit(({ email }) => request.run(email));
   return (
-    <Entrance title="Garasi" hint={t("accounts.tagline")}>
-      {lapsed && <Banner tone="warning" message={t("accounts.lapsed")} />}
-      <FormText
-        control={form.control}
-        name="email"
+    <SignInFrame
+      title={community?.name ?? "Garasi"}
+      hint={t(
+        link && community ? `accounts.link.${link.kind}` : "accounts.tagline",
+      )}
+      logoUrl={community?.logoUrl}
+    >
+      {isBroken && (
+        <Banner
+          tone="warning"
+          icon={Unlink}
+          message={t("accounts.brokenLink")}
+        />
+      )}
+      {deleted && <Banner message={t("accounts.wasDeleted")} />}
+      {lapsed && (
+        <Banner
+          tone="warning"
+          message={t(revoked ? "accounts.revoked" : "accounts.lapsed")}
+        />
+      )}
+      <EmailForm
+        email={lastTyped ?? lapsed?.email ?? ""}
         label={t("accounts.email")}
         hint={lapsed ? undefined : t("accounts.emailHint")}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={send}
-      />
-      <Button
-        label={t("accounts.sendCode")}
         disabled={!address}
-        busy={request.busy}
-        onPress={send}
+        sendCode={sendCode}
       />
       {passkeysWork && (
         <Button
@@ -60,9 +63,10 @@ export function EmailStep({ lastTyped }: { lastTyped?: string }) {
           onPress={passkey.run}
         />
       )}
-      {lapsed && <CachedCards />}
+      {lapsed && <CardShortcuts />}
       {lapsed && <SignOutLink label={t("accounts.forget")} />}
       {canChooseServer && <ServerChoice address={address} />}
-    </Entrance>
+      {address ? <PrivacyLink /> : null}
+    </SignInFrame>
   );
 }
