@@ -2,6 +2,8 @@ import { create } from "zustand";
 
 export interface Toast {
   message: string;
+  /** Smaller lines under the message. */
+  detail?: string;
   tone?: "success" | "warning" | "danger";
   action?: { label: string; run: () => void };
 }

@@ -1,24 +1,39 @@
 import { z } from "zod";
 import { calendarDate } from "../fields";
-import { optionalMemberNo } from "./numbers";
 import { actionOptionsSchema, type ActionOptions } from "./actionOptions";
+import { optionalMemberNo } from "./numbers";
+import type { TermChoice } from "./term";
+
+/** A number of months. Null where the date stays as it is. */
+const term = z.union([z.number(), z.enum(["date", "lifetime"])]).nullable();
+
+export function termChoiceOf(
+  chosen: z.infer<typeof term>,
+  date: string | null,
+): TermChoice {
+  if (chosen === null) return {};
+  if (typeof chosen === "number") return { months: chosen };
+  return { validUntil: chosen === "date" ? date : null };
+}
 
 /** An action's options as a form holds them. */
-export const actionFormSchema = z
-  .object({
-    reason: actionOptionsSchema.shape.reason,
+export const actionFormSchema = actionOptionsSchema
+  .pick({ reason: true, asMembershipId: true })
+  .extend({
     memberNo: optionalMemberNo,
-    /** A number of months. Null where the action gives no term. */
-    term: z.union([z.number(), z.enum(["date", "lifetime"])]).nullable(),
+    term,
     validUntil: calendarDate.nullable(),
   })
-  .refine(({ term, validUntil }) => term !== "date" || validUntil, {
+  .refine((form) => form.term !== "date" || form.validUntil, {
     error: "required",
     path: ["validUntil"],
   })
-  .transform(({ term, validUntil, ...options }): ActionOptions => {
-    if (term === null) return options;
-    if (typeof term === "number") return { ...options, months: term };
-    return { ...options, validUntil: term === "date" ? validUntil : null };
-  });
+  .transform(
+    ({ reason, asMembershipId, memberNo, ...form }): ActionOptions => ({
+      reason,
+      asMembershipId,
+      memberNo: asMembershipId ? undefined : memberNo,
+      ...termChoiceOf(form.term, form.validUntil),
+    }),
+  );
 export type ActionInput = z.input<typeof actionFormSchema>;

@@ -31,6 +31,20 @@ export const HISTORY_ACTIONS = [
 ] as const;
 export type HistoryAction = (typeof HISTORY_ACTIONS)[number];
 
+/** A change of role is not among them: it has its own opposite, which guards the last admin. */
+export const isUndoable = (action: HistoryAction): boolean =>
+  [
+    "approve",
+    "reject",
+    "renew",
+    "suspend",
+    "restore",
+    "remove",
+    "ban",
+    "unban",
+    "merge",
+  ].includes(action);
+
 const detailsSchema = z.object({
   reason: z.string().optional(),
   memberNo: z.string().optional(),

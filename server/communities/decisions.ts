@@ -1,4 +1,5 @@
 import type { ActionOptions } from "@/core/communities/actionOptions";
+import { isUndoable } from "@/core/communities/history";
 import {
   advance,
   isAdminAction,
@@ -236,8 +237,6 @@ async function write(decision: Decision, plans: Plan[]): Promise<Outcome[]> {
       .execute();
 
   const byAdmin = isAdminAction(action);
-  // A change of role has its own opposite, which guards the last admin.
-  const undoable = byAdmin && action !== "promote" && action !== "demote";
   if (byAdmin)
     await keepProofs(
       trx,
@@ -262,7 +261,9 @@ async function write(decision: Decision, plans: Plan[]): Promise<Outcome[]> {
           proofUrl: (byAdmin && original.proofUrl) || undefined,
           matched,
         },
-        undo: undoable ? undoRecord(original, row, matched) : undefined,
+        undo: isUndoable(action)
+          ? undoRecord(original, row, matched)
+          : undefined,
       };
     }),
     now,

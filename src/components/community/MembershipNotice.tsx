@@ -3,9 +3,11 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { TFunction } from "i18next";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Community } from "@/core/communities/community";
+import { hasDues } from "@/core/communities/dues";
 import { can, isWaiting } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import { hasAccess, isAdmin, isExpiringSoon } from "@/core/communities/status";
@@ -18,6 +20,7 @@ import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
+import { RenewalSheet } from "./approval/RenewalSheet";
 import { hasCard } from "./CommunityRows";
 import { StatusBadge } from "./StatusBadge";
 import { counted, numberAndValidity } from "./words";
@@ -37,7 +40,7 @@ function notesOn(t: TFunction, entry: Membership, today: string): string[] {
   ].filter((note) => typeof note === "string");
 }
 
-/** Where a person stands in a community, and what they can do from there. */
+/** A person's own status in a community, and what they can do next. */
 export function MembershipNotice({
   community,
   membership,
@@ -48,6 +51,7 @@ export function MembershipNotice({
   const { t } = useTranslation();
   const todayIn = useTodayIn();
   const own = useOwnActions(community);
+  const [renewing, setRenewing] = useState(false);
   const { id, cardEnabled, waitingCount } = community;
   const today = todayIn(community);
   const ending =
@@ -78,7 +82,11 @@ export function MembershipNotice({
             variant={hasCard(community) ? "secondary" : "primary"}
             label={t("communities.detail.requestRenewal")}
             busy={own.busy}
-            onPress={own.requestRenewal}
+            onPress={
+              hasDues(community.dues, "renew")
+                ? () => setRenewing(true)
+                : own.requestRenewal
+            }
           />
         )}
         {isWaiting(membership) && (
@@ -122,6 +130,13 @@ export function MembershipNotice({
               : t("approvals.queue.emptyTitle")
           }
           onPress={() => router.push(`/community/${id}/admin`)}
+        />
+      )}
+      {renewing && (
+        <RenewalSheet
+          community={community}
+          membership={membership}
+          onClose={() => setRenewing(false)}
         />
       )}
     </View>

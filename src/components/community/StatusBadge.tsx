@@ -4,7 +4,7 @@ import { isExpiringSoon, type Status } from "@/core/communities/status";
 import { Badge } from "../ui/Badge";
 import type { Tone } from "../ui/Icon";
 
-const TONES: Record<Status | "expiring", Tone> = {
+export const STATUS_TONES: Record<Status | "expiring", Tone> = {
   active: "success",
   pending: "warning",
   expiring: "warning",
@@ -34,7 +34,10 @@ export function StatusBadge({
   return (
     <>
       {!(quiet && status === "active") && (
-        <Badge tone={TONES[status]} label={t(`communities.status.${status}`)} />
+        <Badge
+          tone={STATUS_TONES[status]}
+          label={t(`communities.status.${status}`)}
+        />
       )}
       {membership.role === "admin" && <Badge label={t("communities.admin")} />}
     </>

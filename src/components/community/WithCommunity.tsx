@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
+import type { TFunction } from "i18next";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Community } from "@/core/communities/community";
+import type { Membership } from "@/core/communities/membership";
 import { isAdmin } from "@/core/communities/status";
 import { isProblem } from "@/core/problems";
 import { useCommunity } from "@/src/hooks/communities/useCommunity";
@@ -25,7 +27,21 @@ export function Unavailable({ title, hint }: { title: string; hint?: string }) {
   );
 }
 
-/** Hands a screen the community that its address names, and stands in for it until then. */
+const endedNotice = (t: TFunction, { status, reason }: Membership) => ({
+  title: t(
+    status === "banned"
+      ? "approvals.notice.banned"
+      : "approvals.notice.removed",
+  ),
+  hint: [
+    reason && t("approvals.notice.reason", { reason }),
+    status === "removed" && t("approvals.notice.needsInvite"),
+  ]
+    .filter(Boolean)
+    .join("\n\n"),
+});
+
+/** Loads the community that the screen's address names, with the loading, error and no-access states. */
 export function WithCommunity({
   title,
   adminsOnly,
@@ -39,6 +55,12 @@ export function WithCommunity({
   const query = useCommunity(useLocalSearchParams<{ id: string }>().id);
   const missing = isProblem(query.error, "notFound", "invalid");
   const community = missing ? undefined : query.data;
+  if (community?.statusOnly && community.membership)
+    return (
+      <Screen title={community.name}>
+        <Unavailable {...endedNotice(t, community.membership)} />
+      </Screen>
+    );
   if (community && (!adminsOnly || isAdmin(community.membership)))
     return children(community, query);
   return (

@@ -1,30 +1,36 @@
 import type { TFunction } from "i18next";
 import type { Listing } from "@/core/communities/community";
-import type { Membership } from "@/core/communities/membership";
-import { isAdmitted } from "@/core/communities/status";
-import { dotted, formatDate, formatNumber } from "@/src/lib/format";
+import type { TermRules } from "@/core/communities/term";
+import { dotted, formatAs } from "@/src/lib/format";
+import { counted } from "@/src/lib/membershipText";
 
-/** i18next picks the plural by `count`, and prints `n` with its separators. */
-export const counted = (count: number) => ({ count, n: formatNumber(count) });
+export * from "@/src/lib/membershipText";
 
 export const placeAndSize = (t: TFunction, community: Listing): string =>
   dotted(
     community.city,
-    t("communities.members", counted(community.memberCount)),
+    community.memberCount > 0 &&
+      t("communities.members", counted(community.memberCount)),
   );
 
-export const validity = (t: TFunction, validUntil: string | null): string =>
-  validUntil
-    ? t("communities.until", { date: formatDate(validUntil) })
+export function termOf(
+  t: TFunction,
+  { termMonths, termEnd }: TermRules,
+): string {
+  if (termEnd)
+    return t("approvals.term.everyYear", {
+      day: formatAs(`2000-${termEnd}`, "D MMMM"),
+    });
+  return termMonths
+    ? t("communities.months", { count: termMonths })
     : t("communities.lifetime");
+}
 
-export const numberAndValidity = (t: TFunction, entry: Membership): string =>
-  dotted(
-    entry.memberNo && t("communities.numbered", { memberNo: entry.memberNo }),
-    isAdmitted(entry) && validity(t, entry.validUntil),
-  );
-
-export const termOf = (t: TFunction, months: number | null): string =>
-  months
-    ? t("communities.months", { count: months })
-    : t("communities.lifetime");
+/** Tells an entry from its namesakes. */
+export const nameAndNumber = ({
+  name,
+  memberNo,
+}: {
+  name: string;
+  memberNo: string | null;
+}): string => (memberNo ? `${name} (${memberNo})` : name);

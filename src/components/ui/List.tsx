@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { VirtualList, type VirtualListProps } from "@/src/platform/VirtualList";
 import {
   isRefused,
@@ -14,6 +14,7 @@ import {
   StaleNotice,
   type QueryLike,
 } from "./States";
+import { SECOND_TAP_MS, TapBlocker } from "./Touchable";
 
 interface PagedQuery extends QueryLike<unknown> {
   hasNextPage?: boolean;
@@ -35,6 +36,10 @@ interface ListProps<Item> extends Pick<
   empty: ReactNode;
   /** Pulling down fetches again, for a list that comes from the server. */
   refreshable?: boolean;
+  /** No padding and no gaps, for the rows of a table. */
+  flush?: boolean;
+  /** Rows come and go by themselves, and hold buttons that act at once. */
+  live?: boolean;
 }
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 };
@@ -53,7 +58,7 @@ function Drawn<Item>({
 // The lists redraw every row whenever their header or their data changes.
 const Cell = memo(Drawn) as typeof Drawn;
 
-/** A list tells of its end once, maybe during a refresh, so the wish for more is kept until rows come. */
+/** A list reports its end only once, maybe during a refresh, so that is remembered until more rows come. */
 function useNextPage(query: PagedQuery, length: number | undefined) {
   const [endedAt, setEndedAt] = useState(-1);
   const due =
@@ -68,6 +73,30 @@ function useNextPage(query: PagedQuery, length: number | undefined) {
   return () => setEndedAt(length ?? -1);
 }
 
+/** For a moment, the rows that have taken another's place: a tap on one was meant for that other. */
+function useMovedRows(keys = "") {
+  const [seen, setSeen] = useState<{ keys: string; moved?: Set<string> }>({
+    keys,
+  });
+  if (keys !== seen.keys) {
+    const before = seen.keys.split("\n");
+    const moved = keys
+      .split("\n")
+      .filter((key, index) => before[index] && before[index] !== key);
+    setSeen({ keys, moved: moved.length > 0 ? new Set(moved) : seen.moved });
+  }
+  const { moved } = seen;
+  useEffect(() => {
+    if (!moved) return;
+    const timer = setTimeout(
+      () => setSeen((last) => ({ keys: last.keys })),
+      SECOND_TAP_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [moved]);
+  return moved;
+}
+
 /** A virtualised list that fills a `Screen` with `layout="fill"`, or a tall `Sheet`. */
 export function List<Item>({
   query,
@@ -77,11 +106,14 @@ export function List<Item>({
   header,
   empty,
   refreshable,
+  flush,
+  live,
   ...props
 }: ListProps<Item>) {
   // Its own state, so that fetches in the background show no spinner.
   const [pulled, setPulled] = useState(false);
   const onEndReached = useNextPage(query, items?.length);
+  const moved = useMovedRows(live ? items?.map(keyOf).join("\n") : undefined);
   async function pull() {
     setPulled(true);
     await query.refetch();
@@ -91,8 +123,19 @@ export function List<Item>({
     <VirtualList
       data={isRefused(query) ? undefined : items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <Cell item={item} draw={renderItem} />}
-      ItemSeparatorComponent={Gap}
+      renderItem={({ item }) =>
+        live ? (
+          <View>
+            <Cell item={item} draw={renderItem} />
+            {moved?.has(keyOf(item)) && (
+              <TapBlocker style={StyleSheet.absoluteFill} />
+            )}
+          </View>
+        ) : (
+          <Cell item={item} draw={renderItem} />
+        )
+      }
+      ItemSeparatorComponent={flush ? undefined : Gap}
       ListHeaderComponent={
         <View className={header || query.error ? "gap-4 pb-3" : undefined}>
           <StaleNotice query={query} />
@@ -106,7 +149,7 @@ export function List<Item>({
       refreshing={pulled}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={PADDING}
+      contentContainerStyle={flush ? undefined : PADDING}
       {...props}
     />
   );

@@ -11,6 +11,7 @@ import { IconButton } from "./Button";
 import { Text } from "./Text";
 
 export const COLUMN = "w-full max-w-column self-center";
+const WIDE = "w-full max-w-[1400px] self-center";
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -23,13 +24,15 @@ export interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** `scroll` pads and scrolls its children, `form` also follows the keyboard, `fill` leaves both to a `List`. */
   layout?: "scroll" | "form" | "fill";
+  /** The header and a `fill` body use a laptop's width, for a table. */
+  wide?: boolean;
 }
 
-function Header({ title, subtitle, tab, actions }: ScreenProps) {
+function Header({ title, subtitle, tab, actions, wide }: ScreenProps) {
   const { t } = useTranslation();
   return (
     <View
-      className={`${COLUMN} min-h-16 flex-row items-center gap-2 px-4 py-2`}
+      className={`${wide ? WIDE : COLUMN} min-h-16 flex-row items-center gap-2 px-4 py-2`}
     >
       {!tab && (
         <IconButton
@@ -89,7 +92,9 @@ export function Screen({
     >
       <Header {...header} />
       {layout === "fill" ? (
-        <View className={`${COLUMN} flex-1`}>{children}</View>
+        <View className={`${header.wide ? WIDE : COLUMN} flex-1`}>
+          {children}
+        </View>
       ) : (
         <Scroll
           keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { cn } from "@/src/lib/cn";
 import { showToast, useFeedback } from "@/store/feedback";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -17,7 +18,9 @@ export function Toast() {
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(
+      [toast.message, toast.detail].join(" "),
+    );
     const timer = setTimeout(
       () => showToast(null),
       toast.action || (toast.tone ?? "success") !== "success" ? 8000 : 2500,
@@ -25,24 +28,40 @@ export function Toast() {
     return () => clearTimeout(timer);
   }, [toast]);
   if (!toast) return null;
-  const { message, tone = "success", action } = toast;
+  const { message, detail, tone = "success", action } = toast;
+  // An offer to undo stays while the person works on, so it covers only the title.
+  const overTitle = action && tone !== "danger";
   return (
     <View
       pointerEvents={action ? "box-none" : "none"}
-      className="absolute inset-x-4 items-center"
-      style={{ top: top + BELOW_HEADER }}
+      className={cn(
+        "absolute inset-x-4 items-center",
+        overTitle && "left-16 right-2",
+      )}
+      style={{ top: top + (overTitle ? 4 : BELOW_HEADER) }}
     >
       <View
         role="alert"
-        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-lg border border-line bg-pressed px-4 py-1.5"
+        pointerEvents={action ? "box-none" : "none"}
+        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-lg border border-line bg-pressed px-3 py-1.5"
       >
-        <Icon
-          icon={tone === "success" ? CircleCheck : CircleAlert}
-          color={tone}
-        />
-        <Text variant="smallLabel" className="max-w-md shrink">
-          {message}
-        </Text>
+        <View
+          pointerEvents="none"
+          className="shrink flex-row items-center gap-2.5"
+        >
+          <Icon
+            icon={tone === "success" ? CircleCheck : CircleAlert}
+            color={tone}
+          />
+          <View className="max-w-md shrink">
+            <Text variant="smallLabel">{message}</Text>
+            {detail ? (
+              <Text tone="secondary" className="text-xs">
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+        </View>
         {action && (
           <Button
             variant="ghost"

@@ -1,6 +1,12 @@
 import { useId, useLayoutEffect } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import {
+  Pressable,
+  View,
+  type PressableProps,
+  type ViewProps,
+} from "react-native";
 import { create } from "zustand";
+import { cn } from "@/src/lib/cn";
 
 /** Longer than a double tap, and shorter than it takes to read what has appeared. */
 export const SECOND_TAP_MS = 500;
@@ -28,16 +34,22 @@ function isGuarded(x: number, y: number): boolean {
   return !!tap && Math.abs(x - tap.x) < REACH && Math.abs(y - tap.y) < REACH;
 }
 
+export const TapBlocker = ({ className, style }: ViewProps) => (
+  <View
+    aria-hidden
+    collapsable={false}
+    className={cn("web:select-none", className)}
+    style={style}
+  />
+);
+
 /** An invisible patch under the finger, which takes a second tap in place of whatever is there now. */
 export function TapGuard() {
   const tap = useGuardedTap();
   if (!tap) return null;
   return (
-    <View
-      aria-hidden
-      collapsable={false}
-      onStartShouldSetResponder={() => true}
-      className="absolute web:fixed web:select-none"
+    <TapBlocker
+      className="absolute web:fixed"
       style={{
         left: tap.x - REACH,
         top: tap.y - REACH,

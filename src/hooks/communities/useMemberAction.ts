@@ -1,70 +1,103 @@
-import { useTranslation } from "react-i18next";
-import type { AdminAction } from "@/core/communities/machine";
-import type { Membership } from "@/core/communities/membership";
 import type { ActionOptions } from "@/core/communities/actionOptions";
 import {
   actOnMembers,
+  emptyResult,
+  MAX_BULK,
+  MAX_LISTED,
   membershipAction,
+  mergeMember,
+  type BulkResult,
 } from "@/core/communities/actionRoutes";
-import type { Problem } from "@/core/problems";
+import type { AdminAction } from "@/core/communities/machine";
+import type { Membership } from "@/core/communities/membership";
 import { api } from "@/src/services/api/client";
-import { showMembers } from "@/src/services/communities/cache";
-import { showToast } from "@/store/feedback";
 import { useCommunityAction } from "./useCommunityAction";
+import { useUndo } from "./useUndo";
 
-export interface MemberRequest extends ActionOptions {
+export interface Intent {
   action: AdminAction;
+  /** Those that are loaded; at least one. */
   members: Membership[];
-  requestId: string;
+  /** The whole selection, where it may be more than `members`. */
+  ids?: string[];
 }
 
-async function send({ action, members, ...options }: MemberRequest) {
-  const [first] = members;
-  if (!first) return { items: [], skipped: [] };
-  if (members.length > 1)
-    return api(actOnMembers, {
-      params: { id: first.communityId },
-      body: { ...options, action, ids: members.map(({ id }) => id) },
+export type MemberRequest = Intent & ActionOptions & { requestId: string };
+
+function resultOf(membership: Membership, keptLonger = false): BulkResult {
+  const result = emptyResult();
+  if (keptLonger) result.skipped.push({ ...membership, why: "keptLonger" });
+  else result.items.push(membership);
+  result.counts[keptLonger ? "keptLonger" : "done"]++;
+  return result;
+}
+
+/** Every part carries the same `requestId`, so a retry skips what is done and one undo covers all. */
+async function send(
+  first: Membership,
+  request: MemberRequest,
+): Promise<BulkResult> {
+  const {
+    action,
+    members,
+    ids = members.map(({ id }) => id),
+    ...options
+  } = request;
+  if (ids.length === 1 && ids[0] === first.id) {
+    const after = await api(membershipAction(action), {
+      params: { id: first.id },
+      body: options,
     });
-  const after = await api(membershipAction(action), {
-    params: { id: first.id },
-    body: options,
-  });
-  return { items: [after], skipped: [] };
+    return resultOf(
+      after,
+      action === "renew" && after.validUntil === first.validUntil,
+    );
+  }
+  const total = emptyResult();
+  for (let start = 0; start < ids.length; start += MAX_BULK) {
+    const { items, skipped, counts } = await api(actOnMembers, {
+      params: { id: first.communityId },
+      body: {
+        ...options,
+        action,
+        ids: ids.slice(start, start + MAX_BULK),
+        brief: ids.length > MAX_LISTED,
+      },
+    });
+    total.items.push(...items);
+    total.skipped.push(...skipped);
+    for (const key of Object.keys(counts) as (keyof typeof counts)[])
+      total.counts[key] += counts[key];
+  }
+  return total;
 }
 
-const NAMES_SHOWN = 3;
+/** Sends an admin's action on one member or many, and says in a toast how it went. */
+export function useMemberRequest() {
+  const undo = useUndo();
+  return async (request: MemberRequest): Promise<void> => {
+    const { action, requestId, members } = request;
+    const [first] = members;
+    if (!first) return;
+    undo.offer(action, await send(first, request), {
+      communityId: first.communityId,
+      requestId,
+    });
+  };
+}
 
-/** An admin's action on one member or many, with a toast that says how it went. */
-export function useMemberAction({
-  onDone,
-  onProblem,
-}: { onDone?: () => void; onProblem?: (problem: Problem) => boolean } = {}) {
-  const { t } = useTranslation();
-  return useCommunityAction(send, {
-    onProblem,
-    onSuccess({ items, skipped }, { action }) {
-      showMembers([...items, ...skipped]);
-      onDone?.();
-      const done = t(`approvals.history.actions.${action}`);
-      const count = items.length;
-      if (skipped.length > 0) {
-        const names = skipped.slice(0, NAMES_SHOWN).map(({ name }) => name);
-        if (skipped.length > NAMES_SHOWN) names.push("…");
-        const message = t("communities.act.skipped", {
-          done,
-          count,
-          skipped: skipped.length,
-          names: names.join(", "),
-        });
-        return showToast({ tone: "danger", message });
-      }
-      showToast({
-        message:
-          count === 1
-            ? t("approvals.act.doneOne", { done, name: items[0]?.name })
-            : t("communities.act.doneMany", { done, count }),
-      });
+/** The same, for a button that needs no form. */
+export const useMemberAction = ({ onDone }: { onDone?: () => void } = {}) =>
+  useCommunityAction(useMemberRequest(), { onSuccess: () => onDone?.() });
+
+export function useMerge({ id, communityId }: Membership) {
+  const undo = useUndo();
+  return useCommunityAction(
+    (body: { asMembershipId: string; requestId: string }) =>
+      api(mergeMember, { params: { id }, body }),
+    {
+      onSuccess: (merged, { requestId }) =>
+        undo.offer("merge", resultOf(merged), { communityId, requestId }),
     },
-  });
+  );
 }

@@ -1,89 +1,138 @@
 import { useState } from "react";
-import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   actionFormSchema,
   type ActionInput,
 } from "@/core/communities/actionForm";
 import type { Community } from "@/core/communities/community";
-import { takesReason, type AdminAction } from "@/core/communities/machine";
+import { takesReason } from "@/core/communities/machine";
+import type { Match } from "@/core/communities/matches";
+import { clearMatchOf } from "@/core/communities/matching";
 import type { Membership } from "@/core/communities/membership";
-import type { ActionOptions } from "@/core/communities/actionOptions";
-import { grantedUntil } from "@/core/communities/term";
-import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
-import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
+import { isAdmitted } from "@/core/communities/status";
+import {
+  useMemberRequest,
+  type Intent,
+} from "@/src/hooks/communities/useMemberAction";
 import { confirmDiscard } from "@/src/hooks/useLeaveGuard";
-import { besideField } from "@/src/hooks/useSendForm";
-import { useZodForm } from "@/src/hooks/useZodForm";
-import { formatDate } from "@/src/lib/format";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { newId } from "@/src/platform/random";
+import { CLUB_PATHS } from "@/src/services/communities/paths";
+import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
-import { FormChips, FormDate, FormText } from "../../ui/Form";
+import { Chips } from "../../ui/Choice";
+import { Field } from "../../ui/Field";
+import { FormText, useField } from "../../ui/Form";
 import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
-import { termOf } from "../words";
+import {
+  TermFields,
+  usualMonths,
+  YEAR,
+  type ActionControl,
+} from "../approval/TermFields";
+import { nameAndNumber } from "../words";
 
-export interface Intent {
-  action: AdminAction;
-  members: Membership[];
-}
+export type { Intent };
 
-const USUAL_MONTHS = 12;
+/** An entry that is still a member keeps its date, unless the admin adds a term. */
+const termOnApproval = (
+  community: Community,
+  entry?: Match,
+): ActionInput["term"] =>
+  entry && isAdmitted(entry) ? null : (usualMonths(community) ?? "lifetime");
 
-function TermFields({
+function ApplicantFields({
   control,
   community,
-  member,
+  applicant,
 }: {
-  control: Control<ActionInput, unknown, ActionOptions>;
+  control: ActionControl;
   community: Community;
-  /** When there is only one, whose new end date can then be shown. */
-  member?: Membership;
+  applicant: Membership;
 }) {
   const { t } = useTranslation();
-  const todayIn = useTodayIn();
-  const term = useWatch({ control, name: "term" });
-  const today = todayIn(community);
-  const end =
-    member &&
-    typeof term === "number" &&
-    grantedUntil(member, community, today, { months: term });
-  const months = new Set([
-    community.termMonths ?? USUAL_MONTHS,
-    USUAL_MONTHS,
-    2 * USUAL_MONTHS,
-  ]);
+  const chosen = useField({ control, name: "asMembershipId" });
+  const term = useField({ control, name: "term" });
+  const entries = applicant.matches?.filter(({ available }) => available) ?? [];
+  const entryOf = (id: unknown) =>
+    entries.find(({ membershipId }) => membershipId === id);
+  const entry = entryOf(chosen.value);
   return (
     <>
-      <FormChips<ActionInput, ActionInput["term"]>
-        control={control}
-        name="term"
-        label={t("approvals.act.term")}
-        hint={
-          end ? t("approvals.act.newEnd", { date: formatDate(end) }) : undefined
-        }
-        options={[
-          ...[...months].map((value) => ({ value, label: termOf(t, value) })),
-          { value: "date", label: t("approvals.act.untilDate") },
-          { value: "lifetime", label: t("communities.lifetime") },
-        ]}
-      />
-      {term === "date" && (
-        <FormDate
+      {!!applicant.matches?.length && (
+        <Field label={t("approvals.act.as")} error={chosen.error}>
+          <Chips
+            label={t("approvals.act.as")}
+            value={chosen.value}
+            options={[
+              ...entries.map((each) => ({
+                value: each.membershipId,
+                label: nameAndNumber(each),
+              })),
+              { value: null, label: t("approvals.act.newMember") },
+            ]}
+            onChange={(id) => {
+              chosen.onChange(id);
+              term.onChange(termOnApproval(community, entryOf(id)));
+            }}
+          />
+        </Field>
+      )}
+      {!entry && (
+        <FormText
           control={control}
-          name="validUntil"
-          label={t("communities.fields.validUntil")}
-          min={today}
+          name="memberNo"
+          label={t("communities.fields.memberNo")}
+          hint={t("communities.member.nextNumberHint")}
+          autoCapitalize="characters"
+          autoCorrect={false}
         />
       )}
+      <TermFields
+        control={control}
+        community={community}
+        members={[entry ?? applicant]}
+        mayKeep={entry && isAdmitted(entry)}
+      />
     </>
   );
+}
+
+/** Suspending, removing or banning an admin also ends that role. */
+function RoleWarning({
+  community,
+  intent: { action, members, ids = [] },
+}: {
+  community: Community;
+  intent: Intent;
+}) {
+  const { t } = useTranslation();
+  if (!takesReason(action) || action === "reject") return null;
+  if (ids.length > members.length)
+    return (
+      <Banner tone="warning" message={t("approvals.effects.anyLosesRole")} />
+    );
+  const names = members
+    .filter(
+      ({ id, role }) =>
+        role === "admin" &&
+        (members.length === 1 || id !== community.membership?.id),
+    )
+    .map(({ name }) => name)
+    .join(", ");
+  return names ? (
+    <Banner
+      tone="warning"
+      message={t("approvals.effects.losesRole", { names })}
+    />
+  ) : null;
 }
 
 /** Says what an action will do, asks what it needs, and carries it out. */
 export function ActionSheet({
   community,
-  intent: { action, members },
+  intent: given,
   onClose,
   onDone,
 }: {
@@ -93,27 +142,40 @@ export function ActionSheet({
   onDone?: () => void;
 }) {
   const { t } = useTranslation();
-  // One id while the sheet is open, so that pressing again after a lost answer acts once.
-  const [requestId] = useState(newId);
-  const grants = action === "approve" || action === "renew";
-  const { form, submit } = useZodForm(actionFormSchema, {
-    reason: "",
-    memberNo: "",
-    validUntil: null,
-    term: grants
-      ? (community.termMonths ??
-        (action === "renew" ? USUAL_MONTHS : "lifetime"))
-      : null,
-  });
-  const { control } = form;
-  const { run, busy } = useMemberAction({
-    onProblem: besideField(form),
-    onDone() {
-      onClose();
-      onDone?.();
+  // Fixed while the sheet is open, so that pressing again after a lost answer acts once.
+  const [request] = useState(() => ({ ...given, requestId: newId() }));
+  const { action, members, ids } = request;
+  const count = (ids ?? members).length;
+  const member = count === 1 ? members[0] : undefined;
+  const applicant =
+    action === "approve" && member?.status === "pending" ? member : undefined;
+  const match = applicant && clearMatchOf(applicant);
+  const perform = useMemberRequest();
+  const { form, button } = useSendForm(
+    actionFormSchema,
+    {
+      reason: "",
+      memberNo: "",
+      validUntil: null,
+      asMembershipId: match?.membershipId,
+      term:
+        action === "approve"
+          ? termOnApproval(community, match)
+          : action === "renew"
+            ? (usualMonths(community) ?? YEAR)
+            : null,
     },
-  });
-  const member = members.length === 1 ? members[0] : undefined;
+    {
+      invalidates: CLUB_PATHS,
+      askBeforeLeaving: false,
+      send: (options) => perform({ ...options, ...request }),
+      onward() {
+        onClose();
+        onDone?.();
+      },
+    },
+  );
+  const { control } = form;
   const label = t(`approvals.actions.${action}`);
   return (
     <Sheet
@@ -125,25 +187,30 @@ export function ActionSheet({
       title={
         member
           ? t("approvals.act.on", { action: label, name: member.name })
-          : t("approvals.act.onMany", {
-              action: label,
-              count: members.length,
-            })
+          : t("approvals.act.onMany", { action: label, count })
       }
     >
-      <Text tone="secondary">{t(`approvals.effects.${action}`)}</Text>
-      {action === "approve" && member?.status === "pending" && (
-        <FormText
+      <Text tone="secondary">
+        {t(
+          `approvals.effects.${action === "renew" && community.termEnd ? "renewYear" : action}`,
+        )}
+      </Text>
+      <RoleWarning community={community} intent={request} />
+      {applicant ? (
+        <ApplicantFields
           control={control}
-          name="memberNo"
-          label={t("communities.fields.memberNo")}
-          hint={t("communities.member.nextNumberHint")}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          community={community}
+          applicant={applicant}
         />
-      )}
-      {grants && (
-        <TermFields control={control} community={community} member={member} />
+      ) : (
+        (action === "approve" || action === "renew") && (
+          <TermFields
+            control={control}
+            community={community}
+            members={members}
+            partial={count > members.length}
+          />
+        )
       )}
       {takesReason(action) && (
         <FormText
@@ -158,10 +225,7 @@ export function ActionSheet({
       <Button
         variant={takesReason(action) ? "danger" : "primary"}
         label={label}
-        busy={busy}
-        onPress={submit((options) =>
-          run({ ...options, action, members, requestId }),
-        )}
+        {...button}
       />
     </Sheet>
   );

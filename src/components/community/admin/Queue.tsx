@@ -41,6 +41,7 @@ export function Queue({ community }: { community: Community }) {
     <>
       <List
         {...pages}
+        live
         keyOf={(entry) => entry.id}
         header={
           (pages.items?.length ?? 0) > 1 && (
@@ -52,7 +53,7 @@ export function Queue({ community }: { community: Community }) {
         renderItem={(entry) => (
           <RequestCard
             community={community}
-            entry={entry}
+            member={entry}
             ticked={selection.ticked.has(entry.id)}
             selecting={count > 0}
             onTick={() => selection.toggle(entry)}

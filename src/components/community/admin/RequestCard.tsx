@@ -1,107 +1,61 @@
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Community } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
-import { grantedUntil } from "@/core/communities/term";
-import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
-import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
-import { dotted, formatDateTime } from "@/src/lib/format";
-import { newId } from "@/src/platform/random";
+import { dotted, formatDate, formatDateTime } from "@/src/lib/format";
 import { Avatar } from "../../media/Avatar";
 import { Badge } from "../../ui/Badge";
-import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { CheckMark } from "../../ui/Choice";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
-import { numberAndValidity, validity } from "../words";
+import { Touchable } from "../../ui/Touchable";
+import { ApplicantMatches, DecisionButtons } from "../approval/Decision";
+import { IfApproved } from "../approval/IfApproved";
+import { RequestProof } from "../approval/Proof";
+import { numberAndValidity } from "../words";
+
+const ANSWERS_SHOWN = 4;
 
 export const openMember = ({ communityId, id }: Membership) =>
   router.push(`/community/${communityId}/member/${id}`);
 
-function Decision({
-  entry,
-  onReject,
-}: {
-  entry: Membership;
-  onReject: () => void;
-}) {
-  const { t } = useTranslation();
-  const approve = useMemberAction();
-  const named = (action: "approve" | "reject") => {
-    const label = t(`approvals.actions.${action}`);
-    return {
-      label,
-      "aria-label": t("approvals.act.on", {
-        action: label,
-        name: entry.name,
-      }),
-    };
-  };
-  return (
-    <View className="flex-row gap-2 px-3 pb-3">
-      <Button
-        {...named("reject")}
-        variant="secondary"
-        shape="pill"
-        className="flex-1"
-        onPress={onReject}
-      />
-      <Button
-        {...named("approve")}
-        icon={Check}
-        shape="pill"
-        className="flex-1"
-        busy={approve.busy}
-        onPress={() =>
-          approve.run({
-            action: "approve",
-            members: [entry],
-            requestId: newId(),
-          })
-        }
-      />
-    </View>
-  );
-}
-
 export function RequestCard({
   community,
-  entry,
+  member,
   ticked,
   selecting,
   onTick,
   onReject,
 }: {
   community: Community;
-  entry: Membership;
+  member: Membership;
   ticked: boolean;
   selecting: boolean;
   onTick: () => void;
   onReject: () => void;
 }) {
   const { t } = useTranslation();
-  const todayIn = useTodayIn();
-  const applying = entry.status === "pending";
-  const answers = applying ? entry.answers : [];
+  const applying = member.status === "pending";
+  const hasTerm = !applying || !!(community.termMonths ?? community.termEnd);
+  const answers = applying ? member.answers : [];
   const pictures = answers.filter(({ kind }) => kind === "photo").length;
   const lines = [
-    numberAndValidity(t, entry),
-    !applying &&
-      t("approvals.queue.renewsTo", {
-        validity: validity(
-          t,
-          grantedUntil(entry, community, todayIn(community)),
-        ),
-      }),
-    dotted(entry.vehicle, entry.plate),
-    entry.phone,
+    numberAndValidity(t, member),
+    applying &&
+      member.statedMemberNo &&
+      t("approvals.match.stated", { memberNo: member.statedMemberNo }),
+    dotted(member.vehicle, member.plate),
+    member.phone,
     ...answers
-      .filter(({ kind }) => kind === "text")
-      .map(({ label, value }) => `${label} — ${value}`),
+      .filter(({ kind }) => kind !== "photo")
+      .slice(0, ANSWERS_SHOWN)
+      .map(
+        ({ label, kind, value }) =>
+          `${label} — ${kind === "date" ? formatDate(value) : value}`,
+      ),
     pictures > 0 && t("approvals.queue.pictures", { count: pictures }),
   ].filter(Boolean);
   return (
@@ -110,23 +64,23 @@ export function RequestCard({
         <Pressable
           role="checkbox"
           aria-checked={ticked}
-          aria-label={t("communities.list.selectOne", { name: entry.name })}
+          aria-label={t("communities.list.selectOne", { name: member.name })}
           onPress={onTick}
           className="w-12 items-center pt-5 active:bg-pressed"
         >
           <CheckMark checked={ticked} />
         </Pressable>
-        <Pressable
+        <Touchable
           role="button"
-          onPress={() => openMember(entry)}
+          onPress={() => openMember(member)}
           className="flex-1 gap-2 py-3 pr-3 active:bg-pressed"
         >
           <View className="flex-row items-center gap-3">
-            <Avatar url={entry.photoUrl} name={entry.name} />
+            <Avatar url={member.photoUrl} name={member.name} />
             <View className="flex-1 gap-0.5">
               <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
                 <Text variant="label" className="shrink">
-                  {entry.name}
+                  {member.name}
                 </Text>
                 {!applying && (
                   <Badge
@@ -137,27 +91,32 @@ export function RequestCard({
               </View>
               <Text variant="meta">
                 {t("approvals.queue.asked", {
-                  time: formatDateTime(entry.requestedAt ?? entry.updatedAt),
+                  time: formatDateTime(member.requestedAt ?? member.updatedAt),
                 })}
               </Text>
             </View>
             <Icon icon={ChevronRight} size={18} color="muted" />
           </View>
-          {lines.length > 0 && (
-            <View className="gap-0.5">
-              {lines.map((line, index) => (
-                <Text key={index} variant="meta" tone="ink" numberOfLines={2}>
-                  {line}
-                </Text>
-              ))}
-            </View>
-          )}
-        </Pressable>
+          <View className="gap-0.5">
+            {lines.map((line, index) => (
+              <Text key={index} variant="meta" tone="ink" numberOfLines={2}>
+                {line}
+              </Text>
+            ))}
+            {hasTerm && !member.matches?.length && (
+              <IfApproved community={community} membership={member} />
+            )}
+          </View>
+        </Touchable>
       </View>
       {/* Keyed, since the list reuses a card for another request. */}
-      {!selecting && (
-        <Decision key={entry.id} entry={entry} onReject={onReject} />
-      )}
+      <View key={member.id} className="gap-2.5 px-3 pb-3">
+        <RequestProof community={community} member={member} />
+        <ApplicantMatches member={member} readOnly={selecting} />
+        {!selecting && (
+          <DecisionButtons shape="pill" member={member} onReject={onReject} />
+        )}
+      </View>
     </Card>
   );
 }
