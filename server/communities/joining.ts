@@ -12,11 +12,10 @@ import { adoptName, lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { lockCommunity, requireVisible } from "./access";
-import { grantTerm } from "./actions";
+import { receiveApplication } from "./applications";
 import { cleanDetails, completeDetails } from "./details";
 import { insertMembership, updateMembership } from "./membershipWrites";
 import { publishMemberships } from "./events";
-import { writeHistory } from "./history";
 import { holdAnswers, holdPhoto } from "./pictures";
 import { fieldValuesOf, membershipView, toSettings } from "./rows";
 import type { CommunityRow, MembershipRow } from "./tables";
@@ -40,39 +39,24 @@ async function submit(
     asked,
     answersFor(asked, application.answers),
   );
-  const admitted = community.joinMode === "open" && !membership.needsApproval;
-  const term =
-    admitted && (await grantTerm(trx, community, membership, {}, now));
   const after = await updateMembership(
     trx,
     membership,
     {
       ...cleanDetails(application),
-      ...term,
       name,
       email,
       statedMemberNo: application.statedMemberNo || null,
       answers: JSON.stringify(answers),
       rulesAcceptedAt: acceptsRules ? new Date(now).toISOString() : null,
-      status: admitted ? "active" : "pending",
+      status: "pending",
       reason: null,
     },
     now,
   );
   await holdPhoto(trx, after.id, after.photoUrl, userId);
   await holdAnswers(trx, community, after, userId);
-  await writeHistory(
-    trx,
-    {
-      communityId: community.id,
-      membershipId: after.id,
-      actorId: userId,
-      action: admitted ? "join" : "apply",
-      details: { ...term },
-    },
-    now,
-  );
-  return after;
+  return receiveApplication(trx, community, after, application.proofUrl, now);
 }
 
 /** A ban or suspension of an imported entry holds for the owner of its address, claimed or not. */

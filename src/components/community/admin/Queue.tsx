@@ -17,20 +17,19 @@ import { ActionSheet, type Intent } from "./ActionSheet";
 import { RequestCard } from "./RequestCard";
 import { SelectAll, SelectionBar } from "./SelectionBar";
 
+const WAITING = { status: "waiting" } as const;
+
 export function Queue({ community }: { community: Community }) {
   const { t } = useTranslation();
   const { id } = community;
   const pages = useServerPages(listMembers, {
     params: { id },
-    query: { status: "waiting" },
+    query: WAITING,
   });
-  const selection = useSelection(pages);
+  const selection = useSelection(pages, { communityId: id, filter: WAITING });
   const [intent, setIntent] = useState<Intent>();
   const approve = useMemberAction({ onDone: selection.clear });
-  // Oldest first, so that numbers follow the order of asking. One that another admin has decided drops out.
-  const members =
-    pages.items?.filter((entry) => selection.ticked.has(entry.id)) ?? [];
-  const count = members.length;
+  const { members, ids, count } = selection;
   const many = (action: "approve" | "reject") =>
     t("approvals.act.onMany", {
       action: t(`approvals.actions.${action}`),
@@ -78,14 +77,14 @@ export function Queue({ community }: { community: Community }) {
           className="flex-1"
           variant="secondary"
           label={many("reject")}
-          onPress={() => setIntent({ action: "reject", members })}
+          onPress={() => setIntent({ action: "reject", members, ids })}
         />
         <Button
           className="flex-1"
           label={many("approve")}
           busy={approve.busy}
           onPress={() =>
-            approve.run({ action: "approve", members, requestId: newId() })
+            approve.run({ action: "approve", members, ids, requestId: newId() })
           }
         />
       </SelectionBar>
