@@ -29,7 +29,7 @@ export const EXPENSE_CATEGORIES = [
 
 export const MAX_KM = 2_000_000;
 export const MAX_AMOUNT_IDR = 1_000_000_000;
-export const MAX_TRIP_POINTS = 100_000;
+export const MAX_TRIP_POINTS = 20_000;
 
 export const normalisePlate = (plate: string): string =>
   plate.replace(/\s/g, "").toUpperCase();
@@ -56,6 +56,7 @@ const vehicle = z.object({
   stnkExpiryDate: calendarDate.nullish(),
   photoUrls: photoUrls.default([]),
   createdAt: instant.optional(),
+  soldOn: calendarDate.nullish(),
 });
 
 const odometerReading = z.object({
@@ -103,6 +104,10 @@ const reminderRule = z.object({
   lastDoneKm: km.nullish(),
   /** Made from an inspection, so that a later inspection resets it. */
   inspection: z.boolean().default(false),
+  /** The day that it counts from until a service is known. */
+  addedOn: calendarDate.nullish(),
+  /** The service beside whose item it was set. */
+  serviceId: id.nullish(),
 });
 
 const expense = z.object({
@@ -112,6 +117,8 @@ const expense = z.object({
   category: z.enum(EXPENSE_CATEGORIES),
   amountIdr,
   odometer: km.nullish(),
+  /** Whether `odometer` is also one of the vehicle's readings. */
+  addsReading: z.boolean().nullish(),
   note: text(1000).nullish(),
   receiptUrl: mediaUrl.nullish(),
 });
@@ -149,6 +156,8 @@ const trip = z.object({
   /** Indexes of the points that begin a new segment, after a pause or a skipped jump. */
   breaks: z.array(wholeNumber).max(MAX_TRIP_POINTS).default([]),
   startOdometer: km.nullish(),
+  /** What the trip before left over when its reading was rounded to `startOdometer`. */
+  carriedM: z.int().min(-500).max(500).nullish(),
   /** The day on which it ended, where the phone was. Its reading carries this date. */
   date: calendarDate.nullish(),
   notes: text(4000).nullish(),
@@ -176,8 +185,16 @@ export const recordSchemas = {
 
 export type Entity = keyof typeof recordSchemas;
 export const ENTITIES = Object.keys(recordSchemas) as [Entity, ...Entity[]];
+export const isEntity = (name: string): name is Entity =>
+  Object.hasOwn(recordSchemas, name);
 export type RecordOf<E extends Entity> = z.output<(typeof recordSchemas)[E]>;
 export type RecordInput<E extends Entity> = z.input<(typeof recordSchemas)[E]>;
 export type ServiceItem = z.output<typeof serviceItem>;
 export type TripPoint = z.output<typeof tripPoint>;
 export type Units = RecordOf<"settings">["units"];
+export type Settings = Omit<RecordOf<"settings">, "id">;
+
+export const DEFAULT_SETTINGS: Settings = {
+  leadDays: DEFAULT_LEAD_DAYS,
+  units: "km",
+};

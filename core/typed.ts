@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { calendarDate } from "./fields";
 import { isProblem, Problem, type ProblemCode } from "./problems";
 import { MAX_AMOUNT_IDR, MAX_KM, type Units } from "./records";
 import { fromUnits } from "./units";
@@ -107,3 +108,13 @@ export const optionalTypedKm = (
   units: Units,
   ...knownKm: NonNullable<KnownKm>
 ) => typedField((text) => (text.trim() ? parseKm(text, units, knownKm) : null));
+
+const YEARS_AHEAD = 10;
+
+/** Refuses a slip in the year, such as 0027 or 2207. */
+export const typedDate = (today: string) =>
+  calendarDate.refine(
+    (date) =>
+      parseInt(date) >= 1900 && parseInt(date) <= parseInt(today) + YEARS_AHEAD,
+    "unlikelyYear",
+  );

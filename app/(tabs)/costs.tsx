@@ -23,7 +23,7 @@ const show = (range: MonthRange) => useCostsView.setState({ range });
 
 export default function Costs() {
   const { t } = useTranslation();
-  const vehicles = useVehicles().data;
+  const vehicles = useVehicles({ soldToo: true }).data;
   const view = useCostsView();
   const thisMonth = monthOf(useToday());
   const range = useMemo(

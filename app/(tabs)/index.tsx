@@ -1,16 +1,21 @@
 import { router } from "expo-router";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import Plus from "lucide-react-native/icons/plus";
 import Warehouse from "lucide-react-native/icons/warehouse";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { SoldVehicles } from "@/src/components/garage/SoldVehicles";
 import { VehicleCard } from "@/src/components/garage/VehicleCard";
+import { CardShortcuts } from "@/src/components/install/CardShortcuts";
 import { SyncIndicator } from "@/src/components/sync/SyncIndicator";
 import { IconButton } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState, Loaded, LoadingState } from "@/src/components/ui/States";
 import { useGarage, type GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
+import { useSyncNow } from "@/src/hooks/sync/useSyncNow";
+import { formatError } from "@/src/lib/format";
 import { useSyncStatus } from "@/src/services/sync/status";
 
 const SCREENFUL = 4;
@@ -43,10 +48,13 @@ function Vehicles({ vehicles }: { vehicles: GarageVehicle[] }) {
 export default function GarageScreen() {
   const { t } = useTranslation();
   const garage = useGarage();
-  const arriving = useSyncStatus(
-    ({ progress, failure }) => progress !== undefined && !failure,
-  );
-  const count = garage.data?.length;
+  // An empty Garage says nothing until the first sync has brought its vehicles.
+  const arriving = useSyncStatus(({ progress }) => progress !== undefined);
+  const failure = useSyncStatus((status) => status.failure);
+  const vehicles = garage.data?.filter(({ soldOn }) => !soldOn) ?? [];
+  const sold = garage.data?.filter(({ soldOn }) => soldOn) ?? [];
+  const count = vehicles.length;
+  const retry = useSyncNow();
   const add = {
     icon: Plus,
     label: t("garage.addVehicle"),
@@ -61,11 +69,19 @@ export default function GarageScreen() {
         count || arriving ? <IconButton variant="primary" {...add} /> : null
       }
     >
+      <CardShortcuts />
       <SyncIndicator />
       <Loaded query={garage}>
-        {(vehicles) =>
-          vehicles.length > 0 ? (
+        {() =>
+          count > 0 ? (
             <Vehicles vehicles={vehicles} />
+          ) : arriving && failure ? (
+            <EmptyState
+              icon={CloudOff}
+              title={t("garage.notLoaded")}
+              hint={formatError(failure)}
+              action={{ label: t("common.retry"), onPress: retry.run }}
+            />
           ) : arriving ? (
             <LoadingState />
           ) : (
@@ -79,6 +95,7 @@ export default function GarageScreen() {
           )
         }
       </Loaded>
+      {sold.length > 0 && <SoldVehicles vehicles={sold} />}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ServiceForm } from "@/src/components/garage/forms/ServiceForm";
 import { WithVehicle } from "@/src/components/garage/RecordLoader";
+import type { NextService } from "@/src/hooks/garage/useServiceForm";
 
 export default function NewServiceScreen() {
   const { t } = useTranslation();
@@ -9,12 +11,17 @@ export default function NewServiceScreen() {
     vehicleId: string;
     ruleId?: string;
   }>();
+  const [saved, setSaved] = useState<NextService[]>([]);
+  const dueId = saved.length === 0 && ruleId;
   return (
     <WithVehicle title={t("garage.logService")} vehicleId={vehicleId}>
       {(vehicle) => (
         <ServiceForm
+          key={saved.length}
           vehicle={vehicle}
-          due={vehicle.reminders.find(({ rule }) => rule.id === ruleId)?.rule}
+          after={saved.at(-1)}
+          onAnother={(next) => setSaved([...saved, next])}
+          due={vehicle.reminders.find(({ rule }) => rule.id === dueId)?.rule}
         />
       )}
     </WithVehicle>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { localDate } from "@/core/dates";
 import { elapsedMs } from "@/core/trips/tracker";
 import { RecordLoader } from "@/src/components/garage/RecordLoader";
 import { TripForm } from "@/src/components/trips/TripForm";
@@ -20,14 +21,18 @@ export default function SaveTripScreen() {
             length(tracker.distanceM),
             span(elapsedMs(tracker, tracker.aliveAt) / 1000),
           )}
-          initial={{
+          trip={{
+            id,
+            date: localDate(tracker.aliveAt),
+            endedAt: new Date(tracker.aliveAt).toISOString(),
+            distanceM: tracker.distanceM,
             title: t("trips.defaultTitle", {
               date: formatDate(tracker.startedAt),
             }),
             vehicleId,
             startOdometer,
           }}
-          save={saveTrip}
+          save={(details) => saveTrip(details)}
           afterSave={() => router.replace(`/trip/${id}`)}
           removal={{
             label: t("trips.discardTrip"),

@@ -69,6 +69,12 @@ export function componentKey(component: string): string {
   return preset ? `preset:${preset}` : `text:${fold(component)}`;
 }
 
+export const findByComponent = <Row extends { component: string }>(
+  rows: readonly Row[],
+  component: string,
+): Row | undefined =>
+  rows.find((row) => componentKey(row.component) === componentKey(component));
+
 /** A preset in the reader's language; anything else as it was typed. */
 export function componentLabel(component: string, language: Language): string {
   const preset = presetOf(component);

@@ -25,7 +25,7 @@ export interface DocumentState {
 
 export type DocumentDates = Pick<
   RecordOf<"vehicle">,
-  "taxDueDate" | "stnkExpiryDate"
+  "taxDueDate" | "stnkExpiryDate" | "soldOn"
 >;
 
 function levelOf(daysLeft: number): DocumentLevel {
@@ -35,14 +35,14 @@ function levelOf(daysLeft: number): DocumentLevel {
   return daysLeft <= DOCUMENT_FLAG_DAYS.month ? "month" : "valid";
 }
 
-/** The documents whose dates are known. */
+/** The documents whose dates are known. Nothing is due on a sold vehicle. */
 export const documentsOf = (
   vehicle: DocumentDates,
   today: string,
 ): DocumentState[] =>
   DOCUMENT_KINDS.flatMap((kind) => {
     const date = vehicle[DOCUMENTS[kind].field];
-    if (!date) return [];
+    if (!date || vehicle.soldOn) return [];
     const daysLeft = daysBetween(today, date);
     return { kind, date, daysLeft, level: levelOf(daysLeft) };
   });

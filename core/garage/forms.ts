@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { calendarDate } from "../fields";
 import { MAX_AMOUNT_IDR, recordSchemas, type Units } from "../records";
-import { optionalTypedKm, typedCost, typedKm } from "../typed";
+import { optionalTypedKm, typedCost, typedDate, typedKm } from "../typed";
+import { barePlate } from "./vehicle";
 
 // The forms take their limits from the records, and add only what typing needs.
 
@@ -16,7 +16,7 @@ export interface FormContext {
 }
 
 const pastDate = (today: string) =>
-  calendarDate.refine((date) => date <= today, "dateInFuture");
+  typedDate(today).refine((date) => date <= today, "dateInFuture");
 
 const requiredDate = (today: string) =>
   z
@@ -24,11 +24,15 @@ const requiredDate = (today: string) =>
     .nullable()
     .pipe(z.string("required").pipe(pastDate(today)));
 
+export const plateForm = z.object({
+  plate: z.string().transform(barePlate).pipe(vehicle.shape.plate),
+});
+
 export const vehicleForm = (
-  { units }: Pick<FormContext, "units">,
+  { today, units }: Omit<FormContext, "knownKm">,
   isNew: boolean,
 ) =>
-  vehicle.omit({ id: true, createdAt: true }).extend({
+  vehicle.omit({ id: true, createdAt: true, soldOn: true }).extend({
     year: z
       .string()
       .trim()
@@ -38,6 +42,9 @@ export const vehicleForm = (
         "badYear",
       )
       .transform(Number),
+    ...plateForm.shape,
+    taxDueDate: typedDate(today).nullable(),
+    stnkExpiryDate: typedDate(today).nullable(),
     odometer: isNew ? typedKm(units) : optionalTypedKm(units),
   });
 
@@ -92,15 +99,23 @@ export const serviceForm = (context: FormContext) =>
       }),
   });
 
-export const ruleForm = (context: FormContext, currentKm: number) =>
-  reminderRule.pick({ component: true, inspection: true }).extend({
-    every: intervals(context),
+const lastDone = (context: FormContext, currentKm: number) =>
+  z.object({
     lastDoneDate: pastDate(context.today).nullable(),
     lastDoneKm: optionalTypedKm(context.units, ...context.knownKm).refine(
       (km) => km === null || km <= currentKm,
       "lastDoneAhead",
     ),
   });
+
+export const ruleForm = (context: FormContext, currentKm: number) =>
+  reminderRule.pick({ component: true, inspection: true }).extend({
+    every: intervals(context),
+    lastDone: lastDone(context, currentKm),
+  });
+
+export const lastDoneForm = (context: FormContext, currentKm: number) =>
+  z.object({ answers: z.array(lastDone(context, currentKm)) });
 
 export type VehicleFormInput = z.input<ReturnType<typeof vehicleForm>>;
 export type ServiceFormInput = z.input<ReturnType<typeof serviceForm>>;

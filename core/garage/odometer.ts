@@ -1,5 +1,6 @@
 import { daysBetween } from "../dates";
 import { Problem } from "../problems";
+import type { ReadingSource } from "../sync/derived";
 
 export const MAX_KM_A_DAY = 1500;
 
@@ -14,7 +15,7 @@ export interface Reading {
 }
 
 export interface ReadingEntry extends Reading {
-  source: "manual" | "service";
+  source: ReadingSource;
   /** What it was before this edit. */
   was?: Reading;
 }
@@ -28,13 +29,14 @@ export interface Neighbours {
 }
 
 export interface Jump {
+  /** Negative where the reading is that much below another. */
   km: number;
   since: string;
 }
 
 /**
- * Refuses a reading that would make the odometer run backwards. Returns the jump, if it
- * is so large that the person should confirm it.
+ * Refuses a reading that would make the odometer run backwards, with the reading in its way
+ * as the problem's params. Returns the jump, if it is so large that the person should confirm it.
  */
 export function checkReading(
   { date, km, source, was }: ReadingEntry,
@@ -51,16 +53,20 @@ export function checkReading(
     (a, b) => (b && (!a || b.km >= a.km) ? b : a),
     undefined,
   );
-  // A service is often written up after the ride home has been logged.
-  const floor = source === "service" ? highestBefore : previous;
-  if ((floor && km < floor.km) || (lowestAfter && km > lowestAfter.km))
-    throw new Problem("odometerBackwards");
+  // A service or a receipt is often written up after the ride home has been logged.
+  const floor = source === "manual" ? previous : highestBefore;
+  if (floor && km < floor.km)
+    throw new Problem("odometerBackwards", { ...floor });
+  if (lowestAfter && km > lowestAfter.km)
+    throw new Problem("odometerBackwards", { ...lowestAfter });
 
-  if (!previous) return null;
-  const days = Math.max(1, daysBetween(previous.date, date));
-  return km - previous.km > MAX_KM_A_DAY * days
-    ? { km: km - previous.km, since: previous.date }
-    : null;
+  const far = [previous, lowestAfter].find(
+    (other) =>
+      other &&
+      Math.abs(km - other.km) >
+        MAX_KM_A_DAY * Math.max(1, Math.abs(daysBetween(other.date, date))),
+  );
+  return far ? { km: km - far.km, since: far.date } : null;
 }
 
 export interface Usage {

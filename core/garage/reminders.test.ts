@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { fromUnits, toUnits } from "../units";
 import {
   componentKey,
   componentLabel,
@@ -7,13 +8,21 @@ import {
   presetOf,
 } from "./components";
 import { usageBetween } from "./odometer";
-import { reminderOf, worstStatus } from "./reminders";
+import * as reminders from "./reminders";
+
+const { worstStatus } = reminders;
+const reminderOf = (rule, lastService, state) =>
+  reminders.reminderOf(
+    { addedOn: "2027-02-01", startKm: 11_500, ...rule, lastService },
+    state,
+  );
 
 const oil = { component: "Oil", intervalKm: 3000, inspection: false };
 const now = {
   today: "2027-02-10",
   currentKm: 12_000,
   leadDays: 14,
+  units: "km",
   usage: null,
 };
 
@@ -77,12 +86,58 @@ describe("a reminder", () => {
     });
   });
 
-  test("last done at 0 km has a due point; never done has none", () => {
+  test("last done at 0 km has a due point", () => {
     expect(reminderOf({ ...oil, lastDoneKm: 0 }, null, now).dueKm).toBe(3000);
-    expect(reminderOf(oil, null, now)).toMatchObject({
-      dueKm: null,
-      used: 0,
-    });
+  });
+
+  test.each([
+    ["neither half", {}, { dueKm: 14_500, dueDate: "2027-05-01" }],
+    [
+      "only the km",
+      { lastDoneKm: 10_000 },
+      { dueKm: 13_000, dueDate: "2027-05-01" },
+    ],
+    [
+      "only the date",
+      { lastDoneDate: "2027-01-05" },
+      { dueKm: 14_500, dueDate: "2027-04-05" },
+    ],
+  ])(
+    "with %s of its last service comes due, and leaves the rest unknown",
+    (_, given, due) => {
+      expect(
+        reminderOf({ ...oil, intervalMonths: 3, ...given }, null, now),
+      ).toMatchObject({
+        lastDoneKm: null,
+        lastDoneDate: null,
+        ...given,
+        ...due,
+      });
+    },
+  );
+
+  test("never pairs an entered km with the date of an older service", () => {
+    const older = { date: "2026-09-01", km: 7000 };
+    expect(
+      reminderOf({ ...oil, lastDoneKm: 10_000 }, older, now),
+    ).toMatchObject({ lastDoneKm: 10_000, lastDoneDate: null });
+  });
+
+  test("in miles is due exactly where the typed figures add up to", () => {
+    const km = (miles) => fromUnits(miles, "mi");
+    for (let done = 8000; done <= 8200; done++) {
+      const rule = { intervalKm: km(3100), lastDoneKm: km(done) };
+      const { dueKm, kmLeft, status } = reminderOf(rule, null, {
+        ...now,
+        units: "mi",
+        currentKm: km(done + 3100),
+      });
+      expect([toUnits(dueKm, "mi"), kmLeft, status]).toEqual([
+        done + 3100,
+        0,
+        "dueSoon",
+      ]);
+    }
   });
 
   test("estimates its date from usage, unless the calendar comes first", () => {

@@ -1,5 +1,6 @@
 import { addDays, addMonths, daysBetween } from "../dates";
-import type { RecordOf } from "../records";
+import type { RecordOf, Settings } from "../records";
+import { fromUnits, toUnits } from "../units";
 import type { Reading, Usage } from "./odometer";
 
 export const DUE_SOON_KM = 500;
@@ -13,18 +14,36 @@ export type Status = (typeof STATUSES)[number];
 
 export type Rule = RecordOf<"reminderRule">;
 
-export interface VehicleNow {
+/** A rule with what the vehicle's history says about it. */
+export interface TrackedRule extends Rule {
+  addedOn: string;
+  /**
+   * The newest service item of its component that resets it: one that was serviced or
+   * replaced, or also inspected if the rule is for an inspection.
+   */
+  lastService: Reading | null;
+  /**
+   * The odometer on `lastDoneDate`, or else on `addedOn`: that day's lowest reading, or the
+   * last one before it, or the vehicle's first.
+   */
+  startKm: number | null;
+}
+
+export interface VehicleNow extends Settings {
   today: string;
   currentKm: number;
-  leadDays: number;
   usage: Usage | null;
 }
 
 export interface Reminder {
-  rule: Rule;
+  rule: TrackedRule;
   status: Status;
+  /** Null where it is not known. */
   lastDoneDate: string | null;
   lastDoneKm: number | null;
+  /** What the intervals count from: the last-done values, or stand-ins for unknown ones. */
+  fromDate: string;
+  fromKm: number | null;
   dueDate: string | null;
   dueKm: number | null;
   /** Negative once passed. */
@@ -52,30 +71,35 @@ export function estimateDate(usage: Usage | null, km: number): string | null {
     : null;
 }
 
-const later = <Value extends string | number>(
-  a: Value | null | undefined,
-  b: Value | undefined,
-): Value | null => (a == null || (b !== undefined && b > a) ? (b ?? null) : a);
+/** The later of what the owner entered and the last service. Halves of the two are never mixed. */
+function lastDoneOf({ lastService, ...rule }: TrackedRule) {
+  const date = rule.lastDoneDate ?? null;
+  const km = rule.lastDoneKm ?? null;
+  if (!lastService) return { date, km };
+  const enteredIsLater =
+    km !== null && km !== lastService.km
+      ? km > lastService.km
+      : date !== null && date > lastService.date;
+  return enteredIsLater ? { date, km } : lastService;
+}
 
-/**
- * `lastService` is the newest service item of the rule's component that resets it: one
- * that was serviced or replaced, or also inspected if the rule is for an inspection.
- */
 export function reminderOf(
-  rule: Rule,
-  lastService: Reading | null,
-  { today, currentKm, leadDays, usage }: VehicleNow,
+  rule: TrackedRule,
+  { today, currentKm, leadDays, units, usage }: VehicleNow,
 ): Reminder {
-  const { intervalKm, intervalMonths } = rule;
-  const lastDoneDate = later(rule.lastDoneDate, lastService?.date);
-  const lastDoneKm = later(rule.lastDoneKm, lastService?.km);
+  const { intervalKm, intervalMonths, addedOn, lastService } = rule;
+  const lastDone = lastDoneOf(rule);
+  const fromKm = lastDone.km ?? rule.startKm;
+  const fromDate =
+    lastDone.date ??
+    (lastService && lastService.date > addedOn ? lastService.date : addedOn);
+  // Sums are made of the figures as they are shown, so that they also add up in miles.
+  const sum = (km: number, sign: 1 | -1, otherKm: number) =>
+    fromUnits(toUnits(km, units) + sign * toUnits(otherKm, units), units);
   const dueKm =
-    intervalKm && lastDoneKm !== null ? lastDoneKm + intervalKm : null;
-  const dueDate =
-    intervalMonths && lastDoneDate
-      ? addMonths(lastDoneDate, intervalMonths)
-      : null;
-  const kmLeft = dueKm === null ? null : dueKm - currentKm;
+    intervalKm && fromKm !== null ? sum(fromKm, 1, intervalKm) : null;
+  const dueDate = intervalMonths ? addMonths(fromDate, intervalMonths) : null;
+  const kmLeft = dueKm === null ? null : sum(dueKm, -1, currentKm);
   const daysLeft = dueDate === null ? null : daysBetween(today, dueDate);
   const estimate = dueKm === null ? null : estimateDate(usage, dueKm);
 
@@ -86,8 +110,10 @@ export function reminderOf(
         statusOf(kmLeft, DUE_SOON_KM),
         statusOf(daysLeft, leadDays),
       ]) ?? "ok",
-    lastDoneDate,
-    lastDoneKm,
+    lastDoneDate: lastDone.date,
+    lastDoneKm: lastDone.km,
+    fromDate,
+    fromKm,
     dueDate,
     dueKm,
     daysLeft,
@@ -97,26 +123,29 @@ export function reminderOf(
     used: Math.max(
       0,
       intervalKm && kmLeft !== null ? 1 - kmLeft / intervalKm : 0,
-      lastDoneDate && dueDate
-        ? daysBetween(lastDoneDate, today) / daysBetween(lastDoneDate, dueDate)
+      dueDate
+        ? daysBetween(fromDate, today) / daysBetween(fromDate, dueDate)
         : 0,
     ),
   };
 }
 
-/** One vehicle's reminders out of everyone's rules, the most urgent first. */
+/** One vehicle's reminders out of everyone's rules, the most urgent first. A sold one has none. */
 export const remindersOf = (
-  vehicle: { id: string; currentOdometer: number; usage: Usage | null },
-  rules: readonly (Rule & { lastService: Reading | null })[],
+  vehicle: Pick<RecordOf<"vehicle">, "id" | "soldOn"> & {
+    currentOdometer: number;
+    usage: Usage | null;
+  },
+  rules: readonly TrackedRule[],
   today: string,
-  leadDays: number,
+  settings: Settings,
 ): Reminder[] =>
   rules
-    .filter(({ vehicleId }) => vehicleId === vehicle.id)
+    .filter(({ vehicleId }) => vehicleId === vehicle.id && !vehicle.soldOn)
     .map((rule) =>
-      reminderOf(rule, rule.lastService, {
+      reminderOf(rule, {
+        ...settings,
         today,
-        leadDays,
         currentKm: vehicle.currentOdometer,
         usage: vehicle.usage,
       }),

@@ -59,6 +59,16 @@ export const garageProblems = {
     en: "This date has not come yet.",
     id: "Tanggal ini belum tiba.",
   },
+  readingInFuture: {
+    status: 400,
+    en: "A reading cannot be dated in the future.",
+    id: "Odometer tidak bisa dicatat untuk tanggal yang belum tiba.",
+  },
+  unlikelyYear: {
+    status: 400,
+    en: "Check the year of this date.",
+    id: "Periksa lagi tahunnya.",
+  },
   intervalMissing: {
     status: 400,
     en: "Give a distance, a number of months, or both.",

@@ -1,42 +1,56 @@
 import type { RecordOf } from "../records";
 import {
-  metresBetween,
-  segmentsOf,
+  isWithin,
+  sample,
+  splitAtBreaks,
   thin,
   withoutLonePoints,
+  type Place,
   type Segments,
 } from "../trips/geometry";
 
 export const PRIVATE_RADIUS_M = 500;
-const EXTRA_RADIUS_M = 200;
+export const EXTRA_RADIUS_M = 200;
 const MAX_POINTS = 200;
 
+// Each point is compared with each end, so these two bound the work.
+const COMPARED_POINTS = 2000;
+const MAX_SEGMENTS = 200;
+
+const rounded = ({ lat, lng }: Place): Place => ({
+  lat: Number(lat.toFixed(5)),
+  lng: Number(lng.toFixed(5)),
+});
+
 /**
- * A trip's route as others see it: without times, and without every part that comes near its
- * start or its end. The radius differs by trip, so the cut ends do not give the centre away.
+ * Leaves out every part of a route that comes near either end of any of its segments.
+ * `extraRadius` differs by end, so that the cut ends do not give the centre away.
  */
-export function publicRoute(
-  trip: Pick<RecordOf<"trip">, "points" | "breaks">,
+export function hideEnds<Point extends Place>(
+  segments: Segments<Point>,
+  extraRadius: (end: Point) => number,
 ): Segments {
-  const segments = segmentsOf(trip);
-  const ends = [segments[0]?.[0], segments.at(-1)?.at(-1)].filter(
-    (end) => end !== undefined,
-  );
+  if (segments.length > MAX_SEGMENTS) return [];
+  const hidden = segments
+    .flatMap((segment) => [...segment.slice(0, 1), ...segment.slice(-1)])
+    .map((end) => ({ end, radius: PRIVATE_RADIUS_M + extraRadius(end) }));
   const visible: Segments = [];
-  for (const segment of segments) {
+  for (const segment of sample(segments, COMPARED_POINTS)) {
     visible.push([]);
-    for (const { lat, lng } of segment) {
-      const near = ends.some(
-        (end) =>
-          metresBetween(end, { lat, lng }) <
-          PRIVATE_RADIUS_M + 2 + (Math.floor(end.t / 1000) % EXTRA_RADIUS_M),
-      );
-      if (near) visible.push([]);
-      else
-        visible
-          .at(-1)
-          ?.push({ lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) });
+    for (const point of segment.map(rounded)) {
+      if (hidden.some(({ end, radius }) => isWithin(radius, end, point)))
+        visible.push([]);
+      else visible.at(-1)?.push(point);
     }
   }
   return thin(withoutLonePoints(visible), MAX_POINTS);
 }
+
+/** A trip's route as others see it: without times, and without where it began, paused or ended. */
+export const publicRoute = (
+  trip: Pick<RecordOf<"trip">, "points" | "breaks">,
+): Segments =>
+  hideEnds(
+    splitAtBreaks(trip),
+    ({ t }) => Math.floor(t / 1000) % EXTRA_RADIUS_M,
+  );

@@ -1,10 +1,15 @@
+import { dateInZone } from "../dates";
 import { MAX_KM, type RecordOf } from "../records";
 
-// A service's expense and reading, and a trip's reading, never sync. Each device works
-// them out from their record, under that record's id, so they cannot drift from it.
+// A service's expense, and the reading of a service, an expense or a trip, never sync. Each
+// device works them out from their record, under that record's id, so they cannot drift from it.
 
 type Service = RecordOf<"service">;
-type Reading = RecordOf<"odometerReading">;
+type Trip = RecordOf<"trip">;
+
+export type ReadingSource = RecordOf<"odometerReading">["source"] | "expense";
+export type VehicleReading = Omit<RecordOf<"odometerReading">, "source">;
+export type Reading = VehicleReading & { source: ReadingSource };
 
 export const serviceTotal = ({ items }: Pick<Service, "items">): number =>
   items.reduce((sum, item) => sum + item.costIdr, 0);
@@ -33,16 +38,42 @@ export const readingOfService = (service: Service): Reading => ({
   source: "service",
 });
 
-export const endOdometer = (startOdometer: number, distanceM: number): number =>
-  Math.min(MAX_KM, startOdometer + Math.round(distanceM / 1000));
+export function readingOfExpense(expense: RecordOf<"expense">): Reading | null {
+  const { id, vehicleId, date, odometer: km } = expense;
+  return expense.addsReading && km != null
+    ? { id, vehicleId, date, km, source: "expense" }
+    : null;
+}
 
-export function readingOfTrip(trip: RecordOf<"trip">): Reading | null {
+/** The metres by which a trip's reading falls short of where the trip ended. */
+export function metresLeftOver(trip: Pick<Trip, "distanceM" | "carriedM">) {
+  const metres = trip.distanceM + (trip.carriedM ?? 0);
+  return metres - Math.round(metres / 1000) * 1000;
+}
+
+export type TripMeasures = Pick<
+  Trip,
+  "id" | "date" | "endedAt" | "carriedM" | "distanceM"
+>;
+
+export function readingOfTrip(
+  trip: TripMeasures & Pick<Trip, "vehicleId" | "startOdometer">,
+): Reading | null {
   if (!trip.vehicleId || trip.startOdometer == null) return null;
+  const km = Math.round((trip.distanceM + (trip.carriedM ?? 0)) / 1000);
   return {
     id: trip.id,
     vehicleId: trip.vehicleId,
     date: trip.date ?? trip.endedAt.slice(0, 10),
-    km: endOdometer(trip.startOdometer, trip.distanceM),
+    km: Math.min(MAX_KM, trip.startOdometer + km),
     source: "trip",
   };
 }
+
+/** A rule that does not say when it was added counts from when it was written. */
+export const withAddedOn = (
+  rule: RecordOf<"reminderRule"> & { updatedAt: number },
+) => ({
+  ...rule,
+  addedOn: rule.addedOn ?? dateInZone(rule.updatedAt, "Asia/Jakarta"),
+});

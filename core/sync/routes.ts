@@ -4,25 +4,41 @@ import { ENTITIES } from "../records";
 import { route } from "../route";
 
 export const MAX_PUSH_CHANGES = 1000;
+export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
 
 // A row is checked on its own, after the request, so that a bad one blocks no other.
 const row = z
   .looseObject({ id: z.string().max(64) })
   .describe("The record, with updatedAt; or its id, updatedAt and deletedAt");
 
+const entity = z.string().max(40).describe(ENTITIES.join(", "));
+
+const fieldStamps = z
+  .record(z.string().max(100), z.int().min(0))
+  .describe("When each field was last edited, in ms; * stands for the rest");
+
+export const change = z.object({
+  entity,
+  row,
+  fieldStamps: fieldStamps.optional(),
+});
+
 const cursor = z.string().max(80);
 
 export const pushChanges = route({
   method: "POST",
   path: "/sync/push",
-  summary: "Send changed records; the last write wins",
+  summary:
+    "Send changed records. The last write wins: of each field with fieldStamps, else of the row",
   // The longest trip fits.
-  bodyLimit: 10 * 1024 * 1024,
+  bodyLimit: MAX_PUSH_BYTES,
   body: z.object({
     changes: z
       .array(z.unknown())
       .max(MAX_PUSH_CHANGES)
-      .pipe(z.array(z.object({ entity: z.string().max(40), row }))),
+      .pipe(
+        z.array(change.extend({ fieldStamps: z.looseObject({}).optional() })),
+      ),
     since: cursor.optional(),
   }),
   response: z.object({
@@ -45,7 +61,7 @@ export const pushChanges = route({
 });
 
 const page = z.object({
-  changes: z.array(z.object({ entity: z.enum(ENTITIES), row })),
+  changes: z.array(change),
   cursor,
   more: z.boolean(),
   remaining: z.int().describe("A measure of what is left, for progress"),

@@ -8,6 +8,8 @@ export interface Version {
   vehicleId: string | null;
   /** Milliseconds since 1970, by the server's clock. */
   updatedAt: number;
+  /** `FieldStamps` as JSON, or null where all fields were written at `updatedAt`. */
+  fieldStamps: string | null;
   /** The record as JSON without its stamps, or null once it is deleted. */
   content: string | null;
 }
@@ -38,10 +40,18 @@ export const versionOf = (
   entity,
   vehicleId: record.vehicleId ?? null,
   updatedAt,
+  fieldStamps: null,
   content: JSON.stringify(record),
 });
 
 export const tombstoneOf = (
   { id, entity }: Pick<Version, "id" | "entity">,
   updatedAt: number,
-): Version => ({ id, entity, vehicleId: null, updatedAt, content: null });
+): Version => ({
+  id,
+  entity,
+  vehicleId: null,
+  updatedAt,
+  fieldStamps: null,
+  content: null,
+});

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { countPoints, metresBetween, segmentsOf, thin } from "./geometry";
 import {
   finishTrip,
+  isTooCoarse,
   isTooShort,
   pauseTracker,
   resumeTracker,
@@ -154,4 +155,13 @@ test("thinning keeps to its limit, even with more lines than points allowed", ()
     }),
     { seed: 1 },
   );
+});
+
+test("fixes that stay too coarse to count are noticed, until a good one comes", () => {
+  const coarse = { ...at(0, 0), accuracy: 2000 };
+  const { tracker } = track(startTracker(T0), [coarse], T0);
+  expect(isTooCoarse(tracker, T0 + 1000)).toBe(false);
+  expect(isTooCoarse(tracker, T0 + 9000)).toBe(true);
+  const better = track(tracker, [at(0, 9)], T0 + 9000).tracker;
+  expect(isTooCoarse(better, T0 + 9000)).toBe(false);
 });

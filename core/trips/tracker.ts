@@ -1,5 +1,5 @@
-import { MAX_TRIP_POINTS, type TripPoint } from "../records";
-import { metresBetween, segmentsOf, thin } from "./geometry";
+import type { TripPoint } from "../records";
+import { metresBetween, segmentsOf, storedRoute } from "./geometry";
 
 export interface Fix extends TripPoint {
   /** In metres, where the platform gives it. */
@@ -25,6 +25,8 @@ export interface Tracker {
   anchor: (TripPoint & { seenAt: number }) | null;
   /** A fix that the next one will confirm or rule out. */
   doubtful: TripPoint | null;
+  /** Since when every fix has been too coarse to count. */
+  coarseSince?: number;
 }
 
 const WORST_ACCURACY_M = 50;
@@ -35,6 +37,7 @@ const STEP_MS = 5000;
 const WANDER_M = 5;
 const SLOWEST_MS = 0.5;
 const FRESH_MS = 10_000;
+const SETTLING_MS = 5000;
 
 export const startTracker = (now: number): Tracker => ({
   startedAt: now,
@@ -63,6 +66,7 @@ export const pauseTracker = (tracker: Tracker, now: number): Tracker =>
         aliveAt: now,
         anchor: null,
         doubtful: null,
+        coarseSince: undefined,
       };
 
 export const resumeTracker = (tracker: Tracker, now: number): Tracker => ({
@@ -92,7 +96,11 @@ export function track(
   }
 
   for (const { accuracy, ...fix } of fixes) {
-    if ((accuracy ?? 0) > WORST_ACCURACY_M) continue;
+    if ((accuracy ?? 0) > WORST_ACCURACY_M) {
+      tracker.coarseSince ??= now;
+      continue;
+    }
+    tracker.coarseSince = undefined;
     const point = {
       lat: Number(fix.lat.toFixed(6)),
       lng: Number(fix.lng.toFixed(6)),
@@ -134,6 +142,10 @@ export function track(
   return { tracker, points };
 }
 
+/** A receiver's first fixes are often coarse, so it gets a moment to settle. */
+export const isTooCoarse = ({ coarseSince }: Tracker, now: number): boolean =>
+  coarseSince !== undefined && now - coarseSince >= SETTLING_MS;
+
 export const isTooShort = (tracker: Tracker, now: number): boolean =>
   tracker.distanceM < 100 || elapsedMs(tracker, now) < 60_000;
 
@@ -152,17 +164,14 @@ export function finishTrip(
   now: number,
 ) {
   const tracker = pauseTracker(running, now);
-  const segments = thin(segmentsOfPoints(recorded), MAX_TRIP_POINTS);
   const durationS = Math.round(tracker.earlierMs / 1000);
-  let end = 0;
   return {
     startedAt: new Date(tracker.startedAt).toISOString(),
     endedAt: new Date(tracker.aliveAt).toISOString(),
     distanceM: Math.round(tracker.distanceM),
     durationS,
     movingS: Math.min(durationS, Math.round(tracker.movingMs / 1000)),
-    points: segments.flat(),
-    breaks: segments.slice(0, -1).map(({ length }) => (end += length)),
+    ...storedRoute(segmentsOfPoints(recorded)),
   };
 }
 

@@ -4,7 +4,8 @@ import { sendJson, serve } from "../http/serve";
 import { releaseMedia } from "../media/holders";
 import { readChange } from "./incoming";
 import { changesPage, garagePage } from "./pull";
-import { commitPush, RECORD_HOLDER } from "./push";
+import { commitPush } from "./push";
+import { RECORD_HOLDER } from "./store";
 
 export const sync: Feature = {
   routes(app, context) {

@@ -7,7 +7,14 @@ import { prepared } from "../database/prepared";
 import { cursorOf, PAGE_STEPS, parseCursor } from "./cursor";
 import type { SyncRecord } from "./tables";
 
-const SENT = ["id", "entity", "updatedAt", "content", "seq"] as const;
+const SENT = [
+  "id",
+  "entity",
+  "updatedAt",
+  "fieldStamps",
+  "content",
+  "seq",
+] as const;
 type Sent = Pick<SyncRecord, (typeof SENT)[number]>;
 
 /** Enough of a vehicle's newest readings and services for its odometer and its status. */
@@ -107,7 +114,7 @@ export async function garagePage(
   const basics = await selectBasics(db, { ownerId });
   const lists: Sent[][] = [];
   for (const { id } of basics.filter((row) => row.entity === "vehicle"))
-    for (const entity of ["odometerReading", "service"] as const)
+    for (const entity of ["odometerReading", "service", "expense"] as const)
       lists.push(await selectHighest(db, { ownerId, vehicleId: id, entity }));
   // In a fleet, each vehicle gets fewer.
   const share = Math.ceil(PAGE_STEPS / 2 / lists.length);

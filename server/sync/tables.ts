@@ -10,11 +10,15 @@ export interface SyncRecord {
   entity: Entity;
   vehicleId: string | null;
   updatedAt: number;
-  /** The length of `content`. */
+  fieldStamps: string | null;
+  /** The length of `content` and `fieldStamps`. */
   size: number;
+  /** As `reservedPlate` gives it. */
   plate: string | null;
-  /** The odometer that a reading or a service shows. */
+  /** The odometer that a reading, a service or an expense gives its vehicle. */
   km: number | null;
+  /** A trip's reading as JSON, so that it can be read without the route. */
+  tripReading: string | null;
   hasMedia: 0 | 1;
   /** Digests of the last few changes that were restamped, so that a resend is recognised. */
   restamped: string | null;

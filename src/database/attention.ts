@@ -1,16 +1,22 @@
 import { and, eq, isNotNull, ne, sql } from "drizzle-orm";
+import { reservedPlate } from "@/core/garage/vehicle";
 import { Problem } from "@/core/problems";
 import type { Entity, RecordOf } from "@/core/records";
 import { budgetId, ruleId } from "@/core/sync/ids";
 import { mergedVehicle } from "@/core/sync/mergeVehicles";
-import { tombstoneOf, versionOf, type Version } from "@/core/sync/versions";
+import type { Version } from "@/core/sync/versions";
 import { announceChanges } from "./changes";
 import { connection, database } from "./client";
 import type { Connection, Database } from "./connection";
-import { dequeue, hasNoRejectedVehicle, retryAfterVehicles } from "./outbox";
+import {
+  baseOf,
+  dequeue,
+  hasNoRejectedVehicle,
+  retryAfterVehicles,
+} from "./outbox";
 import { applyWrites, readRecord, writeRecords, type Write } from "./records";
 import { outbox, records, vehicles } from "./schema";
-import { readHeads, storeVersions } from "./store";
+import { storeVersions } from "./store";
 
 type Described = {
   [E in Entity]: { entity: E; record: RecordOf<E> | null };
@@ -21,11 +27,12 @@ export type Rejection = Described & {
   problem: Problem;
   /** Whether the server has an earlier version to go back to. */
   isEdit: boolean;
+  isDeletion: boolean;
   /** How many of a vehicle's records wait with it. */
   waiting: number;
 };
 
-/** A trip comes without its points, and a deletion without a record. */
+/** A trip comes without its points, and a deletion with the record that it would delete. */
 export async function listRejections(db = database()): Promise<Rejection[]> {
   const rows = await db
     .select({
@@ -33,10 +40,11 @@ export async function listRejections(db = database()): Promise<Rejection[]> {
       code: outbox.problem,
       params: outbox.problemParams,
       isEdit: sql`${outbox.baseContent} is not null`.mapWith(Boolean),
+      isDeletion: sql`${records.content} is null`.mapWith(Boolean),
       entity: records.entity,
       content: sql<
         string | null
-      >`json_remove(${records.content}, '$.points', '$.breaks')`,
+      >`json_remove(coalesce(${records.content}, ${outbox.baseContent}), '$.points', '$.breaks')`,
       waiting: sql<number>`(
         select count(*) from records child join outbox queued on queued.id = child.id
         where child.vehicleId = ${outbox}.id)`,
@@ -61,16 +69,11 @@ export async function discardRejected(
       .select()
       .from(outbox)
       .where(and(eq(outbox.id, id), isNotNull(outbox.problem)));
-    const head = (await readHeads(tx, [id])).get(id);
-    if (!entry || !head) return [];
-    const { entity } = head;
-    const { baseContent, baseUpdatedAt } = entry;
-    if (baseUpdatedAt === null && !head.deleted)
-      return applyWrites(tx, [{ entity, deleteId: id }], now());
-    const stamp = baseUpdatedAt ?? head.updatedAt;
-    const base = baseContent
-      ? versionOf(entity, JSON.parse(baseContent), stamp)
-      : tombstoneOf(head, stamp);
+    const [ours] = await tx.select().from(records).where(eq(records.id, id));
+    if (!entry || !ours) return [];
+    if (entry.baseUpdatedAt === null && ours.content)
+      return applyWrites(tx, [{ entity: ours.entity, deleteId: id }], now());
+    const base = baseOf(ours, entry);
     await dequeue(tx, [base]);
     await retryAfterVehicles(tx, [base]);
     return storeVersions(tx, [base]);
@@ -79,10 +82,10 @@ export async function discardRejected(
 }
 
 async function otherWithPlate(tx: Database, id: string, plate: string) {
-  const [other] = await tx
-    .select({ id: vehicles.id })
-    .from(vehicles)
-    .where(and(eq(vehicles.plate, plate), ne(vehicles.id, id)));
+  const others = await tx.select().from(vehicles).where(ne(vehicles.id, id));
+  const other = others.find(
+    (each) => reservedPlate(each) === reservedPlate({ plate }),
+  );
   return other ? readRecord("vehicle", other.id, tx) : null;
 }
 
@@ -92,23 +95,42 @@ async function requireVehicle(tx: Database, id: string) {
   return vehicle;
 }
 
-/** `plate` is already normalised. */
 export const changePlate = (id: string, plate: string) =>
   writeRecords(async (tx) => {
     if (await otherWithPlate(tx, id, plate))
       throw new Problem("plateConflict", { plate });
-    const row = { ...(await requireVehicle(tx, id)), plate };
-    return [{ entity: "vehicle", row }];
+    return [{ entity: "vehicle", editId: id, fields: { plate } }];
   });
 
-/** Budgets and rules take their ids from their vehicle. */
-function moved({ entity, content }: Version, vehicleId: string): Write {
+/** Budgets and rules take their ids from their vehicle. Where it has the same one, its own stays. */
+function moved(
+  { id, entity, content }: Version,
+  vehicleId: string | null,
+): Write[] {
   const row = { ...JSON.parse(content ?? "{}"), vehicleId };
   if (entity === "budget")
-    row.id = budgetId(vehicleId, row.month, row.category);
-  if (entity === "reminderRule") row.id = ruleId(vehicleId, row.component);
-  return { entity, row } as Write;
+    row.id = budgetId(row.vehicleId, row.month, row.category);
+  if (entity === "reminderRule") row.id = ruleId(row.vehicleId, row.component);
+  return (
+    row.id === id
+      ? [{ entity, editId: id, fields: { vehicleId } }]
+      : [
+          { entity, row, shown: row },
+          { entity, deleteId: id },
+        ]
+  ) as Write[];
 }
+
+/** Keeps a record whose vehicle is gone. Only a trip can do without one. */
+export const moveToVehicle = (
+  id: string,
+  vehicleId: string | null,
+  via?: Connection,
+) =>
+  writeRecords(async (tx) => {
+    const found = await tx.select().from(records).where(eq(records.id, id));
+    return found.flatMap((record) => moved(record, vehicleId));
+  }, via);
 
 /** Moves all of a vehicle's records to the other one with its plate, and deletes it. */
 export const mergeIntoTwin = (id: string, via?: Connection) =>
@@ -116,19 +138,10 @@ export const mergeIntoTwin = (id: string, via?: Connection) =>
     const twin = await requireVehicle(tx, id);
     const kept = await otherWithPlate(tx, id, twin.plate);
     if (!kept) throw new Problem("notFound");
-    const writes: Write[] = [
+    const children = tx.select().from(records).where(eq(records.vehicleId, id));
+    return [
       { entity: "vehicle", row: mergedVehicle(kept, twin) },
       { entity: "vehicle", deleteId: id },
+      ...(await children).flatMap((child) => moved(child, kept.id)),
     ];
-    const children = tx.select().from(records).where(eq(records.vehicleId, id));
-    for (const child of await children) {
-      const write = moved(child, kept.id);
-      // Where both have a budget or a rule for the same thing, the kept vehicle's stays.
-      const taken =
-        "row" in write &&
-        write.row.id !== child.id &&
-        (await readRecord(child.entity, write.row.id, tx));
-      if (!taken) writes.push(write);
-    }
-    return writes;
   }, via);

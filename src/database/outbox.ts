@@ -1,7 +1,9 @@
-import { and, eq, gt, inArray, isNotNull, isNull, sql } from "drizzle-orm";
-import type { Problem } from "@/core/problems";
-import type { Entity } from "@/core/records";
-import { supersedes, type Version } from "@/core/sync/versions";
+import { and, eq, gt, inArray, isNull, ne, or, sql } from "drizzle-orm";
+import { MAX_TRIP_POINTS } from "@/core/records";
+import { editVersion } from "@/core/sync/edit";
+import { restamp } from "@/core/sync/stamps";
+import { tombstoneOf, versionOf, type Version } from "@/core/sync/versions";
+import { segmentsOf, storedRoute } from "@/core/trips/geometry";
 import { among } from "./bulk";
 import type { Database, Reader } from "./connection";
 import { outbox, records } from "./schema";
@@ -12,10 +14,52 @@ const ofRecord = eq(outbox.id, records.id);
 /** Lookups start from the outbox, which is nearly always empty, never from `records`. */
 const isQueued = sql`${records.id} in (select id from ${outbox})`;
 
-/** The records of a rejected vehicle wait with it. */
-export const hasNoRejectedVehicle = sql`coalesce(${records.vehicleId}, '') not in (select id from ${outbox} where problem is not null)`;
+/** The records of a rejected vehicle wait with it. Those of a deleted one are each decided on their own. */
+export const hasNoRejectedVehicle = sql`coalesce(${records.vehicleId}, '') not in (select id from ${outbox} where problem <> 'editedAfterDeletion')`;
 
 const isSendable = and(isNull(outbox.problem), hasNoRejectedVehicle);
+
+function belongsTo(vehicles: Version[]) {
+  const ids = vehicles.map(({ id }) => id);
+  return sql`${outbox.id} in (select id from ${records} where ${among(records.vehicleId, ids)})`;
+}
+
+export const NO_PROBLEM = { problem: null, problemParams: null };
+
+/** Call before the versions are stored: a record with no entry yet is as the server has it. */
+export async function enqueue(tx: Database, versions: Version[]) {
+  if (versions.length === 0) return;
+  await tx.run(sql`
+    insert into ${outbox} (id, baseUpdatedAt, baseContent, baseFieldStamps)
+    select value, updatedAt, content, fieldStamps
+    from json_each(${JSON.stringify(versions.map(({ id }) => id))})
+    left join ${records} on ${records.id} = value where true
+    on conflict (id) do update
+    set problem = null, problemParams = null, deletedWithVehicle = null`);
+
+  const vehicles = versions.filter(({ entity }) => entity === "vehicle");
+  if (vehicles.length === 0) return;
+  // Records that waited for a rejected vehicle follow it again.
+  await tx
+    .update(outbox)
+    .set(NO_PROBLEM)
+    .where(eq(outbox.problem, "vehicleMissing"));
+  await tx
+    .update(outbox)
+    .set({ ...NO_PROBLEM, deletedWithVehicle: true })
+    .where(belongsTo(vehicles.filter(({ content }) => !content)));
+}
+
+/** The server's version of a queued record, as this device last saw it. */
+export function baseOf(
+  queued: Version,
+  entry: typeof outbox.$inferSelect,
+): Version {
+  const stamp = entry.baseUpdatedAt ?? queued.updatedAt;
+  if (!entry.baseContent) return tombstoneOf(queued, stamp);
+  const base = versionOf(queued.entity, JSON.parse(entry.baseContent), stamp);
+  return { ...base, fieldStamps: entry.baseFieldStamps };
+}
 
 export async function countOutbox(db: Reader) {
   const [counts] = await db
@@ -57,83 +101,28 @@ export async function nextBatch(
   return tx.select().from(records).where(among(records.id, ids));
 }
 
-async function queuedVersions(tx: Database, versions: Version[]) {
-  const ids = versions.map(({ id }) => id);
-  const rows = await tx
-    .select()
-    .from(records)
-    .where(and(isQueued, among(sql`+${records.id}`, ids)));
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
-/** These wait for some vehicle to change, so they get another try whenever one does. */
+/** Changes that wait for some vehicle to change get another try whenever one does. */
 export async function retryAfterVehicles(tx: Database, settled: Version[]) {
-  if (!settled.some(({ entity }) => entity === "vehicle")) return;
+  const vehicles = settled.filter(({ entity }) => entity === "vehicle");
+  if (vehicles.length === 0) return;
   await tx
     .update(outbox)
-    .set({ problem: null, problemParams: null })
-    .where(inArray(outbox.problem, ["plateConflict", "vehicleMissing"]));
-}
-
-const rebase = (tx: Database, { id, updatedAt, content }: Version) =>
-  tx
-    .update(outbox)
-    .set({ baseUpdatedAt: updatedAt, baseContent: content })
-    .where(eq(outbox.id, id));
-
-export interface Verdict {
-  sent: Version;
-  outcome: "applied" | "superseded" | Problem;
-}
-
-/** A verdict is about the version that was sent. A record edited since then stays queued. */
-export async function settle(tx: Database, verdicts: Verdict[]): Promise<void> {
-  const current = await queuedVersions(
-    tx,
-    verdicts.map(({ sent }) => sent),
-  );
-  const done: Version[] = [];
-  for (const { sent, outcome } of verdicts) {
-    if (current.get(sent.id)?.updatedAt !== sent.updatedAt) {
-      if (outcome === "applied") await rebase(tx, sent);
-    } else if (typeof outcome === "string") {
-      done.push(sent);
-    } else {
-      await tx
-        .update(outbox)
-        .set({ problem: outcome.code, problemParams: outcome.params })
-        .where(eq(outbox.id, sent.id));
-    }
-  }
-  await dequeue(tx, done);
-  await retryAfterVehicles(tx, done);
+    .set(NO_PROBLEM)
+    .where(
+      or(
+        inArray(outbox.problem, ["plateConflict", "vehicleMissing"]),
+        and(
+          eq(outbox.problem, "vehicleDeleted"),
+          belongsTo(vehicles.filter(({ content }) => content)),
+        ),
+      ),
+    );
 }
 
 export async function dequeue(tx: Database, versions: { id: string }[]) {
   if (versions.length === 0) return;
   const ids = versions.map(({ id }) => id);
   await tx.delete(outbox).where(among(outbox.id, ids));
-}
-
-/** The server's version replaces ours, unless ours is still queued and beats it. */
-export async function applyPulled(
-  tx: Database,
-  pulled: Version[],
-): Promise<Entity[]> {
-  if (pulled.length === 0) return [];
-  const queued = await queuedVersions(tx, pulled);
-  const taken: Version[] = [];
-  for (const theirs of pulled) {
-    const ours = queued.get(theirs.id);
-    if (ours && supersedes(ours, theirs)) await rebase(tx, theirs);
-    else taken.push(theirs);
-  }
-  await dequeue(
-    tx,
-    taken.filter(({ id }) => queued.has(id)),
-  );
-  await retryAfterVehicles(tx, pulled);
-  return storeVersions(tx, taken);
 }
 
 /**
@@ -147,20 +136,37 @@ export async function capStamps(tx: Database, latest: number) {
     .where(and(isQueued, gt(records.updatedAt, latest)));
   return storeVersions(
     tx,
-    ahead.map((version) => ({ ...version, updatedAt: latest })),
+    ahead.map((version) => restamp(version, latest)),
   );
+}
+
+/** Thins the queued trips that were saved with more points than the server takes. */
+export async function thinLongTrips(tx: Database): Promise<void> {
+  const points = sql`json_array_length(${records.content}, '$.points')`;
+  const long = await tx
+    .select()
+    .from(records)
+    .where(
+      and(isQueued, eq(records.entity, "trip"), gt(points, MAX_TRIP_POINTS)),
+    );
+  const thinned = long.map((trip) => {
+    const fields = storedRoute(segmentsOf(JSON.parse(trip.content ?? "{}")));
+    return editVersion(trip, { fields }, trip.updatedAt + 1);
+  });
+  await storeVersions(tx, thinned);
 }
 
 /** For a server that was restored. Pulling then dequeues whatever it still has. */
 export async function queueEverything(tx: Database): Promise<void> {
-  await tx.run(
-    sql`insert or replace into ${outbox} (id) select id from ${records}`,
-  );
+  await tx.run(sql`
+    insert or replace into ${outbox} (id, deletedWithVehicle)
+    select id, deletedWithVehicle from ${records} left join ${outbox} using (id)`);
 }
 
+/** An edit of a deleted vehicle is left as it is: it only waits to be read. */
 export async function retryRejected(tx: Database): Promise<void> {
   await tx
     .update(outbox)
-    .set({ problem: null, problemParams: null })
-    .where(isNotNull(outbox.problem));
+    .set(NO_PROBLEM)
+    .where(ne(outbox.problem, "editedAfterDeletion"));
 }

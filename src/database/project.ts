@@ -1,11 +1,13 @@
 import { monthOf } from "@/core/dates";
 import { componentKey } from "@/core/garage/components";
-import type { Entity, RecordOf } from "@/core/records";
+import { isEntity, type Entity, type RecordOf } from "@/core/records";
 import {
   expenseOfService,
+  readingOfExpense,
   readingOfService,
   readingOfTrip,
   serviceTotal,
+  withAddedOn,
 } from "@/core/sync/derived";
 import type { Version } from "@/core/sync/versions";
 import { among, putRows } from "./bulk";
@@ -26,12 +28,15 @@ const TABLES = {
 /** The entities in whose tables a record also has a row, under its own id. */
 const FOLLOWERS: Partial<Record<Entity, Entity[]>> = {
   service: ["expense", "odometerReading"],
+  expense: ["odometerReading"],
   trip: ["odometerReading"],
 };
 
 type Key = Pick<Version, "id" | "entity">;
 
-const shownIn = (entity: Entity) => [entity, ...(FOLLOWERS[entity] ?? [])];
+/** A kind of record from a newer build is kept, and shown nowhere. */
+const shownIn = (entity: string) =>
+  isEntity(entity) ? [entity, ...(FOLLOWERS[entity] ?? [])] : [];
 
 export const entitiesShowing = (keys: Key[]): Entity[] => [
   ...new Set([...new Set(keys.map((key) => key.entity))].flatMap(shownIn)),
@@ -52,7 +57,10 @@ export async function hide(tx: Database, keys: Key[]): Promise<void> {
 }
 
 /** Puts records, and what follows from them, into the tables that screens read. */
-export async function show(tx: Database, versions: Version[]): Promise<void> {
+export async function show(
+  tx: Database,
+  versions: Pick<Version, "entity" | "content" | "updatedAt">[],
+): Promise<void> {
   const all = <E extends Entity>(wanted: E) =>
     versions.flatMap(({ entity, content, updatedAt }) =>
       entity === wanted && content !== null
@@ -68,6 +76,7 @@ export async function show(tx: Database, versions: Version[]): Promise<void> {
       return row ? { ...row, updatedAt: source.updatedAt } : [];
     });
   const services = all("service");
+  const expenses = all("expense");
   const trips = all("trip");
 
   await putRows(tx, schema.vehicles, all("vehicle"));
@@ -75,7 +84,7 @@ export async function show(tx: Database, versions: Version[]): Promise<void> {
     tx,
     schema.reminderRules,
     all("reminderRule").map((rule) => ({
-      ...rule,
+      ...withAddedOn(rule),
       componentKey: componentKey(rule.component),
     })),
   );
@@ -108,13 +117,14 @@ export async function show(tx: Database, versions: Version[]): Promise<void> {
   await putRows(tx, schema.odometerReadings, [
     ...all("odometerReading"),
     ...following(services, readingOfService),
+    ...following(expenses, readingOfExpense),
     ...following(trips, readingOfTrip),
   ]);
   await putRows(
     tx,
     schema.expenses,
     [
-      ...all("expense"),
+      ...expenses,
       ...following(services, expenseOfService).map((expense) => ({
         ...expense,
         serviceId: expense.id,

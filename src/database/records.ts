@@ -1,4 +1,5 @@
 import { and, eq, sql } from "drizzle-orm";
+import type { z } from "zod";
 import { Problem } from "@/core/problems";
 import { parseOrRefuse } from "@/core/problems/fromIssue";
 import {
@@ -7,19 +8,96 @@ import {
   type RecordInput,
   type RecordOf,
 } from "@/core/records";
-import { nextStamp, tombstoneOf, versionOf } from "@/core/sync/versions";
+import { editVersion } from "@/core/sync/edit";
+import {
+  nextStamp,
+  tombstoneOf,
+  versionOf,
+  type Version,
+} from "@/core/sync/versions";
 import { among } from "./bulk";
 import { announceChanges } from "./changes";
 import { connection, database } from "./client";
 import type { Connection, Database } from "./connection";
+import { enqueue } from "./outbox";
 import { outbox, records } from "./schema";
-import { deletedVehiclesOf, readHeads, storeVersions } from "./store";
+import { deletedVehiclesOf, storeVersions } from "./store";
+
+interface Saving<E extends Entity> {
+  entity: E;
+  /**
+   * The values that the person started from: the record as their form showed it, or a new
+   * record's defaults. Only what differs from these can replace another device's edit.
+   */
+  shown?: object;
+}
 
 export type Write =
-  | { [E in Entity]: { entity: E; row: RecordInput<E> } }[Entity]
+  | {
+      [E in Entity]: Saving<E> &
+        (
+          | { row: RecordInput<E> }
+          | { editId: string; fields: Partial<RecordInput<E>> }
+        );
+    }[Entity]
   | { entity: Entity; deleteId: string };
 
-const idOf = (write: Write) => ("row" in write ? write.row.id : write.deleteId);
+const idOf = (write: Write) =>
+  "row" in write
+    ? write.row.id
+    : "editId" in write
+      ? write.editId
+      : write.deleteId;
+
+function parseFields(entity: Entity, fields: object) {
+  const shape: Record<string, z.ZodType> = recordSchemas[entity].shape;
+  return Object.fromEntries(
+    Object.entries(fields).flatMap(([name, value]) =>
+      shape[name] ? [[name, parseOrRefuse(shape[name], value)]] : [],
+    ),
+  );
+}
+
+/** The latest stamp that this device has seen on a vehicle or any of its records. */
+async function lastUseOf(tx: Database, vehicleId: string): Promise<number> {
+  const [[stamp] = []] = await tx.values<[number | null]>(sql`
+    select max(stamp) from (
+      select updatedAt as stamp from ${records} where vehicleId = ${vehicleId}
+      union all select baseUpdatedAt from ${outbox} where id = ${vehicleId})`);
+  return stamp ?? 0;
+}
+
+async function versionAfter(
+  tx: Database,
+  write: Write,
+  current: Version | undefined,
+  now: number,
+): Promise<Version> {
+  const { entity } = write;
+  if (current && current.entity !== entity) throw new Problem("idInUse");
+  const stamp = nextStamp(now, current?.updatedAt);
+  if ("deleteId" in write) {
+    const id = write.deleteId;
+    const usedAt = entity === "vehicle" ? await lastUseOf(tx, id) : 0;
+    return tombstoneOf({ id, entity }, nextStamp(stamp, usedAt));
+  }
+
+  const { shown } = write;
+  if ("editId" in write) {
+    if (!current?.content) throw new Problem("notFound");
+    const fields = parseFields(entity, write.fields);
+    return editVersion(current, { fields, shown }, stamp);
+  }
+
+  const fields = parseOrRefuse(recordSchemas[entity], write.row);
+  if (current?.content) return editVersion(current, { fields, shown }, stamp);
+  if (current && entity === "vehicle") throw new Problem("notFound");
+  const created = versionOf(entity, fields, stamp);
+  if (!shown) return created;
+  // Defaults get the earliest stamp possible, so that they yield to what was set elsewhere.
+  const fieldStamps = JSON.stringify({ "*": nextStamp(0, current?.updatedAt) });
+  return editVersion({ ...created, fieldStamps }, { fields, shown }, stamp);
+}
 
 /** Stamps the writes and stores them together with their outbox entries. */
 export async function applyWrites(
@@ -27,42 +105,23 @@ export async function applyWrites(
   writes: Write[],
   now: number,
 ): Promise<Entity[]> {
-  const latest = new Map(writes.map((write) => [idOf(write), write]));
-  const ids = [...latest.keys()];
-  const heads = await readHeads(tx, ids);
-  const versions = [...latest].map(([id, write]) => {
-    const { entity } = write;
-    const head = heads.get(id);
-    if (head && head.entity !== entity) throw new Problem("idInUse");
-    const stamp = nextStamp(now, head?.updatedAt);
-    return "row" in write
-      ? versionOf(
-          entity,
-          parseOrRefuse(recordSchemas[entity], write.row),
-          stamp,
-        )
-      : tombstoneOf({ id, entity }, stamp);
-  });
-
-  // A record with no entry yet is as the server has it, which makes it the base.
-  await tx.run(sql`
-    insert or ignore into ${outbox} (id, baseUpdatedAt, baseContent)
-    select value, updatedAt, content
-    from json_each(${JSON.stringify(ids)}) left join ${records} on ${records.id} = value`);
-  await tx
-    .update(outbox)
-    .set({ problem: null, problemParams: null })
-    .where(among(outbox.id, ids));
-  // Records that waited for a rejected vehicle follow it again.
-  if (versions.some(({ entity }) => entity === "vehicle"))
-    await tx
-      .update(outbox)
-      .set({ problem: null, problemParams: null })
-      .where(eq(outbox.problem, "vehicleMissing"));
-  const changed = await storeVersions(tx, versions);
-  if ((await deletedVehiclesOf(tx, versions)).size > 0)
-    throw new Problem("notFound");
-  return changed;
+  const rows = await tx
+    .select()
+    .from(records)
+    .where(among(records.id, writes.map(idOf)));
+  const before = new Map<string, Version>(rows.map((row) => [row.id, row]));
+  const after = new Map(before);
+  for (const write of writes) {
+    const id = idOf(write);
+    after.set(id, await versionAfter(tx, write, after.get(id), now));
+  }
+  const versions = [...after.values()].filter(
+    (version) => version !== before.get(version.id),
+  );
+  const deletedVehicles = await deletedVehiclesOf(tx, versions);
+  if (deletedVehicles.size > 0) throw new Problem("notFound");
+  await enqueue(tx, versions);
+  return storeVersions(tx, versions, { before, deletedVehicles });
 }
 
 /**
@@ -79,9 +138,20 @@ export async function writeRecords(
   announceChanges(changed, "local");
 }
 
-/** Creates or replaces the whole record. */
-export const saveRecord = <E extends Entity>(entity: E, row: RecordInput<E>) =>
-  writeRecords([{ entity, row } as Write]);
+/** Creates the record, or saves what was changed in it. */
+export const saveRecord = <E extends Entity>(
+  entity: E,
+  row: RecordInput<E>,
+  shown?: object,
+) => writeRecords([{ entity, row, shown } as Write]);
+
+/** Changes some fields of a record. */
+export const editRecord = <E extends Entity>(
+  entity: E,
+  editId: string,
+  fields: Partial<RecordInput<E>>,
+  shown?: object,
+) => writeRecords([{ entity, editId, fields, shown } as Write]);
 
 export const deleteRecord = (entity: Entity, id: string) =>
   writeRecords([{ entity, deleteId: id }]);

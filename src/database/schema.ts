@@ -8,6 +8,7 @@ import {
 } from "drizzle-orm/sqlite-core";
 import type { ProblemCode, ProblemParams } from "@/core/problems";
 import type { Entity, RecordOf, ServiceItem, Units } from "@/core/records";
+import type { ReadingSource } from "@/core/sync/derived";
 
 /** The newest known version of every record, tombstones included. This is what syncs. */
 export const records = sqliteTable(
@@ -18,6 +19,7 @@ export const records = sqliteTable(
     vehicleId: text(),
     updatedAt: integer().notNull(),
     content: text(),
+    fieldStamps: text(),
   },
   (table) => [index("recordsByVehicle").on(table.vehicleId)],
 );
@@ -28,6 +30,9 @@ export const outbox = sqliteTable("outbox", {
   /** The server's version, if it has one, to go back to when this one is discarded. */
   baseUpdatedAt: integer(),
   baseContent: text(),
+  baseFieldStamps: text(),
+  /** Its vehicle was deleted on this device, so nobody needs to be told if it goes too. */
+  deletedWithVehicle: integer({ mode: "boolean" }),
   /** Why the server rejected it. It is not sent again until this is cleared. */
   problem: text().$type<ProblemCode>(),
   problemParams: text({ mode: "json" }).$type<ProblemParams>(),
@@ -59,16 +64,17 @@ export const vehicles = sqliteTable("vehicles", {
   stnkExpiryDate: text(),
   photoUrls: photoUrls(),
   createdAt: text(),
+  soldOn: text(),
 });
 
-/** A reading from a service or a trip has the id of that record. */
+/** A reading from a service, an expense or a trip has the id of that record. */
 export const odometerReadings = sqliteTable(
   "odometerReadings",
   {
     ...ofVehicle(),
     date: text().notNull(),
     km: integer().notNull(),
-    source: text().$type<RecordOf<"odometerReading">["source"]>().notNull(),
+    source: text().$type<ReadingSource>().notNull(),
   },
   (table) => [
     index("readingsByDate").on(table.vehicleId, table.date, table.km),
@@ -126,6 +132,7 @@ export const reminderRules = sqliteTable("reminderRules", {
   lastDoneDate: text(),
   lastDoneKm: integer(),
   inspection: integer({ mode: "boolean" }).notNull(),
+  addedOn: text().notNull().default(""),
 });
 
 /** The expense of a service has that service's id, in `id` and in `serviceId`. */
@@ -141,6 +148,7 @@ export const expenses = sqliteTable(
     note: text(),
     receiptUrl: text(),
     serviceId: text(),
+    addsReading: integer({ mode: "boolean" }),
   },
   // Sums come from the first two, and never touch the table.
   ({ vehicleId, date, updatedAt, month, category, amountIdr }) => [
@@ -181,6 +189,7 @@ export const trips = sqliteTable(
     durationS: integer().notNull(),
     movingS: integer().notNull(),
     startOdometer: integer(),
+    carriedM: integer(),
     date: text(),
     notes: text(),
     photoUrls: photoUrls(),

@@ -6,14 +6,15 @@ import type { Database, Reader } from "./connection";
 import { entitiesShowing, hide, show } from "./project";
 import { records } from "./schema";
 
-/** What is known of these records, without loading their content. */
-export async function readHeads(tx: Database, ids: string[]) {
+type Head = Pick<Version, "id" | "entity" | "content">;
+
+/** What is known of these records. The content of a live one is left empty. */
+async function readHeads(tx: Database, ids: string[]) {
   const rows = await tx
     .select({
       id: records.id,
       entity: records.entity,
-      updatedAt: records.updatedAt,
-      deleted: sql`${records.content} is null`.mapWith(Boolean),
+      content: sql<string | null>`iif(${records.content} is null, null, '')`,
     })
     .from(records)
     .where(among(records.id, ids));
@@ -22,7 +23,7 @@ export async function readHeads(tx: Database, ids: string[]) {
 
 export async function deletedVehiclesOf(
   db: Reader,
-  versions: Version[],
+  versions: Pick<Version, "vehicleId">[],
 ): Promise<Set<string | null>> {
   const ids = [...new Set(versions.flatMap((each) => each.vehicleId ?? []))];
   if (ids.length === 0) return new Set();
@@ -37,17 +38,16 @@ export async function deletedVehiclesOf(
  * The one write path, for local and pulled versions alike. Gives the entities that changed.
  *
  * A deleted vehicle's records are only hidden here. The server turns them into tombstones
- * once the deletion has won; if a later edit beats it, they show again.
+ * once it has accepted the deletion; if the deletion is taken back, they show again.
  */
 export async function storeVersions(
   tx: Database,
   versions: Version[],
+  known?: { before: Map<string, Head>; deletedVehicles: Set<string | null> },
 ): Promise<Entity[]> {
   if (versions.length === 0) return [];
-  const before = await readHeads(
-    tx,
-    versions.map(({ id }) => id),
-  );
+  const ids = versions.map(({ id }) => id);
+  const before = known?.before ?? (await readHeads(tx, ids));
   await putRows(tx, records, versions);
 
   const vehicleIds = (deleted: boolean) =>
@@ -56,7 +56,7 @@ export async function storeVersions(
         ({ id, entity, content }) =>
           entity === "vehicle" &&
           (content === null) === deleted &&
-          (before.get(id)?.deleted ?? false) !== deleted,
+          (before.get(id)?.content === null) !== deleted,
       )
       .map(({ id }) => id);
   const [gone, back] = [vehicleIds(true), vehicleIds(false)];
@@ -70,8 +70,9 @@ export async function storeVersions(
     ? await tx.select().from(records).where(among(records.vehicleId, back))
     : [];
 
-  const deletedVehicles = await deletedVehiclesOf(tx, versions);
-  await hide(tx, [...before.values(), ...orphaned]);
+  const deletedVehicles =
+    known?.deletedVehicles ?? (await deletedVehiclesOf(tx, versions));
+  await hide(tx, [...ids.flatMap((id) => before.get(id) ?? []), ...orphaned]);
   await show(tx, [
     ...versions.filter(({ vehicleId }) => !deletedVehicles.has(vehicleId)),
     ...returned,

@@ -6,6 +6,7 @@ const en = {
   empty: "No vehicles yet",
   emptyHint:
     "Add your car or motorcycle, and Garasi keeps track of its tax, STNK and services.",
+  notLoaded: "Could not load your vehicles",
   addVehicle: "Add vehicle",
   editVehicle: "Edit vehicle",
   odometer: "Odometer",
@@ -15,6 +16,7 @@ const en = {
   logService: "Log service",
   editService: "Edit service",
   serviceSaved: "Service saved",
+  saveAndAdd: "Save and add another",
   maintenance: "Maintenance",
   allReminders: "All reminders",
   setReminders: "Set reminders",
@@ -41,7 +43,7 @@ const en = {
   over: "{{amount}} over",
   every: "Every {{amount}}",
   dueNow: "Due now",
-  neverDone: "No service to count from",
+  neverDone: "No reading to count from",
   type: { car: "Car", motorcycle: "Motorcycle" },
   fuel: {
     petrol: "Petrol",
@@ -49,7 +51,12 @@ const en = {
     electric: "Electric",
     hybrid: "Hybrid",
   },
-  source: { manual: "Manual", service: "Service", trip: "Trip" },
+  source: {
+    manual: "Manual",
+    service: "Service",
+    expense: "Expense",
+    trip: "Trip",
+  },
   action: { service: "Service", replace: "Replace", inspect: "Inspect" },
   status: {
     ok: "OK",
@@ -112,12 +119,34 @@ const en = {
   },
   jump: {
     title: "Is {{distance}} right?",
-    message: "That is {{distance}} more than on {{date}}.",
+    more: "That is {{distance}} more than on {{date}}.",
+    less: "That is {{distance}} less than on {{date}}.",
     keep: "It is right",
     correct: "Correct it",
   },
+  inTheWay: {
+    title: "{{distance}} on {{date}}",
+    hint: "If this reading is wrong, tap to correct it.",
+  },
+  sale: {
+    mark: "Mark as sold",
+    message:
+      "It leaves the Garage and its reminders stop. Its history and costs stay, and you can undo this.",
+    notice: "Sold on {{date}}. Its reminders have stopped.",
+    undo: "Move back to the Garage",
+    sold: "Sold",
+    list_one: "{{count}} sold vehicle",
+    list_other: "{{count}} sold vehicles",
+  },
+  lastDone: { title: "When was it last done?", unknown: "I don't know" },
   history: {
     title: "Service history",
+    share: "Share service history",
+    shareHint:
+      "A page that a buyer can open and print: each service's date, odometer, work and workshop. Your notes and receipts are left out.",
+    withCosts: "Include costs",
+    work: "Work",
+    footer: "As recorded by the owner in Garasi. Made on {{date}}.",
     all: "All services",
     empty: "No services yet",
     emptyHint:
@@ -136,24 +165,30 @@ const en = {
   summary: {
     emptyHint: "Add a reminder to see when a service is due.",
     lastDone: "Last done",
+    countingFrom: "Counting from",
+    kmUnknown: "Odometer unknown",
+    dateUnknown: "date unknown",
     nextDue: "Next due",
     estimate: "At your pace",
     around: "Around {{date}}",
     byNow: "Probably due by now",
     suggested: "Suggested",
     suggestedHint:
-      "Typical intervals, which you can edit. Each counts from its last service on record, or else from today.",
+      "Tick the ones that you want. The intervals are typical ones, which you can edit afterwards.",
     scooter: "Automatic",
     geared: "With gears",
-    added: "Reminder added: {{component}}",
+    take_one: "Add {{count}} reminder",
+    take_other: "Add {{count}} reminders",
+    added_one: "Reminder added",
+    added_other: "{{count}} reminders added",
   },
   rule: {
     add: "Add reminder",
     edit: "Edit reminder",
     inspection: "An inspection is enough",
     inspectionHint: "Otherwise only servicing or replacing restarts it.",
-    baselineHint:
-      "Leave this empty to count from the last service on record, or else from today. A later service always takes over.",
+    lastDoneHint:
+      "Leave empty what you don't know. The reminder then counts from your last service on record, or else from the day it is added.",
   },
   delete: {
     expense: { label: "Delete expense", message: "This cannot be undone." },
@@ -191,19 +226,6 @@ const en = {
     unsupported:
       "In a browser, reminders show only inside Garasi. Notifications need the phone app.",
   },
-  notice: {
-    tax: "The annual tax (PKB) is due in {{count}} days.",
-    taxToday: "The annual tax (PKB) is due today.",
-    stnk: "The STNK expires in {{count}} days.",
-    stnkToday: "The STNK expires today.",
-    inDays_one: "{{component}}: due tomorrow.",
-    inDays_other: "{{component}}: due in {{count}} days.",
-    today: "{{component}}: due today.",
-    near: "{{component}}: due soon.",
-    passed: "{{component}}: overdue.",
-    likelyNear: "{{component}}: probably due soon. Check the odometer.",
-    likelyDue: "{{component}}: probably due by now. Check the odometer.",
-  },
 };
 
 const id: typeof en = {
@@ -214,6 +236,7 @@ const id: typeof en = {
   empty: "Belum ada kendaraan",
   emptyHint:
     "Tambahkan mobil atau motor Anda. Garasi akan memantau pajak, STNK, dan servisnya.",
+  notLoaded: "Kendaraan Anda belum bisa dimuat",
   addVehicle: "Tambah kendaraan",
   editVehicle: "Ubah kendaraan",
   odometer: "Odometer",
@@ -223,6 +246,7 @@ const id: typeof en = {
   logService: "Catat servis",
   editService: "Ubah servis",
   serviceSaved: "Servis tersimpan",
+  saveAndAdd: "Simpan dan tambah lagi",
   maintenance: "Perawatan",
   allReminders: "Semua pengingat",
   setReminders: "Atur pengingat",
@@ -240,7 +264,7 @@ const id: typeof en = {
   stnkHint: "Tiap lima tahun, bersama pelat nomor.",
   or: " atau ",
   today: "Hari ini",
-  expired: "Kedaluwarsa",
+  expired: "Sudah lewat",
   days_one: "{{number}} hari",
   days_other: "{{number}} hari",
   months_one: "{{count}} bulan",
@@ -249,15 +273,20 @@ const id: typeof en = {
   over: "Lewat {{amount}}",
   every: "Tiap {{amount}}",
   dueNow: "Sudah waktunya",
-  neverDone: "Belum ada servis sebagai acuan",
+  neverDone: "Odometer belum dicatat",
   type: { car: "Mobil", motorcycle: "Motor" },
   fuel: {
     petrol: "Bensin",
     diesel: "Solar",
     electric: "Listrik",
-    hybrid: "Hibrida",
+    hybrid: "Hybrid",
   },
-  source: { manual: "Manual", service: "Servis", trip: "Perjalanan" },
+  source: {
+    manual: "Manual",
+    service: "Servis",
+    expense: "Pengeluaran",
+    trip: "Perjalanan",
+  },
   action: { service: "Servis", replace: "Ganti", inspect: "Periksa" },
   status: {
     ok: "Aman",
@@ -310,9 +339,9 @@ const id: typeof en = {
   },
   log: {
     title: "Catatan Odometer",
-    new: "Angka baru",
-    now: "kini {{digits}}",
-    save: "Simpan angka",
+    new: "Odometer sekarang",
+    now: "terakhir {{digits}}",
+    save: "Simpan odometer",
     edit: "Ubah catatan",
     readings: "Riwayat",
     empty: "Belum ada catatan odometer",
@@ -320,23 +349,45 @@ const id: typeof en = {
   },
   jump: {
     title: "Benar {{distance}}?",
-    message: "Itu {{distance}} lebih banyak daripada {{date}}.",
+    more: "Angka ini {{distance}} lebih tinggi dari catatan {{date}}.",
+    less: "Angka ini {{distance}} lebih rendah dari catatan {{date}}.",
     keep: "Sudah benar",
     correct: "Perbaiki",
   },
+  inTheWay: {
+    title: "{{distance}} pada {{date}}",
+    hint: "Kalau catatan ini salah, ketuk untuk memperbaikinya.",
+  },
+  sale: {
+    mark: "Tandai terjual",
+    message:
+      "Kendaraan keluar dari Garasi dan pengingatnya berhenti. Riwayat dan pengeluarannya tetap tersimpan. Ini bisa dibatalkan.",
+    notice: "Terjual {{date}}. Pengingatnya sudah berhenti.",
+    undo: "Kembalikan ke Garasi",
+    sold: "Terjual",
+    list_one: "{{count}} kendaraan terjual",
+    list_other: "{{count}} kendaraan terjual",
+  },
+  lastDone: { title: "Kapan terakhir diservis?", unknown: "Tidak tahu" },
   history: {
     title: "Riwayat servis",
+    share: "Bagikan riwayat servis",
+    shareHint:
+      "Halaman yang bisa dibuka dan dicetak calon pembeli: tanggal, odometer, pekerjaan, dan bengkel tiap servis. Catatan dan nota Anda tidak ikut.",
+    withCosts: "Sertakan biaya",
+    work: "Pekerjaan",
+    footer: "Sesuai catatan pemilik di Garasi. Dibuat {{date}}.",
     all: "Semua servis",
     empty: "Belum ada servis",
     emptyHint:
-      "Tiap servis yang dicatat mengulang pengingatnya dan masuk ke biaya Anda.",
+      "Tiap servis yang dicatat mengulang pengingatnya dan masuk ke pengeluaran Anda.",
   },
   item: {
     title: "Item {{number}}",
     add: "Tambah item",
     remove: "Hapus",
     total: "Total",
-    remind: "Ingatkan saya lagi",
+    remind: "Ingatkan servis berikutnya",
     changeReminder: "Ubah pengingat",
     restarts: "{{interval}}. Dihitung ulang dari servis ini.",
     keeps: "{{interval}}. Pemeriksaan tidak mengulang hitungannya.",
@@ -344,16 +395,22 @@ const id: typeof en = {
   summary: {
     emptyHint: "Tambahkan pengingat agar tahu kapan harus servis.",
     lastDone: "Terakhir",
+    countingFrom: "Dihitung dari",
+    kmUnknown: "Odometer tidak diketahui",
+    dateUnknown: "tanggal tidak diketahui",
     nextDue: "Berikutnya",
     estimate: "Perkiraan",
     around: "Sekitar {{date}}",
     byNow: "Mungkin sudah waktunya",
     suggested: "Saran",
     suggestedHint:
-      "Interval umum yang bisa Anda ubah. Dihitung dari servis terakhir yang tercatat, atau dari hari ini.",
+      "Centang yang Anda perlukan. Intervalnya yang umum dipakai, dan bisa diubah nanti.",
     scooter: "Matik",
     geared: "Bebek atau sport",
-    added: "Pengingat ditambahkan: {{component}}",
+    take_one: "Tambah {{count}} pengingat",
+    take_other: "Tambah {{count}} pengingat",
+    added_one: "Pengingat ditambahkan",
+    added_other: "{{count}} pengingat ditambahkan",
   },
   rule: {
     add: "Tambah pengingat",
@@ -361,8 +418,8 @@ const id: typeof en = {
     inspection: "Cukup diperiksa",
     inspectionHint:
       "Jika tidak, hanya servis atau penggantian yang mengulang hitungannya.",
-    baselineHint:
-      "Kosongkan untuk menghitung dari servis terakhir yang tercatat, atau dari hari ini. Servis yang lebih baru selalu dipakai.",
+    lastDoneHint:
+      "Kosongkan kalau tidak tahu. Pengingat akan dihitung dari servis terakhir yang tercatat, atau sejak hari ditambahkan.",
   },
   delete: {
     expense: {
@@ -401,19 +458,6 @@ const id: typeof en = {
       "Notifikasi dimatikan di pengaturan ponsel, jadi pengingat hanya tampil di dalam Garasi.",
     unsupported:
       "Di browser, pengingat hanya tampil di dalam Garasi. Notifikasi memerlukan aplikasi ponsel.",
-  },
-  notice: {
-    tax: "Pajak tahunan (PKB) jatuh tempo {{count}} hari lagi.",
-    taxToday: "Pajak tahunan (PKB) jatuh tempo hari ini.",
-    stnk: "Masa berlaku STNK habis {{count}} hari lagi.",
-    stnkToday: "Masa berlaku STNK habis hari ini.",
-    inDays_one: "{{component}}: jadwalnya besok.",
-    inDays_other: "{{component}}: jadwalnya {{count}} hari lagi.",
-    today: "{{component}}: jadwalnya hari ini.",
-    near: "{{component}}: sebentar lagi waktunya.",
-    passed: "{{component}}: sudah lewat waktunya.",
-    likelyNear: "{{component}}: mungkin sebentar lagi. Cek odometer.",
-    likelyDue: "{{component}}: mungkin sudah waktunya. Cek odometer.",
   },
 };
 

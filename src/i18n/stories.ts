@@ -11,7 +11,7 @@ const en = {
   public: "Public",
   publish: "Publish",
   privacy:
-    "This is the route as others will see it: at least {{metres}} m around its start and its end is left out.",
+    "This is the route as others will see it: at least {{metres}} m around its start, its end and every pause is left out.",
   like: "Like",
   unlike: "Unlike",
   likes_one: "{{count}} like",
@@ -47,7 +47,7 @@ const id: typeof en = {
   public: "Umum",
   publish: "Terbitkan",
   privacy:
-    "Inilah rute yang dilihat orang lain: sedikitnya {{metres}} m di sekitar titik awal dan akhir disembunyikan.",
+    "Inilah rute yang dilihat orang lain: sedikitnya {{metres}} m di sekitar titik awal, titik akhir, dan setiap jeda disembunyikan.",
   like: "Suka",
   unlike: "Batal suka",
   likes_one: "{{count}} suka",

@@ -27,7 +27,13 @@ const en = {
   discardNew: "It is deleted from this device. This cannot be undone.",
   discardVehicle:
     "This vehicle and all its records are deleted. This cannot be undone.",
-  deleted: "Deleted",
+  move: "Move",
+  moveTitle: "Move to which vehicle?",
+  noVehicle: "Add a vehicle in the Garage first. This waits here until then.",
+  keepVehicle: "Keep it",
+  dismiss: "OK",
+  tooManyPhotos:
+    "With those added on another device, it has more than {{max}} photos. Edit it and remove some.",
   entities: {
     vehicle: "Vehicle",
     odometerReading: "Odometer reading",
@@ -42,7 +48,7 @@ const en = {
 
 const id: typeof en = {
   fetching: "Mengambil catatan Anda…",
-  fetchPaused: "Sisa catatan Anda akan datang setelah server terjangkau.",
+  fetchPaused: "Catatan lainnya dimuat begitu tersambung ke server.",
   serverFull: "Penyimpanan server penuh. Perubahan Anda aman di perangkat ini.",
   waiting_one: "{{count}} perubahan menunggu sinkronisasi",
   waiting_other: "{{count}} perubahan menunggu sinkronisasi",
@@ -58,7 +64,7 @@ const id: typeof en = {
   merge: "Gabungkan keduanya",
   mergeTitle: "Gabungkan kedua kendaraan?",
   mergeMessage:
-    "Semua catatan odometer, servis, biaya, dan perjalanan disatukan. Jika detailnya berbeda, yang dipakai adalah yang lebih dulu tersinkron.",
+    "Semua catatan odometer, servis, pengeluaran, dan perjalanan disatukan. Jika detailnya berbeda, yang dipakai adalah yang lebih dulu tersinkron.",
   mergeConfirm: "Gabungkan",
   changePlate: "Ganti pelat",
   plate: "Pelat nomor",
@@ -68,7 +74,14 @@ const id: typeof en = {
     "Catatan ini dihapus dari perangkat ini dan tidak dapat dikembalikan.",
   discardVehicle:
     "Kendaraan ini dan semua catatannya dihapus dan tidak dapat dikembalikan.",
-  deleted: "Dihapus",
+  move: "Pindahkan",
+  moveTitle: "Pindahkan ke kendaraan mana?",
+  noVehicle:
+    "Tambah kendaraan dulu di Garasi. Catatan ini tetap menunggu di sini.",
+  keepVehicle: "Jangan hapus",
+  dismiss: "Mengerti",
+  tooManyPhotos:
+    "Ditambah foto dari perangkat lain, fotonya lebih dari {{max}}. Buka lalu hapus beberapa.",
   entities: {
     vehicle: "Kendaraan",
     odometerReading: "Catatan odometer",

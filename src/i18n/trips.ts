@@ -8,6 +8,8 @@ const en = {
   stop: "Stop",
   recording: "Recording",
   paused: "Paused",
+  weakSignal: "Not recording",
+  unfinished: "unfinished trip",
   noticeBody: "Garasi is recording your trip.",
   waiting: "Waiting for a GPS fix",
   noRoute: "No route to show",
@@ -18,9 +20,13 @@ const en = {
   allow: "Allow location",
   denied:
     "Location is turned off for Garasi, so it cannot record a trip. Allow it in Settings.",
+  approximate:
+    "Garasi may only see your approximate location, which is too rough for a route. Allow precise location in Settings.",
+  coarse:
+    "Your location is off by more than 50 m, so nothing is being recorded. Move into the open, and check that precise location is allowed in Settings.",
   browserSettings: "Allow location in your browser",
   browserSteps:
-    "Tap the icon beside the address, open the site's permissions, and allow Location.",
+    "Tap the icon beside the address, open the site's permissions, and allow Location. In the phone's settings, the browser needs precise location too.",
   whileOpen: "Recording runs only while the app is open.",
   allowBackground: "Allow in the background",
   discardTitle: "Discard?",
@@ -62,6 +68,8 @@ const id: typeof en = {
   stop: "Berhenti",
   recording: "Merekam",
   paused: "Dijeda",
+  weakSignal: "Tidak terekam",
+  unfinished: "perjalanan belum selesai",
   noticeBody: "Garasi sedang merekam perjalanan Anda.",
   waiting: "Menunggu sinyal GPS",
   noRoute: "Tidak ada rute untuk ditampilkan",
@@ -72,9 +80,13 @@ const id: typeof en = {
   allow: "Izinkan lokasi",
   denied:
     "Lokasi dimatikan untuk Garasi, jadi perjalanan tidak dapat direkam. Izinkan di Pengaturan.",
+  approximate:
+    "Garasi hanya diizinkan melihat perkiraan lokasi, jadi rute tidak bisa direkam. Aktifkan lokasi akurat di Pengaturan.",
+  coarse:
+    "Lokasi Anda meleset lebih dari 50 m, jadi belum ada yang terekam. Pindah ke tempat terbuka, dan pastikan lokasi akurat aktif di Pengaturan.",
   browserSettings: "Izinkan lokasi di browser",
   browserSteps:
-    "Ketuk ikon di samping alamat, buka izin situs, lalu izinkan Lokasi.",
+    "Ketuk ikon di samping alamat, buka izin situs, lalu izinkan Lokasi. Di pengaturan HP, aktifkan juga lokasi akurat untuk browser.",
   whileOpen: "Perekaman hanya berjalan selama aplikasi terbuka.",
   allowBackground: "Izinkan di latar belakang",
   discardTitle: "Buang?",

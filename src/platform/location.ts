@@ -74,8 +74,11 @@ export const locator: Locator = {
   isPhone: true,
 
   async readAccess() {
-    const { granted, status, canAskAgain } =
+    const { granted, status, canAskAgain, android, ios } =
       await Location.getForegroundPermissionsAsync();
+    const isRough =
+      android?.accuracy === "coarse" || ios?.accuracy === "reduced";
+    if (granted && isRough) return "approximate";
     if (granted)
       return (await readBackground())?.granted ? "always" : "whileOpen";
     return status === "undetermined" && canAskAgain ? "unasked" : "denied";

@@ -1,7 +1,8 @@
 import type { LocationObject } from "expo-location";
 import type { Fix } from "@/core/trips/tracker";
 
-export type LocationAccess = "unasked" | "denied" | "whileOpen" | "always";
+export type LocationAccess =
+  "unasked" | "denied" | "approximate" | "whileOpen" | "always";
 
 export type FixListener = (fixes: Fix[]) => Promise<void>;
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { TripForm } from "@/src/components/trips/TripForm";
 import { WithTrip } from "@/src/components/trips/WithTrip";
-import { deleteRecord, saveRecord } from "@/src/database/records";
+import { deleteRecord, editRecord } from "@/src/database/records";
 
 export default function EditTripScreen() {
   const { t } = useTranslation();
@@ -11,8 +11,8 @@ export default function EditTripScreen() {
       {(trip) => (
         <TripForm
           title={t("trips.editTitle")}
-          initial={trip}
-          save={(details) => saveRecord("trip", { ...trip, ...details })}
+          trip={trip}
+          save={(details, shown) => editRecord("trip", trip.id, details, shown)}
           removal={{
             label: t("trips.delete"),
             question: {

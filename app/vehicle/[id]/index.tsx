@@ -6,6 +6,7 @@ import { vehicleName } from "@/core/garage/vehicle";
 import { RecentExpenses } from "@/src/components/costs/RecentExpenses";
 import { Documents } from "@/src/components/garage/detail/Documents";
 import { Overview } from "@/src/components/garage/detail/Overview";
+import { MarkAsSold, SoldNotice } from "@/src/components/garage/detail/Sale";
 import {
   Details,
   MaintenanceStatus,
@@ -22,12 +23,13 @@ import { dotted } from "@/src/lib/format";
 
 function VehicleDetail({ vehicle }: { vehicle: GarageVehicle }) {
   const { t } = useTranslation();
+  const { soldOn } = vehicle;
   // What lies below the first screenful is drawn after it.
   const settled = useDeferredValue(true, false);
   return (
     <Screen
       title={vehicleName(vehicle)}
-      subtitle={dotted(String(vehicle.year), vehicle.color)}
+      subtitle={dotted(vehicle.plate, String(vehicle.year), vehicle.color)}
       actions={
         <IconButton
           icon={Pencil}
@@ -36,19 +38,25 @@ function VehicleDetail({ vehicle }: { vehicle: GarageVehicle }) {
         />
       }
     >
+      {soldOn && <SoldNotice id={vehicle.id} soldOn={soldOn} />}
       <PhotoCarousel urls={vehicle.photoUrls} />
       <Overview vehicle={vehicle} />
-      {(vehicle.status || vehicle.documents.length > 0) && (
-        <NotificationPrompt />
+      {!soldOn && (
+        <>
+          {(vehicle.status || vehicle.documents.length > 0) && (
+            <NotificationPrompt />
+          )}
+          <MaintenanceStatus vehicle={vehicle} />
+          <Documents vehicle={vehicle} />
+        </>
       )}
-      <MaintenanceStatus vehicle={vehicle} />
-      <Documents vehicle={vehicle} />
       {settled && (
         <>
           <RecentServices vehicle={vehicle} />
           <RecentExpenses vehicleId={vehicle.id} />
           <RecentTrips vehicleId={vehicle.id} />
           <Details vehicle={vehicle} />
+          {!soldOn && <MarkAsSold vehicle={vehicle} />}
         </>
       )}
     </Screen>

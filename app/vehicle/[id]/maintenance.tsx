@@ -3,16 +3,20 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { vehicleName } from "@/core/garage/vehicle";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ReminderCard } from "@/src/components/garage/maintenance/ReminderCard";
-import { Suggestions } from "@/src/components/garage/maintenance/Suggestions";
+import {
+  Suggestions,
+  TakeSuggestions,
+} from "@/src/components/garage/maintenance/Suggestions";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { IconButton } from "@/src/components/ui/Button";
 import { Row } from "@/src/components/ui/Row";
 import { Screen } from "@/src/components/ui/Screen";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
+import { useSuggestionChoice } from "@/src/hooks/garage/useSuggestionChoice";
 import { useToday } from "@/src/hooks/useToday";
 import { dotted } from "@/src/lib/format";
 
@@ -20,13 +24,19 @@ function MaintenanceSummary({ vehicle }: { vehicle: GarageVehicle }) {
   const { t } = useTranslation();
   const distance = useDistance();
   const today = useToday();
+  const choice = useSuggestionChoice(vehicle);
   return (
     <Screen
       title={t("garage.maintenance")}
       subtitle={dotted(
         distance.format(vehicle.currentOdometer),
-        vehicleName(vehicle),
+        vehicleLabel(vehicle),
       )}
+      footer={
+        choice.ticked.length > 0 && (
+          <TakeSuggestions vehicle={vehicle} choice={choice} />
+        )
+      }
       actions={
         <IconButton
           variant="primary"
@@ -55,7 +65,7 @@ function MaintenanceSummary({ vehicle }: { vehicle: GarageVehicle }) {
           meta={t("garage.summary.emptyHint")}
         />
       )}
-      <Suggestions vehicle={vehicle} />
+      <Suggestions vehicle={vehicle} choice={choice} />
     </Screen>
   );
 }

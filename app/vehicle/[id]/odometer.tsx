@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import Gauge from "lucide-react-native/icons/gauge";
-import Route from "lucide-react-native/icons/route";
-import Wrench from "lucide-react-native/icons/wrench";
 import { useTranslation } from "react-i18next";
-import { vehicleName } from "@/core/garage/vehicle";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import { NewReading } from "@/src/components/garage/forms/ReadingForms";
+import { READING_ICONS, readingPath } from "@/src/components/garage/readings";
 import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ReminderProgress } from "@/src/components/garage/ReminderProgress";
 import { Card } from "@/src/components/ui/Card";
@@ -18,14 +17,6 @@ import { useReadings, type ReadingRow } from "@/src/hooks/garage/useHistory";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { dotted, formatDate } from "@/src/lib/format";
 
-const ICONS = { manual: Gauge, service: Wrench, trip: Route };
-
-/** A service's or a trip's reading is changed through that record, whose id it has. */
-const pathOf = ({ id, source, vehicleId }: ReadingRow) =>
-  source === "manual"
-    ? `/vehicle/${vehicleId}/reading/${id}`
-    : `/${source}/${id}`;
-
 function OdometerLog({ vehicle }: { vehicle: GarageVehicle }) {
   const { t } = useTranslation();
   const distance = useDistance();
@@ -35,7 +26,7 @@ function OdometerLog({ vehicle }: { vehicle: GarageVehicle }) {
     <Screen
       layout="fill"
       title={t("garage.log.title")}
-      subtitle={vehicleName(vehicle)}
+      subtitle={vehicleLabel(vehicle)}
     >
       <List
         {...readings}
@@ -57,13 +48,13 @@ function OdometerLog({ vehicle }: { vehicle: GarageVehicle }) {
         keyOf={({ id }) => id}
         renderItem={(reading) => (
           <Row
-            icon={ICONS[reading.source]}
+            icon={READING_ICONS[reading.source]}
             title={distance.format(reading.km)}
             meta={dotted(
               formatDate(reading.date),
               t(`garage.source.${reading.source}`),
             )}
-            onPress={() => router.push(pathOf(reading))}
+            onPress={() => router.push(readingPath(reading))}
           />
         )}
         empty={

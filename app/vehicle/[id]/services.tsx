@@ -2,9 +2,10 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useTranslation } from "react-i18next";
-import { vehicleName } from "@/core/garage/vehicle";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ServiceRow } from "@/src/components/garage/ServiceRow";
+import { ShareHistory } from "@/src/components/garage/ShareHistory";
 import { IconButton } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";
 import { Screen } from "@/src/components/ui/Screen";
@@ -22,14 +23,19 @@ function ServiceHistory({ vehicle }: { vehicle: Vehicle }) {
     <Screen
       layout="fill"
       title={t("garage.history.title")}
-      subtitle={vehicleName(vehicle)}
+      subtitle={vehicleLabel(vehicle)}
       actions={
-        <IconButton
-          variant="primary"
-          icon={Plus}
-          label={t("garage.logService")}
-          onPress={add}
-        />
+        <>
+          {!!services.items?.length && (
+            <ShareHistory vehicle={vehicle} shape="round" />
+          )}
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label={t("garage.logService")}
+            onPress={add}
+          />
+        </>
       }
     >
       <List

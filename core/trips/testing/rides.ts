@@ -8,3 +8,11 @@ export const windingRide = (
     lng: Number((106.8 + i * 0.0001 + Math.sin(i / 140) * 0.003).toFixed(6)),
     t: startedAt + i * 1000,
   }));
+
+/** Every point is a sharp corner, which is the most work for simplifying. */
+export const zigzagRide = (seconds: number) =>
+  windingRide(seconds).map(({ t }, i) => ({
+    lat: i % 2 ? -6.6 : -6.601,
+    lng: Number((106.8 + i * 0.0001).toFixed(6)),
+    t,
+  }));

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { budgetForm } from "@/core/costs/forms";
@@ -30,6 +31,7 @@ type Start = Pick<Budget, "vehicleId" | "month"> & Partial<Budget>;
 /** Edits the budget that `start` is, if it has an id. */
 export function BudgetForm({ start }: { start: Start }) {
   const { t } = useTranslation();
+  const [shown] = useState(start);
   const { form, submit } = useZodForm(budgetForm, {
     vehicleId: start.vehicleId,
     month: start.month,
@@ -40,7 +42,7 @@ export function BudgetForm({ start }: { start: Start }) {
   const month = useField({ control, name: "month" });
   const leave = useLeaveGuard(form.formState.isDirty);
   const save = useAction(
-    (budget: z.output<typeof budgetForm>) => saveBudget(budget, start.id),
+    (budget: z.output<typeof budgetForm>) => saveBudget(budget, shown),
     {
       onSuccess(_, budget) {
         revealInCosts(budget.vehicleId, budget.month, { alone: true });

@@ -1,71 +1,41 @@
-import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
-import { expenseForm } from "@/core/costs/forms";
-import { monthOf } from "@/core/dates";
 import { EXPENSE_CATEGORIES } from "@/core/records";
-import type { Expense } from "@/src/database/queries/costs";
-import { saveRecord } from "@/src/database/records";
-import { useDistance } from "@/src/hooks/garage/useSettings";
-import { useAction } from "@/src/hooks/useAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useZodForm } from "@/src/hooks/useZodForm";
-import { formatNumber } from "@/src/lib/format";
-import { newId } from "@/src/platform/random";
-import { revealInCosts } from "@/store/costs";
-import { showToast } from "@/store/feedback";
+import {
+  useExpenseForm,
+  type ExpenseStart,
+} from "@/src/hooks/costs/useExpenseForm";
 import { DeleteButton } from "../garage/DeleteButton";
 import { AmountField, KmField } from "../garage/NumberFields";
+import { ReadingInTheWay } from "../garage/ReadingInTheWay";
 import { FormPhoto } from "../media/PhotoField";
 import { Button } from "../ui/Button";
 import { FieldPair } from "../ui/Field";
-import { FormDate, FormText } from "../ui/Form";
+import { FormDate, FormText, FormToggle } from "../ui/Form";
 import { Screen } from "../ui/Screen";
 import { CategoryField, VehicleField } from "./FormParts";
 
-type Start = Pick<Expense, "vehicleId" | "date" | "category"> &
-  Partial<Expense>;
+interface ExpenseFormProps {
+  /** The expense to edit, if it has an id. */
+  start: ExpenseStart;
+  /** Offers "Save and add another". */
+  onAnother?: (next: ExpenseStart) => void;
+}
 
-/** Edits the expense that `start` is, if it has an id. */
-export function ExpenseForm({ start }: { start: Start }) {
+export function ExpenseForm({ start, onAnother }: ExpenseFormProps) {
   const { t } = useTranslation();
-  const [id] = useState(() => start.id ?? newId());
-  const { units, digits } = useDistance();
-  const schema = expenseForm(units, start.odometer);
-  const { form, submit } = useZodForm(schema, {
-    vehicleId: start.vehicleId,
-    date: start.date,
-    category: start.category,
-    amountIdr: start.amountIdr ? formatNumber(start.amountIdr) : "",
-    odometer: digits(start.odometer),
-    note: start.note ?? "",
-    receiptUrl: start.receiptUrl ?? null,
+  const { control, inTheWay, leave, busy, save } = useExpenseForm(start);
+  const hasOdometer = useWatch({
+    control,
+    name: "odometer",
+    compute: (typed) => !!typed.trim(),
   });
-  const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const save = useAction(
-    (values: z.output<typeof schema>) =>
-      saveRecord("expense", { ...values, id, note: values.note || null }),
-    {
-      onSuccess(_, { vehicleId, date }) {
-        revealInCosts(vehicleId, monthOf(date));
-        showToast({ message: t("costs.expenseSaved") });
-        leave();
-      },
-    },
-  );
 
   return (
     <Screen
       layout="form"
       title={t(start.id ? "costs.editExpense" : "costs.addExpense")}
-      footer={
-        <Button
-          label={t("common.save")}
-          busy={save.busy}
-          onPress={submit(save.run)}
-        />
-      }
+      footer={<Button label={t("common.save")} busy={busy} onPress={save()} />}
     >
       <AmountField
         large
@@ -95,6 +65,18 @@ export function ExpenseForm({ start }: { start: Start }) {
           placeholder={t("common.optional")}
         />
       </FieldPair>
+      {inTheWay && (
+        <ReadingInTheWay control={control} name="odometer" reading={inTheWay} />
+      )}
+      {hasOdometer && (
+        <FormToggle
+          checkbox
+          control={control}
+          name="addsReading"
+          label={t("costs.addsReading")}
+          hint={t("costs.addsReadingHint")}
+        />
+      )}
       <FormText
         control={control}
         name="note"
@@ -106,6 +88,14 @@ export function ExpenseForm({ start }: { start: Start }) {
         name="receiptUrl"
         label={t("costs.receipt")}
       />
+      {onAnother && (
+        <Button
+          variant="secondary"
+          label={t("garage.saveAndAdd")}
+          disabled={busy}
+          onPress={save(onAnother)}
+        />
+      )}
       {start.id && (
         <DeleteButton entity="expense" id={start.id} onDeleted={leave} />
       )}

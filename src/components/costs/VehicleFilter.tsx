@@ -11,6 +11,7 @@ export const VehicleFilter = memo(function VehicleFilter({
   const { t } = useTranslation();
   return (
     <VehiclePicker
+      soldToo
       value={value}
       noneLabel={t("costs.allVehicles")}
       onChange={(vehicleId) => useCostsView.setState({ vehicleId })}

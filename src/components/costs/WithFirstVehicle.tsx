@@ -16,11 +16,13 @@ export function WithFirstVehicle({
   wanted,
   children,
 }: WithFirstVehicleProps) {
-  const query = useVehicles();
+  const query = useVehicles({ soldToo: true });
   // A list from before the wanted vehicle was added must not put the record on another.
   const vehicle =
     query.data?.find(({ id }) => id === wanted) ??
-    (wanted && query.isStale ? undefined : query.data?.[0]);
+    (wanted && query.isStale
+      ? undefined
+      : query.data?.find(({ soldOn }) => !soldOn));
   if (vehicle) return children(vehicle.id);
   return (
     <Screen title={title}>

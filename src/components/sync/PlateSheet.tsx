@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { recordSchemas } from "@/core/records";
+import { plateForm } from "@/core/garage/forms";
 import { changePlate } from "@/src/database/attention";
 import { useAction } from "@/src/hooks/useAction";
 import { useZodForm } from "@/src/hooks/useZodForm";
@@ -7,8 +7,6 @@ import { formatError } from "@/src/lib/format";
 import { Button } from "../ui/Button";
 import { FormText } from "../ui/Form";
 import { Sheet } from "../ui/Sheet";
-
-const plateForm = recordSchemas.vehicle.pick({ plate: true });
 
 interface PlateSheetProps {
   vehicleId: string;

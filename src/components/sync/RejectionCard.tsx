@@ -1,27 +1,43 @@
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import type { Rejection } from "@/src/database/attention";
-import { useResolutions } from "@/src/hooks/sync/useAttention";
-import { formatAs, formatDate, formatError, formatIdr } from "@/src/lib/format";
-import { Button, IconButton } from "../ui/Button";
+import { useDistance, type Distance } from "@/src/hooks/garage/useSettings";
+import {
+  dotted,
+  formatAs,
+  formatDate,
+  formatError,
+  formatIdr,
+} from "@/src/lib/format";
+import { nameOf } from "../garage/words";
+import { IconButton } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/Icon";
 import { Text } from "../ui/Text";
-import { PlateSheet } from "./PlateSheet";
+import { Resolutions } from "./Resolutions";
+
+const NOT_EDITABLE = ["plateConflict", "vehicleDeleted"];
 
 /** Enough of a record for its owner to recognise it. */
-function describe({ entity, record }: Rejection): string | undefined {
-  if (!record) return undefined;
+function describe(
+  { entity, record, problem }: Rejection,
+  { format }: Distance,
+): string | undefined {
+  if (!record) return problem.params.vehicle?.toString();
   switch (entity) {
     case "vehicle":
-      return `${record.make} ${record.model} · ${record.plate}`;
+      return vehicleLabel(record);
     case "odometerReading":
+      return dotted(format(record.km), formatDate(record.date));
     case "service":
-      return formatDate(record.date);
+      return dotted(
+        record.items.map(({ component }) => nameOf(component)).join(", "),
+        formatDate(record.date),
+      );
     case "expense":
       return `${formatIdr(record.amountIdr)} · ${formatDate(record.date)}`;
     case "budget":
@@ -52,12 +68,10 @@ function screenOf({ id, entity, record }: Rejection): string | undefined {
 
 export function RejectionCard({ rejection }: { rejection: Rejection }) {
   const { t } = useTranslation();
-  const { merge, discard, retry } = useResolutions(rejection);
-  const [changingPlate, setChangingPlate] = useState(false);
-  const { id, entity, record, problem, waiting } = rejection;
-  const isTwin = problem.code === "plateConflict";
-  const detail = record ? describe(rejection) : t("sync.deleted");
-  const screen = !isTwin && screenOf(rejection);
+  const { entity, problem, isDeletion, waiting } = rejection;
+  const detail = describe(rejection, useDistance());
+  const screen =
+    !isDeletion && !NOT_EDITABLE.includes(problem.code) && screenOf(rejection);
 
   return (
     <Card>
@@ -75,33 +89,15 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
           />
         )}
       </View>
-      <Text>{formatError(problem)}</Text>
-      {waiting > 0 && (
+      <Text>
+        {problem.code === "tooMany" && problem.params.field === "photoUrls"
+          ? t("sync.tooManyPhotos", { max: problem.params.max })
+          : formatError(problem)}
+      </Text>
+      {waiting > 0 && !isDeletion && (
         <Text variant="meta">{t("sync.recordsWait", { count: waiting })}</Text>
       )}
-      {isTwin && <Button label={t("sync.merge")} onPress={merge.run} />}
-      <View className="flex-row gap-2.5">
-        <Button
-          className="flex-1 px-2"
-          variant="danger"
-          label={t("common.discard")}
-          onPress={discard.run}
-        />
-        <Button
-          className="flex-1 px-2"
-          variant={isTwin ? "secondary" : "primary"}
-          label={t(isTwin ? "sync.changePlate" : "common.retry")}
-          busy={retry.busy}
-          onPress={isTwin ? () => setChangingPlate(true) : retry.run}
-        />
-      </View>
-      {changingPlate && (
-        <PlateSheet
-          vehicleId={id}
-          plate={String(problem.params.plate)}
-          onClose={() => setChangingPlate(false)}
-        />
-      )}
+      <Resolutions rejection={rejection} />
     </Card>
   );
 }

@@ -2,16 +2,21 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
+import { isTooCoarse, type Tracker } from "@/core/trips/tracker";
 import { useLocationAccess } from "@/src/hooks/trips/useLocationAccess";
 import { useAction } from "@/src/hooks/useAction";
+import { useFromClock } from "@/src/hooks/useFromClock";
 import { locator } from "@/src/platform/location";
 import { confirm } from "@/store/feedback";
 import { Banner } from "../ui/Banner";
 
 /** Says why before the system asks, and what is missing afterwards. */
-export function AccessNotice() {
+export function AccessNotice({ tracker }: { tracker?: Tracker }) {
   const { t } = useTranslation();
   const access = useLocationAccess();
+  const coarse = useFromClock(
+    () => !!tracker && isTooCoarse(tracker, Date.now()),
+  );
   const { run } = useAction((ask: () => Promise<unknown>) => ask(), {
     onSuccess: () => access.refetch(),
   });
@@ -28,7 +33,8 @@ export function AccessNotice() {
           confirmLabel: t("common.done"),
         });
 
-  switch (access.error ? "denied" : access.data) {
+  const state = access.error ? "denied" : coarse ? "coarse" : access.data;
+  switch (state) {
     case "unasked":
       return (
         <Banner
@@ -38,11 +44,13 @@ export function AccessNotice() {
         />
       );
     case "denied":
+    case "approximate":
+    case "coarse":
       return (
         <Banner
           icon={MapPinOff}
           tone="warning"
-          message={t("trips.denied")}
+          message={t(`trips.${state}`)}
           action={action(t("common.openSettings"), openSettings)}
         />
       );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { elapsedMs, type Tracker } from "@/core/trips/tracker";
+import { elapsedMs, isTooCoarse, type Tracker } from "@/core/trips/tracker";
 import { useStayAwake } from "@/src/hooks/useStayAwake";
 import { useLocationAccess } from "@/src/hooks/trips/useLocationAccess";
 import {
@@ -24,11 +24,16 @@ export function LiveFigures({ tracker }: { tracker: Tracker }) {
   // Without the background permission, a screen that locks would end the route.
   const access = useLocationAccess().data;
   useStayAwake(running && access !== "always");
+  const state = !running
+    ? "paused"
+    : isTooCoarse(tracker, now)
+      ? "weakSignal"
+      : "recording";
   return (
     <View className="items-center">
       <Badge
-        tone={running ? "success" : "warning"}
-        label={t(running ? "trips.recording" : "trips.paused")}
+        tone={state === "recording" ? "success" : "warning"}
+        label={t(`trips.${state}`)}
       />
       <Text figure variant="hero">
         {length(tracker.distanceM)}

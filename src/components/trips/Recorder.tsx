@@ -80,7 +80,7 @@ function Underway({
     };
     if (isTooShort(tracker, Date.now()) && (await confirm(question)))
       await discardTrip();
-    else router.push("/trip/save");
+    else router.navigate("/trip/save");
   });
   return (
     <Card className="gap-0 p-0">
@@ -133,7 +133,7 @@ export function Recorder() {
       ) : (
         <Ready allowed={allowed} />
       )}
-      <AccessNotice />
+      <AccessNotice tracker={recording?.tracker} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import Share2 from "lucide-react-native/icons/share-2";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { vehicleName } from "@/core/garage/vehicle";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import type { RecordOf } from "@/core/records";
 import { readingOfTrip } from "@/core/sync/derived";
 import { segmentsOf, thin } from "@/core/trips/geometry";
@@ -34,7 +34,9 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
   const { t } = useTranslation();
   const { length, span, speed } = useTripFigures();
   const { format } = useDistance();
-  const vehicle = useVehicles().data?.find(({ id }) => id === trip.vehicleId);
+  const vehicle = useVehicles({ soldToo: true }).data?.find(
+    ({ id }) => id === trip.vehicleId,
+  );
   const segments = useMemo(() => thin(segmentsOf(trip), DRAWN_POINTS), [trip]);
   const reading = readingOfTrip(trip);
   const figures = {
@@ -91,7 +93,7 @@ export function TripDetail({ trip }: { trip: RecordOf<"trip"> }) {
           </View>
           <Fact
             label={t("trips.vehicle")}
-            value={vehicle && vehicleName(vehicle)}
+            value={vehicle && vehicleLabel(vehicle)}
           />
           <Fact
             label={t("trips.startOdometer")}

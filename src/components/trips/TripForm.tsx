@@ -1,17 +1,22 @@
 import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { recordSchemas } from "@/core/records";
+import { readingOfTrip, type TripMeasures } from "@/core/sync/derived";
 import { optionalTypedKm } from "@/core/typed";
 import type { TripDetails } from "@/src/database/queries/recording";
+import { useOdometerCheck } from "@/src/hooks/garage/useOdometerCheck";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useVehicles } from "@/src/hooks/garage/useVehicles";
+import { useRecordPhotos } from "@/src/hooks/media/useRecordPhotos";
 import { useAction } from "@/src/hooks/useAction";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useZodForm } from "@/src/hooks/useZodForm";
 import { confirm, type Question } from "@/store/feedback";
 import { KmField } from "../garage/NumberFields";
+import { ReadingInTheWay } from "../garage/ReadingInTheWay";
 import { VehiclePicker } from "../garage/VehiclePicker";
 import { FormPhotos } from "../media/PhotoField";
 import { Button } from "../ui/Button";
@@ -22,8 +27,8 @@ import { Screen } from "../ui/Screen";
 interface TripFormProps {
   title: string;
   subtitle?: string;
-  initial: TripDetails;
-  save: (details: TripDetails) => Promise<void>;
+  trip: TripDetails & TripMeasures;
+  save: (details: TripDetails, shown: TripDetails) => Promise<void>;
   afterSave?: () => void;
   removal: {
     label: string;
@@ -36,13 +41,14 @@ interface TripFormProps {
 const { title, vehicleId, notes, photoUrls } = recordSchemas.trip.shape;
 
 export function TripForm({
-  initial,
+  trip,
   save,
   afterSave,
   removal,
   ...header
 }: TripFormProps) {
   const { t } = useTranslation();
+  const [initial] = useState(trip);
   const { units, digits } = useDistance();
   const vehicles = useVehicles().data ?? [];
   const { form, submit } = useZodForm(
@@ -51,7 +57,11 @@ export function TripForm({
       vehicleId,
       notes,
       photoUrls,
-      startOdometer: optionalTypedKm(units, initial.startOdometer),
+      startOdometer: optionalTypedKm(
+        units,
+        initial.startOdometer,
+        ...vehicles.map(({ currentOdometer }) => currentOdometer),
+      ),
     }),
     {
       title: initial.title,
@@ -64,7 +74,21 @@ export function TripForm({
   const { control, setValue } = form;
   const chosen = useWatch({ control, name: "vehicleId" }) ?? null;
   const leave = useLeaveGuard(form.formState.isDirty);
-  const saving = useAction(save, { onSuccess: () => leave(afterSave) });
+  const { inTheWay, passes, onProblem } = useOdometerCheck(
+    form,
+    "startOdometer",
+  );
+  const photosAreReadable = useRecordPhotos(form, "photoUrls");
+  const saving = useAction(
+    async (details: TripDetails) => {
+      const reading = readingOfTrip({ ...initial, ...details });
+      if (!(await photosAreReadable()) || (reading && !(await passes(reading))))
+        return;
+      await save(details, initial);
+      leave(afterSave);
+    },
+    { onProblem },
+  );
   const removing = useAction(removal.remove, {
     onSuccess: () => leave(removal.after),
   });
@@ -110,6 +134,13 @@ export function TripForm({
           control={control}
           name="startOdometer"
           label={t("trips.startOdometer")}
+        />
+      )}
+      {inTheWay && (
+        <ReadingInTheWay
+          control={control}
+          name="startOdometer"
+          reading={inTheWay}
         />
       )}
       <FormText

@@ -91,9 +91,9 @@ test("there is one budget a vehicle, month and category, and an edit can move it
     code: "budgetExists",
   });
 
-  const [{ id }] = await listBudgets(null, "2026-03");
-  await saveBudget({ ...fuel, limitIdr: 600_000 }, id);
-  await saveBudget({ ...fuel, month: "2026-04" }, id);
+  const [shown] = await listBudgets(null, "2026-03");
+  await saveBudget({ ...fuel, limitIdr: 600_000 }, shown);
+  await saveBudget({ ...fuel, month: "2026-04" }, shown);
   expect(await listBudgets(null, "2026-03")).toEqual([]);
   expect(await listBudgets(null, "2026-04")).toMatchObject([{ spentIdr: 2 }]);
   await saveBudget(fuel);

@@ -62,3 +62,26 @@ test("a save that is refused keeps the recording", async () => {
   });
   expect(await readRecordedPoints()).toHaveLength(points.length);
 });
+
+test.each([
+  ["four rides of 2.55 km", 4, 2550, 5010],
+  ["five rides of a mile", 5, 1609, 5008],
+  ["five rides of 400 m", 5, 400, 5002],
+])(
+  "%s carry their fractions from one to the next",
+  async (_, rides, distanceM, km) => {
+    const vehicle = aVehicle();
+    await saveRecord("vehicle", vehicle);
+    let startOdometer = 5000;
+    for (let ride = 0; ride < rides; ride++) {
+      const tracker = { ...startTracker(end + ride), distanceM };
+      await beginRecording({ ...fresh(), tracker });
+      await saveRecording(
+        { title: "Work", vehicleId: vehicle.id, startOdometer },
+        end + ride,
+      );
+      startOdometer = (await readVehicles())[0].currentOdometer;
+    }
+    expect(startOdometer).toBe(km);
+  },
+);

@@ -1,6 +1,7 @@
-import { eq } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
 import { localDate } from "@/core/dates";
 import type { RecordInput } from "@/core/records";
+import { metresLeftOver } from "@/core/sync/derived";
 import {
   finishTrip,
   type RoutePoint,
@@ -9,7 +10,7 @@ import {
 import { putRows } from "../bulk";
 import { database, transaction, type Database } from "../client";
 import { writeRecords } from "../records";
-import { recording, recordingPoints } from "../schema";
+import { odometerReadings, recording, recordingPoints, trips } from "../schema";
 
 export interface Recording {
   id: string;
@@ -73,6 +74,27 @@ export type TripDetails = Pick<
   "title" | "vehicleId" | "startOdometer" | "notes" | "photoUrls"
 >;
 
+/** A trip that starts from the reading of another goes on from where that one really ended. */
+async function carriedOver(
+  tx: Database,
+  { vehicleId, startOdometer }: TripDetails,
+): Promise<number | undefined> {
+  if (!vehicleId || startOdometer == null) return undefined;
+  const [before] = await tx
+    .select({ distanceM: trips.distanceM, carriedM: trips.carriedM })
+    .from(odometerReadings)
+    .innerJoin(trips, eq(trips.id, odometerReadings.id))
+    .where(
+      and(
+        eq(odometerReadings.vehicleId, vehicleId),
+        eq(odometerReadings.km, startOdometer),
+      ),
+    )
+    .orderBy(desc(trips.startedAt))
+    .limit(1);
+  return before && metresLeftOver(before);
+}
+
 export const saveRecording = (
   details: TripDetails,
   now: number,
@@ -93,6 +115,7 @@ export const saveRecording = (
           id: current.id,
           ...details,
           ...measured,
+          carriedM: await carriedOver(tx, details),
           date: localDate(Date.parse(measured.endedAt)),
         },
       },

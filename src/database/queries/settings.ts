@@ -1,14 +1,7 @@
 import { desc } from "drizzle-orm";
-import { DEFAULT_LEAD_DAYS, type RecordOf } from "@/core/records";
+import { DEFAULT_SETTINGS, type Settings } from "@/core/records";
 import { database } from "../client";
 import { settings } from "../schema";
-
-export type Settings = Omit<RecordOf<"settings">, "id">;
-
-export const DEFAULT_SETTINGS: Settings = {
-  leadDays: DEFAULT_LEAD_DAYS,
-  units: "km",
-};
 
 export async function readSettings(db = database()): Promise<Settings> {
   const [saved] = await db

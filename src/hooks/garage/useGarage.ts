@@ -30,12 +30,7 @@ export function useGarage() {
   const data = useMemo(() => {
     if (!rules.data || !settings.data) return undefined;
     return vehicles.data?.map((vehicle): GarageVehicle => {
-      const reminders = remindersOf(
-        vehicle,
-        rules.data,
-        today,
-        settings.data.leadDays,
-      );
+      const reminders = remindersOf(vehicle, rules.data, today, settings.data);
       return {
         ...vehicle,
         documents: documentsOf(vehicle, today),

@@ -1,15 +1,14 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { z } from "zod";
 import { readingForm } from "@/core/garage/forms";
-import { saveReading } from "@/src/database/queries/garage/writes";
+import { saveRecord } from "@/src/database/records";
 import { newId } from "@/src/platform/random";
-import { showBeside } from "../account/showBeside";
 import { useAction } from "../useAction";
 import { useLeaveGuard } from "../useLeaveGuard";
 import { useToday } from "../useToday";
 import { useZodForm } from "../useZodForm";
-import { useConfirmOdometer } from "./useConfirmOdometer";
 import type { ReadingRow } from "./useHistory";
+import { useOdometerCheck } from "./useOdometerCheck";
 import { useDistance } from "./useSettings";
 import type { Vehicle } from "./useVehicles";
 
@@ -17,32 +16,42 @@ import type { Vehicle } from "./useVehicles";
 export function useReadingForm(vehicle: Vehicle, reading?: ReadingRow) {
   const today = useToday();
   const { units, digits } = useDistance();
-  const [id, setId] = useState(() => reading?.id ?? newId());
+  const [shown] = useState(reading);
+  const id = useRef(reading?.id);
   const schema = readingForm({
     today,
     units,
-    knownKm: [reading?.km, vehicle.currentOdometer],
+    knownKm: [shown?.km, vehicle.currentOdometer],
   });
   const { form, submit } = useZodForm(schema, {
-    date: reading?.date ?? today,
-    km: digits(reading?.km),
+    date: shown?.date ?? today,
+    km: digits(shown?.km),
   });
   const leave = useLeaveGuard(form.formState.isDirty);
-  const confirmOdometer = useConfirmOdometer();
+  const odometer = useOdometerCheck(form, "km");
+
+  // The Odometer Log may be left open past midnight.
+  const { getValues, getFieldState, resetField } = form;
+  useEffect(() => {
+    if (!shown && getValues("date") !== today && !getFieldState("date").isDirty)
+      resetField("date", { defaultValue: today });
+  }, [getValues, getFieldState, resetField, shown, today]);
 
   const save = useAction(
     async (values: z.output<typeof schema>) => {
-      const row = { ...values, id, vehicleId: vehicle.id };
-      if (!(await confirmOdometer({ ...row, source: "manual" }))) return;
-      await saveReading(row);
-      if (reading) return leave();
-      setId(newId());
+      id.current = id.current ?? newId();
+      const row = { ...values, id: id.current, vehicleId: vehicle.id };
+      if (!(await odometer.passes({ ...row, source: "manual" }))) return;
+      await saveRecord("odometerReading", row, shown);
+      if (shown) return leave();
+      id.current = undefined;
       form.reset({ date: today, km: "" });
     },
-    { onProblem: showBeside(form, "km") },
+    { onProblem: odometer.onProblem },
   );
   return {
     control: form.control,
+    inTheWay: odometer.inTheWay,
     today,
     leave,
     busy: save.busy,

@@ -1,12 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import type { Units } from "@/core/records";
+import { DEFAULT_SETTINGS, type Settings, type Units } from "@/core/records";
 import { toUnits } from "@/core/units";
-import {
-  DEFAULT_SETTINGS,
-  type Settings,
-} from "@/src/database/queries/settings";
 import { formatNumber } from "@/src/lib/format";
 import { garageQueries } from "@/src/services/garageQueries";
 import { useWatched } from "../useWatched";

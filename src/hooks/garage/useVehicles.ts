@@ -5,6 +5,13 @@ import { useWatched } from "../useWatched";
 
 export type { Vehicle };
 
+const unsold = (vehicles: Vehicle[]) =>
+  vehicles.filter(({ soldOn }) => !soldOn);
+
 /** The garage in the order of adding, each vehicle with its current odometer. */
-export const useVehicles = () =>
-  useQuery({ ...garageQueries.vehicles, subscribed: useWatched() });
+export const useVehicles = ({ soldToo = false } = {}) =>
+  useQuery({
+    ...garageQueries.vehicles,
+    select: soldToo ? undefined : unsold,
+    subscribed: useWatched(),
+  });

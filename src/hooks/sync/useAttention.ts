@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { Problem } from "@/core/problems";
 import { ENTITIES } from "@/core/records";
 import {
   discardRejected,
@@ -9,12 +8,12 @@ import {
 } from "@/src/database/attention";
 import { transaction } from "@/src/database/client";
 import { retryRejected } from "@/src/database/outbox";
+import { deleteRecord } from "@/src/database/records";
 import { invalidateEntities } from "@/src/services/queryClient";
-import { flush } from "@/src/services/sync";
-import { useSyncStatus } from "@/src/services/sync/status";
 import { confirm } from "@/store/feedback";
 import { useAction } from "../useAction";
 import { useLocalQuery } from "../useLocalQuery";
+import { syncNow } from "./useSyncNow";
 
 export const useRejections = () =>
   useLocalQuery(["rejections"], ENTITIES, () => listRejections());
@@ -40,12 +39,20 @@ export function useResolutions({ id, entity, isEdit }: Rejection) {
       });
       if (sure) await discardRejected(id);
     }),
+    /** For a change whose loss needs no question. */
+    withdraw: useAction(() => discardRejected(id)),
+    deleteAnyway: useAction(async () => {
+      const sure = await confirm({
+        title: `${t("garage.delete.vehicle.label")}?`,
+        message: t("garage.delete.vehicle.message"),
+        confirmLabel: t("common.delete"),
+        destructive: true,
+      });
+      if (sure) await deleteRecord("vehicle", id);
+    }),
     retry: useAction(async () => {
       await transaction(retryRejected);
-      await flush();
-      invalidateEntities([entity]);
-      const { failure } = useSyncStatus.getState();
-      if (failure) throw new Problem(failure);
+      await syncNow().finally(() => invalidateEntities([entity]));
     }),
   };
 }

@@ -1,45 +1,26 @@
-import { localDate } from "@/core/dates";
-import { componentLabel } from "@/core/garage/components";
-import {
-  kmThreshold,
-  planVehicleNotifications,
-  type NoticeWords,
-} from "@/core/garage/notices";
+import { localDate, localInstant } from "@/core/dates";
+import { kmThreshold, vehicleNotices } from "@/core/garage/notices";
 import { remindersOf } from "@/core/garage/reminders";
-import { vehicleName } from "@/core/garage/vehicle";
-import type { PlannedNotification } from "@/core/notifications";
+import { REMINDER_HOUR, type PlannedNotification } from "@/core/notifications";
 import { dateOfReaching } from "@/src/database/queries/garage/history";
 import {
   readRules,
   readVehicles,
 } from "@/src/database/queries/garage/overview";
 import { readSettings } from "@/src/database/queries/settings";
-import { currentLanguage, t } from "@/src/i18n";
-
-const words: NoticeWords = {
-  document: (kind, count) =>
-    count === 0
-      ? t(`garage.notice.${kind}Today`)
-      : t(`garage.notice.${kind}`, { count }),
-  service(name, notice) {
-    const component = componentLabel(name, currentLanguage());
-    return notice.kind === "inDays"
-      ? t("garage.notice.inDays", { component, count: notice.days })
-      : t(`garage.notice.${notice.kind}`, { component });
-  },
-};
+import { currentLanguage } from "@/src/i18n";
 
 export async function planGarageReminders(
   now: number,
 ): Promise<PlannedNotification[]> {
-  const [vehicles, rules, { leadDays }] = await Promise.all([
+  const [vehicles, rules, settings] = await Promise.all([
     readVehicles(),
     readRules(),
     readSettings(),
   ]);
-  const plans = vehicles.map(async (vehicle) => {
+  const notices = vehicles.map(async (vehicle) => {
     const reminders = await Promise.all(
-      remindersOf(vehicle, rules, localDate(now), leadDays).map(
+      remindersOf(vehicle, rules, localDate(now), settings).map(
         async (reminder) => {
           const km = kmThreshold(reminder);
           return km === null
@@ -48,12 +29,14 @@ export async function planGarageReminders(
         },
       ),
     );
-    const title = `${vehicleName(vehicle)} · ${vehicle.plate}`;
-    return planVehicleNotifications(
-      { ...vehicle, title, reminders },
-      leadDays,
-      words,
+    return vehicleNotices(
+      { ...vehicle, reminders },
+      settings.leadDays,
+      currentLanguage(),
     );
   });
-  return (await Promise.all(plans)).flat();
+  return (await Promise.all(notices)).flat().map(({ date, ...notice }) => ({
+    ...notice,
+    at: localInstant(date, REMINDER_HOUR),
+  }));
 }

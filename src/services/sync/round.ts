@@ -9,18 +9,18 @@ import {
   type PushResult,
 } from "@/core/sync/routes";
 import { MAX_STAMP_LEAD_MS, type Version } from "@/core/sync/versions";
-import { changeText, versionOfChange } from "@/core/sync/wire";
+import { changeToPush, versionOfChange } from "@/core/sync/wire";
 import { putCache, readCache } from "@/src/database/cache";
 import { announceChanges } from "@/src/database/changes";
 import type { Connection } from "@/src/database/connection";
 import {
-  applyPulled,
   capStamps,
   nextBatch,
   queueEverything,
-  settle,
-  type Verdict,
+  thinLongTrips,
 } from "@/src/database/outbox";
+import { applyPulled, settle, type Verdict } from "@/src/database/settle";
+import { finishUpgrade } from "@/src/database/upgrade";
 
 export interface SyncDeps {
   connection: Connection;
@@ -58,25 +58,25 @@ async function storePage(
 }
 
 /** Gives the last page. */
-async function pull(peers: SyncDeps): Promise<PullPage> {
+async function pull(deps: SyncDeps): Promise<PullPage> {
   async function fetchPage(since?: string) {
     const page = await (since
-      ? peers.call(pullChanges, { query: { since } })
-      : peers.call(pullGarage));
-    peers.noteServerTime(page.serverTime);
+      ? deps.call(pullChanges, { query: { since } })
+      : deps.call(pullGarage));
+    deps.noteServerTime(page.serverTime);
     return page;
   }
 
-  let since = (await readCache(CURSOR, peers.connection.db)) ?? undefined;
-  if (!since) peers.onProgress?.(0);
+  let since = (await readCache(CURSOR, deps.connection.db)) ?? undefined;
+  if (!since) deps.onProgress?.(0);
   let total = 0;
   for (;;) {
     const page = await fetchPage(since);
-    await storePage(peers, page, since);
+    await storePage(deps, page, since);
     since = page.cursor;
     if (!page.more) return page;
     total = Math.max(total, page.remaining);
-    peers.onProgress?.(1 - page.remaining / total);
+    deps.onProgress?.(1 - page.remaining / total);
   }
 }
 
@@ -93,22 +93,23 @@ function verdictOf(sent: Version, result: PushResult | undefined): Verdict {
 }
 
 /** Sends all that is queued. Says whether the server may now hold something that we lack. */
-async function push(peers: SyncDeps, pulled: PullPage): Promise<boolean> {
-  const { transaction } = peers.connection;
+async function push(deps: SyncDeps, pulled: PullPage): Promise<boolean> {
+  const { transaction } = deps.connection;
   const limits = { rows: MAX_PUSH_CHANGES, bytes: BATCH_BYTES };
   let since: string | undefined = pulled.cursor;
   let { serverTime } = pulled;
   for (;;) {
     const batch = await transaction(async (tx) => {
+      await thinLongTrips(tx);
       await capStamps(tx, latestStamp(serverTime));
       return nextBatch(tx, limits);
     });
     if (batch.length === 0) return since === undefined;
-    const changes = batch.map((version) => JSON.parse(changeText(version)));
+    const changes = batch.map(changeToPush);
     let verdicts: Verdict[];
     try {
       const body: RouteInput<typeof pushChanges>["body"] = { changes, since };
-      const answer = await peers.call(pushChanges, { body });
+      const answer = await deps.call(pushChanges, { body });
       verdicts = batch.map((sent, at) => verdictOf(sent, answer.results[at]));
       since = answer.cursor;
       serverTime = answer.serverTime;
@@ -134,13 +135,14 @@ async function push(peers: SyncDeps, pulled: PullPage): Promise<boolean> {
 }
 
 /**
- * Brings device and server level. It may be cut off at any point and run again, but two
+ * Syncs the device with the server. It may be cut off at any point and run again, but two
  * must not run at once. Pulling comes first: it corrects the clock and notices a restore.
  */
-export async function syncRound(peers: SyncDeps): Promise<void> {
+export async function syncRound(deps: SyncDeps): Promise<void> {
+  await finishUpgrade(deps.connection);
   for (let behind = true; behind;) {
-    const pulled = await pull(peers);
-    peers.onProgress?.(1);
-    behind = await push(peers, pulled);
+    const pulled = await pull(deps);
+    deps.onProgress?.(1);
+    behind = await push(deps, pulled);
   }
 }

@@ -17,7 +17,7 @@ import { Plate } from "../Plate";
 export function Overview({ vehicle }: { vehicle: GarageVehicle }) {
   const { t } = useTranslation();
   const { format } = useDistance();
-  const { id, lastReading, usage } = vehicle;
+  const { id, readOn, soldOn, usage } = vehicle;
   const links = [
     {
       icon: Gauge,
@@ -51,27 +51,30 @@ export function Overview({ vehicle }: { vehicle: GarageVehicle }) {
           {format(vehicle.currentOdometer)}
         </Text>
         <Text variant="meta">
-          {lastReading
+          {readOn
             ? dotted(
-                t("garage.readOn", { date: formatDate(lastReading.date) }),
-                usage &&
+                t("garage.readOn", { date: formatDate(readOn) }),
+                !soldOn &&
+                  usage &&
                   t("garage.perWeek", { distance: format(usage.kmPerDay * 7) }),
               )
             : t("garage.log.empty")}
         </Text>
       </Card>
-      <View className="flex-row flex-wrap gap-2">
-        {links.map(({ icon, label, open }) => (
-          <Card
-            key={label}
-            onPress={open}
-            className="min-w-16 grow items-center gap-1.5 px-1 py-3"
-          >
-            <Icon icon={icon} color="success" />
-            <Text className="font-semibold text-xs">{label}</Text>
-          </Card>
-        ))}
-      </View>
+      {!soldOn && (
+        <View className="flex-row flex-wrap gap-2">
+          {links.map(({ icon, label, open }) => (
+            <Card
+              key={label}
+              onPress={open}
+              className="min-w-16 grow items-center gap-1.5 px-1 py-3"
+            >
+              <Icon icon={icon} color="success" />
+              <Text className="font-semibold text-xs">{label}</Text>
+            </Card>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

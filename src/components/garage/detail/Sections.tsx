@@ -10,6 +10,7 @@ import { useLatestServices } from "@/src/hooks/garage/useHistory";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { ReminderProgress } from "../ReminderProgress";
 import { ServiceRow } from "../ServiceRow";
+import { ShareHistory } from "../ShareHistory";
 import { StatusBadge } from "../StatusBadge";
 
 type Props = { vehicle: GarageVehicle };
@@ -49,7 +50,8 @@ export function MaintenanceStatus({
   );
 }
 
-export function RecentServices({ vehicle: { id } }: Props) {
+export function RecentServices({ vehicle }: Props) {
+  const { id } = vehicle;
   const { t } = useTranslation();
   const distance = useDistance();
   const query = useLatestServices(id);
@@ -77,6 +79,7 @@ export function RecentServices({ vehicle: { id } }: Props) {
           )
         }
       </Loaded>
+      {!!query.data?.length && <ShareHistory vehicle={vehicle} shape="pill" />}
     </Section>
   );
 }

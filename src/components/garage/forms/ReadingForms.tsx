@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { vehicleName } from "@/core/garage/vehicle";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { FormDate } from "@/src/components/ui/Form";
@@ -10,11 +10,12 @@ import { useDistance } from "@/src/hooks/garage/useSettings";
 import type { Vehicle } from "@/src/hooks/garage/useVehicles";
 import { DeleteButton } from "../DeleteButton";
 import { KmField } from "../NumberFields";
+import { ReadingInTheWay } from "../ReadingInTheWay";
 
 export function NewReading({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const { digits } = useDistance();
-  const { control, today, busy, save } = useReadingForm(vehicle);
+  const { control, inTheWay, today, busy, save } = useReadingForm(vehicle);
   return (
     <Card>
       <KmField
@@ -28,6 +29,9 @@ export function NewReading({ vehicle }: { vehicle: Vehicle }) {
         enterKeyHint="done"
         onSubmitEditing={save}
       />
+      {inTheWay && (
+        <ReadingInTheWay control={control} name="km" reading={inTheWay} />
+      )}
       <FormDate
         control={control}
         name="date"
@@ -47,7 +51,7 @@ export function EditReading({
   reading: ReadingRow;
 }) {
   const { t } = useTranslation();
-  const { control, today, leave, busy, save } = useReadingForm(
+  const { control, inTheWay, today, leave, busy, save } = useReadingForm(
     vehicle,
     reading,
   );
@@ -55,10 +59,13 @@ export function EditReading({
     <Screen
       layout="form"
       title={t("garage.log.edit")}
-      subtitle={vehicleName(vehicle)}
+      subtitle={vehicleLabel(vehicle)}
       footer={<Button label={t("common.save")} busy={busy} onPress={save} />}
     >
       <KmField large control={control} name="km" label={t("garage.odometer")} />
+      {inTheWay && (
+        <ReadingInTheWay control={control} name="km" reading={inTheWay} />
+      )}
       <FormDate
         control={control}
         name="date"

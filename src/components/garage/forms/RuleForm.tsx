@@ -1,14 +1,15 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { ruleForm } from "@/core/garage/forms";
 import type { Rule } from "@/core/garage/reminders";
-import { vehicleName } from "@/core/garage/vehicle";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import { Button } from "@/src/components/ui/Button";
-import { FormDate, FormToggle } from "@/src/components/ui/Form";
+import { FormToggle } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
 import { Section } from "@/src/components/ui/Section";
 import { Text } from "@/src/components/ui/Text";
-import { saveRule } from "@/src/database/queries/garage/writes";
+import { saveRule } from "@/src/database/queries/garage/ruleWrites";
 import { showBeside } from "@/src/hooks/account/showBeside";
 import { useSuggestions } from "@/src/hooks/garage/useCatalogue";
 import { useDistance } from "@/src/hooks/garage/useSettings";
@@ -19,12 +20,19 @@ import { useToday } from "@/src/hooks/useToday";
 import { useZodForm } from "@/src/hooks/useZodForm";
 import { suggestionOf } from "@/src/registry/intervals";
 import { DeleteButton } from "../DeleteButton";
-import { KmField } from "../NumberFields";
 import { nameOf } from "../words";
 import { ComponentField } from "./ComponentField";
 import { IntervalFields, intervalsAsText } from "./IntervalFields";
+import { LastDoneFields } from "./LastDoneFields";
 
-export function RuleForm({ vehicle, rule }: { vehicle: Vehicle; rule?: Rule }) {
+export function RuleForm({
+  vehicle,
+  ...opened
+}: {
+  vehicle: Vehicle;
+  rule?: Rule;
+}) {
+  const [rule] = useState(opened.rule);
   const { t } = useTranslation();
   const today = useToday();
   const distance = useDistance();
@@ -37,22 +45,28 @@ export function RuleForm({ vehicle, rule }: { vehicle: Vehicle; rule?: Rule }) {
   ];
   const schema = ruleForm(
     { today, units: distance.units, knownKm },
-    // A baseline stays valid after the reading that allowed it has been deleted.
+    // A last-done stays valid after the reading that allowed it has been deleted.
     Math.max(vehicle.currentOdometer, rule?.lastDoneKm ?? 0),
   );
   const { form, submit } = useZodForm(schema, {
     component: rule ? nameOf(rule.component) : "",
     every: intervalsAsText(rule, distance),
     inspection: rule?.inspection ?? false,
-    lastDoneDate: rule?.lastDoneDate ?? null,
-    lastDoneKm: distance.digits(rule?.lastDoneKm),
+    lastDone: {
+      lastDoneDate: rule?.lastDoneDate ?? null,
+      lastDoneKm: distance.digits(rule?.lastDoneKm),
+    },
   });
   const { control } = form;
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const save = useAction(
-    ({ every, ...values }: z.output<typeof schema>) =>
-      saveRule({ ...values, ...every, vehicleId: vehicle.id }, today, rule?.id),
+    ({ every, lastDone, ...values }: z.output<typeof schema>) =>
+      saveRule(
+        { ...values, ...every, ...lastDone, vehicleId: vehicle.id },
+        today,
+        rule,
+      ),
     { onSuccess: () => leave(), onProblem: showBeside(form, "component") },
   );
 
@@ -73,7 +87,7 @@ export function RuleForm({ vehicle, rule }: { vehicle: Vehicle; rule?: Rule }) {
     <Screen
       layout="form"
       title={t(rule ? "garage.rule.edit" : "garage.rule.add")}
-      subtitle={vehicleName(vehicle)}
+      subtitle={vehicleLabel(vehicle)}
       footer={
         <Button
           label={t("common.save")}
@@ -96,19 +110,8 @@ export function RuleForm({ vehicle, rule }: { vehicle: Vehicle; rule?: Rule }) {
         hint={t("garage.rule.inspectionHint")}
       />
       <Section title={t("garage.summary.lastDone")}>
-        <Text variant="meta">{t("garage.rule.baselineHint")}</Text>
-        <KmField
-          control={control}
-          name="lastDoneKm"
-          label={t("garage.field.lastDoneKm")}
-        />
-        <FormDate
-          clearable
-          control={control}
-          name="lastDoneDate"
-          label={t("garage.field.lastDoneDate")}
-          max={today}
-        />
+        <Text variant="meta">{t("garage.rule.lastDoneHint")}</Text>
+        <LastDoneFields control={control} name="lastDone" />
       </Section>
       {rule && (
         <DeleteButton entity="reminderRule" id={rule.id} onDeleted={leave} />

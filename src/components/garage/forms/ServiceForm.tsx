@@ -1,5 +1,4 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import {
   useFieldArray,
   useWatch,
@@ -8,51 +7,27 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { z } from "zod";
-import { monthOf } from "@/core/dates";
-import { serviceForm, type ServiceFormInput } from "@/core/garage/forms";
-import type { Rule } from "@/core/garage/reminders";
-import { vehicleName } from "@/core/garage/vehicle";
-import type { ServiceItem } from "@/core/records";
+import type { ServiceFormInput } from "@/core/garage/forms";
+import { vehicleLabel } from "@/core/garage/vehicle";
 import { typedCost } from "@/core/typed";
 import { FormPhoto } from "@/src/components/media/PhotoField";
 import { Button } from "@/src/components/ui/Button";
-import { FieldPair } from "@/src/components/ui/Field";
-import { FormDate, FormText } from "@/src/components/ui/Form";
+import { DateField, FieldPair } from "@/src/components/ui/Field";
+import { FormText, useField } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
-import { saveService } from "@/src/database/queries/garage/writes";
-import { showBeside } from "@/src/hooks/account/showBeside";
-import { useSuggestions } from "@/src/hooks/garage/useCatalogue";
-import { useConfirmOdometer } from "@/src/hooks/garage/useConfirmOdometer";
-import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
-import type { ServiceRow } from "@/src/hooks/garage/useHistory";
+import {
+  itemAsText,
+  useServiceForm,
+  type NextService,
+  type ServiceStart,
+} from "@/src/hooks/garage/useServiceForm";
 import { useDistance } from "@/src/hooks/garage/useSettings";
-import { useAction } from "@/src/hooks/useAction";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useToday } from "@/src/hooks/useToday";
-import { useZodForm } from "@/src/hooks/useZodForm";
-import { formatIdr, formatNumber } from "@/src/lib/format";
-import { newId } from "@/src/platform/random";
-import { revealInCosts } from "@/store/costs";
-import { showToast } from "@/store/feedback";
+import { formatIdr } from "@/src/lib/format";
 import { DeleteButton } from "../DeleteButton";
 import { KmField } from "../NumberFields";
-import { nameOf } from "../words";
+import { ReadingInTheWay } from "../ReadingInTheWay";
 import { ServiceItemCard } from "./ServiceItemCard";
-
-const itemAsText = ({
-  id = newId(),
-  component = "",
-  action = "replace",
-  costIdr,
-}: Partial<ServiceItem> = {}) => ({
-  id,
-  component: nameOf(component),
-  action,
-  costIdr: costIdr ? formatNumber(costIdr) : "",
-  reminder: null,
-});
 
 function Total({
   control,
@@ -74,95 +49,55 @@ function Total({
   );
 }
 
-interface ServiceFormProps {
-  vehicle: GarageVehicle;
-  service?: ServiceRow;
-  /** The reminder that a new service answers. */
-  due?: Rule;
+interface ServiceFormProps extends ServiceStart {
+  /** Offers "Save and add another". */
+  onAnother?: (next: NextService) => void;
 }
 
-export function ServiceForm({ vehicle, service, due }: ServiceFormProps) {
+export function ServiceForm({ onAnother, ...start }: ServiceFormProps) {
   const { t } = useTranslation();
-  const today = useToday();
   const distance = useDistance();
-  const { suggestions } = useSuggestions(vehicle);
-  const rules = vehicle.reminders.map(({ rule }) => rule);
-  const [id] = useState(() => service?.id ?? newId());
-  const odometer = service?.odometer ?? vehicle.currentOdometer;
-  const knownKm = [
-    odometer,
-    ...[...rules, ...suggestions].map(({ intervalKm }) => intervalKm),
-  ];
-  const schema = serviceForm({ today, units: distance.units, knownKm });
-  const { form, submit } = useZodForm(schema, {
-    date: service?.date ?? today,
-    odometer: distance.digits(odometer),
-    workshop: service?.workshop ?? "",
-    notes: service?.notes ?? "",
-    receiptUrl: service?.receiptUrl ?? null,
-    items: service?.items.map(itemAsText) ?? [
-      itemAsText({
-        component: due?.component,
-        action: due?.inspection ? "inspect" : undefined,
-      }),
-    ],
-  });
+  const { vehicle, service } = start;
+  const {
+    form,
+    rules,
+    suggestions,
+    today,
+    inTheWay,
+    leave,
+    busy,
+    save,
+    onDate,
+  } = useServiceForm(start);
   const { control } = form;
   const items = useFieldArray({ control, name: "items", keyName: "key" });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const confirmOdometer = useConfirmOdometer();
-
-  const save = useAction(
-    async (values: z.output<typeof schema>) => {
-      const row = { ...values, id, vehicleId: vehicle.id };
-      if (
-        !(await confirmOdometer({
-          ...row,
-          km: row.odometer,
-          source: "service",
-        }))
-      )
-        return;
-      await saveService(
-        row,
-        values.items.flatMap(({ component, action, reminder }) =>
-          reminder
-            ? { ...reminder, component, inspection: action === "inspect" }
-            : [],
-        ),
-      );
-      revealInCosts(vehicle.id, monthOf(row.date));
-      showToast({ message: t("garage.serviceSaved") });
-      leave();
-    },
-    {
-      onProblem: (problem) =>
-        problem.code === "odometerBackwards" &&
-        showBeside(form, "odometer")(problem),
-    },
-  );
+  const date = useField({ control, name: "date" });
 
   return (
     <Screen
       layout="form"
       title={t(service ? "garage.editService" : "garage.logService")}
-      subtitle={vehicleName(vehicle)}
+      subtitle={vehicleLabel(vehicle)}
       footer={
         <View className="flex-row items-center justify-between gap-4">
           <Total control={control} />
           <Button
             className="min-w-36"
             label={t("common.save")}
-            busy={save.busy}
-            onPress={submit(save.run)}
+            busy={busy}
+            onPress={save()}
           />
         </View>
       }
     >
       <FieldPair>
-        <FormDate
-          control={control}
-          name="date"
+        <DateField
+          value={String(date.value ?? "")}
+          error={date.error}
+          onChange={(chosen) => {
+            onDate(chosen);
+            date.onChange(chosen || null);
+          }}
           label={t("garage.field.date")}
           max={today}
           className="flex-1"
@@ -175,6 +110,9 @@ export function ServiceForm({ vehicle, service, due }: ServiceFormProps) {
           className="flex-1"
         />
       </FieldPair>
+      {inTheWay && (
+        <ReadingInTheWay control={control} name="odometer" reading={inTheWay} />
+      )}
       {items.fields.map(({ key }, index) => (
         <ServiceItemCard
           key={key}
@@ -209,7 +147,17 @@ export function ServiceForm({ vehicle, service, due }: ServiceFormProps) {
         name="receiptUrl"
         label={t("garage.field.receipt")}
       />
-      {service && <DeleteButton entity="service" id={id} onDeleted={leave} />}
+      {onAnother && (
+        <Button
+          variant="secondary"
+          label={t("garage.saveAndAdd")}
+          disabled={busy}
+          onPress={save(onAnother)}
+        />
+      )}
+      {service && (
+        <DeleteButton entity="service" id={service.id} onDeleted={leave} />
+      )}
     </Screen>
   );
 }

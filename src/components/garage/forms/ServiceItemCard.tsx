@@ -6,7 +6,7 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { componentKey } from "@/core/garage/components";
+import { findByComponent } from "@/core/garage/components";
 import type { ServiceFormInput } from "@/core/garage/forms";
 import type { Rule } from "@/core/garage/reminders";
 import { SERVICE_ACTIONS } from "@/core/records";
@@ -49,8 +49,7 @@ export function ServiceItemCard({
     control,
     name: [`${item}.component`, `${item}.action`, `${item}.reminder`],
   });
-  const ruleOf = (name: string) =>
-    rules.find((rule) => componentKey(rule.component) === componentKey(name));
+  const ruleOf = (name: string) => findByComponent(rules, name);
   const rule = ruleOf(component);
   const title = t("garage.item.title", { number: index + 1 });
 

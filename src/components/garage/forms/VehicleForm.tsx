@@ -10,10 +10,11 @@ import { FieldPair } from "@/src/components/ui/Field";
 import { FormChips, FormDate, FormText } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
 import { Section } from "@/src/components/ui/Section";
-import { saveVehicle } from "@/src/database/queries/garage/writes";
+import { editVehicle, saveVehicle } from "@/src/database/queries/garage/writes";
 import { showBeside } from "@/src/hooks/account/showBeside";
 import { useUnits } from "@/src/hooks/garage/useSettings";
 import type { Vehicle } from "@/src/hooks/garage/useVehicles";
+import { useRecordPhotos } from "@/src/hooks/media/useRecordPhotos";
 import { useAction } from "@/src/hooks/useAction";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useToday } from "@/src/hooks/useToday";
@@ -50,32 +51,31 @@ const startingValues = (vehicle?: Vehicle): VehicleFormInput => ({
 export function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
   const { t } = useTranslation();
   const today = useToday();
-  const [{ id, readingId }] = useState(() => ({
+  const [{ shown, id, readingId }] = useState(() => ({
+    shown: vehicle,
     id: vehicle?.id ?? newId(),
     readingId: newId(),
   }));
-  const schema = vehicleForm({ units: useUnits() }, !vehicle);
+  const schema = vehicleForm({ today, units: useUnits() }, !vehicle);
   const { form, submit } = useZodForm(schema, startingValues(vehicle));
   const { control } = form;
   const leave = useLeaveGuard(form.formState.isDirty);
+  const photosAreReadable = useRecordPhotos(form, "photoUrls");
 
   const save = useAction(
-    ({ odometer, ...values }: z.output<typeof schema>) =>
-      saveVehicle(
-        {
-          ...values,
-          id,
-          createdAt: vehicle
-            ? (vehicle.createdAt ?? undefined)
-            : new Date().toISOString(),
-        },
-        odometer === null
-          ? undefined
-          : { id: readingId, date: today, km: odometer },
-      ),
+    async ({ odometer: km, ...values }: z.output<typeof schema>) => {
+      if (!(await photosAreReadable())) return;
+      if (shown) {
+        await editVehicle(id, values, shown);
+        return leave();
+      }
+      await saveVehicle(
+        { ...values, id, createdAt: new Date().toISOString() },
+        km === null ? undefined : { id: readingId, date: today, km },
+      );
+      leave(() => router.replace(`/vehicle/${id}`));
+    },
     {
-      onSuccess: () =>
-        vehicle ? leave() : leave(() => router.replace(`/vehicle/${id}`)),
       onProblem: (problem) =>
         problem.code === "plateTaken" && showBeside(form, "plate")(problem),
     },

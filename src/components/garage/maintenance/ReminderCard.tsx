@@ -26,7 +26,7 @@ interface ReminderCardProps {
 
 export function ReminderCard({ reminder, distance, today }: ReminderCardProps) {
   const { t } = useTranslation();
-  const { rule, status, estimatedDate } = reminder;
+  const { rule, status, estimatedDate, lastDoneKm, lastDoneDate } = reminder;
   const name = nameOf(rule.component);
   const tone = STATUS_TONES[status];
   const km = (value: number | null) => value !== null && distance.format(value);
@@ -54,7 +54,23 @@ export function ReminderCard({ reminder, distance, today }: ReminderCardProps) {
       <View className="gap-1.5">
         <Fact
           label={t("garage.summary.lastDone")}
-          value={dotted(km(reminder.lastDoneKm), date(reminder.lastDoneDate))}
+          value={
+            lastDoneKm === null && lastDoneDate === null
+              ? null
+              : dotted(
+                  km(lastDoneKm) || t("garage.summary.kmUnknown"),
+                  date(lastDoneDate) ?? t("garage.summary.dateUnknown"),
+                )
+          }
+        />
+        <Fact
+          label={t("garage.summary.countingFrom")}
+          value={dotted(
+            lastDoneKm === null && !!rule.intervalKm && km(reminder.fromKm),
+            lastDoneDate === null &&
+              !!rule.intervalMonths &&
+              date(reminder.fromDate),
+          )}
         />
         <Fact
           label={t("garage.summary.nextDue")}

@@ -1,53 +1,35 @@
-import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { presetName, presetOf } from "@/core/garage/components";
-import { IconButton } from "@/src/components/ui/Button";
-import { Chips } from "@/src/components/ui/Choice";
-import { Row } from "@/src/components/ui/Row";
+import { presetName } from "@/core/garage/components";
+import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
+import { Chips, Toggle } from "@/src/components/ui/Choice";
 import { Section } from "@/src/components/ui/Section";
 import { Text } from "@/src/components/ui/Text";
-import { saveRule } from "@/src/database/queries/garage/writes";
-import { useSuggestions } from "@/src/hooks/garage/useCatalogue";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
-import { useAction } from "@/src/hooks/useAction";
-import { useToday } from "@/src/hooks/useToday";
+import type { SuggestionChoice } from "@/src/hooks/garage/useSuggestionChoice";
 import { currentLanguage } from "@/src/i18n";
-import { showToast } from "@/store/feedback";
 import { dotted } from "@/src/lib/format";
 import { intervalWords } from "../words";
 
-/** The typical reminders that the vehicle lacks, each one tap away. */
-export function Suggestions({ vehicle }: { vehicle: GarageVehicle }) {
+interface Props {
+  vehicle: GarageVehicle;
+  choice: SuggestionChoice;
+}
+
+/** The typical reminders that the vehicle lacks, to be ticked. */
+export function Suggestions({ vehicle, choice }: Props) {
   const { t } = useTranslation();
   const distance = useDistance();
-  const today = useToday();
-  const [chosenGeared, setGeared] = useState<boolean>();
-  const { geared, suggestions } = useSuggestions(vehicle, chosenGeared);
-  const taken = vehicle.reminders.map(({ rule }) => presetOf(rule.component));
-  const rules = suggestions
-    .filter(({ preset }) => !taken.includes(preset))
-    .map(({ preset, action, intervalKm, intervalMonths }) => ({
-      vehicleId: vehicle.id,
-      component: presetName(preset, currentLanguage()),
-      inspection: action === "inspect",
-      intervalKm,
-      intervalMonths,
-    }));
-  const add = useAction(
-    (rule: (typeof rules)[number]) => saveRule(rule, today),
-    {
-      onSuccess: (_, { component }) =>
-        showToast({ message: t("garage.summary.added", { component }) }),
-    },
-  );
-
-  if (rules.length === 0 && chosenGeared === undefined) return null;
+  const { offered, ticked, tick, geared, setGeared } = choice;
+  const hasGearChoice =
+    vehicle.type === "motorcycle" && vehicle.fuel !== "electric";
+  if (offered.length === 0 && !choice.gearedWasChosen) return null;
   return (
     <Section title={t("garage.summary.suggested")}>
       <Text variant="meta">{t("garage.summary.suggestedHint")}</Text>
-      {vehicle.type === "motorcycle" && vehicle.fuel !== "electric" && (
+      {hasGearChoice && (
         <Chips
           label={t("garage.field.type")}
           options={[
@@ -58,24 +40,31 @@ export function Suggestions({ vehicle }: { vehicle: GarageVehicle }) {
           onChange={setGeared}
         />
       )}
-      {rules.map((rule) => (
-        <Row
-          key={rule.component}
-          className="pl-4"
-          title={rule.component}
-          meta={dotted(
-            rule.inspection && t("garage.action.inspect"),
-            intervalWords(rule, distance),
-          )}
-          trailing={
-            <IconButton
-              icon={Plus}
-              label={`${t("common.add")}, ${rule.component}`}
-              onPress={() => add.run(rule)}
-            />
-          }
-        />
+      {offered.map(({ preset, action, ...intervals }) => (
+        <Card key={preset} className="py-2">
+          <Toggle
+            checkbox
+            label={presetName(preset, currentLanguage())}
+            hint={dotted(
+              action === "inspect" && t("garage.action.inspect"),
+              intervalWords(intervals, distance),
+            )}
+            value={ticked.includes(preset)}
+            onChange={(on) => tick(preset, on)}
+          />
+        </Card>
       ))}
     </Section>
+  );
+}
+
+export function TakeSuggestions({ vehicle, choice }: Props) {
+  const { t } = useTranslation();
+  const query = `presets=${choice.ticked.join()}&geared=${choice.geared}`;
+  return (
+    <Button
+      label={t("garage.summary.take", { count: choice.ticked.length })}
+      onPress={() => router.push(`/vehicle/${vehicle.id}/last-done?${query}`)}
+    />
   );
 }

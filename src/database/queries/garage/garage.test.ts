@@ -1,77 +1,51 @@
 import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { addDays, localDate } from "@/core/dates";
-import { reminderOf } from "@/core/garage/reminders";
-import { ruleId } from "@/core/sync/ids";
-import { anExpense, aService, aVehicle } from "@/core/sync/testing/samples";
+import { documentsOf } from "@/core/garage/documents";
+import { readingOfExpense, readingOfTrip } from "@/core/sync/derived";
+import { anExpense, aTrip, aVehicle } from "@/core/sync/testing/samples";
 import { database } from "../../client";
 import { deleteRecord, saveRecord, writeRecords } from "../../records";
 import { expenses } from "../../schema";
 import { openTestDatabase } from "../../testing/database";
+import {
+  addOilRule,
+  aReading,
+  current,
+  log,
+  logService,
+  oilChange,
+  reminder,
+  TODAY,
+  vehicle,
+  vehicleId,
+} from "../../testing/garage";
 import { readSettings } from "../settings";
 import { dateOfReaching, readReadings, readServices } from "./history";
 import { checkOdometer } from "./odometerCheck";
 import { readRules, readVehicles } from "./overview";
-import {
-  markPaid,
-  saveReading,
-  saveRule,
-  saveService,
-  saveSettings,
-  saveVehicle,
-} from "./writes";
+import { editVehicle, markPaid, saveSettings, saveVehicle } from "./writes";
 
-const TODAY = "2027-03-10";
 const backwards = { message: "Odometer cannot go backwards." };
 
 let file;
-let vehicle;
-let vehicleId;
 
 beforeEach(async () => {
   file = await openTestDatabase();
-  vehicle = aVehicle({ plate: "b 1234 xyz" });
-  vehicleId = vehicle.id;
   await saveVehicle(vehicle);
 });
 afterEach(() => vi.unstubAllEnvs());
 
-const aReading = (date, km, id = randomUUID()) => ({ id, vehicleId, date, km });
-const log = (date, km, id?) => saveReading(aReading(date, km, id));
-const jumpTo = (date, km) =>
-  checkOdometer({ ...aReading(date, km), source: "manual" });
-const current = async () => (await readVehicles())[0];
+const jumpTo = (date, km, source = "manual") =>
+  checkOdometer({ ...aReading(date, km), source });
 const allExpenses = () => database().select().from(expenses);
-const oilChange = (date, odometer, item = {}) =>
-  aService(vehicleId, {
-    date,
-    odometer,
-    items: [
-      { component: "Oli mesin", action: "replace", costIdr: 60_000, ...item },
-    ],
-  });
-const addOilRule = (fields) =>
-  saveRule(
-    { vehicleId, component: "Engine oil", intervalKm: 3000, ...fields },
-    TODAY,
-  );
-
-async function reminder() {
-  const [rule] = await readRules();
-  const { currentOdometer, usage } = await current();
-  return reminderOf(rule, rule.lastService, {
-    today: TODAY,
-    currentKm: currentOdometer,
-    leadDays: 14,
-    usage,
-  });
-}
 
 describe("a vehicle", () => {
   test("keeps its plate to itself, however it is typed", async () => {
-    await expect(
-      saveVehicle(aVehicle({ plate: "B1234 xyz" })),
-    ).rejects.toMatchObject({ code: "plateTaken" });
+    for (const plate of ["B1234 xyz", "B-1234-XYZ"])
+      await expect(saveVehicle(aVehicle({ plate }))).rejects.toMatchObject({
+        code: "plateTaken",
+      });
     await saveVehicle({ ...vehicle, color: "Red" });
     expect(await readVehicles()).toMatchObject([
       { plate: "B1234XYZ", color: "Red" },
@@ -79,7 +53,7 @@ describe("a vehicle", () => {
   });
 
   test("takes its records with it, and frees its plate", async () => {
-    await saveService(oilChange(TODAY, 500), [
+    await logService(oilChange(TODAY, 500), [
       { component: "Oil", intervalKm: 3000 },
     ]);
     await deleteRecord("vehicle", vehicleId);
@@ -90,6 +64,27 @@ describe("a vehicle", () => {
     });
     expect(await readVehicles()).toMatchObject([{ currentOdometer: 7 }]);
     expect([await readRules(), await allExpenses()]).toEqual([[], []]);
+  });
+
+  test("that is sold has nothing due and frees its plate, and keeps its history", async () => {
+    await editVehicle(vehicleId, { taxDueDate: TODAY });
+    await logService(oilChange(TODAY, 500), [
+      { component: "Oil", intervalKm: 3000 },
+    ]);
+    await editVehicle(vehicleId, { soldOn: TODAY });
+    expect([await reminder(), documentsOf(await current(), TODAY)]).toEqual([
+      undefined,
+      [],
+    ]);
+    expect(await allExpenses()).toHaveLength(1);
+
+    const next = aVehicle({ plate: "B1234XYZ" });
+    await saveVehicle(next);
+    const undo = () => editVehicle(vehicleId, { soldOn: null });
+    await expect(undo()).rejects.toMatchObject({ code: "plateTaken" });
+    await editVehicle(next.id, { plate: "B1A" });
+    await undo();
+    expect((await reminder()).dueKm).toBe(3500);
   });
 
   test("tax paid early keeps its anniversary, also when tapped twice", async () => {
@@ -105,6 +100,67 @@ describe("the odometer", () => {
   test("refuses a lower reading on the same day", async () => {
     await log(TODAY, 12_000);
     await expect(log(TODAY, 11_500)).rejects.toMatchObject(backwards);
+  });
+
+  test("a refusal names the reading in the way", async () => {
+    const service = oilChange("2027-03-01", 12_000);
+    await logService(service);
+    const params = {
+      id: service.id,
+      vehicleId,
+      source: "service",
+      date: "2027-03-01",
+      km: 12_000,
+    };
+    await expect(log(TODAY, 11_500)).rejects.toMatchObject({ params });
+    await expect(log("2027-02-01", 12_500)).rejects.toMatchObject({ params });
+  });
+
+  test("a service far below the readings of its own day, or the next, is asked about", async () => {
+    await log(TODAY, 12_000);
+    for (const date of [TODAY, "2027-03-09"])
+      expect(await jumpTo(date, 1260, "service")).toEqual({
+        km: -10_740,
+        since: TODAY,
+      });
+    expect(await jumpTo("2025-03-09", 1260, "service")).toBeNull();
+  });
+
+  test("an expense adds its reading if asked to, under the same checks", async () => {
+    await log("2027-03-09", 41_200);
+    await addOilRule({ lastDoneKm: 41_000 });
+    const fuel = anExpense(vehicleId, { date: TODAY, odometer: 52_000 });
+    await saveRecord("expense", fuel);
+    expect((await reminder()).status).toBe("ok");
+
+    fuel.addsReading = true;
+    expect(await checkOdometer(readingOfExpense(fuel))).toMatchObject({
+      km: 10_800,
+    });
+    await saveRecord("expense", fuel);
+    expect((await reminder()).status).toBe("overdue");
+    await deleteRecord("expense", fuel.id);
+    expect((await current()).currentOdometer).toBe(41_200);
+  });
+
+  test("a trip's start gets the checks of any reading", async () => {
+    await log("2027-03-09", 12_030);
+    const check = (startOdometer) =>
+      checkOdometer(
+        readingOfTrip(aTrip(vehicleId, { date: TODAY, startOdometer })),
+      );
+    expect(await check(12_030)).toBeNull();
+    expect(await check(120_300)).toMatchObject({ km: 108_272 });
+    await expect(check(1203)).rejects.toMatchObject(backwards);
+  });
+
+  test("is dated by its highest reading, where two devices disagreed", async () => {
+    await saveRecord("odometerReading", aReading("2027-03-08", 16_900));
+    await saveRecord("odometerReading", aReading(TODAY, 16_200));
+    expect(await current()).toMatchObject({
+      currentOdometer: 16_900,
+      readOn: "2027-03-08",
+    });
   });
 
   test("a reading for a past day must fit between its neighbours", async () => {
@@ -175,20 +231,20 @@ describe("a service", () => {
   test("is compared with other days only", async () => {
     await log("2027-03-09", 12_000);
     await log(TODAY, 12_650);
-    await saveService(oilChange(TODAY, 12_600));
-    await expect(saveService(oilChange(TODAY, 11_999))).rejects.toMatchObject(
+    await logService(oilChange(TODAY, 12_600));
+    await expect(logService(oilChange(TODAY, 11_999))).rejects.toMatchObject(
       backwards,
     );
     await expect(
-      saveService(oilChange("2027-03-01", 12_001)),
+      logService(oilChange("2027-03-01", 12_001)),
     ).rejects.toMatchObject(backwards);
     expect(await readServices(vehicleId, null, 9)).toHaveLength(1);
   });
 
   test("restarts its reminder in either language, and deleting it undoes all of that", async () => {
-    await saveService(oilChange("2026-12-20", 10_000, { costIdr: 0 }));
+    await logService(oilChange("2026-12-20", 10_000, { costIdr: 0 }));
     const february = oilChange("2027-02-06", 12_600);
-    await saveService(february, [
+    await logService(february, [
       { component: "ENGINE OIL", intervalKm: 3000, intervalMonths: 3 },
     ]);
     expect(await reminder()).toMatchObject({
@@ -207,8 +263,8 @@ describe("a service", () => {
 
   test("takes its expense and reading along when it is moved", async () => {
     const service = oilChange("2027-03-05", 12_600);
-    await saveService(service);
-    await saveService({ ...service, date: "2027-02-28" });
+    await logService(service);
+    await logService({ ...service, date: "2027-02-28" });
     expect(await allExpenses()).toMatchObject([{ date: "2027-02-28" }]);
     expect(await readReadings(vehicleId, null, 9)).toMatchObject([
       { date: "2027-02-28", source: "service" },
@@ -216,7 +272,7 @@ describe("a service", () => {
   });
 
   test("that cost nothing has no expense", async () => {
-    await saveService(oilChange(TODAY, 1000, { costIdr: 0 }));
+    await logService(oilChange(TODAY, 1000, { costIdr: 0 }));
     expect(await allExpenses()).toEqual([]);
   });
 
@@ -227,40 +283,12 @@ describe("a service", () => {
     "that only inspects, for a rule with inspection %s, leaves it due at %i",
     async (inspection, dueKm) => {
       await addOilRule({ lastDoneKm: 10_000, inspection });
-      await saveService(oilChange(TODAY, 12_000, { action: "inspect" }), [
+      await logService(oilChange(TODAY, 12_000, { action: "inspect" }), [
         { component: "Oil", intervalKm: 3000, inspection: true },
       ]);
       expect((await reminder()).dueKm).toBe(dueKm);
     },
   );
-});
-
-test("a vehicle has one rule for a component, which can be renamed", async () => {
-  await addOilRule({});
-  await expect(addOilRule({ component: "oli mesin" })).rejects.toMatchObject({
-    code: "ruleExists",
-  });
-  await saveRule(
-    { vehicleId, component: "Fork oil", intervalMonths: 12 },
-    TODAY,
-    ruleId(vehicleId, "Engine oil"),
-  );
-  expect(await readRules()).toMatchObject([{ component: "Fork oil" }]);
-});
-
-test("a rule with no baseline counts from its last service, or else from now", async () => {
-  await saveService(oilChange("2027-01-10", 10_000));
-  await log(TODAY, 12_000);
-  await addOilRule({ intervalMonths: 3 });
-  expect(await reminder()).toMatchObject({
-    dueKm: 13_000,
-    dueDate: "2027-04-10",
-  });
-  await addOilRule({ component: "Air filter", intervalMonths: 3 });
-  expect(await reminder()).toMatchObject({
-    dueKm: 15_000,
-    dueDate: "2027-06-10",
-  });
 });
 
 test("an expense at 06:30 on 1 March in Jakarta counts in March anywhere", async () => {

@@ -7,7 +7,7 @@ import {
 import { database } from "../../client";
 
 export interface OdometerEntry extends Omit<ReadingEntry, "was"> {
-  /** Of the reading or its service, which share one. */
+  /** Of the reading, or of the record that it follows from. */
   id: string;
   vehicleId: string;
 }
@@ -22,11 +22,11 @@ export async function checkOdometer(
   const { id, vehicleId, date } = entry;
   const others = sql`vehicleId = ${vehicleId} and id <> ${id}`;
   const part = (place: Place, where: SQL) =>
-    sql`select ${place}, * from (select date, km from odometerReadings where ${where})`;
+    sql`select ${place}, * from (select date, km, id, source from odometerReadings where ${where})`;
 
   // A plus keeps a column's index out of the plan. For a recent date, the highest earlier
   // reading is at the top of the km index, and the date index has little that is later.
-  const rows = await db.values<[Place, string, number]>(
+  const rows = await db.values<[Place, string, number, string, string]>(
     sql.join(
       [
         part("was", sql`id = ${id}`),
@@ -43,7 +43,7 @@ export async function checkOdometer(
   const at = (wanted: Place) =>
     rows
       .filter(([place]) => place === wanted)
-      .map(([, day, km]) => ({ date: day, km }));
+      .map(([, date, km, id, source]) => ({ date, km, id, source, vehicleId }));
   return checkReading(
     { ...entry, was: at("was")[0] },
     {

@@ -5,21 +5,18 @@ import {
   type Reading,
   type Usage,
 } from "@/core/garage/odometer";
+import type { TrackedRule } from "@/core/garage/reminders";
 import { database } from "../../client";
 import { reminderRules, vehicles } from "../../schema";
 
 export type VehicleRow = typeof vehicles.$inferSelect;
-export type RuleRow = typeof reminderRules.$inferSelect;
 
 export interface Vehicle extends VehicleRow {
   /** The highest reading, in km. */
   currentOdometer: number;
-  lastReading: Reading | null;
+  /** The last day on which the odometer showed that. */
+  readOn: string | null;
   usage: Usage | null;
-}
-
-export interface RuleWithService extends RuleRow {
-  lastService: Reading | null;
 }
 
 // Each subquery is one step along an index, so the cost does not grow with the history.
@@ -32,32 +29,39 @@ const readingWhere = (rest: SQL) => sql`(
   select json_object('date', date, 'km', km) from odometerReadings
   where vehicleId = vehicles.id ${rest} limit 1)`;
 
+const HIGHEST_FIRST = sql`order by km desc, date desc`;
 const NEWEST_FIRST = sql`order by date desc, km desc`;
 
-/** In the order in which they were added. */
+/** In the order in which they were added, sold ones too. */
 export async function readVehicles(): Promise<Vehicle[]> {
   const rows = await database()
     .select({
       ...getTableColumns(vehicles),
-      currentOdometer: sql<number>`coalesce(
-        (select max(km) from odometerReadings where vehicleId = vehicles.id), 0)`,
-      lastReading: asReading(readingWhere(NEWEST_FIRST)),
+      highest: asReading(readingWhere(HIGHEST_FIRST)),
       usageStart: asReading(sql`coalesce(
         ${readingWhere(sql`and date <= date(
-          (select max(date) from odometerReadings where vehicleId = vehicles.id),
+          ${readingWhere(HIGHEST_FIRST)} ->> 'date',
           ${`-${USAGE_WINDOW_DAYS} days`}) ${NEWEST_FIRST}`)},
         ${readingWhere(sql`order by date, km`)})`),
     })
     .from(vehicles)
     .orderBy(vehicles.createdAt, vehicles.id);
-  return rows.map(({ usageStart, ...vehicle }) => ({
+  return rows.map(({ highest, usageStart, ...vehicle }) => ({
     ...vehicle,
-    usage: usageBetween(usageStart, vehicle.lastReading),
+    currentOdometer: highest?.km ?? 0,
+    readOn: highest?.date ?? null,
+    usage: usageBetween(usageStart, highest),
   }));
 }
 
-/** Every vehicle's rules, each with the newest service that resets it. */
-export const readRules = (): Promise<RuleWithService[]> =>
+const START_DAY = sql`coalesce(reminderRules.lastDoneDate, reminderRules.addedOn)`;
+
+const kmWhere = (rest: SQL) => sql`(
+  select km from odometerReadings
+  where vehicleId = reminderRules.vehicleId ${rest} limit 1)`;
+
+/** Every vehicle's rules. */
+export const readRules = (): Promise<TrackedRule[]> =>
   database()
     .select({
       ...getTableColumns(reminderRules),
@@ -67,6 +71,10 @@ export const readRules = (): Promise<RuleWithService[]> =>
           and item.componentKey = reminderRules.componentKey
           and (item.action <> 'inspect' or reminderRules.inspection)
         order by item.date desc, item.odometer desc limit 1)`),
+      startKm: sql<number | null>`coalesce(
+        ${kmWhere(sql`and date = ${START_DAY} order by km`)},
+        ${kmWhere(sql`and date < ${START_DAY} ${NEWEST_FIRST}`)},
+        ${kmWhere(sql`order by date, km`)})`,
     })
     .from(reminderRules)
     .orderBy(reminderRules.component);

@@ -3,29 +3,15 @@ import { createHash } from "node:crypto";
 import { v5 } from "uuid";
 import { DAY_MS } from "@/core/dates";
 import { isProblem, Problem } from "@/core/problems";
-import { budgetId } from "@/core/sync/ids";
-import {
-  anExpense,
-  aService,
-  aTrip,
-  aVehicle,
-} from "@/core/sync/testing/samples";
 import { startEpoch } from "@/server/sync/cursor";
 import type { TestServer } from "@/server/testing/server";
 import { createDevice, PowerCut, type TestDevice } from "./device";
-import { createLedger, MARKS } from "./ledger";
+import { createOwner } from "./owner";
 
 const STEPS = 40;
-const date = "2026-03-01";
 
-const NEW_RECORDS = {
-  vehicle: () => aVehicle(),
-  odometerReading: (vehicleId) => ({ vehicleId, date }),
-  service: aService,
-  expense: anExpense,
-  budget: (vehicleId) => ({ vehicleId, month: "2026-03", category: "all" }),
-  trip: aTrip,
-};
+/** What the build on the third device does not know, until it is upgraded at the end. */
+const NEWER = ["budget", "vehicle.vin", "expense.note"];
 
 /** Saves one owner's rows, and gives the way to put them back as a restore would. */
 async function backUp({ context: { db } }: TestServer, ownerId: string) {
@@ -57,9 +43,7 @@ export async function runHistory(server: TestServer, seed: number) {
   let time = Date.UTC(2026, 2, 1);
   server.context.now = () => time;
   let person = await server.signIn();
-  const ledger = createLedger();
   const delayed: (() => Promise<unknown>)[] = [];
-  let marks = 0;
 
   const deliver = (route, input) => {
     time += 5;
@@ -69,59 +53,18 @@ export async function runHistory(server: TestServer, seed: number) {
   for (let count = 0; count < 3; count++)
     devices.push(await createDevice(deliver, () => time));
 
-  async function save(device: TestDevice, entity, id, fields) {
-    time += 5;
-    const mark = fields && ++marks;
-    const madeOn = device.rows("records").find((row) => row.id === id);
-    await device.write(
-      fields
-        ? { entity, row: { ...fields, id, ...MARKS[entity](mark) } }
-        : { entity, deleteId: id },
-    );
-    const entry = {
-      device: devices.indexOf(device),
-      mark,
-      vehicleId: fields?.vehicleId,
-      clockWasRight: device.now() === time,
-    };
-    ledger.note(id, entry, madeOn);
-  }
+  devices[2].unknown = NEWER;
+  const newId = () => v5(`${seed}/${draws++}`, v5.URL);
+  const { ledger, edit, resolve } = createOwner(
+    devices,
+    { below, chance, pick, newId },
+    () => (time += 5),
+  );
 
-  async function edit(device: TestDevice) {
-    const vehicleIds = device.rows("vehicles").map(({ id }) => id);
-    const vehicleId = pick(vehicleIds);
-    const plate = `B${below(6)}`;
-    const existing = pick(
-      device
-        .rows("records")
-        .filter(
-          (row) => row.content && vehicleIds.includes(row.vehicleId ?? row.id),
-        ),
-    );
-    if (!existing || chance(30)) {
-      const entity = vehicleId ? pick(Object.keys(NEW_RECORDS)) : "vehicle";
-      const id =
-        entity === "budget"
-          ? budgetId(vehicleId, "2026-03", "all")
-          : v5(`${seed}/${draws}`, v5.URL);
-      return save(device, entity, id, {
-        ...NEW_RECORDS[entity](vehicleId),
-        plate,
-      });
-    }
-    const { id, entity, content } = existing;
-    if (chance(entity === "vehicle" ? 12 : 20))
-      return save(device, entity, id, null);
-    const move =
-      entity === "vehicle" ? { plate } : entity !== "budget" && { vehicleId };
-    return save(device, entity, id, {
-      ...JSON.parse(content),
-      ...(chance(30) && move),
-    });
-  }
-
+  // Right clocks allow the strictest checks, so half of the histories keep them.
+  const clockErrors = seed % 2 ? [-DAY_MS, 0, DAY_MS] : [0];
   const setClock = (device: TestDevice) =>
-    void (device.clockError = pick([-DAY_MS, 0, DAY_MS]));
+    void (device.clockError = pick(clockErrors));
 
   const faultyLine = (device: TestDevice) => async (route, input) => {
     if (chance(8)) delayed.push(() => deliver(route, input));
@@ -139,6 +82,10 @@ export async function runHistory(server: TestServer, seed: number) {
     if (chance(8)) throw new Problem("unreachable");
     return answer;
   };
+
+  // With a few shared records, edits on different devices soon meet.
+  for (let count = 0; count < 3; count++) await edit(devices[0]);
+  for (const device of devices) await device.sync();
 
   let restore: (() => Promise<void>) | undefined;
   for (let step = 0; step < STEPS; step++) {
@@ -166,7 +113,8 @@ export async function runHistory(server: TestServer, seed: number) {
     if (device.statementsLeft !== Infinity) await device.restart();
   }
 
-  // The faults end. People give a free plate to each vehicle that needs attention.
+  // The faults end. The owner upgrades, and settles what needs attention.
+  devices[2].upgrade();
   for (const request of delayed) await request();
   for (let quiet = 0, rounds = 0; quiet < 2; rounds++) {
     assert(rounds < 12, "The queues never emptied");
@@ -174,14 +122,7 @@ export async function runHistory(server: TestServer, seed: number) {
     for (const device of devices) {
       const before = JSON.stringify(device.rows("records"));
       await device.sync();
-      for (const { id, problem } of device.rows("outbox")) {
-        if (problem !== "plateConflict") continue;
-        const { content } = device.rows("records").find((row) => row.id === id);
-        await save(device, "vehicle", id, {
-          ...JSON.parse(content),
-          plate: `D${marks}`,
-        });
-      }
+      await resolve(device);
       if (
         device.rows("outbox").length ||
         before !== JSON.stringify(device.rows("records"))
@@ -195,7 +136,7 @@ export async function runHistory(server: TestServer, seed: number) {
   const truth = newcomer.tables();
   try {
     for (const device of devices) assert.deepEqual(device.tables(), truth);
-    ledger.check(truth.records);
+    ledger.check(newcomer.rows("records"));
     const plates = truth.vehicles.map(({ plate }) => plate);
     assert.equal(new Set(plates).size, plates.length);
   } finally {
