@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { CodeStep } from "@/src/components/account/CodeStep";
 import { EmailStep } from "@/src/components/account/EmailStep";
-import { stopAwaitingCode } from "@/src/services/account/signIn";
-import { useSignIn } from "@/store/signIn";
+import { stopAwaitingCode, useAwaitedEmail } from "@/store/signIn";
 
 export default function SignIn() {
-  const email = useSignIn(({ awaited }) => awaited?.email);
+  const email = useAwaitedEmail();
   const [lastTyped, setLastTyped] = useState<string>();
   if (!email) return <EmailStep lastTyped={lastTyped} />;
   return (

@@ -7,7 +7,7 @@ import { Button } from "@/src/components/ui/Button";
 import { FormText } from "@/src/components/ui/Form";
 import { useAction } from "@/src/hooks/useAction";
 import { useZodForm } from "@/src/hooks/useZodForm";
-import { saveProfile } from "@/src/services/account/signIn";
+import { saveProfile } from "@/src/services/account/editProfile";
 
 const schema = z.object({ displayName });
 
@@ -16,10 +16,7 @@ export default function Welcome() {
   const { form, submit } = useZodForm(schema, { displayName: "" });
   const save = useAction(saveProfile);
   return (
-    <SignInFrame
-      title={t("accounts.welcomeTitle")}
-      hint={t("accounts.welcomeHint")}
-    >
+    <SignInFrame title={t("accounts.nameTitle")} hint={t("accounts.nameHint")}>
       <FormText
         control={form.control}
         name="displayName"

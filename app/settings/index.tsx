@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
+import AtSign from "lucide-react-native/icons/at-sign";
 import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
 import LogOut from "lucide-react-native/icons/log-out";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
@@ -7,7 +8,9 @@ import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useTranslation } from "react-i18next";
 import { DeviceSettings } from "@/src/components/account/DeviceSettings";
 import { GarageSettings } from "@/src/components/account/GarageSettings";
+import { PrivacyLink } from "@/src/components/account/PrivacyLink";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
+import { InstallOffer } from "@/src/components/install/InstallOffer";
 import { Avatar } from "@/src/components/media/Avatar";
 import { Button } from "@/src/components/ui/Button";
 import { Row } from "@/src/components/ui/Row";
@@ -26,9 +29,13 @@ export default function Settings() {
     <Screen title={t("common.settings")}>
       <Row
         leading={
-          <Avatar url={user.avatarUrl} name={user.displayName} size={56} />
+          <Avatar
+            url={user.avatarUrl}
+            name={user.displayName || user.email}
+            size={56}
+          />
         }
-        title={user.displayName}
+        title={user.displayName || t("accounts.addName")}
         meta={user.email}
         onPress={() => router.push("/settings/profile")}
       />
@@ -38,8 +45,14 @@ export default function Settings() {
       </Section>
       <Section title={t("accounts.thisDevice")}>
         <DeviceSettings />
+        <InstallOffer always />
       </Section>
       <Section title={t("accounts.account")}>
+        <Row
+          icon={AtSign}
+          title={t("accounts.changeEmail")}
+          onPress={() => router.push("/settings/email")}
+        />
         <Row
           icon={FingerprintPattern}
           title={t("accounts.passkeys")}
@@ -66,6 +79,7 @@ export default function Settings() {
         busy={signOut.busy}
         onPress={signOut.run}
       />
+      <PrivacyLink />
       <Text variant="meta" tone="muted" className="text-center">
         {t("accounts.version", { version: Constants.expoConfig?.version })}
       </Text>

@@ -1,31 +1,27 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { updateMe } from "@/core/accounts/routes";
-import { changesOf } from "@/core/communities/changes";
 import { FormPhoto } from "@/src/components/media/PhotoField";
 import { Button } from "@/src/components/ui/Button";
 import { FormText } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
 import { useSendForm } from "@/src/hooks/useSendForm";
-import { saveProfile } from "@/src/services/account/signIn";
+import { saveProfile } from "@/src/services/account/editProfile";
 import { uploadNow } from "@/src/services/media/uploads";
 import { useSession } from "@/store/session";
 
 export default function Profile() {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
-  const [opened] = useState({
-    displayName: user?.displayName,
-    avatarUrl: user?.avatarUrl,
-  });
-  const { form, button } = useSendForm(updateMe.body, opened, {
-    async send(values) {
-      // Only what was changed here: another device may have changed the rest.
-      const changes = changesOf(opened, values);
-      await uploadNow([changes.avatarUrl]);
-      await saveProfile(changes);
+  const { form, button } = useSendForm(
+    updateMe.body,
+    { displayName: user?.displayName, avatarUrl: user?.avatarUrl },
+    {
+      async send(_, changes) {
+        await uploadNow([changes.avatarUrl]);
+        await saveProfile(changes);
+      },
     },
-  });
+  );
   return (
     <Screen
       title={t("accounts.profile")}
@@ -42,7 +38,7 @@ export default function Profile() {
         control={form.control}
         name="displayName"
         label={t("accounts.name")}
-        hint={t("accounts.welcomeHint")}
+        hint={t("accounts.nameHint")}
         autoComplete="name"
         autoCapitalize="words"
       />

@@ -29,8 +29,8 @@ const en = {
   serverIs: "Server: {{host}}",
   serverAddress: "Server address",
   serverHint: "Your club, or whoever runs Garasi for you, has this address.",
-  welcomeTitle: "What should we call you?",
-  welcomeHint:
+  nameTitle: "What should we call you?",
+  nameHint:
     "This name shows on your Stories and is offered when you join a club.",
   name: "Your name",
   continue: "Continue",
@@ -143,8 +143,8 @@ const id: typeof en = {
   serverIs: "Server: {{host}}",
   serverAddress: "Alamat server",
   serverHint: "Tanyakan alamat ini kepada klub atau pengelola Garasi Anda.",
-  welcomeTitle: "Siapa nama Anda?",
-  welcomeHint:
+  nameTitle: "Siapa nama Anda?",
+  nameHint:
     "Nama ini tampil di Cerita Anda dan disarankan saat Anda bergabung dengan klub.",
   name: "Nama Anda",
   continue: "Lanjut",

@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useLink } from "@/src/hooks/account/useLink";
-import {
-  sendCode,
-  signInWithCode,
-  stopAwaitingCode,
-} from "@/src/services/account/signIn";
+import { sendCode, signInWithCode } from "@/src/services/account/signIn";
+import { stopAwaitingCode } from "@/store/signIn";
 import { CodeForm, useCodeHint } from "./CodeForm";
 import { SignInFrame } from "./SignInFrame";
 

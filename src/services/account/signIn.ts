@@ -1,29 +1,23 @@
-import {
-  getServerInfo,
-  requestCode,
-  updateMe,
-  verifyCode,
-} from "@/core/accounts/routes";
-import { CODE_MINUTES } from "@/core/accounts/user";
-import { MINUTE_MS } from "@/core/dates";
+import { getServerInfo, requestCode, verifyCode } from "@/core/accounts/routes";
+import { linkAt } from "@/core/links/routes";
 import { Problem } from "@/core/problems";
-import type { RouteInput } from "@/core/route";
 import { currentLanguage } from "@/src/i18n";
 import { deviceName } from "@/src/platform/deviceName";
 import { usePreferences } from "@/store/preferences";
 import { beginSession, useSession } from "@/store/session";
-import { useSignIn } from "@/store/signIn";
+import { awaitCode, stopAwaitingCode } from "@/store/signIn";
 import { api } from "../api/client";
 
-export async function sendCode(email: string): Promise<void> {
-  await api(requestCode, { body: { email, language: currentLanguage() } });
-  useSignIn.setState({
-    awaited: { email, until: Date.now() + CODE_MINUTES * MINUTE_MS },
-  });
-}
+/** The server answers only once the mail has left, which may take 45 s. */
+export const WAIT_FOR_MAIL = { timeoutMs: 55_000 };
 
-export const stopAwaitingCode = (): void =>
-  void useSignIn.setState({ awaited: null });
+const linkCode = () => linkAt(usePreferences.getState().returnTo ?? "")?.code;
+
+export async function sendCode(email: string): Promise<void> {
+  const body = { email, language: currentLanguage(), invite: linkCode() };
+  await api(requestCode, { body }, WAIT_FOR_MAIL);
+  awaitCode(email);
+}
 
 export async function signInWithCode(body: {
   email: string;
@@ -36,17 +30,15 @@ export async function signInWithCode(body: {
       : undefined;
   beginSession(
     await api(verifyCode, {
-      body: { ...body, deviceName: deviceName(), formerAccount },
+      body: {
+        ...body,
+        deviceName: deviceName(),
+        formerAccount,
+        invite: linkCode(),
+      },
     }),
   );
   stopAwaitingCode();
-}
-
-export async function saveProfile(
-  body: RouteInput<typeof updateMe>["body"],
-): Promise<void> {
-  const user = await api(updateMe, { body });
-  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
 }
 
 /** Keeps the address only if a Garasi server answers there. */
