@@ -11,6 +11,7 @@ import { mail } from "./mail";
 import { attendance } from "./attendance";
 import { dataExport } from "./export";
 import { operations } from "./operations";
+import { links } from "./links";
 import type { Feature } from "./feature";
 
 export const features: Feature[] = [
@@ -28,4 +29,5 @@ export const features: Feature[] = [
   mail,
   attendance,
   dataExport,
+  links,
 ];
