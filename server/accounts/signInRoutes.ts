@@ -8,6 +8,7 @@ import {
 import type { Context } from "../context";
 import { serve } from "../http/serve";
 import { saveMailProfile } from "../mail/preferences";
+import { requireSignUpAllowed } from "../operations/signUp";
 import { createCodes } from "./codes";
 import { createAccountIds } from "./ids";
 import { networkOf } from "./network";
@@ -40,6 +41,7 @@ export async function signInRoutes(
       { email: body.email, network: networkOf(request) },
       body.code,
     );
+    await requireSignUpAllowed(context, body.email, body.invite);
     const lost = await lostAccountId(context.db, body.formerAccount);
     const id =
       lost && ids.wasMadeFor(body.email, lost) ? lost : ids.make(body.email);
