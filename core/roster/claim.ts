@@ -1,36 +1,36 @@
-import { isShorter, type StoredStatus } from "@/core/communities/status";
-import type { ProblemCode } from "@/core/problems";
-
-/** The part of a membership that a claim moves. */
-export interface ClaimedValues {
-  status: StoredStatus;
-  memberNo: string | null;
-  validUntil: string | null;
-  name: string;
-  phone: string | null;
-  plate: string | null;
-}
-
-export const claimedValuesOf = (row: ClaimedValues): ClaimedValues => ({
-  status: row.status,
-  memberNo: row.memberNo,
-  validUntil: row.validUntil,
-  name: row.name,
-  phone: row.phone,
-  plate: row.plate,
-});
-
-/** The imported entry, and the claimer's own membership, as they were before the claim. */
-export interface ClaimSnapshot {
-  entry: ClaimedValues;
-  own: ClaimedValues;
-}
+import { askedFields, type FieldValues } from "@/core/communities/clubFields";
+import type { Settings } from "@/core/communities/community";
+import {
+  OWN_DETAIL_KEYS,
+  type MemberDetails,
+} from "@/core/communities/details";
+import { numberKey } from "@/core/communities/numbers";
+import {
+  askFor,
+  detailFaults,
+  mustAcceptRules,
+  withFaults,
+  type Application,
+} from "@/core/communities/requests";
+import type { StoredStatus } from "@/core/communities/status";
+import { Problem, type ProblemCode } from "@/core/problems";
+import { claimDetails, type ClaimOffer } from "./routes";
+import { compareNames } from "./text";
 
 export const isClaimable = (entry: {
   userId: string | null;
   status: string;
 }): boolean =>
   entry.userId === null && ["active", "expired"].includes(entry.status);
+
+/** An unclaimed entry, or a membership that a code would move to a new account. */
+export const canHaveCode = (membership: {
+  userId: string | null;
+  status: string;
+}): boolean =>
+  membership.userId
+    ? ["active", "expired", "suspended"].includes(membership.status)
+    : isClaimable(membership);
 
 /**
  * Why a person with this membership of their own may not claim an entry. A code is an admin's
@@ -47,38 +47,63 @@ export function claimRefusal(
   return own.hasClaim ? "claimedAnother" : undefined;
 }
 
-/** The roster's details win, so that importing it again changes nothing. So does the longer validity. */
-export function afterClaim({ entry, own }: ClaimSnapshot): ClaimedValues {
-  const joined = own.status === "active";
+/** A claim would replace this member's own name and number, so they must confirm it. */
+export const wouldReplace = (
+  own: { status: StoredStatus } | undefined,
+): boolean => own?.status === "active";
+
+/** Of the entries that share an address, the one that an application names. */
+export function chooseOffer<
+  Offer extends { name: string; memberNo: string | null },
+>(offers: Offer[], { name, statedMemberNo }: Application): Offer | undefined {
+  const tests: ((offer: Offer) => unknown)[] = [
+    () => true,
+    ({ memberNo }) =>
+      memberNo &&
+      statedMemberNo &&
+      numberKey(memberNo) === numberKey(statedMemberNo),
+    (offer) => compareNames(name, offer.name) === "same",
+    (offer) => compareNames(name, offer.name) === "alike",
+  ];
+  return tests
+    .map((test) => offers.filter(test))
+    .find(({ length }) => length === 1)?.[0];
+}
+
+type Known = MemberDetails & {
+  answers: FieldValues;
+  rulesAcceptedAt: string | null;
+};
+
+/** What a club requires of its members, and none of these memberships has. */
+export function missingFrom(
+  community: Pick<Settings, "form" | "rules">,
+  known: Known[],
+): ClaimOffer["missing"] {
+  const { form, rules } = community;
+  const details = OWN_DETAIL_KEYS.filter(
+    (key) =>
+      askFor(form, key) === "required" && known.every((each) => !each[key]),
+  );
+  const questions = askedFields(form.questions).filter(
+    ({ id, required }) =>
+      required && known.every(({ answers }) => !answers[id]),
+  );
+  const unaccepted =
+    mustAcceptRules(community) && known.every((each) => !each.rulesAcceptedAt);
+  if (details.length + questions.length === 0 && !unaccepted) return null;
   return {
-    ...entry,
-    phone: entry.phone ?? own.phone,
-    plate: entry.plate ?? own.plate,
-    validUntil:
-      joined && isShorter(entry.validUntil, own.validUntil)
-        ? own.validUntil
-        : entry.validUntil,
+    details,
+    form: { ...form, questions, mustAcceptRules: unaccepted },
+    rules: unaccepted ? rules : "",
   };
 }
 
-/** Parts the two again. What has happened to the person since, such as a ban, stays with them. */
-export function afterUndo(
-  { entry, own }: ClaimSnapshot,
-  current: ClaimedValues,
-): ClaimSnapshot {
-  const joined = own.status === "active";
-  const needsNumber = current.status === "suspended" && !joined;
-  return {
-    // A renewal since the claim was the entry's, unless the person had a term of their own.
-    entry: joined ? entry : { ...entry, validUntil: current.validUntil },
-    own: {
-      ...own,
-      status:
-        current.status === "active"
-          ? own.status
-          : needsNumber
-            ? "removed"
-            : current.status,
-    },
-  };
-}
+/** The schema of the form that asks for what is missing. */
+export const claimFormFor = (missing: ClaimOffer["missing"]) =>
+  withFaults(claimDetails, (details) => [
+    ...(missing ? detailFaults(missing, details) : []),
+    ...(missing?.rules && !details.acceptsRules
+      ? [new Problem("rulesNotAccepted", { field: "acceptsRules" })]
+      : []),
+  ]);

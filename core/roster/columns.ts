@@ -1,126 +1,188 @@
+import { MAX_FIELDS, type ClubField } from "@/core/communities/clubFields";
+import { Problem } from "@/core/problems";
+import { readValidity } from "./dates";
+import { recogniseExport } from "./exportFormat";
+import { isRosterField, targetOf, type ColumnTarget } from "./fields";
+import { REGION, sortLines, type MemberLine } from "./lines";
+import { labelFrom, newField } from "./newFields";
+import { NO_END_DATE, type ImportOptions } from "./options";
+import type { LeftOutReason } from "./reportSchema";
+import type { Table } from "./table";
+import { isBlank, plainWords } from "./text";
 import {
-  MAX_ROSTER_COLUMNS,
-  type ColumnMap,
-  type Grid,
-  type RosterField,
-  type Sheet,
-} from "./fields";
-import { tidyCell, wordsOf } from "./text";
+  ABOUT_SOMETHING_ELSE,
+  isIdentityTitle,
+  isRowCountTitle,
+} from "./titles";
 
-const NUMBER = "(no|nomor|nomer|nmr|num|number|nr|id|kode)";
-const MEMBER = "(anggota|keanggotaan|member|membership)";
+export interface Column {
+  title: string;
+  /** Its cells in members' rows, less the blank ones. */
+  values: string[];
+  target: ColumnTarget;
+  /** The club's field that it fills. */
+  field?: ClubField;
+  leftOut?: LeftOutReason;
+}
 
-/**
- * Titles as their words, joined by spaces. Where two columns could hold a field, the earlier
- * pattern wins. A bare "No" is left out, since it usually just counts the rows.
- */
-const TITLES: [RosterField, string][] = [
-  [
-    "memberNo",
-    `^(${NUMBER} ?((induk|registrasi|kartu) )?${MEMBER}|${MEMBER} ?${NUMBER})\\b`,
-  ],
-  ["memberNo", `^(${NUMBER} ?)?(nra|nia|nka|nta|kta|n r a|n i a)\\b`],
-  ["memberNo", `^${NUMBER} ?(reg|register|registrasi|induk|id|kartu)$`],
-  ["memberNo", `^${NUMBER} ?(lambung|punggung)$|^(card ?${NUMBER}|id)$`],
-  ["email", "\\b(e ?mail|surel|gmail)"],
-  ["phone", `\\b${NUMBER}?(hp|wa|whats ?app|hand ?phone|ponsel|mobile)\\b`],
-  ["phone", `\\b${NUMBER}?(tel|telp|tlp|telepon|telpon|telefon)\\b|phone`],
-  ["phone", `^(${NUMBER} ?)?(kontak|contact)( ?${NUMBER})?$`],
-  ["plate", "\\b(no ?pol(isi)?|polisi|p(e)?lat(e|no|nomor)?|tnkb|nrkb)\\b"],
-  ["plate", `^${NUMBER} ?kendaraan$|^licen[cs]e ?plate$`],
-  ["validUntil", "berlaku|^valid|\\bexp(\\b|ir)|\\bk[ae]daluw?arsa"],
-  ["validUntil", "masa aktif|aktif (sampai|hingga|s d)|berakhir|^end date$"],
-  ["name", `^(nama|name|nama ?lengkap|full ?name|${MEMBER} ?name)$`],
-  ["name", `^nama ?(lengkap|asli|sesuai|${MEMBER})|^(full|your) name\\b`],
-  ["name", "^(anggota|member|nama pemilik)$"],
-];
-const PATTERNS = TITLES.map(([field, source]) => ({
-  field,
-  pattern: new RegExp(source),
-}));
+export interface ColumnContext {
+  fields: ClubField[];
+  today: string;
+  newFieldId: () => string;
+}
 
-/** Columns about someone or something else: "Telp darurat", "Masa berlaku SIM". */
-const NOT_THE_MEMBERS =
-  /\b(darurat|emergency|keluarga|pasangan|stnk|pajak|mulai|sejak|dari|from|since)\b|berlaku (sim|ktp)/;
+const UNTITLED = { en: "Column", id: "Kolom" };
 
-const MAX_TITLE_LENGTH = 80;
+const most = (values: string[], test: (value: string) => unknown) =>
+  values.filter(test).length > values.length / 2;
 
-export function guessColumns(titles: string[]): ColumnMap {
-  const texts = titles.map((title) => {
-    // An address is data: "hp@gmail.com" is no title.
-    if (title.length > MAX_TITLE_LENGTH || title.includes("@")) return "";
-    const text = wordsOf(title).join(" ");
-    return NOT_THE_MEMBERS.test(text) ? "" : text;
-  });
-  const columns: ColumnMap = titles.map(() => null);
-  for (const { field, pattern } of PATTERNS) {
-    if (columns.includes(field)) continue;
-    const index = texts.findIndex(
-      (text, at) => columns[at] === null && pattern.test(text),
-    );
-    if (index >= 0) columns[index] = field;
+/** Whether a column titled "No" has numbers such as 007 or NR-101, which count no rows. */
+function holdsMemberNumbers({ lines }: Table, at: number): boolean {
+  const values = lines
+    .filter(({ place }) => place === "belowTitles")
+    .map(({ cells }) => cells[at] ?? "")
+    .filter((cell) => /^\S*\d\S*$/.test(cell));
+  const counts = most(values, (value) => /^[1-9]\d*\.?$/.test(value));
+  return (
+    values.length > 0 &&
+    !(counts && values.some((value) => parseInt(value, 10) === 1))
+  );
+}
+
+/** The columns that hold a member's number, name, details, end date and status. */
+function knownTargets(table: Table, options: ImportOptions): ColumnTarget[] {
+  const titles = table.columns.map(({ title }) => title);
+  const firstField = recogniseExport(titles)?.firstField ?? Infinity;
+  const targets = table.columns.map(({ guess }, at) =>
+    options.columns
+      ? (options.columns[at] ?? null)
+      : at < firstField
+        ? guess
+        : null,
+  );
+  if (!options.columns && !targets.includes("memberNo")) {
+    const at = titles.findIndex(isRowCountTitle);
+    if (at >= 0 && holdsMemberNumbers(table, at)) targets[at] = "memberNo";
   }
-  return columns;
+  const { endDate = NO_END_DATE } = options;
+  if (endDate === NO_END_DATE) return targets;
+  const chosen = titles.map(plainWords).indexOf(plainWords(endDate));
+  if (chosen < 0) throw new Problem("invalid", { field: "endDate" });
+  return targets.map((target, at) =>
+    at === chosen ? "validUntil" : target === "validUntil" ? null : target,
+  );
 }
 
-export interface Table {
-  sheet: Sheet;
-  /** The index of the row of titles, or -1 where the file has none that we know. */
-  headerIndex: number;
-  titles: string[];
-  columns: ColumnMap;
-  /** How many columns were recognised. */
-  known: number;
-}
-
-export const HEADER_SEARCH_ROWS = 50;
-
-const filled = (row: (string | null)[]) => row.filter(Boolean).length;
-
-const holdsData = (row: string[]) =>
-  row.some((cell) => /@|\d{3}|^\d+$/.test(cell));
-
-/** A cell merged over two rows of titles keeps its text in the upper one. */
-const titlesAt = (top: Grid, index: number) =>
-  (top[index] ?? []).map((cell, at) => cell || (top[index - 1]?.[at] ?? ""));
-
-function findTable(sheet: Sheet): Table {
-  const top = sheet.grid
-    .slice(0, HEADER_SEARCH_ROWS)
-    .map((row) => row.slice(0, MAX_ROSTER_COLUMNS).map(tidyCell));
-  let best: Table = {
-    sheet,
-    headerIndex: -1,
-    titles: [],
-    columns: [],
-    known: 0,
+/** Where headings such as "CHAPTER BOGOR", or the sheets, divide the members, that is a column too. */
+function groupColumn(members: MemberLine[], titles: string[]) {
+  const word = members
+    .map(({ heading }) => REGION.exec(heading)?.[0])
+    .find(Boolean);
+  const valueOf = ({ heading, sheet }: MemberLine) => {
+    if (!word) return sheet ?? "";
+    return REGION.test(heading) ? heading.replace(/^\p{L}+[\s:.-]*/u, "") : "";
   };
-  top.forEach((row, headerIndex) => {
-    if (filled(guessColumns(row)) === 0) return;
-    const titles = holdsData(row) ? row : titlesAt(top, headerIndex);
-    const columns = guessColumns(titles);
-    const known = filled(columns);
-    // One known word among data, such as a status of "Anggota", makes no header.
-    if (known > best.known && (known > 1 || !holdsData(row)))
-      best = { sheet, headerIndex, titles, columns, known };
-  });
-  if (best.known > 0) return best;
-
-  // Titles that we don't know are still titles, and the admin says what they hold.
-  const widest = Math.max(...top.map(filled));
-  const first = top.findIndex((row) => filled(row) > widest / 2);
-  const titles = top[first];
-  return titles && !holdsData(titles)
-    ? { ...best, headerIndex: first, titles }
-    : best;
+  if (titles.some((title) => REGION.test(title))) return undefined;
+  if (new Set(members.map(valueOf)).size < 2) return undefined;
+  const title = (word ?? "sheet").toLowerCase();
+  return { title: title.charAt(0).toUpperCase() + title.slice(1), valueOf };
 }
 
-/** The sheet, or the reading of a CSV file, whose titles look most like a roster's. */
-export function bestTable([first, ...rest]: [Sheet, ...Sheet[]]): Table {
-  return rest
-    .map(findTable)
-    .reduce(
-      (best, table) => (table.known > best.known ? table : best),
-      findTable(first),
+function reasonToLeaveOut({
+  title,
+  values,
+}: Column): LeftOutReason | undefined {
+  if (isRowCountTitle(title)) return "rowCount";
+  if (most(values, (value) => value.startsWith("/media/"))) return "pictures";
+  // An NIK has sixteen digits, whatever its column is called.
+  if (isIdentityTitle(title) || most(values, (v) => /^'?\d{16}$/.test(v)))
+    return "identity";
+  return undefined;
+}
+
+/** Decides what every column holds, and which lines are members. */
+export function readColumns(
+  table: Table,
+  options: ImportOptions,
+  { fields, today, newFieldId }: ColumnContext,
+) {
+  const titles = table.columns.map(({ title }) => title);
+  const ownExport = recogniseExport(titles);
+  const targets = knownTargets(table, options);
+  const { members, others } = sortLines(table.lines, targets);
+  const group = groupColumn(members, titles);
+  if (group) {
+    for (const line of members)
+      line.cells = [
+        ...titles.map((_, at) => line.cells[at] ?? ""),
+        group.valueOf(line),
+      ];
+    targets.push(options.columns?.[titles.length] ?? null);
+    titles.push(group.title);
+  }
+
+  const columns = titles.map((title, at): Column => ({
+    title: title || `${UNTITLED[options.language ?? "en"]} ${at + 1}`,
+    values: members
+      .map(({ cells }) => cells[at] ?? "")
+      .filter((cell) => !isBlank(cell)),
+    target: targets[at] ?? null,
+  }));
+
+  const unused = new Set(fields.filter((f) => !targets.includes(targetOf(f))));
+  let room = MAX_FIELDS - fields.length;
+  for (const [at, column] of columns.entries()) {
+    const { title, target, values } = column;
+    if (isRosterField(target)) continue;
+    if (target && target !== "field") {
+      column.field = fields.find((field) => targetOf(field) === target);
+      if (!column.field || column.field.kind === "photo")
+        throw new Problem("invalid", { field: "columns" });
+      continue;
+    }
+    const words = plainWords(labelFrom(title)) || labelFrom(title);
+    const own = [...unused].find(
+      ({ label }) => (plainWords(label) || label) === words,
     );
+    column.target = null;
+    if (ownExport?.unread.includes(at) && !target) column.leftOut = "account";
+    else if (own?.kind === "photo") column.leftOut = "pictures";
+    else if (!target && !titles[at] && values.length === 0)
+      column.leftOut = "empty";
+    else if (!target && !own) column.leftOut = reasonToLeaveOut(column);
+    if (column.leftOut || (options.columns && !target)) continue;
+
+    if (own) unused.delete(own);
+    else if (room-- <= 0) {
+      column.leftOut = "noRoom";
+      continue;
+    }
+    column.field = own ?? newField(newFieldId(), title, values, today);
+    column.target = own ? targetOf(own) : "field";
+  }
+  return { columns, members, others, ownExport };
+}
+
+const SAMPLE_SIZE = 200;
+/** Dates that are plainly no membership's end, whatever a mistyped year suggests. */
+const PAST_EVENT = /lahir|birth|gabung|daftar|masuk|join|timestamp|mulai/;
+
+/** With no end date found, the columns that could be it: they hold dates, some of them ahead. */
+export function possibleEndDates(columns: Column[], today: string): Column[] {
+  if (columns.some(({ target }) => target === "validUntil")) return [];
+  return columns.filter(({ title, values, field, leftOut }) => {
+    const words = plainWords(title);
+    if (ABOUT_SOMETHING_ELSE.test(words) || PAST_EVENT.test(words))
+      return false;
+    if (!field && leftOut !== "noRoom") return false;
+    // Five digits are a spreadsheet's date, but far more often a post code or an amount.
+    const read = (value: string) =>
+      /^\d{5}$/.test(value) ? undefined : readValidity(value);
+    return (
+      most(
+        values.slice(0, SAMPLE_SIZE),
+        (value) => read(value) !== undefined,
+      ) && [...new Set(values)].some((value) => (read(value) ?? "") > today)
+    );
+  });
 }

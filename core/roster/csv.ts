@@ -1,12 +1,33 @@
 import Papa from "papaparse";
 import { Problem } from "@/core/problems";
-import { bestTable, HEADER_SEARCH_ROWS } from "./columns";
-import { MAX_SHEET_ROWS, type Sheet } from "./fields";
+import { MAX_ROSTER_COLUMNS } from "./fields";
+import { findHeader, HEADER_SEARCH_ROWS } from "./header";
+import { countFilled, requireRowLimit, type Sheet } from "./sheet";
+import { tidyCell } from "./text";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 
-const parse = (text: string, delimiter: string, preview: number) =>
-  Papa.parse<string[]>(text, { delimiter, newline: "\n", preview });
+function parse(text: string, delimiter: string, preview = 0) {
+  const sheet: Sheet = { name: null, lines: [] };
+  let number = 0;
+  let badQuoteRow: number | undefined;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: "\n",
+    preview,
+    step({ data, errors }) {
+      number++;
+      if (errors.length > 0) badQuoteRow ??= number;
+      const cells = data.slice(0, MAX_ROSTER_COLUMNS).map(tidyCell);
+      sheet.tooWide ||= data.some((cell, at) => at >= cells.length && cell);
+      if (cells.some(Boolean))
+        requireRowLimit(sheet.lines.push({ number, cells }));
+    },
+  });
+  return { sheet, badQuoteRow };
+}
+
+const SAMPLE_LENGTH = 100_000;
 
 /**
  * Takes the separator under which the titles make most sense. Counting separators would be
@@ -14,21 +35,21 @@ const parse = (text: string, delimiter: string, preview: number) =>
  */
 export function parseCsv(content: string): Sheet {
   const text = content.replace(/\r\n?/g, "\n");
+  const sample = text.slice(0, SAMPLE_LENGTH);
   const [best] = SEPARATORS.map((separator) => {
-    const grid = parse(text, separator, HEADER_SEARCH_ROWS).data;
-    const { known } = bestTable([{ name: null, grid }]);
-    return { separator, known, cells: grid.flat().length };
+    const { lines } = parse(sample, separator, HEADER_SEARCH_ROWS).sheet;
+    const known = countFilled(findHeader(lines).guesses);
+    const cells = lines.flatMap((line) => line.cells).length;
+    return { separator, known, cells };
   }).sort((a, b) => b.known - a.known || b.cells - a.cells);
   const separator = best?.separator ?? ",";
 
-  const { data, errors } = parse(
+  const { sheet, badQuoteRow } = parse(
     // A quote opens a field only as its first character.
     text.replaceAll(`${separator} "`, `${separator}"`),
     separator,
-    MAX_SHEET_ROWS + 1,
   );
   // An unclosed quote swallows the rows after it.
-  const [error] = errors;
-  if (error) throw new Problem("rosterBadQuote", { row: (error.row ?? 0) + 1 });
-  return { name: null, grid: data };
+  if (badQuoteRow) throw new Problem("rosterBadQuote", { row: badQuoteRow });
+  return sheet;
 }

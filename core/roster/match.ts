@@ -1,168 +1,175 @@
+import type { FieldValues } from "@/core/communities/clubFields";
+import type { TextDetailKey } from "@/core/communities/details";
 import { numberKey } from "@/core/communities/numbers";
-import type { StoredStatus } from "@/core/communities/status";
-import type { Fault, Row, RowValues } from "./rows";
-import { wordsOf } from "./text";
+import { platesIn } from "@/core/communities/plates";
+import type { Role, StoredStatus } from "@/core/communities/status";
+import type { Row, RowValues } from "./rows";
+import { compareNames, plainWords } from "./text";
 
 /** What an import may set. */
-export interface Details {
+export interface Details extends Record<TextDetailKey, string | null> {
   memberNo: string | null;
   name: string;
-  email: string | null;
-  phone: string | null;
-  plate: string | null;
   validUntil: string | null;
+  status: StoredStatus;
+  answers: FieldValues;
 }
 
 export interface Entry extends Details {
   id: string;
   userId: string | null;
-  status: StoredStatus;
+  role: Role;
   /** The address in the roster, where an account with another address has claimed the entry. */
   importedEmail: string | null;
+  /** A founder's number and date, until someone sets them. */
+  automaticNumber: boolean;
+  automaticDate: boolean;
+  /** They left, or were suspended, removed or banned, in the app and not by an import. */
+  endedInApp: boolean;
 }
 
-export interface Roster {
-  entries: Entry[];
-  /** Every number ever given, by its key, to its entry's id. Null where that entry is gone. */
-  numbers: Map<string, string | null>;
+export interface Match {
+  entry: Entry;
+  /** False where the row may be about someone else, so that all its changes need a tick. */
+  sure: boolean;
+  /** Another row that is about this entry. */
+  takenBy?: Row;
 }
 
-/** A number as a spreadsheet leaves it after taking it for a figure: 007 becomes 7. */
-export const withoutZeros = (number: string): string =>
-  numberKey(number).replace(/^0+(?=\d+$)/, "");
-
-/** One name is the other, perhaps with a title or a family name added. */
-function namesAlike(a: string | undefined, b: string | undefined) {
-  if (a === undefined || b === undefined || a === b) return true;
-  const [ofA, ofB] = [wordsOf(a), wordsOf(b)];
-  return (
-    ofA.every((word) => ofB.includes(word)) ||
-    ofB.every((word) => ofA.includes(word))
-  );
+/** `shared` if any contact is the entry's, `other` if the row has only different ones. */
+function compareContacts({ email, phone, plate }: RowValues, entry: Entry) {
+  const held = platesIn(entry.plate);
+  const results = [
+    email && entry.email && [entry.email, entry.importedEmail].includes(email),
+    phone && entry.phone && phone === entry.phone,
+    plate && entry.plate && platesIn(plate).some((p) => held.includes(p)),
+  ];
+  if (results.includes(true)) return "shared";
+  return results.includes(false) ? "other" : "unknown";
 }
 
-const differ = (given: string | undefined, held: string | null) =>
-  given !== undefined && held !== null && given !== held;
-
-const hasEmail = (entry: Entry, email: string | undefined) =>
-  email === entry.email || email === entry.importedEmail;
+/** Whether a row is about the person who has its number. */
+function matchHolder(values: RowValues, entry: Entry): Match | undefined {
+  const names = compareNames(values.name, entry.name);
+  if (names === "same") return { entry, sure: true };
+  if (entry.automaticNumber) return undefined;
+  const contacts = compareContacts(values, entry);
+  if (contacts === "shared") return { entry, sure: names === "alike" };
+  return names === "alike" && contacts === "unknown"
+    ? { entry, sure: false }
+    : undefined;
+}
 
 /** Enough for a family. A filler number in every row must not make matching quadratic. */
 const MAX_SHARERS = 20;
 
 /** Built at its first use: where every row has a known number, most are never asked. */
-function indexBy(
-  entries: Entry[],
-  keysOf: (entry: Entry) => (string | null)[],
+export function indexBy<Item>(
+  items: Item[],
+  keysOf: (item: Item) => (string | null | undefined)[],
 ) {
   function build() {
-    const built = new Map<string | undefined, Entry[]>();
-    for (const entry of entries)
-      for (const key of new Set(keysOf(entry))) {
+    const built = new Map<string, Item[]>();
+    for (const item of items)
+      for (const key of new Set(keysOf(item))) {
         if (!key) continue;
         const sharers = built.get(key) ?? [];
-        if (sharers.length < MAX_SHARERS) built.set(key, [...sharers, entry]);
+        if (sharers.length < MAX_SHARERS) built.set(key, [...sharers, item]);
       }
     return built;
   }
   let index: ReturnType<typeof build> | undefined;
-  return (key: string | undefined) => (index ??= build()).get(key) ?? [];
+  return (key: string | null | undefined): Item[] =>
+    (key && (index ??= build()).get(key)) || [];
 }
 
-/** The same phone with the same name is the same person; with another name, a relative. */
-export const phoneAndName = (
-  person: Pick<RowValues, "name"> & { phone?: string | null },
-) =>
-  person.phone
-    ? `${person.phone} ${wordsOf(person.name ?? "").join(" ")}`
-    : undefined;
+export const keyOfNumber = ({ memberNo }: { memberNo?: string | null }) =>
+  memberNo ? numberKey(memberNo) : undefined;
 
 /**
- * Finds each row's entry: by number, then e-mail, then phone. Rows that are left out of the
- * answer are new people.
+ * Finds each row's entry: by number, then by name with an address or a phone number. Families share
+ * both, so neither decides alone for an unclaimed entry. Rows that are left out are new people.
  */
-export function matchRows(
-  rows: Row[],
-  roster: Roster,
-): Map<Row, Entry | Fault> {
-  // Applicants are no match: their phone numbers are unverified, and they can claim an entry.
-  const entries = roster.entries.filter(
-    ({ memberNo, status }) => memberNo !== null || status === "banned",
+export function matchRows(rows: Row[], entries: Entry[]): Map<Row, Match> {
+  const contactsOf = (each: Entry) => [
+    each.email,
+    each.importedEmail,
+    each.phone,
+  ];
+  const named = (name = "", contact?: string | null) =>
+    contact && `${contact} ${plainWords(name)}`;
+  const byNumber = indexBy(entries, (each) => [keyOfNumber(each)]);
+  const byContact = indexBy(entries, contactsOf);
+  const byPerson = indexBy(entries, (each) =>
+    contactsOf(each).map((contact) => named(each.name, contact)),
   );
-  const byId = new Map(entries.map((entry) => [entry.id, entry]));
-  const byEmail = indexBy(entries, (each) => [each.email, each.importedEmail]);
-  const byPhone = indexBy(entries, (each) => [each.phone]);
-  const byPhoneAndName = indexBy(entries, (each) => [
-    phoneAndName(each) ?? null,
-  ]);
-  const byFigure = indexBy(entries, ({ memberNo }) => [
-    memberNo && withoutZeros(memberNo),
-  ]);
+  const rowsByEmail = indexBy(rows, ({ values }) => [values.email]);
 
-  function checkHolder(values: RowValues, holder: Entry): Entry | Fault {
-    const { memberNo = "", email, phone, plate, name } = values;
-    if (hasEmail(holder, email)) return holder;
-    const [addressee] = byEmail(email);
-    const isHolder =
-      namesAlike(name, holder.name) ||
-      (!addressee && (phone === holder.phone || plate === holder.plate));
-    if (!isHolder)
-      return {
-        code: "rowNumberTaken",
-        params: { memberNo, name: holder.name },
-        field: "memberNo",
-      };
-    // A claimed entry keeps its account's address, so the row's does no harm.
-    return addressee && holder.userId === null
-      ? {
-          code: "rowEmailTaken",
-          params: { email: email ?? "", name: addressee.name },
-          field: "email",
-        }
-      : holder;
-  }
-
-  function byNumber(values: RowValues): Entry | Fault | undefined {
-    const { memberNo, name } = values;
-    if (memberNo === undefined) return undefined;
-    const id = roster.numbers.get(numberKey(memberNo));
-    if (id === undefined) {
-      const alike = byFigure(withoutZeros(memberNo)).find((entry) =>
-        namesAlike(name, entry.name),
-      );
-      return alike && checkHolder(values, alike);
-    }
-    const holder = id === null ? undefined : byId.get(id);
-    return holder
-      ? checkHolder(values, holder)
-      : { code: "rowNumberRetired", params: { memberNo }, field: "memberNo" };
-  }
-
-  const matches = new Map<Row, Entry | Fault>();
-  const taken = new Set<Entry | Fault>();
-  const pass = (find: (values: RowValues) => Entry | Fault | undefined) => {
+  const matches = new Map<Row, Match>();
+  const taken = new Map<Entry, Row>();
+  function pass(find: (values: RowValues) => Match | undefined) {
     for (const row of rows) {
-      const found = matches.has(row) ? undefined : find(row.values);
-      if (!found) continue;
-      matches.set(row, found);
-      taken.add(found);
+      const match = matches.has(row) ? undefined : find(row.values);
+      if (!match) continue;
+      matches.set(row, match);
+      if (!match.takenBy) taken.set(match.entry, row);
     }
-  };
+  }
+  const free = (...lists: Entry[][]) =>
+    [...new Set(lists.flat())].filter((entry) => !taken.has(entry));
+  const isFounder = (entry: Entry) =>
+    entry.automaticNumber || entry.automaticDate;
 
-  pass(byNumber);
-  pass(({ email }) => byEmail(email)[0]);
-  pass((values) => byPhoneAndName(phoneAndName(values))[0]);
-  // Families share a phone, so the phone alone decides only where nothing speaks against it.
-  pass(({ phone, name, memberNo, email }) =>
-    byPhone(phone).find(
-      (entry) =>
-        namesAlike(name, entry.name) ||
-        !(
-          taken.has(entry) ||
-          differ(memberNo, entry.memberNo) ||
-          differ(email, entry.email)
-        ),
-    ),
-  );
+  pass((values) => {
+    const holders = byNumber(keyOfNumber(values));
+    const exact = holders.filter(
+      ({ memberNo }) => memberNo === values.memberNo,
+    );
+    return free(exact, holders)
+      .map((holder) => matchHolder(values, holder))
+      .find(Boolean);
+  });
+  pass(({ name, email, phone, memberNo }) => {
+    const same = [email, phone].flatMap((contact) =>
+      byContact(contact).length > 0 ? byPerson(named(name, contact)) : [],
+    );
+    // One person can have two entries, but only under two numbers.
+    const entry = free(same)[0] ?? (memberNo ? undefined : same[0]);
+    return entry && { entry, sure: true, takenBy: taken.get(entry) };
+  });
+  // An account's name was typed by its owner, so it may be a nickname.
+  for (const anyName of [false, true])
+    pass(({ name, email }) => {
+      const entry = free(byContact(email)).find(({ userId }) => userId);
+      if (!entry) return undefined;
+      if (compareNames(name, entry.name) !== "other")
+        return { entry, sure: true };
+      return anyName && rowsByEmail(email).length === 1
+        ? { entry, sure: isFounder(entry) }
+        : undefined;
+    });
+  pass(({ name, email, phone, memberNo }) => {
+    const [entry, another] = free(byContact(email), byContact(phone)).filter(
+      (each) =>
+        compareNames(name, each.name) !== "other" &&
+        // "Agus" and "Agus Setiawan" with two numbers are father and son.
+        !(name && memberNo && each.memberNo && !each.userId),
+    );
+    return entry && !another
+      ? { entry, sure: !name || isFounder(entry) }
+      : undefined;
+  });
+
+  // A sheet often has no address for the founder, who has given no phone number yet.
+  for (const entry of free(entries.filter((each) => each.automaticNumber))) {
+    const [row, another] = rows.filter(
+      (each) =>
+        !matches.has(each) &&
+        each.values.name &&
+        compareNames(each.values.name, entry.name) === "same" &&
+        compareContacts(each.values, entry) !== "other",
+    );
+    if (row && !another) matches.set(row, { entry, sure: true });
+  }
   return matches;
 }

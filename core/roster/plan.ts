@@ -1,46 +1,58 @@
+import type { ClubField } from "@/core/communities/clubFields";
+import { mapDetails, TEXT_DETAIL_KEYS } from "@/core/communities/details";
+import type { NumberFormat } from "@/core/communities/numbers";
+import { addDays } from "@/core/dates";
+import type { Fault } from "./cells";
 import {
-  formatMemberNo,
-  MAX_NEXT_NUMBER,
-  numberKey,
-  type NumberFormat,
-} from "@/core/communities/numbers";
-import { isShorter } from "@/core/communities/status";
-import { ROSTER_FIELDS, type RosterField } from "./fields";
-import {
-  matchRows,
-  phoneAndName,
-  withoutZeros,
-  type Details,
-  type Entry,
-  type Roster,
-} from "./match";
-import type { IgnoreReason } from "./routes";
-import type { Fault, Row, RowValues } from "./rows";
-import { tidyText } from "./text";
+  changesOf,
+  statedEnd,
+  statusFor,
+  statusLock,
+  valuesAfter,
+  type Change,
+} from "./changes";
+import { matchRows, type Details, type Entry, type Match } from "./match";
+import { giveNumbers, refuseHeldNumbers, twinNumbers } from "./numbering";
+import { isTicked, type ImportOptions } from "./options";
+import { mergeRepeats, placeOf } from "./repeats";
+import type { IgnoreReason } from "./reportSchema";
+import type { Row } from "./rows";
+import { isFormer } from "./statuses";
 
 export type Step = { row: Row } & (
-  | { outcome: "added"; details: Details }
+  | { outcome: "added"; details: Details; emptyDate: boolean }
   | {
       outcome: "updated";
       entry: Entry;
-      details: Details;
-      changed: RosterField[];
-      reason?: "notShortened";
+      /** With those that were not ticked, which `values` leaves out. */
+      changes: Change[];
+      values: Partial<Details>;
+      reason?: IgnoreReason;
     }
-  | { outcome: "ignored"; entry?: Entry; reason: IgnoreReason }
+  | {
+      outcome: "ignored";
+      reason: IgnoreReason;
+      entry?: Entry;
+      changes?: Change[];
+      notKept?: string[];
+    }
   | { outcome: "bad"; faults: Fault[] }
 );
 
 export interface Terms extends NumberFormat {
   nextNumber: number;
-  /** For new members, where the file has no validity column. */
-  defaultValidity: string | null;
+  today: string;
+  /** The last day of a term that starts today; null in a lifetime club. */
+  termUntil: string | null;
 }
 
-export interface Plan {
-  steps: Step[];
-  nextNumber: number;
+interface Reading {
+  rows: Row[];
+  /** The club's fields that the rows fill. */
+  fields: ClubField[];
 }
+
+type Choices = Pick<ImportOptions, "emptyDates" | "confirm">;
 
 const bad = (row: Row, ...faults: Fault[]): Step => ({
   row,
@@ -48,129 +60,102 @@ const bad = (row: Row, ...faults: Fault[]): Step => ({
   faults,
 });
 
-function addition(row: Row, terms: Terms): Step {
-  const { memberNo, name, email, phone, plate, validUntil } = row.values;
-  if (!name) return bad(row, { code: "rowNoName", params: {}, field: "name" });
-  return {
-    row,
-    outcome: "added",
-    details: {
-      memberNo: memberNo ?? null,
-      name,
-      email: email ?? null,
-      phone: phone ?? null,
-      plate: plate ?? null,
-      validUntil: validUntil === undefined ? terms.defaultValidity : validUntil,
-    },
-  };
-}
-
-function changes(entry: Entry, values: RowValues, field: RosterField): boolean {
-  const [held, given] = [entry[field], values[field]];
-  if (given === undefined || given === held) return false;
-  if (field === "validUntil") return !isShorter(given, held);
-  if (field === "email" && entry.userId !== null) return false;
-  if (held === null || given === null) return true;
-  return field === "memberNo"
-    ? withoutZeros(given) !== withoutZeros(held)
-    : given !== tidyText(held);
-}
-
-function update(row: Row, entry: Entry): Step {
-  if (entry.status !== "active" && entry.status !== "suspended")
-    return { row, outcome: "ignored", entry, reason: "formerMember" };
-  const { values } = row;
-  const reason =
-    values.validUntil && isShorter(values.validUntil, entry.validUntil)
-      ? "notShortened"
-      : undefined;
-  const changed = ROSTER_FIELDS.filter((each) => changes(entry, values, each));
-  if (changed.length === 0)
-    return { row, outcome: "ignored", entry, reason: reason ?? "unchanged" };
-  const details = { ...entry };
-  for (const field of changed)
-    Object.assign(details, { [field]: values[field] });
-  return { row, outcome: "updated", entry, details, changed, reason };
-}
-
-/** What no two rows may share. */
-function identitiesOf({ values }: Row, entry: Entry | undefined): string[] {
-  const { memberNo, email } = values;
-  const person = phoneAndName(values);
-  return [
-    entry && `entry ${entry.id}`,
-    memberNo && `number ${numberKey(memberNo)}`,
-    // What an entry has already may be shared: it was accepted before.
-    email && email !== entry?.email && `email ${email}`,
-    person && person !== (entry && phoneAndName(entry)) && `person ${person}`,
-  ].filter((identity) => typeof identity === "string");
-}
-
-/** The figure in a number, by which the community's count goes on. */
-function serialOf(memberNo: string, prefix: string): number {
-  const key = numberKey(memberNo);
-  const rest = key.startsWith(numberKey(prefix))
-    ? key.slice(prefix.length)
-    : key;
-  const serial = Number(/^\D*(\d+)\D*$/.exec(rest)?.[1] ?? -1);
-  return serial < MAX_NEXT_NUMBER ? serial : -1;
-}
-
-/** Moves the count past the highest imported number, then numbers the new members who have none. */
-function giveNumbers(steps: Step[], roster: Roster, terms: Terms): number {
-  const written = steps.flatMap((step) =>
-    step.outcome === "added" ||
-    (step.outcome === "updated" && step.changed.includes("memberNo"))
-      ? [step.details]
-      : [],
-  );
-  const taken = new Set(roster.numbers.keys());
-  let next = terms.nextNumber;
-  // Bad rows count too: their numbers must still be free once they have been mended.
-  for (const { row, outcome } of steps) {
-    const { memberNo } = row.values;
-    if (!memberNo || outcome === "ignored" || taken.has(numberKey(memberNo)))
-      continue;
-    taken.add(numberKey(memberNo));
-    next = Math.max(next, serialOf(memberNo, terms.numberPrefix) + 1);
-  }
-  for (const details of written)
-    while (details.memberNo === null) {
-      const candidate = formatMemberNo(terms, next++);
-      if (!taken.has(numberKey(candidate))) details.memberNo = candidate;
-    }
-  return next;
-}
-
 /** Decides what each row does. Carrying the plan out and planning again gives no change. */
-export function planImport(rows: Row[], roster: Roster, terms: Terms): Plan {
+export function planImport(
+  { rows, fields }: Reading,
+  entries: Entry[],
+  terms: Terms,
+  { emptyDates = "term", confirm }: Choices,
+) {
+  const { termUntil } = terms;
+  const yesterday = addDays(terms.today, -1);
+  const ends = new Map([
+    ["term", termUntil],
+    ["expired", yesterday],
+    ["lifetime", null],
+  ]);
+  const chosenEnd = ends.has(emptyDates) ? ends.get(emptyDates) : emptyDates;
+
+  function addition(row: Row): Step {
+    const { values, answers } = row;
+    const { memberNo = null, name } = values;
+    if (!name)
+      return bad(row, { code: "rowNoName", params: {}, field: "name" });
+    const status = statusFor(row.meaning);
+    let end = statedEnd(row, yesterday);
+    if (end === undefined && row.exported) end = null;
+    // With no date, a former member would come back for life.
+    if (end === undefined && isFormer(status)) end = termUntil && yesterday;
+    const details = {
+      ...mapDetails(TEXT_DETAIL_KEYS, (key) => values[key] ?? null),
+      memberNo,
+      name,
+      status,
+      validUntil: (end === undefined ? chosenEnd : end) ?? null,
+      answers,
+    };
+    return { row, outcome: "added", details, emptyDate: end === undefined };
+  }
+
+  function update(row: Row, match: Match): Step {
+    const { entry } = match;
+    const lock = statusLock(entry);
+    const agrees = row.meaning
+      ? statusFor(row.meaning) === entry.status
+      : !isFormer(entry.status);
+    const note = agrees ? undefined : (lock ?? "formerMember");
+    if (lock === "formerMember" && entry.status !== "suspended")
+      return { row, outcome: "ignored", entry, reason: note ?? "unchanged" };
+
+    const changes = changesOf(row, match, yesterday);
+    const ticked = confirm && isTicked(confirm, row.id);
+    const applied = changes.filter(({ needsTick }) => ticked || !needsTick);
+    const values = valuesAfter(entry, applied);
+    const reason =
+      applied.length < changes.length
+        ? "notConfirmed"
+        : values.status
+          ? undefined
+          : note;
+    return applied.length > 0
+      ? { row, outcome: "updated", entry, changes, values, reason }
+      : {
+          row,
+          outcome: "ignored",
+          entry,
+          changes,
+          reason: reason ?? "unchanged",
+        };
+  }
+
+  const members = rows.filter(({ meaning }) => meaning !== "skip");
+  const repeats = mergeRepeats(members, fields, twinNumbers(entries));
+  // Bad rows are matched too, so that a relative's row is not taken for their entry.
   const matches = matchRows(
-    rows.filter(({ faults }) => faults.length === 0),
-    roster,
+    members.filter((row) => !repeats.has(row)),
+    entries,
   );
-  const firstWith = new Map<string, Row>();
 
   function decide(row: Row): Step {
     const { memberNo, email, phone } = row.values;
+    if (row.meaning === "skip")
+      return { row, outcome: "ignored", reason: "noMember" };
     if (row.faults.length > 0) return bad(row, ...row.faults);
     if (!memberNo && !email && !phone)
       return bad(row, { code: "rowNoKey", params: {} });
+    const repeat = repeats.get(row);
+    if (repeat) return { row, outcome: "ignored", ...repeat };
     const match = matches.get(row);
-    if (match && "code" in match) return bad(row, match);
-
-    const identities = identitiesOf(row, match);
-    const earlier = identities.map((each) => firstWith.get(each)).find(Boolean);
-    if (earlier)
-      return ROSTER_FIELDS.every((f) => earlier.values[f] === row.values[f])
-        ? { row, outcome: "ignored", reason: "repeated" }
-        : bad(row, { code: "rowRepeats", params: { row: earlier.number } });
-
-    const step = match ? update(row, match) : addition(row, terms);
-    if (step.outcome !== "bad")
-      for (const identity of identities) firstWith.set(identity, row);
-    return step;
+    if (match?.takenBy)
+      return bad(row, {
+        code: "rowRepeats",
+        params: { row: placeOf(match.takenBy, row) },
+      });
+    return match ? update(row, match) : addition(row);
   }
 
-  const steps = rows.map(decide);
-  return { steps, nextNumber: giveNumbers(steps, roster, terms) };
+  const steps = refuseHeldNumbers(rows.map(decide), entries);
+  return { steps, ...giveNumbers(steps, entries, terms) };
 }
+
+export type Plan = ReturnType<typeof planImport>;

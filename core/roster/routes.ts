@@ -1,112 +1,32 @@
 import { z } from "zod";
+import { applicationFormSchema } from "@/core/communities/community";
+import { OWN_DETAIL_KEYS } from "@/core/communities/details";
 import { membershipSchema } from "@/core/communities/membership";
+import { ownDetailsSchema } from "@/core/communities/requests";
+import { STATUSES } from "@/core/communities/status";
 import { id, text } from "@/core/fields";
 import { cursorQuery, idParams, pageOf, route } from "@/core/route";
 import { claimCode } from "./claimCode";
-import { MAX_ROSTER_COLUMNS, ROSTER_FIELDS, type ColumnMap } from "./fields";
+import { importQuery, language } from "./options";
+import { reportSchema } from "./reportSchema";
 
-export const OUTCOMES = ["added", "updated", "ignored", "bad"] as const;
-export type Outcome = (typeof OUTCOMES)[number];
-
-const ignoreReason = z.enum([
-  "unchanged",
-  "notShortened",
-  "formerMember",
-  "repeated",
-]);
-export type IgnoreReason = z.infer<typeof ignoreReason>;
-
-const field = z.enum(ROSTER_FIELDS);
 const value = z.string().nullable();
-
-const reportRow = z.object({
-  /** As the spreadsheet counts. */
-  row: z.number(),
-  outcome: z.enum(OUTCOMES),
-  memberNo: value.optional(),
-  name: value.optional(),
-  email: value.optional(),
-  phone: value.optional(),
-  plate: value.optional(),
-  validUntil: value.optional(),
-  changes: z.array(z.object({ field, from: value, to: value })).optional(),
-  reason: ignoreReason.optional(),
-  faults: z
-    .array(
-      z.object({
-        code: z.string(),
-        message: z.string(),
-        params: z.record(z.string(), z.union([z.string(), z.number()])),
-        field: field.optional(),
-      }),
-    )
-    .optional(),
-});
-export type ReportRow = z.infer<typeof reportRow>;
-
-/** Of the added, the updated and the unchanged. All other rows are always listed. */
-export const MAX_LISTED_ROWS = 1000;
-
-const reportSchema = z.object({
-  /** False for a preview. */
-  imported: z.boolean(),
-  /** A workbook's sheets, and the one that was read. */
-  sheets: z.array(z.string()),
-  sheet: z.string().nullable(),
-  columns: z.array(
-    z.object({
-      title: z.string(),
-      example: z.string(),
-      field: field.nullable(),
-    }),
-  ),
-  counts: z.record(z.enum(OUTCOMES), z.number()),
-  rows: z.array(reportRow),
-  nextMemberNo: z.string(),
-});
-export type Report = z.infer<typeof reportSchema>;
-
-const flag = z.enum(["true", "false"]).optional();
-
-const UNREAD = "-";
-
-export const writeColumns = (columns: ColumnMap): string =>
-  columns.map((each) => each ?? UNREAD).join(",");
-
-const columnsQuery = z
-  .string()
-  .transform((list) =>
-    list.split(",").map((each) => (each === UNREAD || !each ? null : each)),
-  )
-  .pipe(z.array(field.nullable()).max(MAX_ROSTER_COLUMNS))
-  .refine(
-    (columns) =>
-      columns.every((each, at) => !each || columns.indexOf(each) === at),
-    "invalid",
-  );
 
 export const importRoster = route({
   method: "POST",
   path: "/communities/:id/roster",
-  summary:
-    "Import members from a CSV or xlsx file (multipart `file`), all or nothing",
+  summary: "Import members from a CSV file or a workbook (multipart `file`)",
   params: idParams,
-  query: z.object({
-    dryRun: flag,
-    /** Import the good rows although there are bad ones. */
-    skipBad: flag,
-    /** What each column holds, in place of the guess: `-,memberNo,name`. */
-    columns: columnsQuery.optional(),
-    sheet: z.string().max(200).optional(),
-  }),
+  query: importQuery,
   response: reportSchema,
 });
 
 export const exportRoster = route({
   method: "GET",
   path: "/communities/:id/roster.csv",
-  summary: "The current members, as CSV that imports back unchanged",
+  summary: "Members and former members, as CSV that imports back unchanged",
   params: idParams,
+  query: z.object({ language }),
 });
 
 const unclaimedSchema = z.object({
@@ -151,9 +71,17 @@ export type IssuedCode = z.infer<typeof issuedSchema>;
 export const issueClaimCode = route({
   method: "POST",
   path: "/memberships/:id/claim-code",
-  summary: "Make an entry's claim code, in place of any earlier one",
+  summary:
+    "Make an entry's claim code, or one that moves a membership to a new account, in place of any earlier one",
   params: idParams,
   response: issuedSchema,
+});
+
+export const voidClaimCode = route({
+  method: "DELETE",
+  path: "/memberships/:id/claim-code",
+  summary: "Void the code that is out",
+  params: idParams,
 });
 
 export const issueClaimCodes = route({
@@ -178,7 +106,7 @@ export const getClaimState = route({
   response: z.object({
     codeExpiresAt: value,
     claim: z
-      .object({ by: z.enum(["email", "code"]), at: z.string() })
+      .object({ by: z.enum(["email", "code", "admin"]), at: z.string() })
       .nullable(),
   }),
 });
@@ -192,13 +120,39 @@ export const undoClaim = route({
 });
 
 const offerSchema = z.object({
-  communityId: z.string(),
-  communityName: z.string(),
+  membershipId: z.string(),
+  /** `move` takes it from another account; `claimed` is the caller's already. */
+  kind: z.enum(["entry", "move", "claimed"]),
   name: z.string(),
   memberNo: value,
   validUntil: value,
+  status: z.enum(STATUSES),
+  communityId: z.string(),
+  communityName: z.string(),
+  city: z.string(),
+  communityCreatedAt: z.string(),
+  admins: z.array(z.string()),
+  /** Members with an account. Imported entries do not count. */
+  joinedCount: z.number(),
+  /** The caller's present membership, which a claim replaces only with `confirm`. */
+  own: z.object({ name: z.string(), memberNo: value }).nullable(),
+  /** What the club requires and the entry lacks: these details, and all that `form` asks. */
+  missing: z
+    .object({
+      details: z.array(z.enum(OWN_DETAIL_KEYS)),
+      form: applicationFormSchema,
+      rules: z.string(),
+    })
+    .nullable(),
 });
 export type ClaimOffer = z.infer<typeof offerSchema>;
+
+export const claimDetails = ownDetailsSchema.extend({
+  acceptsRules: z.boolean().optional(),
+  /** Needed from someone who is a member already. */
+  confirm: z.boolean().optional(),
+});
+export type ClaimDetails = z.infer<typeof claimDetails>;
 
 export const listClaimOffers = route({
   method: "GET",
@@ -214,13 +168,15 @@ export const acceptClaimOffer = route({
   summary:
     "Claim this community's entry that carries the caller's e-mail address",
   params: idParams,
+  /** `membershipId` chooses among entries that share the address. */
+  body: claimDetails.extend({ membershipId: id.optional() }).nullish(),
   response: membershipSchema,
 });
 
 export const declineClaimOffer = route({
   method: "DELETE",
   path: "/communities/:id/claim-offer",
-  summary: "Stop being offered an entry",
+  summary: "Stop being offered this community's entries",
   params: idParams,
 });
 
@@ -238,6 +194,6 @@ export const redeemClaimCode = route({
   method: "POST",
   path: "/claims",
   summary: "Claim an entry with its code",
-  body: claimCodeBody,
+  body: claimDetails.extend({ code: claimCode }),
   response: membershipSchema,
 });

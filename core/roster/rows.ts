@@ -1,130 +1,77 @@
-import type { z } from "zod";
-import { memberName } from "@/core/communities/membership";
-import { memberNo } from "@/core/communities/numbers";
-import { normalisePhone } from "@/core/communities/phone";
-import { email } from "@/core/fields";
-import { Problem, type ProblemCode, type ProblemParams } from "@/core/problems";
-import { problemFromIssue } from "@/core/problems/fromIssue";
-import { recordSchemas } from "@/core/records";
-import type { Table } from "./columns";
-import { MAX_ROSTER_ROWS, type RosterField } from "./fields";
-import { tidyCell } from "./text";
-import { monthFirstTest, readValidity } from "./validity";
-
-/** Why a row is bad. It is plain data, since a file may have thousands. */
-export interface Fault {
-  code: ProblemCode;
-  params: ProblemParams;
-  field?: RosterField;
-}
+import type { FieldValues } from "@/core/communities/clubFields";
+import type { TextDetailKey } from "@/core/communities/details";
+import { clubFieldReader, rosterFieldReader, type Fault } from "./cells";
+import type { readColumns } from "./columns";
+import { JOINERS, ROSTER_FIELDS } from "./fields";
+import type { MemberLine } from "./lines";
+import type { ImportOptions, Meaning } from "./options";
+import { statusReader } from "./statuses";
+import { isBlank } from "./text";
 
 /** A field is left out where the row says nothing of it. A null validity is lifetime. */
 export type RowValues = Partial<
-  Record<Exclude<RosterField, "validUntil">, string>
+  Record<"memberNo" | "name" | TextDetailKey, string>
 > & { validUntil?: string | null };
 
-export interface Row {
-  /** As the spreadsheet counts. */
-  number: number;
+export interface Row extends Pick<MemberLine, "id" | "number" | "sheet"> {
   values: RowValues;
+  answers: FieldValues;
+  /** Undefined where the row says nothing, and null where its word awaits an answer. */
+  meaning?: Meaning | null;
+  /** Our own export wrote it, so an empty end date is a lifetime's. */
+  exported: boolean;
   faults: Fault[];
 }
 
-type Reading = string | null | Fault;
-
-const NOTHING = /^(-*|n\/?a|null|none|tidak (ada|punya)|belum ada)$/i;
-const TOTAL = /^\s*(total|jumlah)( anggota| members)?\s*(:.*)?$/i;
-const SHEET_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
-const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
-
-const fault = (code: ProblemCode, cell: string): Fault => ({
-  code,
-  params: { value: cell.slice(0, 60) },
-});
-
-function checked(schema: z.ZodType<string>, cell: string): Reading {
-  const { data, error } = schema.safeParse(cell);
-  const issue = error?.issues[0];
-  if (!issue) return data ?? null;
-  const { code, params } = problemFromIssue(issue);
-  return { code, params };
-}
-
-function readPhone(cell: string): Reading {
-  // Of two numbers in one cell, the first is the one to use.
-  const [first = ""] = cell.split(/ ?(?:[/;]|, | atau | or ) ?/);
-  const digits = first.replace(/[.,]0$|^'|,/g, "");
-  return normalisePhone(digits) ?? fault("rowBadPhone", cell);
-}
-
-const READERS: Record<RosterField, (cell: string) => Reading> = {
-  memberNo: (cell) => checked(memberNo, cell.replace(/^'(?=\d)/, "")),
-  name: (cell) => checked(memberName, cell),
-  email: (cell) =>
-    email.safeParse(cell.replace(/^mailto:/i, "")).data ??
-    fault("rowBadEmail", cell),
-  phone: readPhone,
-  plate: (cell) => checked(recordSchemas.vehicle.shape.plate, cell),
-  validUntil(cell) {
-    const date = readValidity(cell);
-    return date === undefined ? fault("rowBadDate", cell) : date;
-  },
-};
-
-function readCell(field: RosterField, cell: string): Reading {
-  if (SHEET_ERROR.test(cell)) return fault("rowSheetError", cell);
-  if (SHORTENED.test(cell)) return fault("rowDigitsLost", cell);
-  if (cell.includes("\uFFFD")) return fault("rowLettersLost", cell);
-  return READERS[field](cell);
-}
-
-/** Every row below the titles that holds something in a column that is read, one at a time. */
-export function* readRows({
-  sheet,
-  headerIndex,
-  titles,
-  columns,
-}: Table): Generator<Row> {
-  const read = columns.flatMap((field, at) => (field ? [{ field, at }] : []));
-  const lines = sheet.grid
-    .map((all, index) => ({
-      all,
-      index,
-      cells: read.map(({ at }) => tidyCell(all[at] ?? "")),
-    }))
-    .filter(
-      ({ index, cells }) =>
-        index > headerIndex &&
-        cells.some(Boolean) &&
-        // Lists made for printing repeat their titles on each page.
-        cells.some((cell, n) => cell !== titles[read[n]?.at ?? 0]),
-    );
-  if (lines.at(-1)?.all.some((cell) => TOTAL.test(cell))) lines.pop();
-  if (lines.length > MAX_ROSTER_ROWS)
-    throw new Problem("rosterTooManyRows", { max: MAX_ROSTER_ROWS });
-
-  const dateAt = read.findIndex(({ field }) => field === "validUntil");
-  const isMonthFirst = monthFirstTest(
-    lines.map(({ cells }) => cells[dateAt] ?? ""),
+/** Turns the members' lines into checked values. */
+export function readRows(
+  { columns, members, ownExport }: ReturnType<typeof readColumns>,
+  options: ImportOptions,
+  today: string,
+) {
+  const indexed = columns.map((column, at) => ({ ...column, at }));
+  const known = ROSTER_FIELDS.flatMap((field) => {
+    const sources = indexed.filter(({ target }) => target === field);
+    if (field === "status" || !sources[0]) return [];
+    const values = sources.flatMap((source) => source.values);
+    const read = rosterFieldReader(field, values);
+    return { field, sources, column: sources[0].title, read };
+  });
+  const own = indexed.flatMap(({ field, values, title, at }) =>
+    field
+      ? { id: field.id, title, at, read: clubFieldReader(field, values, today) }
+      : [],
   );
+  const statuses = statusReader(columns, options);
 
-  const width = sheet.grid[headerIndex]?.length ?? Infinity;
-  for (const { all, index, cells } of lines) {
-    const row: Row = { number: index + 1, values: {}, faults: [] };
-    if (all.slice(width).some(tidyCell))
-      row.faults.push({ code: "rowExtraCells", params: {} });
-    read.forEach(({ field }, n) => {
-      const cell = cells[n] ?? "";
-      const isDate = field === "validUntil";
-      if (!isDate && NOTHING.test(cell)) return;
-      const reading =
-        isDate && isMonthFirst(cell)
-          ? fault("rowMonthFirst", cell)
-          : readCell(field, cell);
-      if (reading === null) row.values.validUntil = null;
-      else if (typeof reading === "string") row.values[field] = reading;
-      else row.faults.push({ ...reading, field });
-    });
-    yield row;
-  }
+  const rows = members.map((line): Row => {
+    const { id, number, sheet, cells } = line;
+    const values: RowValues = {};
+    const answers: FieldValues = {};
+    const faults: Fault[] = [];
+    if (line.extraCells) faults.push({ code: "rowExtraCells", params: {} });
+
+    for (const { field, sources, column, read } of known) {
+      const parts = sources
+        .map(({ at }) => cells[at] ?? "")
+        .filter((cell) => !isBlank(cell));
+      const joiner = JOINERS[field];
+      const reading = read(joiner ? parts.join(joiner) : (parts[0] ?? ""));
+      if (reading === null) values.validUntil = null;
+      else if (typeof reading === "string") values[field] = reading;
+      else if (reading) faults.push({ ...reading, field, column });
+    }
+    for (const { id, title, at, read } of own) {
+      const reading = read(cells[at] ?? "");
+      if (typeof reading === "string") answers[id] ??= reading;
+      else if (reading) faults.push({ ...reading, column: title });
+    }
+
+    const exported = ownExport?.wrote(cells) ?? false;
+    const said = statuses.read(line, exported);
+    // In our export "expired" only repeats the date, which someone may have moved since.
+    const meaning = exported && said === "expired" ? "active" : said;
+    return { id, number, sheet, values, answers, meaning, exported, faults };
+  });
+  return { rows, statuses: statuses.words() };
 }

@@ -1,12 +1,11 @@
 import { unescapeFormula } from "@/core/csv";
 
-const PLAIN = /^[!-~]+( [!-~]+)*$/;
+const UNTIDY = /[^ -~]|^ | $| {2}/;
 
-/** Text as it was meant, without what word processors and chat apps add. */
+/** Text as it was meant, without what word processors and chat apps add. Line breaks stay. */
 export const tidyText = (text: string): string =>
-  text === "" || PLAIN.test(text)
+  UNTIDY.test(text)
     ? text
-    : text
         .replace(
           /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g,
           "",
@@ -14,12 +13,26 @@ export const tidyText = (text: string): string =>
         .normalize("NFC")
         .replace(/[\u2018\u2019]/g, "'")
         .replace(/[\u2010-\u2015]/g, "-")
-        .replace(/\s+/g, " ")
-        .trim();
+        .replace(/\s+/g, (space) => (space.includes("\n") ? "\n" : " "))
+        .trim()
+    : text;
 
 /** Also takes off the guard that our own export puts on. */
 export const tidyCell = (cell: string): string =>
   tidyText(unescapeFormula(cell));
+
+export const oneLine = (text: string): string => text.replaceAll("\n", " ");
+
+/** Empty, or the dash that people type to say so. */
+export const isBlank = (cell: string): boolean => /^-*$/.test(cell);
+
+const MAX_SHOWN_LENGTH = 80;
+
+/** As much of a cell as a preview or a message shows. */
+export const excerpt = (text: string): string =>
+  text.length > MAX_SHOWN_LENGTH
+    ? `${[...text.slice(0, MAX_SHOWN_LENGTH)].slice(0, -1).join("")}…`
+    : text;
 
 /** Lower-case words without accents or punctuation, for comparing titles and names. */
 export const wordsOf = (text: string): string[] =>
@@ -28,3 +41,25 @@ export const wordsOf = (text: string): string[] =>
     .replace(/[\p{M}']/gu, "")
     .toLowerCase()
     .match(/[\p{L}\p{N}]+/gu) ?? [];
+
+export const plainWords = (text: string): string => wordsOf(text).join(" ");
+
+/** Remembers answers, for columns in which a few values repeat. */
+export function cached<Value>(read: (cell: string) => Value) {
+  const known = new Map<string, Value>();
+  return (cell: string): Value => {
+    if (!known.has(cell)) known.set(cell, read(cell));
+    return known.get(cell) as Value;
+  };
+}
+
+/** `alike`: one name is the other, with a title or a family name added. */
+export function compareNames(given: string | undefined, held: string) {
+  if (given === undefined || given === held) return "same";
+  const [a, b] = [wordsOf(given), wordsOf(held)];
+  if (a.join("") === b.join("")) return "same";
+  return a.every((word) => b.includes(word)) ||
+    b.every((word) => a.includes(word))
+    ? "alike"
+    : "other";
+}

@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from "vitest";
-import { deleteMe } from "@/core/accounts/routes";
-import { membershipAction } from "@/core/communities/actionRoutes";
+import { deleteMe, getMe } from "@/core/accounts/routes";
+import { listHistory, membershipAction } from "@/core/communities/actionRoutes";
+import { DEFAULT_SETTINGS } from "@/core/communities/community";
 import { getCommunity, joinCommunity } from "@/core/communities/routes";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import * as routes from "@/core/roster/routes";
@@ -37,8 +38,8 @@ async function importedClub(settings = {}) {
   return { ...club, sukarni, file, codeFor, undo };
 }
 
-const redeem = (person: Person, code: string) =>
-  person.call(routes.redeemClaimCode, { body: { code } });
+const redeem = (person: Person, code: string, more = {}) =>
+  person.call(routes.redeemClaimCode, { body: { code, ...more } });
 const offersOf = async (person: Person) =>
   (await person.call(routes.listClaimOffers)).items;
 const ownIn = async (club: { params: { id: string } }, person: Person) =>
@@ -57,7 +58,8 @@ describe("by e-mail", () => {
       { communityId: club.id, communityName: "Vario Riders", memberNo: "007" },
     ]);
 
-    const accept = () => club.sukarni.call(routes.acceptClaimOffer, club);
+    const accept = () =>
+      club.sukarni.call(routes.acceptClaimOffer, { ...club, body: undefined });
     const membership = await accept();
     expect(membership).toMatchObject({
       status: "active",
@@ -89,7 +91,10 @@ describe("by e-mail", () => {
   test("a waiting application gives way to the claim", async () => {
     const club = await importedClub();
     await seedMember(server, club.id, club.sukarni, { status: "pending" });
-    await club.sukarni.call(routes.acceptClaimOffer, club);
+    await club.sukarni.call(routes.acceptClaimOffer, {
+      ...club,
+      body: undefined,
+    });
     expect(await club.entries()).toMatchObject([
       { memberNo: "007", status: "active", requestedAt: null },
       { memberNo: "013" },
@@ -103,7 +108,12 @@ describe("by e-mail", () => {
       await seedMember(server, club.id, club.sukarni, { status });
       expect(await offersOf(club.sukarni)).toEqual([]);
       expect(
-        await refusal(club.sukarni.call(routes.acceptClaimOffer, club)),
+        await refusal(
+          club.sukarni.call(routes.acceptClaimOffer, {
+            ...club,
+            body: undefined,
+          }),
+        ),
       ).toBe("claimBarred");
     },
   );
@@ -263,10 +273,213 @@ describe("by code", () => {
 
   test("deleting the account takes the claim's record with it", async () => {
     const club = await importedClub();
-    const { id } = await club.sukarni.call(routes.acceptClaimOffer, club);
+    const { id } = await club.sukarni.call(routes.acceptClaimOffer, {
+      ...club,
+      body: undefined,
+    });
     await club.sukarni.call(deleteMe);
     const claims = server.context.db.selectFrom("claims").selectAll();
     expect(await claims.where("membershipId", "=", id).execute()).toEqual([]);
+  });
+});
+
+test("a member who opens another's link is told who they are, and must confirm", async () => {
+  const club = await importedClub();
+  const code = await club.codeFor("013");
+  const { own } = await club.admin.call(routes.previewClaimCode, {
+    body: { code },
+  });
+  expect(own).toEqual({ name: club.adminMembership.name, memberNo: "0001" });
+  await expect(redeem(club.admin, code)).rejects.toMatchObject({
+    code: "claimNeedsConfirming",
+    params: { memberNo: "0001" },
+  });
+  expect(await redeem(await server.signIn(), code)).toMatchObject({
+    name: "Budi",
+  });
+});
+
+test("a removed member who opens their link again learns their true status", async () => {
+  const club = await importedClub({ listed: false });
+  const [code, budi] = [await club.codeFor("013"), await server.signIn()];
+  const { id } = await redeem(budi, code);
+  await club.admin.call(membershipAction("remove"), {
+    params: { id },
+    body: {},
+  });
+  expect(
+    await budi.call(routes.previewClaimCode, { body: { code } }),
+  ).toMatchObject({ kind: "claimed", status: "removed", admins: [] });
+  expect(await redeem(budi, code)).toMatchObject({ status: "removed" });
+});
+
+test("an offer says who is behind it, and counts only people who have joined", async () => {
+  const club = await importedClub({ city: "Bogor" });
+  expect(await offersOf(club.sukarni)).toMatchObject([
+    { admins: [club.adminMembership.name], joinedCount: 1, city: "Bogor" },
+  ]);
+});
+
+test("an account with no name takes the roster's", async () => {
+  const code = await (await importedClub()).codeFor("013");
+  const nameless = await server.signIn("nameless@example.com", "");
+  await redeem(nameless, code);
+  expect(await nameless.call(getMe)).toMatchObject({ displayName: "Budi" });
+});
+
+describe("in a club that requires a phone number, a shirt size and its rules", () => {
+  const settings = {
+    rules: "Wear a helmet.",
+    form: {
+      ...DEFAULT_SETTINGS.form,
+      phone: "required",
+      mustAcceptRules: true,
+      questions: [
+        { id: "size", label: "Size", kind: "text", required: true },
+        {
+          id: "note",
+          label: "Note",
+          kind: "text",
+          required: true,
+          adminOnly: true,
+        },
+      ],
+    },
+  };
+  const given = {
+    acceptsRules: true,
+    answers: [{ questionId: "size", value: "L" }],
+  };
+
+  test("joining keeps a new phone number and the acceptance", async () => {
+    const club = await importedClub(settings);
+    await club.import("memberNo,phone\n007,081200000001");
+    const joined = await club.sukarni.call(joinCommunity, {
+      params: club.params,
+      body: { name: "Karni", phone: "081200000009", ...given },
+    });
+    expect(joined).toMatchObject({
+      memberNo: "007",
+      phone: "+6281200000009",
+      rulesAcceptedAt: expect.any(String),
+    });
+  });
+
+  test("a claim asks for what the entry lacks, and nothing else", async () => {
+    const club = await importedClub(settings);
+    const [code, budi] = [await club.codeFor("013"), await server.signIn()];
+    const { missing } = await budi.call(routes.previewClaimCode, {
+      body: { code },
+    });
+    expect(missing).toMatchObject({
+      details: [],
+      form: { questions: [{ id: "size" }] },
+      rules: settings.rules,
+    });
+    expect((await offersOf(club.sukarni))[0]?.missing?.details).toEqual([
+      "phone",
+    ]);
+
+    expect(await refusal(redeem(budi, code))).toBe("required");
+    expect(await redeem(budi, code, given)).toMatchObject({
+      phone: "+6281200000003",
+      answers: [{ value: "L" }],
+      rulesAcceptedAt: expect.any(String),
+    });
+  });
+});
+
+test.each(["ban", "demote", "leave"] as const)(
+  "the codes of an admin are void after a %s",
+  async (action) => {
+    const club = await importedClub();
+    const other = await server.signIn();
+    const { id } = await seedMember(server, club.id, other, { role: "admin" });
+    const { items } = await other.call(routes.issueClaimCodes, {
+      params: club.params,
+      body: {},
+    });
+    await (action === "leave" ? other : club.admin).call(
+      membershipAction(action),
+      { params: { id }, body: {} },
+    );
+    expect(await refusal(redeem(await server.signIn(), items[0]!.code))).toBe(
+      "claimCodeWrong",
+    );
+    expect(await club.admin.call(routes.getClaimProgress, club)).toMatchObject({
+      unclaimed: 2,
+      withoutCode: 2,
+    });
+  },
+);
+
+describe("moving to a new account", () => {
+  async function clubWithMover(values = {}) {
+    const club = await importedClub();
+    const [old, fresh] = [await server.signIn(), await server.signIn()];
+    const { id } = await seedMember(server, club.id, old, {
+      memberNo: "042",
+      validUntil: "2090-01-31",
+      ...values,
+    });
+    return { club, old, fresh, id, code: await club.codeFor("042") };
+  }
+
+  test("keeps number, dates and history, revokes the cards and leaves the role behind", async () => {
+    const { club, old, fresh, id, code } = await clubWithMover({
+      role: "admin",
+    });
+    await old.send(routes.exportRoster, club);
+    expect(await redeem(old, code)).toMatchObject({ role: "admin" });
+    expect(await redeem(fresh, code)).toMatchObject({
+      id,
+      userId: fresh.user.id,
+      email: fresh.user.email,
+      name: old.user.displayName,
+      memberNo: "042",
+      validUntil: "2090-01-31",
+      role: "member",
+    });
+    expect(await ownIn(club, old)).toBeNull();
+    expect(await refusal(redeem(old, code))).toBe("claimCodeWrong");
+    const revocations = server.context.db
+      .selectFrom("cardRevocations")
+      .selectAll();
+    expect(
+      await revocations.where("communityId", "=", club.id).execute(),
+    ).toHaveLength(1);
+
+    await old.call(deleteMe);
+    const { items } = await club.admin.call(listHistory, club);
+    expect(items.slice(0, 3)).toMatchObject([
+      { action: "move", membershipId: id },
+      { action: "export", actorName: old.user.displayName },
+      { action: "move-code", membershipId: id },
+    ]);
+  });
+
+  test("takes the place of the new account's application, and a suspension moves too", async () => {
+    const { club, fresh, code } = await clubWithMover({ status: "suspended" });
+    await seedMember(server, club.id, fresh, { status: "pending" });
+    expect(await redeem(fresh, code)).toMatchObject({
+      memberNo: "042",
+      status: "suspended",
+      requestedAt: null,
+    });
+    expect(await club.entries()).toHaveLength(3);
+  });
+
+  test("can be called off, and never takes a club's only admin", async () => {
+    const { club, fresh, id, code } = await clubWithMover();
+    await club.admin.call(routes.voidClaimCode, { params: { id } });
+    expect(await refusal(redeem(fresh, code))).toBe("claimCodeWrong");
+    expect(
+      await refusal(
+        club.admin.call(routes.issueClaimCode, {
+          params: club.adminMembership,
+        }),
+      ),
+    ).toBe("lastAdmin");
   });
 });
 
@@ -299,14 +512,22 @@ describe("undoing", () => {
 
     expect((await club.import(club.file)).counts.ignored).toBe(2);
     expect(
-      await club.sukarni.call(routes.acceptClaimOffer, club),
+      await club.sukarni.call(routes.acceptClaimOffer, {
+        ...club,
+        body: undefined,
+      }),
     ).toMatchObject({ memberNo: "007" });
   });
 
   test("a claim by e-mail is not offered again", async () => {
     const club = await importedClub();
     await club.undo(
-      (await club.sukarni.call(routes.acceptClaimOffer, club)).id,
+      (
+        await club.sukarni.call(routes.acceptClaimOffer, {
+          ...club,
+          body: undefined,
+        })
+      ).id,
     );
     const joined = await club.sukarni.call(joinCommunity, {
       params: club.params,
@@ -318,14 +539,16 @@ describe("undoing", () => {
   test("one who had joined already gets the old number, and their own back", async () => {
     const club = await importedClub();
     const { memberNo } = club.adminMembership;
-    const merged = await redeem(club.admin, await club.codeFor("013"));
+    const merged = await redeem(club.admin, await club.codeFor("013"), {
+      confirm: true,
+    });
     expect(merged).toMatchObject({
       memberNo: "013",
       role: "admin",
       validUntil: null,
     });
     expect(await club.entries()).toHaveLength(1);
-    expect((await club.import(club.file)).counts.ignored).toBe(2);
+    expect((await club.import(club.file)).counts.added).toBe(0);
 
     expect(await club.undo(merged.id)).toMatchObject({
       memberNo: "013",

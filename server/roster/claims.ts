@@ -1,159 +1,106 @@
 import type { User } from "@/core/accounts/user";
+import type { Application } from "@/core/communities/requests";
 import { Problem } from "@/core/problems";
-import {
-  afterClaim,
-  claimRefusal,
-  claimedValuesOf,
-  type ClaimSnapshot,
-} from "@/core/roster/claim";
-import { lockUser } from "../accounts/users";
-import { findMembership } from "../communities/access";
-import { updateMembership } from "../communities/membershipWrites";
+import { chooseOffer, claimRefusal, wouldReplace } from "@/core/roster/claim";
+import { adoptName, lockUser } from "../accounts/users";
+import { revokeCards } from "../cards/revoke";
+import { requireOtherAdmin } from "../communities/access";
 import { writeHistory } from "../communities/history";
-import type { MembershipRow } from "../communities/tables";
+import { updateMembership } from "../communities/membershipWrites";
+import { giveEntry } from "../communities/merge";
+import { reholdPictures } from "../communities/pictures";
+import type { CommunityRow, MembershipRow } from "../communities/tables";
 import type { Database } from "../database/types";
+import { findOffers, findOwn } from "./offers";
 
-export const findClaim = (db: Database, membershipId: string) =>
-  db
-    .selectFrom("claims")
-    .selectAll()
-    .where("membershipId", "=", membershipId)
-    .executeTakeFirst();
-
-export async function standingOf(
-  db: Database,
-  communityId: string,
-  userId: string,
-) {
-  const own = await findMembership(db, communityId, userId);
-  return own && { ...own, hasClaim: !!(await findClaim(db, own.id)) };
-}
-
-/** The unclaimed entries that carry a person's verified address, less those that they refused. */
-export const offersTo = (db: Database, userId: string) =>
-  db
-    .selectFrom("users")
-    .innerJoin("memberships", "memberships.email", "users.email")
-    .where("users.id", "=", userId)
-    .where("memberships.status", "=", "active")
-    // Not `is null`, which SQLite would answer by walking every unclaimed entry.
-    .where((eb) =>
-      eb(eb.fn.coalesce("memberships.userId", eb.val("")), "=", ""),
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("claimRefusals")
-            .select("claimRefusals.userId")
-            .whereRef("claimRefusals.membershipId", "=", "memberships.id")
-            .where("claimRefusals.userId", "=", userId),
-        ),
-      ),
-    );
-
-export const findOffer = (db: Database, communityId: string, userId: string) =>
-  offersTo(db, userId)
-    .selectAll("memberships")
-    .where("memberships.communityId", "=", communityId)
-    .orderBy("memberships.id")
-    .executeTakeFirst();
-
-export const refuseOffer = (
-  db: Database,
-  membershipId: string,
-  userId: string,
-) =>
-  db
-    .insertInto("claimRefusals")
-    .values({ membershipId, userId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
-/** One person has one row, so the entry's numbers and history move to theirs. */
-async function absorb(trx: Database, entryId: string, ownId: string) {
-  for (const table of ["memberNumbers", "communityHistory"] as const)
-    await trx
-      .updateTable(table)
-      .set({ membershipId: ownId })
-      .where("membershipId", "=", entryId)
-      .execute();
-  await trx.deleteFrom("memberships").where("id", "=", entryId).execute();
-}
-
-/** Gives a claimable entry to a person. It needs the community's lock, and never changes a role. */
-export async function claimEntry(
+/** Takes a membership from its account, which loses its cards and any role, for another to claim. */
+async function release(
   trx: Database,
-  entry: MembershipRow,
-  person: Pick<User, "id" | "email" | "displayName">,
-  codeHash: string | null,
+  community: CommunityRow,
+  membership: MembershipRow,
+  toUserId: string,
   now: number,
 ): Promise<MembershipRow> {
-  const { communityId } = entry;
-  const own = await standingOf(trx, communityId, person.id);
-  const refusal = claimRefusal(own, codeHash ? "code" : "email");
-  if (refusal) throw new Problem(refusal);
+  await requireOtherAdmin(trx, community, membership);
+  await trx
+    .deleteFrom("claims")
+    .where("membershipId", "=", membership.id)
+    .execute();
+  // History finds an actor's name through their account.
+  await trx
+    .updateTable("communityHistory")
+    .set({ actorId: toUserId })
+    .where("actorId", "=", membership.userId)
+    .where("communityId", "=", community.id)
+    .execute();
+  const changes = { userId: null, role: "member" } as const;
+  const entry = await updateMembership(trx, membership, changes, now);
+  await revokeCards(trx, { membershipIds: [membership.id] }, now);
+  return entry;
+}
 
-  const snapshot: ClaimSnapshot = {
-    entry: claimedValuesOf(entry),
-    own: own
-      ? claimedValuesOf(own)
-      : {
-          status: "withdrawn",
-          name: person.displayName || person.email,
-          memberNo: null,
-          validUntil: null,
-          phone: null,
-          plate: null,
-        },
-  };
+interface ClaimOptions {
+  /** Null for a claim by e-mail. */
+  codeHash: string | null;
+  /** The person has agreed to give up the number that they have. */
+  confirm?: boolean;
+  now: number;
+}
+
+/** Gives a person an unclaimed entry, or moves another account's membership to them. Needs the lock. */
+export async function claimEntry(
+  trx: Database,
+  community: CommunityRow,
+  found: MembershipRow,
+  person: Pick<User, "id" | "email" | "displayName">,
+  { codeHash, confirm, now }: ClaimOptions,
+): Promise<MembershipRow> {
+  const own = await findOwn(trx, community.id, person.id);
+  const refusal = claimRefusal(own, codeHash ? "code" : "email");
+  const params = { name: own?.name ?? "", memberNo: own?.memberNo ?? "" };
+  if (refusal) throw new Problem(refusal, params);
+  if (wouldReplace(own) && !confirm)
+    throw new Problem("claimNeedsConfirming", params);
+
   await trx
     .deleteFrom("claimCodes")
-    .where("membershipId", "=", entry.id)
+    .where("membershipId", "=", found.id)
     .execute();
-  if (own) await absorb(trx, entry.id, own.id);
-  const membership = await updateMembership(
-    trx,
-    own ?? entry,
-    {
-      ...afterClaim(snapshot),
-      userId: person.id,
-      email: person.email,
-      reason: null,
-      renewal: null,
-    },
-    now,
-  );
-  const membershipId = membership.id;
-  await trx
-    .insertInto("claims")
-    .values({
-      membershipId,
-      codeHash,
-      importedEmail: entry.email,
-      snapshot: JSON.stringify(snapshot),
-      claimedAt: new Date(now).toISOString(),
-    })
-    .execute();
+  const moved = found.userId !== null;
+  const entry = moved
+    ? await release(trx, community, found, person.id, now)
+    : found;
+  const membership = await giveEntry(trx, entry, person, { codeHash, now });
+  // The old account uploaded the pictures, and may be deleted.
+  if (moved) await reholdPictures(trx, community, [membership]);
+  await adoptName(trx, person.id, membership.name);
   await writeHistory(
     trx,
-    { communityId, actorId: person.id, action: "claim", membershipId },
+    {
+      communityId: community.id,
+      actorId: person.id,
+      action: moved ? "move" : "claim",
+      membershipId: membership.id,
+    },
     now,
   );
   return membership;
 }
 
 /** Claims the entry that carries a joining person's address, if there is one that they may have. */
-export async function claimByEmail(
+export async function claimOnJoin(
   trx: Database,
-  community: { id: string },
+  community: CommunityRow,
   userId: string,
   now: number,
+  application: Application,
 ): Promise<MembershipRow | undefined> {
-  const entry = await findOffer(trx, community.id, userId);
-  if (
-    !entry ||
-    claimRefusal(await standingOf(trx, community.id, userId), "email")
-  )
-    return undefined;
-  return claimEntry(trx, entry, await lockUser(trx, userId), null, now);
+  const offers = await findOffers(trx, community.id, userId);
+  if (offers.length === 0) return undefined;
+  const own = await findOwn(trx, community.id, userId);
+  if (claimRefusal(own, "email") || wouldReplace(own)) return undefined;
+  const entry = chooseOffer(offers, application);
+  if (!entry) throw new Problem("claimChooseEntry");
+  const person = await lockUser(trx, userId);
+  return claimEntry(trx, community, entry, person, { codeHash: null, now });
 }

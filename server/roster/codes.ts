@@ -1,6 +1,8 @@
 import { createHmac, randomBytes } from "node:crypto";
+import { sql, type SqlBool } from "kysely";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
+import { canHaveCode } from "@/core/roster/claim";
 import {
   CLAIM_CODE_DAYS,
   CLAIM_CODE_LENGTH,
@@ -8,10 +10,11 @@ import {
   claimCodeFrom,
   claimPath,
 } from "@/core/roster/claimCode";
-import type { IssuedCode, Unclaimed } from "@/core/roster/routes";
+import type { IssuedCode } from "@/core/roster/routes";
 import { addToCounter } from "../accounts/counters";
+import { notDeleted } from "../communities/access";
+import type { MembershipRow } from "../communities/tables";
 import type { Context } from "../context";
-import { batches } from "../database/batches";
 import { loadSecret } from "../database/secrets";
 import type { Database } from "../database/types";
 
@@ -25,6 +28,22 @@ async function loadCodeHasher(db: Database): Promise<CodeHasher> {
       .digest("base64url");
 }
 
+/**
+ * In a query that has `claimCodes` and `memberships`: the code has not expired, the membership is
+ * still with whom it was, and whoever made the code is still an admin.
+ */
+const codeWorks = (now: number) =>
+  sql<SqlBool>`("claimCodes"."expiresAt" > ${now}
+    and "claimCodes"."fromUserId" is not distinct from "memberships"."userId"
+    and exists (select 1 from "memberships" as "issuer" where "issuer"."userId" = "claimCodes"."issuedBy"
+      and "issuer"."communityId" = "memberships"."communityId" and "issuer"."role" = 'admin'))`;
+
+const workingCodes = (db: Database, now: number) =>
+  db
+    .selectFrom("claimCodes")
+    .innerJoin("memberships", "memberships.id", "claimCodes.membershipId")
+    .where(codeWorks(now));
+
 /** The entries that can be claimed, each with its code if one still works. */
 export const claimable = (db: Database, communityId: string, now: number) =>
   db
@@ -32,24 +51,22 @@ export const claimable = (db: Database, communityId: string, now: number) =>
     .leftJoin("claimCodes", (join) =>
       join
         .onRef("claimCodes.membershipId", "=", "memberships.id")
-        .on("claimCodes.expiresAt", ">", now),
+        .on(codeWorks(now)),
     )
     .where("communityId", "=", communityId)
     .where("status", "=", "active")
     .where("userId", "is", null);
 
-/** By entry id, when its working code expires. */
+/** By membership id, when its working code expires. */
 export async function codeExpiries(
   db: Database,
   ids: string[],
   now: number,
 ): Promise<Map<string, string>> {
   if (ids.length === 0) return new Map();
-  const codes = await db
-    .selectFrom("claimCodes")
+  const codes = await workingCodes(db, now)
     .select(["membershipId", "expiresAt"])
     .where("membershipId", "in", ids)
-    .where("expiresAt", ">", now)
     .execute();
   return new Map(
     codes.map((code) => [
@@ -59,58 +76,85 @@ export async function codeExpiries(
   );
 }
 
-/** Replaces each entry's code. This answer is the only place where the codes can be read. */
+/** Replaces each membership's code. This answer is the only place where the codes can be read. */
 export async function issueCodes(
   trx: Database,
   { config, now }: Context,
-  entries: Omit<Unclaimed, "codeExpiresAt">[],
+  memberships: MembershipRow[],
+  issuedBy: string,
   requestId: string | null = null,
 ): Promise<IssuedCode[]> {
+  if (memberships.length === 0) return [];
   const hash = await loadCodeHasher(trx);
   const expiresAt = now() + CLAIM_CODE_DAYS * DAY_MS;
-  const codeExpiresAt = new Date(expiresAt).toISOString();
-  const issued = entries.map((entry) => {
-    const code = claimCodeFrom(randomBytes(CLAIM_CODE_LENGTH));
-    const link = config.publicUrl + claimPath(code);
-    return { ...entry, code, link, codeExpiresAt };
-  });
-  for (const batch of batches(issued))
-    await trx
-      .insertInto("claimCodes")
-      .values(
-        batch.map(({ id, code }) => ({
-          membershipId: id,
-          codeHash: hash(code),
-          expiresAt,
-          requestId,
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict.column("membershipId").doUpdateSet((eb) => ({
-          codeHash: eb.ref("excluded.codeHash"),
-          expiresAt,
-          requestId,
-        })),
-      )
-      .execute();
-  return issued;
+  const coded = memberships.map((membership) => ({
+    ...membership,
+    code: claimCodeFrom(randomBytes(CLAIM_CODE_LENGTH)),
+  }));
+  await trx
+    .insertInto("claimCodes")
+    .values(
+      coded.map(({ id, userId, code }) => ({
+        membershipId: id,
+        codeHash: hash(code),
+        fromUserId: userId,
+        expiresAt,
+        issuedBy,
+        requestId,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.column("membershipId").doUpdateSet((eb) => ({
+        codeHash: eb.ref("excluded.codeHash"),
+        fromUserId: eb.ref("excluded.fromUserId"),
+        expiresAt,
+        issuedBy,
+        requestId,
+      })),
+    )
+    .execute();
+  return coded.map(({ id, name, memberNo, email, phone, code }) => ({
+    id,
+    name,
+    memberNo,
+    email,
+    phone,
+    code,
+    link: config.publicUrl + claimPath(code),
+    codeExpiresAt: new Date(expiresAt).toISOString(),
+  }));
 }
 
-export const findEntryByCode = (db: Database, codeHash: string, now: number) =>
-  db
-    .selectFrom("claimCodes")
-    .innerJoin("memberships", "memberships.id", "claimCodes.membershipId")
+/** The membership that a working code opens. */
+async function findByCode(db: Database, codeHash: string, now: number) {
+  const membership = await workingCodes(db, now)
+    .innerJoin("communities", "communities.id", "memberships.communityId")
     .selectAll("memberships")
     .where("codeHash", "=", codeHash)
-    .where("expiresAt", ">", now)
-    .where("status", "=", "active")
-    .where("userId", "is", null)
+    .where(notDeleted)
+    .executeTakeFirst();
+  return membership && canHaveCode(membership) ? membership : undefined;
+}
+
+/** The same, or the person's own membership if they have used this code already. */
+export const findByCodeFor = async (
+  db: Database,
+  codeHash: string,
+  userId: string,
+  now: number,
+): Promise<MembershipRow | undefined> =>
+  (await findByCode(db, codeHash, now)) ??
+  db
+    .selectFrom("claims")
+    .innerJoin("memberships", "memberships.id", "claims.membershipId")
+    .innerJoin("communities", "communities.id", "memberships.communityId")
+    .selectAll("memberships")
+    .where("codeHash", "=", codeHash)
+    .where("userId", "=", userId)
+    .where(notDeleted)
     .executeTakeFirst();
 
-/**
- * The entry that a code opens, or the person's own membership if they have used this code
- * already. The try is counted first and given back if right, so that parallel guesses all count.
- */
+/** Looks a code up. The try is counted first and given back if right, so that parallel guesses all count. */
 export async function tryCode(
   { db, now }: Context,
   userId: string,
@@ -122,26 +166,11 @@ export async function tryCode(
   if (count > CLAIM_TRIES_AN_HOUR) throw new Problem("claimTooManyTries");
 
   const codeHash = hash(code);
-  const entry =
-    (await findEntryByCode(db, codeHash, now())) ??
-    (await findClaimedWith(db, codeHash, userId));
+  const entry = await findByCodeFor(db, codeHash, userId, now());
   if (!entry) throw new Problem("claimCodeWrong");
   await addToCounter(db, tries, -1, now());
   return { entry, codeHash };
 }
-
-export const findClaimedWith = (
-  db: Database,
-  codeHash: string,
-  userId: string,
-) =>
-  db
-    .selectFrom("claims")
-    .innerJoin("memberships", "memberships.id", "claims.membershipId")
-    .selectAll("memberships")
-    .where("codeHash", "=", codeHash)
-    .where("userId", "=", userId)
-    .executeTakeFirst();
 
 /** The community that a working code is for. It counts no try. */
 export async function communityOfClaimCode(
@@ -150,5 +179,5 @@ export async function communityOfClaimCode(
   now: number,
 ): Promise<string | undefined> {
   const hash = await loadCodeHasher(db);
-  return (await findEntryByCode(db, hash(code), now))?.communityId;
+  return (await findByCode(db, hash(code), now))?.communityId;
 }

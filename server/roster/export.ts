@@ -1,40 +1,37 @@
 import { effectiveStatus } from "@/core/communities/status";
-import { toCsv } from "@/core/csv";
-import { ROSTER_FIELDS } from "@/core/roster/fields";
+import { csvLines, toCsv } from "@/core/csv";
+import type { Language } from "@/core/problems";
+import { exportRow, exportTitles } from "@/core/roster/exportFormat";
 import { lockAsAdmin, todayIn } from "../communities/access";
 import { writeHistory } from "../communities/history";
+import { fieldsOf } from "../communities/rows";
 import type { Context } from "../context";
+import { pagesOfEntries } from "./entries";
 
-const inNumberOrder = new Intl.Collator("en", { numeric: true }).compare;
-
-/** Leaves out former members, who would come back if the file were imported elsewhere. */
+/** Every member and former member, with every field. */
 export async function exportCsv(
   { db, now }: Context,
   communityId: string,
   actorId: string,
-): Promise<string> {
+  language?: Language,
+): Promise<Buffer> {
   const { community } = await db.transaction().execute(async (trx) => {
     const access = await lockAsAdmin(trx, communityId, actorId);
     await writeHistory(trx, { communityId, actorId, action: "export" }, now());
     return access;
   });
-  const members = await db
-    .selectFrom("memberships")
-    .select([...ROSTER_FIELDS, "vehicle", "status", "role", "userId"])
-    .where("communityId", "=", communityId)
-    .where("status", "in", ["active", "suspended"])
-    .execute();
   const today = todayIn(community, now());
-  return toCsv([
-    [...ROSTER_FIELDS, "vehicle", "status", "role", "claimed"],
-    ...members
-      .sort((a, b) => inNumberOrder(a.memberNo ?? "", b.memberNo ?? ""))
-      .map((member) => [
-        ...ROSTER_FIELDS.map((field) => member[field] ?? ""),
-        member.vehicle ?? "",
-        effectiveStatus(member, today),
-        member.role,
-        member.userId ? "yes" : "no",
-      ]),
-  ]);
+  const fields = fieldsOf(community);
+  const parts = [Buffer.from(toCsv([exportTitles(fields, language)]))];
+  for await (const page of pagesOfEntries(db, communityId)) {
+    const rows = page.map((entry) =>
+      exportRow(
+        { ...entry, status: effectiveStatus(entry, today) },
+        fields,
+        language,
+      ),
+    );
+    parts.push(Buffer.from(csvLines(rows)));
+  }
+  return Buffer.concat(parts);
 }

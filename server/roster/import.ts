@@ -1,218 +1,125 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { formatMemberNo, numberKey } from "@/core/communities/numbers";
-import { outdatesCards, renewedUntil } from "@/core/communities/status";
+import { termEndAfter } from "@/core/communities/term";
 import { Problem } from "@/core/problems";
-import { bestTable, type Table } from "@/core/roster/columns";
-import { hasKeyColumn, ROSTER_FIELDS } from "@/core/roster/fields";
-import type { Roster } from "@/core/roster/match";
-import { planImport, type Plan } from "@/core/roster/plan";
-import { reportColumns, reportSteps } from "@/core/roster/report";
-import type { importRoster, Report } from "@/core/roster/routes";
-import { readRows, type Row } from "@/core/roster/rows";
-import type { RouteValues } from "@/core/route";
-import { revokeCards } from "../cards/revoke";
-import { lockAsAdmin, todayIn } from "../communities/access";
+import type { ImportOptions } from "@/core/roster/options";
+import { lockUser } from "../accounts/users";
+import { lockAsAdmin, requireAdmin, todayIn } from "../communities/access";
 import { publishMemberships } from "../communities/events";
-import { writeHistory } from "../communities/history";
-import { searchColumns } from "../communities/search";
+import { fieldsOf, toSettings } from "../communities/rows";
 import type { CommunityRow } from "../communities/tables";
 import type { Context } from "../context";
-import { batches } from "../database/batches";
 import type { Database } from "../database/types";
-import { readSheets } from "./file";
+import { pagesOfEntries } from "./entries";
+import {
+  importVersion,
+  logBatch,
+  requireQuota,
+  writtenSoFar,
+  type ImportRun,
+} from "./importLog";
+import { writeBatch } from "./importWrites";
+import type { Batch, PlannedImport } from "./planTask";
 
-type Options = RouteValues<typeof importRoster>["query"];
-
-const ROWS_A_TURN = 250;
-
-/** Lets other requests in between, since checking a large roster's cells takes about half a second. */
-async function readInTurns(table: Table): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (const row of readRows(table))
-    if (rows.push(row) % ROWS_A_TURN === 0) await nextTurn();
-  return rows;
-}
-
-async function loadRoster(db: Database, communityId: string): Promise<Roster> {
-  const entries = await db
-    .selectFrom("memberships")
-    .leftJoin("claims", "claims.membershipId", "memberships.id")
-    .select(["id", "userId", "status", "importedEmail", ...ROSTER_FIELDS])
-    .where("communityId", "=", communityId)
-    .execute();
-  const numbers = await db
-    .selectFrom("memberNumbers")
-    .select(["numberKey", "membershipId"])
-    .where("communityId", "=", communityId)
-    .execute();
-  return {
-    entries,
-    numbers: new Map(numbers.map((row) => [row.numberKey, row.membershipId])),
-  };
-}
+/** A plan is made again when members change under it. */
+const MAX_PLANS = 4;
 
 async function plan(
-  db: Database,
-  community: CommunityRow,
-  rows: Row[],
-  now: number,
-): Promise<Plan> {
-  const today = todayIn(community, now);
-  return planImport(rows, await loadRoster(db, community.id), {
-    ...community,
-    defaultValidity: renewedUntil(today, community.termMonths, today),
-  });
+  { db, work, now }: Context,
+  run: ImportRun,
+  bytes: Buffer,
+  options: ImportOptions,
+) {
+  const { communityId, actorId } = run;
+  const version = await importVersion(db, communityId);
+  const { community } = await requireAdmin(db, communityId, actorId);
+  const entryPages: string[] = [];
+  for await (const page of pagesOfEntries(db, communityId))
+    entryPages.push(JSON.stringify(page));
+  const today = todayIn(community, now());
+  const { numberPrefix, numberDigits, nextNumber, form } = community;
+  const club = {
+    numberPrefix,
+    numberDigits,
+    nextNumber,
+    today,
+    termUntil: termEndAfter(undefined, community, today),
+    fields: fieldsOf(community),
+  };
+  const written = await writtenSoFar(db, run);
+  const planned = await work.run(
+    "planRoster",
+    { bytes, options, club, entryPages, written },
+    actorId,
+  );
+  return { ...planned, version, form };
 }
 
-/** Answers with the entries that it wrote. */
-async function carryOut(
+/** Saves the fields and the count of numbers, and answers with the form as it is stored. */
+async function saveSettings(
   trx: Database,
-  communityId: string,
-  { steps, nextNumber }: Plan,
-  now: number,
+  community: CommunityRow,
+  { fields, nextNumber }: PlannedImport,
 ) {
-  const at = new Date(now).toISOString();
-  const written = steps.flatMap((step) => {
-    if (step.outcome !== "added" && step.outcome !== "updated") return [];
-    const before = step.outcome === "updated" ? step.entry : undefined;
-    const id = before?.id ?? randomUUID();
-    return [
-      { id, userId: before?.userId ?? null, before, details: step.details },
-    ];
+  const form = JSON.stringify({
+    ...toSettings(community).form,
+    questions: fields,
   });
-
-  for (const batch of batches(written)) {
-    await trx
-      .insertInto("memberships")
-      .values(
-        batch.map(({ id, details }) => ({
-          id,
-          communityId,
-          status: "active" as const,
-          memberNo: details.memberNo,
-          name: details.name,
-          email: details.email,
-          phone: details.phone,
-          plate: details.plate,
-          validUntil: details.validUntil,
-          ...searchColumns(details),
-          createdAt: at,
-          updatedAt: at,
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet((eb) =>
-            Object.fromEntries(
-              (
-                [...ROSTER_FIELDS, "sortName", "search", "updatedAt"] as const
-              ).map((column) => [column, eb.ref(`excluded.${column}`)]),
-            ),
-          ),
-      )
-      .execute();
-    await trx
-      .insertInto("memberNumbers")
-      .values(
-        batch.map(({ id, details }) => ({
-          communityId,
-          numberKey: numberKey(details.memberNo ?? ""),
-          membershipId: id,
-        })),
-      )
-      // The plan has refused other people's numbers, so a known one is this entry's own.
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
   await trx
     .updateTable("communities")
-    .set({ nextNumber })
-    .where("id", "=", communityId)
+    .set({ form, nextNumber: Math.max(nextNumber, community.nextNumber) })
+    .where("id", "=", community.id)
     .execute();
-
-  const outdated = written.filter(
-    ({ before, details }) =>
-      before?.userId && outdatesCards(before, { ...before, ...details }),
-  );
-  await revokeCards(trx, { membershipIds: outdated.map(({ id }) => id) }, now);
-  return written;
+  return form;
 }
 
-async function commit(
+/** Writes a batch a transaction, so that others do not wait. False if the plan went out of date. */
+async function carryOut(
   { db, bus, now }: Context,
-  communityId: string,
-  actorId: string,
-  rows: Row[],
-  skipBad: boolean,
-): Promise<Plan> {
-  const { planned, written } = await db.transaction().execute(async (trx) => {
-    const { community } = await lockAsAdmin(trx, communityId, actorId);
-    const planned = await plan(trx, community, rows, now());
-    const bad = planned.steps.filter(({ outcome }) => outcome === "bad");
-    if (bad[0] && !skipBad)
-      throw new Problem("rosterHasBadRows", {
-        count: bad.length,
-        row: bad[0].row.number,
-      });
+  run: ImportRun,
+  planned: Awaited<ReturnType<typeof plan>>,
+): Promise<boolean> {
+  const { communityId, actorId } = run;
+  let { form } = planned;
+  for (const [index, json] of planned.batches.entries()) {
+    await nextTurn();
+    const batch = JSON.parse(json) as Batch;
+    const written = await db.transaction().execute(async (trx) => {
+      // The account's lock keeps imports into two communities within one quota.
+      await lockUser(trx, actorId);
+      const { community } = await lockAsAdmin(trx, communityId, actorId);
+      const version = await importVersion(trx, communityId);
+      if (version !== planned.version + index || community.form !== form)
+        return undefined;
 
-    const written = await carryOut(trx, communityId, planned, now());
-    const updated = written.filter(({ before }) => before).length;
-    const details = { added: written.length - updated, updated };
-    if (written.length > 0)
-      await writeHistory(
-        trx,
-        { communityId, actorId, action: "import", details },
-        now(),
-      );
-    return { planned, written };
-  });
-  publishMemberships(bus, communityId, written);
-  return planned;
+      const bytes = index === 0 ? planned.bytes : 0;
+      await requireQuota(trx, actorId, bytes);
+      const rows = await writeBatch(trx, communityId, batch, now());
+      if (!rows) return undefined;
+      if (index === 0) form = await saveSettings(trx, community, planned);
+      const [added, updated] = [batch.additions.length, batch.updates.length];
+      await logBatch(trx, run, { added, updated, bytes }, now());
+      return rows;
+    });
+    if (!written) return false;
+    publishMemberships(bus, communityId, written);
+  }
+  return true;
 }
 
+/** Previews or imports a file. Answers with the `Report` as JSON. */
 export async function importFile(
   context: Context,
-  community: CommunityRow,
+  communityId: string,
   actorId: string,
   bytes: Buffer,
-  options: Options,
-): Promise<Report> {
-  const sheets = await readSheets(bytes);
-  const [first, ...rest] = sheets.filter(
-    ({ name }) => options.sheet === undefined || name === options.sheet,
-  );
-  if (!first) throw new Problem("rosterEmpty");
-  const guessed = bestTable([first, ...rest]);
-  const table = { ...guessed, columns: options.columns ?? guessed.columns };
-  const columns = reportColumns(table);
-  // An empty sheet is still previewed where the admin can turn to another.
-  const imported = options.dryRun !== "true";
-  if (
-    !columns.some(({ example }) => example) &&
-    (imported || sheets.length < 2)
-  )
-    throw new Problem("rosterEmpty");
-
-  const usable = hasKeyColumn(table.columns);
-  if (imported && !usable) throw new Problem("rosterNoKeyColumn");
-  const rows = usable ? await readInTurns(table) : [];
-  const { steps, nextNumber } = imported
-    ? await commit(
-        context,
-        community.id,
-        actorId,
-        rows,
-        options.skipBad === "true",
-      )
-    : await plan(context.db, community, rows, context.now());
-  return {
-    imported,
-    sheets: sheets.flatMap(({ name }) => name ?? []),
-    sheet: table.sheet.name,
-    columns,
-    ...reportSteps(steps),
-    nextMemberNo: formatMemberNo(community, nextNumber),
-  };
+  options: ImportOptions,
+): Promise<string> {
+  const requestId = options.requestId ?? randomUUID();
+  const run = { communityId, actorId, requestId };
+  for (let plans = 0; plans < MAX_PLANS; plans++) {
+    const planned = await plan(context, run, bytes, options);
+    if (await carryOut(context, run, planned)) return planned.report;
+  }
+  throw new Problem("rosterChanged");
 }

@@ -1,14 +1,16 @@
 import type { Feature } from "../feature";
-import { adminRoutes } from "./adminRoutes";
-import { claimByEmail } from "./claims";
+import { claimOnJoin } from "./claims";
+import { codeRoutes } from "./codeRoutes";
+import { fileRoutes } from "./fileRoutes";
 import { memberRoutes } from "./memberRoutes";
 
 export const roster: Feature = {
   routes(app, context) {
-    adminRoutes(app, context);
+    fileRoutes(app, context);
+    codeRoutes(app, context);
     memberRoutes(app, context);
   },
-  claimOnJoin: claimByEmail,
+  claimOnJoin,
   jobs: [
     {
       name: "sweep-claim-codes",

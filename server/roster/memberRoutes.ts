@@ -8,26 +8,28 @@ import {
   listClaimOffers,
   previewClaimCode,
   redeemClaimCode,
+  type ClaimDetails,
+  type ClaimOffer,
 } from "@/core/roster/routes";
 import { lockUser } from "../accounts/users";
-import { lockCommunity, todayIn } from "../communities/access";
+import { lockCommunity } from "../communities/access";
+import { completeDetails } from "../communities/details";
 import { publishMemberships } from "../communities/events";
-import { toMembership } from "../communities/rows";
+import { membershipView } from "../communities/rows";
 import type { MembershipRow } from "../communities/tables";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
+import { claimEntry } from "./claims";
+import { findByCodeFor, tryCode } from "./codes";
 import {
-  claimEntry,
-  findOffer,
+  describeOffer,
+  findOffers,
+  findOwn,
+  OFFERS_A_PAGE,
   offersTo,
-  refuseOffer,
-  standingOf,
-} from "./claims";
-import { findClaimedWith, findEntryByCode, tryCode } from "./codes";
-
-const OFFERS_A_PAGE = 20;
+} from "./offers";
 
 /** What an imported member does to claim their entry. */
 export function memberRoutes(app: FastifyInstance, context: Context): void {
@@ -38,73 +40,83 @@ export function memberRoutes(app: FastifyInstance, context: Context): void {
     communityId: string,
     userId: string,
     codeHash: string | null,
+    sent: ClaimDetails,
     find: (trx: Database) => Promise<MembershipRow | undefined>,
   ) {
-    const { community, row } = await db.transaction().execute(async (trx) => {
-      const person = await lockUser(trx, userId);
-      const community = await lockCommunity(trx, communityId);
-      const entry = await find(trx);
-      if (!entry) throw new Problem(codeHash ? "claimCodeWrong" : "notFound");
-      const row = entry.userId
-        ? entry
-        : await claimEntry(trx, entry, person, codeHash, now());
-      return { community, row };
-    });
-    publishMemberships(bus, communityId, [row]);
-    return toMembership(row, todayIn(community, now()));
+    const { community, entry, row } = await db
+      .transaction()
+      .execute(async (trx) => {
+        const person = await lockUser(trx, userId);
+        const community = await lockCommunity(trx, communityId);
+        const entry = await find(trx);
+        if (!entry) throw new Problem(codeHash ? "claimCodeWrong" : "notFound");
+        if (entry.userId === userId) return { community, entry, row: entry };
+        const claimed = await claimEntry(trx, community, entry, person, {
+          codeHash,
+          confirm: sent.confirm,
+          now: now(),
+        });
+        const row = await completeDetails(
+          trx,
+          community,
+          claimed,
+          sent,
+          userId,
+          now(),
+        );
+        return { community, entry, row };
+      });
+    const moved = entry.userId && entry.userId !== userId;
+    publishMemberships(bus, communityId, moved ? [entry, row] : [row]);
+    return membershipView(community, now(), "self")(row);
   }
 
-  serve(app, listClaimOffers, async ({ query, caller }) => {
-    const after = readCursor(query.cursor, z.uuid()) ?? "";
-    const rows = await offersTo(db, caller.userId)
-      .innerJoin("communities", "communities.id", "memberships.communityId")
-      .selectAll("memberships")
-      .select("communities.name as communityName")
-      .where("memberships.id", ">", after)
-      .orderBy("memberships.id")
+  serve(app, listClaimOffers, async ({ query, caller: { userId } }) => {
+    const rows = await offersTo(db, userId)
+      .where("memberships.id", ">", readCursor(query.cursor, z.uuid()) ?? "")
       .limit(OFFERS_A_PAGE + 1)
       .execute();
-    const { items, nextCursor } = toPage(rows, OFFERS_A_PAGE, (row) => row.id);
-    const standings = await Promise.all(
-      items.map((row) => standingOf(db, row.communityId, caller.userId)),
-    );
-    return {
-      items: items.filter((_, at) => !claimRefusal(standings[at], "email")),
-      nextCursor,
-    };
+    const page = toPage(rows, OFFERS_A_PAGE, (row) => row.id);
+    const items: ClaimOffer[] = [];
+    for (const entry of page.items) {
+      const own = await findOwn(db, entry.communityId, userId);
+      if (!claimRefusal(own, "email"))
+        items.push(await describeOffer(db, entry, own, now()));
+    }
+    return { ...page, items };
   });
 
-  serve(app, acceptClaimOffer, ({ params, caller: { userId } }) =>
-    claim(params.id, userId, null, async (trx) => {
-      const own = await standingOf(trx, params.id, userId);
-      return own?.hasClaim ? own : findOffer(trx, params.id, userId);
+  serve(app, acceptClaimOffer, ({ params: { id }, body, caller: { userId } }) =>
+    claim(id, userId, null, body ?? {}, async (trx) => {
+      const own = await findOwn(trx, id, userId);
+      const chosenId = body?.membershipId;
+      const [entry, another] = await findOffers(trx, id, userId, chosenId);
+      if (own?.hasClaim && !(chosenId && entry)) return own;
+      if (another) throw new Problem("claimChooseEntry");
+      return entry;
     }),
   );
 
-  serve(app, declineClaimOffer, async ({ params, caller }) => {
-    const offer = await findOffer(db, params.id, caller.userId);
-    if (offer) await refuseOffer(db, offer.id, caller.userId);
+  serve(app, declineClaimOffer, async ({ params, caller: { userId } }) => {
+    const offers = await findOffers(db, params.id, userId);
+    if (offers.length === 0) return;
+    await db
+      .insertInto("claimRefusals")
+      .values(offers.map(({ id }) => ({ membershipId: id, userId })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   });
 
-  serve(app, previewClaimCode, async ({ body, caller }) => {
-    const { entry } = await tryCode(context, caller.userId, body.code);
-    const { name } = await db
-      .selectFrom("communities")
-      .select("name")
-      .where("id", "=", entry.communityId)
-      .executeTakeFirstOrThrow();
-    return { ...entry, communityName: name };
+  serve(app, previewClaimCode, async ({ body, caller: { userId } }) => {
+    const { entry } = await tryCode(context, userId, body.code);
+    const own = await findOwn(db, entry.communityId, userId);
+    return describeOffer(db, entry, own, now());
   });
 
   serve(app, redeemClaimCode, async ({ body, caller: { userId } }) => {
     const { entry, codeHash } = await tryCode(context, userId, body.code);
-    return claim(
-      entry.communityId,
-      userId,
-      codeHash,
-      async (trx) =>
-        (await findEntryByCode(trx, codeHash, now())) ??
-        findClaimedWith(trx, codeHash, userId),
+    return claim(entry.communityId, userId, codeHash, body, (trx) =>
+      findByCodeFor(trx, codeHash, userId, now()),
     );
   });
 }

@@ -2,12 +2,25 @@ import type { Migration } from "kysely";
 import { partOf, required } from "../database/columns";
 
 export interface RosterTables {
-  /** At most one for an unclaimed entry. */
+  /** At most one for a membership. */
   claimCodes: {
     membershipId: string;
     codeHash: string;
     expiresAt: number;
     requestId: string | null;
+    /** A user id. The code works only while that person is an admin. */
+    issuedBy: string | null;
+    /** The account that the code moves the membership from; null for an unclaimed entry. */
+    fromUserId: string | null;
+  };
+  /** What one account's imports have done in one community. */
+  rosterImports: {
+    communityId: string;
+    userId: string;
+    /** Counts towards the account's quota. */
+    bytes: number;
+    /** Transactions so far, by which one import notices another. */
+    batches: number;
   };
   /** A claim that stands, with what is needed to undo it. */
   claims: {

@@ -1,21 +1,30 @@
-import { strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
-import readWorkbook, { type CellValue } from "read-excel-file/universal";
+import { read, SSF, utils, type CellObject, type WorkSheet } from "@e965/xlsx";
+import { Unzip, UnzipInflate, zipSync } from "fflate";
+import { addDays } from "@/core/dates";
 import { MEGABYTE } from "@/core/media/limits";
 import { isProblem, Problem } from "@/core/problems";
-import {
-  MAX_ROSTER_ROWS,
-  MAX_SHEET_ROWS,
-  MAX_UNPACKED_MB,
-  type Sheet,
-} from "@/core/roster/fields";
+import { MAX_ROSTER_COLUMNS, MAX_UNPACKED_MB } from "@/core/roster/fields";
+import { requireRowLimit, type Sheet } from "@/core/roster/sheet";
+import { cached, tidyCell } from "@/core/roster/text";
+
+const ZIP = Buffer.from("PK\x03\x04");
+const OLD_EXCEL = Buffer.from("d0cf11e0", "hex");
+
+const startsWith = (bytes: Buffer, signature: Buffer) =>
+  signature.equals(bytes.subarray(0, signature.length));
+
+export const isWorkbook = (bytes: Buffer): boolean =>
+  startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL);
 
 /** Deflate packs at most about 1,000 to 1, so one step can't overshoot the limit by much. */
 const STEP_BYTES = 8192;
-const MAX_CELLS = 5_000_000;
 
-/** Counts the bytes as they come, since the sizes that an archive declares may be false. */
-function unpackXml(bytes: Uint8Array): Map<string, string> {
-  const parts = new Map<string, string>();
+/**
+ * The archive without its pictures, and uncompressed. The reader would unpack any size, outside the
+ * heap and its limit. Bytes are counted as they come, since the declared sizes may be false.
+ */
+function unpackWithinLimit(bytes: Buffer): Buffer {
+  const parts: Record<string, Uint8Array> = {};
   let unpacked = 0;
   const archive = new Unzip((file) => {
     if (!/\.(xml|rels)$/.test(file.name)) return;
@@ -26,7 +35,7 @@ function unpackXml(bytes: Uint8Array): Map<string, string> {
       if (unpacked > MAX_UNPACKED_MB * MEGABYTE)
         throw new Problem("rosterWorkbookTooLarge", { max: MAX_UNPACKED_MB });
       chunks.push(chunk);
-      if (last) parts.set(file.name, Buffer.concat(chunks).toString());
+      if (last) parts[file.name] = Buffer.concat(chunks);
     };
     file.start();
   });
@@ -36,83 +45,100 @@ function unpackXml(bytes: Uint8Array): Map<string, string> {
       bytes.subarray(at, at + STEP_BYTES),
       at + STEP_BYTES >= bytes.length,
     );
-  return parts;
+  const { buffer, byteOffset, length } = zipSync(parts, { level: 0 });
+  return Buffer.from(buffer, byteOffset, length);
 }
 
-const ADDRESS = /<(?:\w+:)?(?:c|row)\s(?:[^<>]*?\s)?r\s*=\s*(["'])([^<>]*?)\1/g;
+/** The library declares its number formats without types. */
+const formats = SSF as {
+  is_date: (format: string) => boolean;
+};
 
-/** The reader fills the whole rectangle, so one far-off cell in a tiny file would take all memory. */
-function refuseSprawl(parts: Iterable<string>): void {
-  let cells = 0;
-  for (const xml of parts) {
-    if (!xml.includes("sheetData")) continue;
-    let rows = 0;
-    let columns = 0;
-    for (const [, , address = ""] of xml.matchAll(ADDRESS)) {
-      const [, letters, row] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
-      if (letters === undefined) throw new Problem("rosterUnreadable");
-      rows = Math.max(rows, Number(row));
-      columns = Math.max(
-        columns,
-        [...letters].reduce((sum, c) => sum * 26 + c.charCodeAt(0) - 64, 0),
-      );
+function kindOfFormat(format: string) {
+  const codes = format.replace(/"[^"]*"|\[[^\]]*\]|\\./g, "");
+  // These show a long phone number as 6.28E+12.
+  if (/^(General|@)$|E\+/i.test(codes)) return "plain";
+  if (!formats.is_date(format)) return "shown";
+  return /d/i.test(codes) ? "day" : /y/i.test(codes) ? "month" : "shown";
+}
+
+/** A year that was typed into a column of dates is no day of 1905. */
+const isYearOrZero = (value: number) =>
+  value < 1 || (value > 1900 && value < 2100);
+
+/** Reads cells as they are shown, except that dates get one form whatever their format. */
+function cellReader(from1904: boolean) {
+  const kindOf = cached(kindOfFormat);
+  const dateOf = cached((days) =>
+    addDays(from1904 ? "1904-01-01" : "1899-12-30", parseInt(days, 10)),
+  );
+  return (cell: CellObject | undefined): string => {
+    if (cell?.t === "e") return utils.format_cell(cell) || "#VALUE!";
+    const { v: value = "", z: format = "General" } = cell ?? {};
+    if (typeof value !== "number") return tidyCell(String(value));
+    const kind = kindOf(String(format));
+    if (kind === "shown")
+      return tidyCell(utils.format_cell({ t: "n", v: value, z: format }));
+    if (kind === "plain" || isYearOrZero(value)) return String(value);
+    // "Des-27" is kept as 1 December, but means the whole month.
+    return dateOf(String(value)).slice(0, kind === "month" ? 7 : undefined);
+  };
+}
+
+type Cells = (CellObject | undefined)[];
+
+/** A cell that is merged over several rows holds for each of them. */
+function fillMergedRows(rows: Map<number, Cells>, sheet: WorkSheet): void {
+  for (const { s: start, e: end } of sheet["!merges"] ?? []) {
+    const cell = rows.get(start.r)?.[start.c];
+    const last = Math.min(end.r, start.r + rows.size);
+    for (let at = start.r + 1; cell && at <= last; at++) {
+      const row = rows.get(at);
+      if (row) row[start.c] = cell;
     }
-    cells += rows * Math.max(columns, 1);
-    if (rows > MAX_SHEET_ROWS || cells > MAX_CELLS)
-      throw new Problem("rosterTooManyRows", { max: MAX_ROSTER_ROWS });
   }
 }
 
-/** By cell style, how a number format such as `000` or `"VOC-"0000` shows a whole number. */
-function paddedFormats(styles: string) {
-  const formats = new Map<string, { prefix: string; digits: number }>();
-  const idOf = (tag: string) => /numFmtId="(\d+)"/.exec(tag)?.[1] ?? "";
-  for (const [tag] of styles.matchAll(/<numFmt [^<>]*>/g)) {
-    const [, prefix = "", zeros] =
-      /formatCode="(?:&quot;([\w ./-]+)&quot;)?(0{2,20})"/.exec(tag) ?? [];
-    if (zeros) formats.set(idOf(tag), { prefix, digits: zeros.length });
+function readSheet(
+  sheet: WorkSheet | undefined,
+  textOf: ReturnType<typeof cellReader>,
+): Omit<Sheet, "name"> {
+  if (!sheet || sheet["!type"] === "chart") return { lines: [] };
+  // The list is sparse, so a far-off cell costs no more than a near one.
+  const rows = new Map(
+    Object.entries<Cells>(sheet["!data"] ?? {}).map(([at, cells]) => [
+      Number(at),
+      cells,
+    ]),
+  );
+  fillMergedRows(rows, sheet);
+  const read: Omit<Sheet, "name"> = { lines: [] };
+  for (const [at, row] of rows) {
+    const cells = Array.from(row.slice(0, MAX_ROSTER_COLUMNS), textOf);
+    read.tooWide ||= row.length > MAX_ROSTER_COLUMNS;
+    if (cells.some(Boolean))
+      requireRowLimit(read.lines.push({ number: at + 1, cells }));
   }
-  const cellStyles = styles.slice(styles.indexOf("<cellXfs"));
-  return [...cellStyles.matchAll(/<xf\b[^<>]*>/g)].map(([tag]) =>
-    formats.get(idOf(tag)),
-  );
+  return read;
 }
 
-/**
- * Turns into text the cells that the reader would otherwise change: it reads `#N/A` as empty,
- * which would mean a lifetime membership, and a 7 that is shown as 007 as 7.
- */
-function asShown(xml: string, formats: ReturnType<typeof paddedFormats>) {
-  const withErrors = xml.replaceAll(' t="e"', ' t="str"');
-  if (!formats.some(Boolean)) return withErrors;
-  return withErrors.replace(
-    /<c (r="\w+") s="(\d+)"(?: t="n")?>(?:<f\b[^<>]*>(?:[^<]*<\/f>)?)?<v>(\d+)(?:\.0)?<\/v>/g,
-    (cell, address: string, style: string, value: string) => {
-      const format = formats[Number(style)];
-      return format
-        ? `<c ${address} t="str"><v>${format.prefix}${value.padStart(format.digits, "0")}</v>`
-        : cell;
-    },
-  );
-}
-
-const cellText = (cell: CellValue | null) =>
-  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? "");
-
-export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
+export function readWorkbook(bytes: Buffer): Sheet[] {
   try {
-    const parts = unpackXml(bytes);
-    refuseSprawl(parts.values());
-    const formats = paddedFormats(parts.get("xl/styles.xml") ?? "");
-    const files = [...parts].map(
-      ([name, xml]) => [name, strToU8(asShown(xml, formats))] as const,
+    const { SheetNames, Sheets, Workbook } = read(
+      startsWith(bytes, ZIP) ? unpackWithinLimit(bytes) : bytes,
+      {
+        dense: true,
+        cellNF: true,
+        cellText: false,
+        cellHTML: false,
+        cellFormula: false,
+      },
     );
-    const sheets = await readWorkbook(
-      zipSync(Object.fromEntries(files), { level: 0 }),
-    );
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      grid: data.map((row) => row.map(cellText)),
+    const textOf = cellReader(!!Workbook?.WBProps?.date1904);
+    return SheetNames.map((name, at) => ({
+      name,
+      hidden: !!Workbook?.Sheets?.[at]?.Hidden,
+      ...readSheet(Sheets[name], textOf),
     }));
   } catch (cause) {
     throw isProblem(cause)

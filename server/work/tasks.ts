@@ -3,6 +3,7 @@ import { Problem, type ProblemCode, type ProblemParams } from "@/core/problems";
 /** Each is a function of one plain value that returns another. They load when first asked for. */
 const tasks = {
   backUp: async () => (await import("../operations/backup")).backUp,
+  planRoster: async () => (await import("../roster/planTask")).planRoster,
   preparePicture: async () =>
     (await import("../media/pictures")).preparePicture,
 };

@@ -1,18 +1,24 @@
 import { useTranslation } from "react-i18next";
+import type { Community } from "@/core/communities/community";
 import { WithCommunity } from "@/src/components/community/WithCommunity";
 import { ImportPreview } from "@/src/components/roster/ImportPreview";
 import { ImportResult } from "@/src/components/roster/ImportResult";
 import { ImportStart } from "@/src/components/roster/ImportStart";
 import { useImport } from "@/src/hooks/roster/useImport";
 
-function Import({ id }: { id: string }) {
+function Import({ community: { id, form } }: { community: Community }) {
   const flow = useImport(id);
-  const { reading } = flow;
-  if (!reading) return <ImportStart flow={flow} />;
-  return reading.report.imported ? (
-    <ImportResult communityId={id} report={reading.report} />
-  ) : (
-    <ImportPreview flow={flow} reading={reading} />
+  const report = flow.preview.data;
+  if (flow.result)
+    return <ImportResult communityId={id} report={flow.result} />;
+  if (!report) return <ImportStart flow={flow} />;
+  return (
+    <ImportPreview
+      key={flow.fileId}
+      flow={flow}
+      report={report}
+      fields={form.questions}
+    />
   );
 }
 
@@ -20,7 +26,7 @@ export default function ImportPage() {
   const { t } = useTranslation();
   return (
     <WithCommunity adminsOnly title={t("roster.import")}>
-      {({ id }) => <Import id={id} />}
+      {(community) => <Import community={community} />}
     </WithCommunity>
   );
 }

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Share2 from "lucide-react-native/icons/share-2";
 import Upload from "lucide-react-native/icons/upload";
 import { useTranslation } from "react-i18next";
 import type { Community } from "@/core/communities/community";
 import { getClaimProgress } from "@/core/roster/routes";
 import { WithCommunity } from "@/src/components/community/WithCommunity";
-import { counted } from "@/src/components/community/words";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
@@ -30,7 +30,7 @@ function Roster({ community: { id, name } }: { community: Community }) {
     <Screen title={t("roster.title")} subtitle={name}>
       <StaleNotice query={progress} />
       <Loaded query={progress}>
-        {({ claimed, unclaimed, withoutCode }) => (
+        {({ claimed, unclaimed }) => (
           <>
             <Row
               icon={Upload}
@@ -58,10 +58,12 @@ function Roster({ community: { id, name } }: { community: Community }) {
                     label={t("roster.claims")}
                     fraction={claimed / (claimed + unclaimed)}
                   />
-                  <Text variant="meta">
-                    {t("roster.claimsHint")}{" "}
-                    {t("roster.withoutCode", counted(withoutCode))}.
-                  </Text>
+                  <Text variant="meta">{t("roster.claimsHint")}</Text>
+                  <Button
+                    icon={Share2}
+                    label={t("roster.shareLink")}
+                    onPress={() => router.push(`/community/${id}/invite`)}
+                  />
                   <Button
                     variant="secondary"
                     icon={KeyRound}

@@ -1,9 +1,11 @@
 import { readFileSync } from "node:fs";
-import { Problem } from "@/core/problems";
-import { exportRoster, importRoster, type Report } from "@/core/roster/routes";
+import { Problem, type Language } from "@/core/problems";
+import type { Report } from "@/core/roster/reportSchema";
+import { exportRoster, importRoster } from "@/core/roster/routes";
 import { routeUrl, type RouteInput } from "@/core/route";
 import type { Settings } from "@/core/communities/community";
-import { seedCommunity } from "../../communities/testing/fixtures";
+import { createCommunity, getCommunity } from "@/core/communities/routes";
+import { membershipView } from "../../communities/rows";
 import { multipart } from "../../media/testing/pictures";
 import type { TestServer } from "../../testing/server";
 
@@ -27,7 +29,10 @@ export async function createClub(
   settings?: Partial<Settings>,
 ) {
   const admin = await server.signIn();
-  const { id, adminMembership } = await seedCommunity(server, admin, settings);
+  const { id, membership } = await admin.call(createCommunity, {
+    body: { name: "Vario Riders", ...settings },
+  });
+  const adminMembership = membership!;
   const entries = () =>
     server.context.db
       .selectFrom("memberships")
@@ -45,6 +50,25 @@ export async function createClub(
     entries,
     entry: async (memberNo: string) =>
       (await entries()).find((entry) => entry.memberNo === memberNo)!,
+    fields: async () =>
+      (await admin.call(getCommunity, { params: { id } })).form.questions,
+    /** The same as an admin sees them, with the club's fields by label. */
+    async members() {
+      const { db, now } = server.context;
+      const community = await db
+        .selectFrom("communities")
+        .selectAll()
+        .where("id", "=", id)
+        .executeTakeFirstOrThrow();
+      return (await entries())
+        .map(membershipView(community, now(), "admin"))
+        .map((member) => ({
+          ...member,
+          fields: Object.fromEntries(
+            member.answers.map(({ label, value }) => [label, value]),
+          ),
+        }));
+    },
     async import(file: Buffer | string, query?: Options): Promise<Report> {
       const response = await server.app.inject({
         ...importRequest(id, file, query),
@@ -55,7 +79,8 @@ export async function createClub(
       if (response.statusCode >= 400) throw new Problem(body.code, body.params);
       return body;
     },
-    export: async () =>
-      (await admin.send(exportRoster, { params: { id } })).body,
+    export: async (language?: Language) =>
+      (await admin.send(exportRoster, { params: { id }, query: { language } }))
+        .body,
   };
 }

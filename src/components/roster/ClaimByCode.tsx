@@ -7,86 +7,55 @@ import {
   type ClaimOffer,
 } from "@/core/roster/routes";
 import { showBeside } from "@/src/hooks/account/showBeside";
-import { useClaim } from "@/src/hooks/roster/useClaim";
-import { useAction } from "@/src/hooks/useAction";
-import { useZodForm } from "@/src/hooks/useZodForm";
+import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { Button } from "../ui/Button";
 import { FormText } from "../ui/Form";
 import { Screen } from "../ui/Screen";
-import { Text } from "../ui/Text";
-import { OfferCard } from "./OfferCard";
-
-interface RecordLoader {
-  code: string;
-  offer: ClaimOffer;
-}
-
-function Consent({
-  code,
-  offer,
-  onRefuse,
-}: RecordLoader & { onRefuse: () => void }) {
-  const { t } = useTranslation();
-  const claim = useClaim(
-    () => api(redeemClaimCode, { body: { code } }),
-    "replace",
-  );
-  return (
-    <Screen
-      title={t("roster.claim")}
-      footer={
-        <>
-          <Button
-            label={t("roster.claim")}
-            busy={claim.busy}
-            onPress={claim.run}
-          />
-          <Button
-            variant="secondary"
-            label={t("roster.otherCode")}
-            onPress={onRefuse}
-          />
-        </>
-      }
-    >
-      <OfferCard offer={offer} />
-      <Text variant="meta">{t("roster.offerHint")}</Text>
-    </Screen>
-  );
-}
+import { ClaimConsent } from "./ClaimConsent";
 
 /** Looks a code up, typed or from a link, and claims its entry once the person agrees. */
 export function ClaimByCode({ linked = "" }: { linked?: string }) {
   const { t } = useTranslation();
-  const [found, setFound] = useState<RecordLoader | null>(null);
-  const { form, submit } = useZodForm(claimCodeBody, { code: linked });
-  const lookUp = useAction(
-    (body: { code: string }) => api(previewClaimCode, { body }),
+  const [found, setFound] = useState<{ code: string; offer: ClaimOffer }>();
+  const { form, button } = useSendForm(
+    claimCodeBody,
+    { code: linked },
     {
-      onSuccess: (offer, { code }) => setFound({ code, offer }),
-      onProblem: showBeside(form, "code"),
+      askBeforeLeaving: false,
+      onward: () => {},
+      onProblem: (problem): boolean => showBeside(form, "code")(problem),
+      send: async (body) =>
+        setFound({ ...body, offer: await api(previewClaimCode, { body }) }),
     },
   );
-  const send = submit(lookUp.run);
   useEffect(() => {
-    if (linked) void send();
+    if (linked) void button.onPress();
     // A link is looked up once, since wrong tries are counted.
     // eslint-disable-next-line react-hooks/exhaustive-deps
   }, []);
 
-  if (found) return <Consent {...found} onRefuse={() => setFound(null)} />;
+  if (found)
+    return (
+      <ClaimConsent
+        offer={found.offer}
+        claim={(details) =>
+          api(redeemClaimCode, { body: { ...details, code: found.code } })
+        }
+        otherAction={
+          <Button
+            variant="ghost"
+            label={t("roster.otherCode")}
+            onPress={() => setFound(undefined)}
+          />
+        }
+      />
+    );
   return (
     <Screen
       layout="form"
       title={t("roster.claim")}
-      footer={
-        <Button
-          label={t("roster.continue")}
-          busy={lookUp.busy}
-          onPress={send}
-        />
-      }
+      footer={<Button label={t("roster.continue")} {...button} />}
     >
       <FormText
         control={form.control}
@@ -98,7 +67,7 @@ export function ClaimByCode({ linked = "" }: { linked?: string }) {
         autoComplete="off"
         autoCorrect={false}
         autoFocus={!linked}
-        onSubmitEditing={send}
+        onSubmitEditing={button.onPress}
       />
     </Screen>
   );

@@ -18,6 +18,8 @@ import { Text } from "../ui/Text";
 interface ClaimCodeSheetProps {
   communityId: string;
   issued: IssuedCode;
+  /** The code moves a membership to a new account. */
+  moving?: boolean;
   onClose: () => void;
 }
 
@@ -25,12 +27,14 @@ interface ClaimCodeSheetProps {
 export function ClaimCodeSheet({
   communityId,
   issued,
+  moving,
   onClose,
 }: ClaimCodeSheetProps) {
   const { t } = useTranslation();
   const { message, whatsApp } = invitation(
     issued,
     useCommunity(communityId).data?.name ?? "",
+    moving,
   );
   const { run } = useAction((send: () => Promise<unknown>) => send(), {
     onSuccess: (outcome) =>

@@ -1,105 +1,112 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
+import Columns3 from "lucide-react-native/icons/columns-3";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { ROSTER_FIELDS, type RosterField } from "@/core/roster/fields";
-import type { Report } from "@/core/roster/routes";
-import { Badge } from "../ui/Badge";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Chips } from "../ui/Choice";
-import { Icon } from "../ui/Icon";
-import { Sheet } from "../ui/Sheet";
+import type { ClubField } from "@/core/communities/clubFields";
+import {
+  hasKeyColumn,
+  isRosterField,
+  JOINERS,
+  labelOf,
+  ROSTER_FIELDS,
+  targetOf,
+} from "@/core/roster/fields";
+import { needsTick } from "@/core/roster/reportSchema";
+import type { PreviewProps } from "@/src/hooks/roster/useImport";
+import { currentLanguage } from "@/src/i18n";
+import { Banner } from "../ui/Banner";
+import type { Option } from "../ui/Choice";
+import { Row } from "../ui/Row";
+import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
+import { ChoiceLines, type ChoiceLine } from "./ChoiceLines";
 
-/** A form's export may have dozens of columns, which would push the rows out of sight. */
-const MOST_AT_FIRST = 8;
-
-interface ColumnChoicesProps {
-  columns: Report["columns"];
-  disabled: boolean;
-  onChange: (index: number, field: RosterField | null) => void;
-}
+type Target = string | null;
 
 export function ColumnChoices({
-  columns,
-  disabled,
-  onChange,
-}: ColumnChoicesProps) {
+  flow,
+  report,
+  fields,
+}: PreviewProps & { fields: ClubField[] }) {
   const { t } = useTranslation();
-  const [expanded, setExpanded] = useState(false);
-  const [changing, setChanging] = useState<number>();
-  const labelOf = (field: RosterField | null) =>
-    field ? t(`roster.fields.${field}`) : t("roster.unread");
+  // Changes that await a tick must not be pushed out of sight.
+  const [expanded, setExpanded] = useState(!report.rows.some(needsTick));
+  const asRead = report.columns.map(({ field }) => field);
+  const targets =
+    (flow.preview.isPlaceholderData && flow.choices.columns) || asRead;
+  const options: Option<Target>[] = [
+    ...ROSTER_FIELDS.map((value) => ({
+      value,
+      label: labelOf(value, currentLanguage()),
+    })),
+    ...fields
+      .filter(({ kind }) => kind !== "photo")
+      .map((field) => ({ value: targetOf(field), label: field.label })),
+    { value: "field", label: t("roster.newField") },
+    { value: null, label: t("roster.unread") },
+  ];
 
-  const used = columns.flatMap((column, index) =>
-    column.title || column.example
-      ? [
-          {
-            ...column,
-            index,
-            title: column.title || t("roster.column", { number: index + 1 }),
-          },
-        ]
-      : [],
+  function change(index: number, target: Target) {
+    const shared =
+      target === "field" || (isRosterField(target) && !!JOINERS[target]);
+    // The column that held it until now keeps its values, as a field.
+    const columns = targets.map((each, at) =>
+      at === index
+        ? target
+        : each && each === target && !shared
+          ? "field"
+          : each,
+    );
+    flow.choose({ columns });
+  }
+
+  const lines = report.columns.flatMap(
+    ({ title, example, kind, leftOut }, at): ChoiceLine<Target> | [] => {
+      const value = targets[at] ?? null;
+      if (leftOut === "empty") return [];
+      return {
+        title,
+        meta: leftOut && !value ? t(`roster.leftOut.${leftOut}`) : example,
+        badge:
+          value === "field" && kind && kind !== "photo"
+            ? t(`roster.newFields.${kind}`)
+            : (options.find((each) => each.value === value)?.label ?? title),
+        tone: !value ? "neutral" : "success",
+        question: t("roster.columnHolds", { title }),
+        hint: leftOut === "identity" ? t("roster.identityHint") : undefined,
+        value,
+        options,
+        onChange: (target) => change(at, target),
+      };
+    },
   );
-  const shown =
-    expanded || used.length <= MOST_AT_FIRST
-      ? used
-      : used.filter(({ field }) => field);
-  const open = used.find(({ index }) => index === changing);
+  const unread = lines.filter(({ value }) => !value).map(({ title }) => title);
 
   return (
-    <Card className="gap-0 px-0 py-1">
-      {shown.map(({ index, title, example, field }) => (
-        <Pressable
-          key={index}
-          role="button"
-          aria-label={`${title}: ${labelOf(field)}`}
-          disabled={disabled}
-          onPress={() => setChanging(index)}
-          className="min-h-12 flex-row items-center gap-2 px-4 py-1 active:bg-pressed"
-        >
-          <View className="flex-1">
-            <Text variant="smallLabel" numberOfLines={1}>
-              {title}
-            </Text>
-            <Text variant="meta" numberOfLines={1}>
-              {example}
-            </Text>
-          </View>
-          <Badge label={labelOf(field)} tone={field ? "success" : "neutral"} />
-          <Icon icon={ChevronDown} size={16} color="muted" />
-        </Pressable>
-      ))}
-      {shown.length < used.length && (
-        <Button
-          variant="ghost"
-          shape="pill"
-          label={t("roster.moreColumns", { count: used.length - shown.length })}
+    <Section title={t("roster.columns")}>
+      {!hasKeyColumn(targets) ? (
+        <Banner tone="warning" message={t("roster.needsKey")} />
+      ) : (
+        !targets.includes("memberNo") &&
+        report.counts.added > 0 && (
+          <Banner tone="warning" message={t("roster.noNumbers")} />
+        )
+      )}
+      {expanded ? (
+        <ChoiceLines lines={lines} />
+      ) : (
+        <Row
+          icon={Columns3}
+          title={t("roster.columnsRead", {
+            read: lines.length - unread.length,
+            count: lines.length,
+          })}
+          meta={unread[0] && `${t("roster.unread")}: ${unread.join(", ")}`}
           onPress={() => setExpanded(true)}
         />
       )}
-      {open && (
-        <Sheet
-          open
-          title={t("roster.columnHolds", { title: open.title })}
-          onClose={() => setChanging(undefined)}
-        >
-          <Chips
-            label={open.title}
-            options={[...ROSTER_FIELDS, null].map((value) => ({
-              value,
-              label: labelOf(value),
-            }))}
-            value={open.field}
-            onChange={(field) => {
-              setChanging(undefined);
-              onChange(open.index, field);
-            }}
-          />
-        </Sheet>
+      {targets.includes("field") && (
+        <Text variant="meta">{t("roster.newFieldsHint")}</Text>
       )}
-    </Card>
+    </Section>
   );
 }

@@ -1,110 +1,147 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { hasKeyColumn } from "@/core/roster/fields";
-import type { Outcome } from "@/core/roster/routes";
-import type { Import, Reading } from "@/src/hooks/roster/useImport";
+import type { ClubField } from "@/core/communities/clubFields";
+import { isTicked, type Ticks } from "@/core/roster/options";
+import {
+  needsTick,
+  type Outcome,
+  type Report,
+  type ReportRow,
+} from "@/core/roster/reportSchema";
+import type { PreviewProps } from "@/src/hooks/roster/useImport";
 import { formatError, formatNumber } from "@/src/lib/format";
+import { counted } from "../community/words";
 import { Banner } from "../ui/Banner";
 import { Button, IconButton } from "../ui/Button";
-import { Chips, Toggle } from "../ui/Choice";
+import { Toggle } from "../ui/Choice";
 import { List } from "../ui/List";
 import { Screen } from "../ui/Screen";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 import { ColumnChoices } from "./ColumnChoices";
-import { ImportProgress } from "./ImportProgress";
+import { ImportQuestions } from "./ImportQuestions";
 import { OutcomeTabs } from "./OutcomeTabs";
 import { PreviewRow } from "./PreviewRow";
-import { counted } from "../community/words";
+import { SheetChoices } from "./SheetChoices";
+import { StatusChoices } from "./StatusChoices";
 
-const MOST_PRESSING = ["bad", "added", "updated"] as const;
+const MOST_PRESSING = ["updated", "bad", "added"] as const;
 
-interface PreviewProps {
-  flow: Import;
-  reading: Reading;
+interface Consent {
+  ticks: Ticks;
+  skipBad: boolean;
 }
 
-function Confirmation({ flow, reading: { report, tookMs } }: PreviewProps) {
+const NO_CONSENT: Consent = { ticks: { all: false, ids: [] }, skipBad: false };
+
+/** What the admin has agreed to. It lapses when the bad rows or the changes to tick become others. */
+function useConsent({ digest }: Report) {
+  const [given, setGiven] = useState({ ...NO_CONSENT, digest });
+  const consent = given.digest === digest ? given : NO_CONSENT;
+  const agree = (more: Partial<Consent>) =>
+    setGiven({ ...consent, ...more, digest });
+  return { ...consent, agree };
+}
+
+/** A row whose only changes await a tick is shown with the other changes. */
+const tabOf = (row: ReportRow) => (row.changes ? "updated" : row.outcome);
+
+function Confirmation({
+  flow,
+  report: { counts, questions },
+  count,
+  consent: { skipBad, ticks, agree },
+}: PreviewProps & { count: number; consent: ReturnType<typeof useConsent> }) {
   const { t } = useTranslation();
-  // Agreeing to leave rows out holds for this reading of the file only.
-  const [skipping, setSkipping] = useState<typeof report | null>(null);
-  const skipBad = skipping === report;
-  const { added, updated, bad } = report.counts;
-  const count = added + updated;
-  if (flow.importing)
-    return <ImportProgress count={count} previewMs={tookMs} />;
+  const asking = questions.length > 0;
+  const label = asking
+    ? t("roster.answerFirst")
+    : count > 0
+      ? t("roster.confirm", counted(count))
+      : t("roster.nothingToImport");
   return (
     <>
-      {bad > 0 && count > 0 && (
+      {counts.bad > 0 && count > 0 && !asking && (
         <Toggle
           checkbox
-          label={t("roster.skipBad", counted(bad))}
+          label={t("roster.skipBad", counted(counts.bad))}
           hint={t("roster.skipBadHint")}
           value={skipBad}
-          onChange={(agreed) => setSkipping(agreed ? report : null)}
+          onChange={(agreed) => agree({ skipBad: agreed })}
         />
       )}
       <Button
-        label={
-          count > 0
-            ? t("roster.confirm", counted(count))
-            : t("roster.nothingToImport")
-        }
-        busy={flow.previewing}
-        disabled={count === 0 || (bad > 0 && !skipBad)}
-        onPress={() => flow.commit(skipBad)}
+        label={label}
+        busy={flow.preview.isFetching || flow.importing}
+        disabled={asking || count === 0 || (counts.bad > 0 && !skipBad)}
+        onPress={() => flow.commit(skipBad, ticks)}
       />
     </>
   );
 }
 
-export function ImportPreview({ flow, reading }: PreviewProps) {
+export function ImportPreview({
+  fields,
+  ...props
+}: PreviewProps & { fields: ClubField[] }) {
   const { t } = useTranslation();
-  const { file, report } = reading;
-  const { counts, columns, sheets } = report;
-  const busy = flow.previewing || flow.importing;
-  const [chosen, setChosen] = useState<Outcome>();
-  const outcome =
-    chosen ?? MOST_PRESSING.find((each) => counts[each] > 0) ?? "ignored";
-  const rows = useMemo(
-    () => report.rows.filter((row) => row.outcome === outcome),
-    [report, outcome],
-  );
+  const { flow, report } = props;
+  const consent = useConsent(report);
+  const { ticks, agree } = consent;
+  const [chosenTab, setTab] = useState<Outcome>();
+
+  const toTick = report.rows.filter(needsTick);
+  const waiting = toTick.filter(({ outcome }) => outcome === "ignored");
+  const { added, updated, ignored } = report.counts;
+  const counts = {
+    ...report.counts,
+    updated: updated + waiting.length,
+    ignored: ignored - waiting.length,
+  };
+  const tab =
+    chosenTab ?? MOST_PRESSING.find((each) => counts[each] > 0) ?? "ignored";
+  const rows = report.rows.filter((row) => tabOf(row) === tab);
+  const ticked = waiting.filter(({ id }) => isTicked(ticks, id));
+
+  function tick(id: string) {
+    const others = ticks.ids.filter((each) => each !== id);
+    const ids = others.length < ticks.ids.length ? others : [...others, id];
+    agree({ ticks: { ...ticks, ids } });
+  }
 
   const header = (
     <>
       {flow.refusal && (
         <Banner tone="danger" message={formatError(flow.refusal)} />
       )}
-      {sheets.length > 1 && (
-        <Section title={t("roster.sheet")}>
-          <Chips
-            scroll
-            label={t("roster.sheet")}
-            options={sheets.map((name) => ({ value: name, label: name }))}
-            value={report.sheet ?? ""}
-            onChange={(sheet) => busy || flow.setSheet(sheet)}
-          />
-        </Section>
-      )}
-      <Section title={t("roster.columns")}>
-        {!hasKeyColumn(columns.map(({ field }) => field)) && (
-          <Banner tone="warning" message={t("roster.needsKey")} />
-        )}
-        <ColumnChoices
-          columns={columns}
-          disabled={busy}
-          onChange={flow.setColumn}
-        />
-      </Section>
+      <SheetChoices {...props} />
+      <ImportQuestions {...props} />
+      <StatusChoices {...props} />
+      <ColumnChoices {...props} fields={fields} />
       <Section title={t("roster.rows")}>
-        <OutcomeTabs counts={counts} value={outcome} onChange={setChosen} />
-        {rows.length < counts[outcome] && (
+        <OutcomeTabs counts={counts} value={tab} onChange={setTab} />
+        {report.displaced.map((founder) => (
+          <Banner
+            key={founder.from}
+            tone="warning"
+            message={t("roster.displaced", founder)}
+          />
+        ))}
+        {tab === "updated" && toTick.length > 1 && (
+          <Toggle
+            checkbox
+            label={t("roster.tickAll", counted(toTick.length))}
+            hint={t("roster.tickHint")}
+            value={toTick.every(({ id }) => isTicked(ticks, id))}
+            onChange={(all) => agree({ ticks: { all, ids: [] } })}
+          />
+        )}
+        {rows.length < counts[tab] && (
           <Text variant="meta">
             {t("roster.someListed", {
               listed: formatNumber(rows.length),
-              n: formatNumber(counts[outcome]),
+              n: formatNumber(counts[tab]),
             })}
           </Text>
         )}
@@ -116,27 +153,39 @@ export function ImportPreview({ flow, reading }: PreviewProps) {
     <Screen
       layout="fill"
       title={t("roster.import")}
-      subtitle={file.name}
+      subtitle={flow.fileName}
       actions={
         <IconButton
           icon={FolderOpen}
           label={t("roster.chooseAnother")}
-          disabled={busy}
-          onPress={flow.choose}
+          disabled={flow.importing}
+          onPress={flow.pickFile}
         />
       }
-      footer={<Confirmation flow={flow} reading={reading} />}
+      footer={
+        <Confirmation
+          {...props}
+          consent={consent}
+          count={added + updated + ticked.length}
+        />
+      }
     >
       <List
         query={{
           data: report,
           error: null,
           dataUpdatedAt: 0,
-          refetch: flow.choose,
+          refetch: flow.preview.refetch,
         }}
         items={rows}
-        keyOf={({ row }) => String(row)}
-        renderItem={(row) => <PreviewRow row={row} />}
+        keyOf={({ id }) => id}
+        renderItem={(row) => (
+          <PreviewRow
+            row={row}
+            ticked={isTicked(ticks, row.id)}
+            onTick={() => tick(row.id)}
+          />
+        )}
         header={header}
         empty={<Text tone="secondary">{t("roster.noRows")}</Text>}
       />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
-import type { Report } from "@/core/roster/routes";
+import type { Report } from "@/core/roster/reportSchema";
 import { formatNumber } from "@/src/lib/format";
 import { goBack } from "@/src/lib/navigation";
 import { Banner } from "../ui/Banner";
@@ -24,10 +24,8 @@ export function ImportResult({
       footer={
         <>
           <Button
-            label={t("roster.handOut")}
-            onPress={() =>
-              router.replace(`/community/${communityId}/claim-codes`)
-            }
+            label={t("roster.shareLink")}
+            onPress={() => router.replace(`/community/${communityId}/invite`)}
           />
           <Button
             variant="secondary"
@@ -48,7 +46,7 @@ export function ImportResult({
           next: report.nextMemberNo,
         })}
       />
-      <Banner message={t("roster.claimsHint")} />
+      <Banner message={t("roster.nextStep")} />
     </Screen>
   );
 }

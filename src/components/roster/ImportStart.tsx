@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { MAX_ROSTER_ROWS } from "@/core/roster/fields";
 import type { Import } from "@/src/hooks/roster/useImport";
 import { formatError, formatNumber } from "@/src/lib/format";
+import { isTransient } from "@/src/services/api/client";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -15,19 +16,25 @@ import { Text } from "../ui/Text";
 
 export function ImportStart({ flow }: { flow: Import }) {
   const { t } = useTranslation();
+  const { isFetching, refetch } = flow.preview;
+  const retry = { label: t("common.retry"), onPress: () => refetch() };
   return (
     <Screen
       title={t("roster.import")}
       footer={
         <Button
-          label={t(flow.previewing ? "roster.reading" : "roster.choose")}
-          busy={flow.previewing}
-          onPress={flow.choose}
+          label={t(isFetching ? "roster.reading" : "roster.choose")}
+          busy={isFetching}
+          onPress={flow.pickFile}
         />
       }
     >
       {flow.refusal && (
-        <Banner tone="danger" message={formatError(flow.refusal)} />
+        <Banner
+          tone="danger"
+          message={formatError(flow.refusal)}
+          action={isTransient(flow.refusal) ? retry : undefined}
+        />
       )}
       <EmptyState
         icon={FileSpreadsheet}

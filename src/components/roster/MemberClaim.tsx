@@ -1,9 +1,10 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import type { Membership } from "@/core/communities/membership";
-import { isClaimable } from "@/core/roster/claim";
-import { getClaimState, undoClaim } from "@/core/roster/routes";
+import { canHaveCode, isClaimable } from "@/core/roster/claim";
+import { getClaimState, undoClaim, voidClaimCode } from "@/core/roster/routes";
 import { useCommunityAction } from "@/src/hooks/communities/useCommunityAction";
 import { useClaimCode } from "@/src/hooks/roster/useClaimCode";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
@@ -20,43 +21,65 @@ interface Props {
   membership: Membership;
 }
 
-function Unclaimed({
-  membership: { id, communityId, email },
+/** Makes or voids a code: for an unclaimed entry, or to move a membership to a new account. */
+function Code({
+  membership,
   codeExpiresAt,
 }: Props & { codeExpiresAt: string | null }) {
   const { t } = useTranslation();
+  const { id, communityId, userId, email, role } = membership;
   const { issue, busy, issued, dismiss } = useClaimCode();
-  const facts = [
-    t("roster.unclaimed"),
-    email && t("roster.unclaimedByEmail", { email }),
-    codeExpiresAt && t("roster.codeUntil", { date: formatDate(codeExpiresAt) }),
-  ];
+  const voiding = useCommunityAction<void>(
+    () => api(voidClaimCode, { params: { id } }),
+    { onSuccess: () => showToast({ message: t("roster.codeVoided") }) },
+  );
+  async function make() {
+    const question = {
+      title: t("roster.moveTitle"),
+      message:
+        `${t("roster.moveMessage", { email })} ${role === "admin" ? t("roster.moveRole") : ""}`.trim(),
+      confirmLabel: t("roster.makeCode"),
+    };
+    if (!userId || codeExpiresAt || (await confirm(question)))
+      await issue({ id, codeExpiresAt });
+  }
+  const firstLabel = userId ? "roster.move" : "roster.makeCode";
   return (
-    <Card>
-      <Text tone="secondary">{facts.filter(Boolean).join(" ")}</Text>
+    <>
+      {codeExpiresAt && (
+        <Text tone="secondary">
+          {t("roster.codeUntil", { date: formatDate(codeExpiresAt) })}
+        </Text>
+      )}
       <Button
         variant="secondary"
         icon={KeyRound}
         busy={busy}
-        label={t(codeExpiresAt ? "roster.replaceCode" : "roster.makeCode")}
-        onPress={() => issue({ id, codeExpiresAt })}
+        label={t(codeExpiresAt ? "roster.replaceCode" : firstLabel)}
+        onPress={make}
       />
+      {codeExpiresAt && (
+        <Button
+          variant="secondary"
+          icon={X}
+          busy={voiding.busy}
+          label={t("roster.voidCode")}
+          onPress={voiding.run}
+        />
+      )}
       {issued && (
         <ClaimCodeSheet
           communityId={communityId}
           issued={issued}
+          moving={!!userId}
           onClose={dismiss}
         />
       )}
-    </Card>
+    </>
   );
 }
 
-function Claimed({
-  membership: { id, email },
-  by,
-  at,
-}: Props & { by: "email" | "code"; at: string }) {
+function Separate({ membership: { id, email } }: Props) {
   const { t } = useTranslation();
   const undo = useCommunityAction<void>(
     () => api(undoClaim, { params: { id } }),
@@ -78,31 +101,37 @@ function Claimed({
     if (agreed) undo.run();
   }
   return (
-    <Card>
-      <Text tone="secondary">
-        {t(`roster.claimedBy.${by}`, { date: formatDate(at) })}
-      </Text>
-      <Button
-        variant="secondary"
-        icon={Undo2}
-        busy={undo.busy}
-        label={t("roster.undo")}
-        onPress={ask}
-      />
-    </Card>
+    <Button
+      variant="secondary"
+      icon={Undo2}
+      busy={undo.busy}
+      label={t("roster.undo")}
+      onPress={ask}
+    />
   );
 }
 
-/** For an admin: an imported entry's claim code, or the undoing of its claim. Nothing for other members. */
+/** For an admin: whose account a membership is on, and the ways to change that. */
 export function MemberClaim({ membership }: Props) {
-  const state = useServerQuery(getClaimState, {
-    params: { id: membership.id },
-  }).data;
-  if (state && isClaimable(membership))
-    return (
-      <Unclaimed membership={membership} codeExpiresAt={state.codeExpiresAt} />
-    );
-  return state?.claim ? (
-    <Claimed membership={membership} {...state.claim} />
-  ) : null;
+  const { t } = useTranslation();
+  const { id, email } = membership;
+  const state = useServerQuery(getClaimState, { params: { id } }).data;
+  if (!state || !(state.claim || canHaveCode(membership))) return null;
+  const { claim, codeExpiresAt } = state;
+  const facts = isClaimable(membership)
+    ? [t("roster.unclaimed"), email && t("roster.unclaimedByEmail", { email })]
+    : [
+        claim &&
+          t(`roster.claimedBy.${claim.by}`, { date: formatDate(claim.at) }),
+        canHaveCode(membership) && t("roster.moveHint"),
+      ];
+  return (
+    <Card>
+      <Text tone="secondary">{facts.filter(Boolean).join(" ")}</Text>
+      {canHaveCode(membership) && (
+        <Code membership={membership} codeExpiresAt={codeExpiresAt} />
+      )}
+      {claim && <Separate membership={membership} />}
+    </Card>
+  );
 }

@@ -1,6 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { OUTCOMES, type Outcome, type Report } from "@/core/roster/routes";
+import {
+  OUTCOMES,
+  type Outcome,
+  type Report,
+} from "@/core/roster/reportSchema";
 import { cn } from "@/src/lib/cn";
 import { formatNumber } from "@/src/lib/format";
 import { tint } from "../ui/Icon";

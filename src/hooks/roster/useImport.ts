@@ -1,103 +1,121 @@
+import { useQuery, skipToken } from "@tanstack/react-query";
 import { useState } from "react";
 import { isProblem, type Problem } from "@/core/problems";
-import type { RosterField } from "@/core/roster/fields";
-import { importRoster, writeColumns, type Report } from "@/core/roster/routes";
+import {
+  writeColumns,
+  writeStatuses,
+  writeTicks,
+  type Meaning,
+  type Ticks,
+} from "@/core/roster/options";
+import type { Report } from "@/core/roster/reportSchema";
+import { importRoster } from "@/core/roster/routes";
 import type { RouteInput } from "@/core/route";
+import { currentLanguage } from "@/src/i18n";
 import type { NamedFile } from "@/src/platform/files.types";
-import { isTransient } from "@/src/services/api/client";
+import { newId } from "@/src/platform/random";
 import { apiUpload } from "@/src/services/api/multipart";
 import { pickRoster } from "@/src/services/roster/files";
 import { useCommunityAction } from "../communities/useCommunityAction";
 import { useAction } from "../useAction";
 
-type ImportOptions = RouteInput<typeof importRoster>["query"];
+type Query = RouteInput<typeof importRoster>["query"];
 
-export interface Reading {
-  file: NamedFile;
-  report: Report;
-  /** How long sending and reading it took. */
-  tookMs: number;
+/** What the admin has chosen or answered in the preview. */
+export interface Choices {
+  sheet?: string;
+  columns?: (string | null)[];
+  statuses?: Record<string, Meaning>;
+  emptyDates?: string;
+  endDate?: string;
 }
-
-const asPreviewed = ({ sheet, columns }: Report) => ({
-  sheet: sheet ?? undefined,
-  columns: writeColumns(columns.map(({ field }) => field)),
-});
 
 /** An import, from choosing the file to its result. What is imported is what was last previewed. */
 export function useImport(communityId: string) {
-  const [reading, setReading] = useState<Reading | null>(null);
-  const [refusal, setRefusal] = useState<Problem | null>(null);
+  // One id for each chosen file, so that pressing Import again counts what a lost try did.
+  const [picked, setPicked] = useState<{ file: NamedFile; id: string }>();
+  const [choices, setChoices] = useState<Choices>({});
+  const [pickRefusal, setPickRefusal] = useState<Problem>();
+  const [result, setResult] = useState<Report>();
 
-  // What is wrong with a file stays on screen, to be read while mending it.
-  function onProblem(problem: Problem): boolean {
-    if (!isTransient(problem)) setRefusal(problem);
-    return !isTransient(problem);
-  }
-
-  async function send({
-    file,
-    options,
-  }: {
-    file: NamedFile;
-    options: ImportOptions;
-  }) {
-    const start = Date.now();
-    setRefusal(null);
-    const report = await apiUpload(
+  const send = (file: NamedFile, query: Query) =>
+    apiUpload(
       importRoster,
       { file },
-      { params: { id: communityId }, query: options },
+      {
+        params: { id: communityId },
+        query: {
+          ...choices,
+          columns: choices.columns && writeColumns(choices.columns),
+          statuses: choices.statuses && writeStatuses(choices.statuses),
+          language: currentLanguage(),
+          ...query,
+        },
+      },
     );
-    setReading({ file, report, tookMs: Date.now() - start });
-  }
 
-  const previewing = useAction(send, { onProblem });
-  const preview = (file: NamedFile, options?: ImportOptions) =>
-    previewing.run({ file, options: { ...options, dryRun: "true" } });
+  const preview = useQuery({
+    queryKey: ["roster-preview", picked?.id, choices],
+    queryFn: picked ? () => send(picked.file, { dryRun: "true" }) : skipToken,
+    placeholderData: (report, previous) =>
+      previous?.queryKey[1] === picked?.id ? report : undefined,
+    networkMode: "always",
+    staleTime: "static",
+    gcTime: 0,
+    retry: false,
+  });
 
   const picking = useAction(pickRoster, {
-    onProblem,
+    // What is wrong with a file stays on screen, to be read while mending it.
+    onProblem(problem) {
+      setPickRefusal(problem);
+      return true;
+    },
     onSuccess(file) {
       if (!file) return;
-      setReading(null);
-      preview(file);
+      setPickRefusal(undefined);
+      setChoices({});
+      setPicked({ file, id: newId() });
     },
   });
 
-  const importing = useCommunityAction(send, {
-    onProblem(problem) {
-      // The members have changed since the preview, so it is made again to show which rows.
-      if (reading && isProblem(problem, "rosterHasBadRows"))
-        preview(reading.file, asPreviewed(reading.report));
-      return false;
+  const importing = useCommunityAction(
+    ({ file, ...query }: Query & { file: NamedFile }) => send(file, query),
+    {
+      onSuccess: (report) => setResult(report),
+      onProblem(problem) {
+        if (isProblem(problem, "rosterHasBadRows", "rosterChanged"))
+          void preview.refetch();
+        return false;
+      },
     },
-  });
+  );
 
   return {
-    reading,
-    refusal,
-    previewing: previewing.busy,
+    fileName: picked?.file.name,
+    fileId: picked?.id,
+    preview,
+    refusal: pickRefusal ?? preview.error,
+    result,
     importing: importing.busy,
-    choose: () => picking.run(),
-    setSheet: (sheet: string) => reading && preview(reading.file, { sheet }),
-    setColumn(index: number, field: RosterField | null) {
-      if (!reading) return;
-      const columns = reading.report.columns.map((column, at) =>
-        at === index ? field : column.field === field ? null : column.field,
-      );
-      preview(reading.file, {
-        ...asPreviewed(reading.report),
-        columns: writeColumns(columns),
-      });
-    },
-    commit: (skipBad: boolean) =>
-      reading &&
+    choices,
+    choose: (more: Choices) => setChoices({ ...choices, ...more }),
+    pickFile: () => picking.run(),
+    commit: (skipBad: boolean, ticks: Ticks) =>
+      picked &&
       importing.run({
-        file: reading.file,
-        options: { ...asPreviewed(reading.report), skipBad: `${skipBad}` },
+        file: picked.file,
+        requestId: picked.id,
+        digest: preview.data?.digest,
+        confirm: writeTicks(ticks),
+        skipBad: `${skipBad}`,
       }),
   };
 }
 
 export type Import = ReturnType<typeof useImport>;
+
+export interface PreviewProps {
+  flow: Import;
+  report: Report;
+}

@@ -4,6 +4,7 @@ import { Problem } from "@/core/problems";
 import { MAX_ROSTER_MB } from "@/core/roster/fields";
 import { exportRoster } from "@/core/roster/routes";
 import { routeUrl } from "@/core/route";
+import { currentLanguage } from "@/src/i18n";
 import { pickDocument } from "@/src/platform/pickDocument";
 import { shareFile } from "@/src/platform/share";
 import { apiFetch } from "../api/client";
@@ -19,6 +20,7 @@ export const pickRoster = () =>
       "text/tab-separated-values",
       "text/plain",
       "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+      "application/vnd.oasis.opendocument.spreadsheet",
     ],
     maxBytes: MAX_ROSTER_MB * MEGABYTE,
   });
@@ -38,7 +40,12 @@ export const shareCsv = (
   });
 
 export async function shareRoster(id: string, title: string): Promise<void> {
-  const response = await apiFetch(routeUrl(exportRoster, { params: { id } }));
+  const response = await apiFetch(
+    routeUrl(exportRoster, {
+      params: { id },
+      query: { language: currentLanguage() },
+    }),
+  );
   // As bytes: reading it as text would drop the mark by which Excel knows the encoding.
   await shareCsv(
     title,

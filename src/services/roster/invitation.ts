@@ -6,9 +6,16 @@ import { formatDate } from "@/src/lib/format";
 export function invitation(
   { name, phone, code, link, codeExpiresAt }: IssuedCode,
   community: string,
+  moving = false,
 ) {
   const date = formatDate(codeExpiresAt);
-  const message = t("roster.message", { name, community, date, link, code });
+  const message = t(moving ? "roster.moveCodeMessage" : "roster.message", {
+    name,
+    community,
+    date,
+    link,
+    code,
+  });
   const whatsApp =
     phone &&
     `https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(message)}`;

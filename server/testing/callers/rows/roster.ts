@@ -1,5 +1,5 @@
 import * as routes from "@/core/roster/routes";
-import { claimEntry } from "../../../roster/claims";
+import { giveEntry } from "../../../communities/merge";
 import { importRequest } from "../../../roster/testing/roster";
 import { callerRow } from "../row";
 import { ADMINS, SIGNED_IN, type CallerKind, type World } from "../world";
@@ -14,19 +14,15 @@ const ofUnclaimed = async ({ seed }: World) => ({
 
 async function ofClaimed({ server, people, seed }: World) {
   const { db, now } = server.context;
-  const { id } = await claimEntry(
-    db,
-    await seed(null),
-    people.subject.user,
-    null,
-    now(),
-  );
+  const { id } = await giveEntry(db, await seed(null), people.subject.user, {
+    now: now(),
+  });
   return { params: { id } };
 }
 
 async function withOffer(world: World, caller: CallerKind) {
   await world.seed(null, { email: `${caller.toLowerCase()}@example.com` });
-  return ofCommunity(world);
+  return { ...ofCommunity(world), body: { confirm: true } };
 }
 
 async function withCode(world: World) {
@@ -34,7 +30,7 @@ async function withCode(world: World) {
     routes.issueClaimCode,
     await ofUnclaimed(world),
   );
-  return { body: { code } };
+  return { body: { code, confirm: true } };
 }
 
 const CLAIMERS = SIGNED_IN.filter((caller) => caller !== "suspended");
@@ -57,10 +53,14 @@ export const rows = [
     allowed: ADMINS,
     request: (world) => ({ ...ofCommunity(world), body: {} }),
   }),
+  ...[routes.issueClaimCode, routes.voidClaimCode].map((route) =>
+    callerRow({ route, allowed: ADMINS, request: ofUnclaimed }),
+  ),
   callerRow({
     route: routes.issueClaimCode,
+    when: "to move a membership",
     allowed: ADMINS,
-    request: ofUnclaimed,
+    request: ofClaimed,
   }),
   callerRow({
     route: routes.getClaimState,
@@ -84,7 +84,7 @@ export const rows = [
     allowed: [],
     async request(world) {
       await world.seed(null, { email: "another@example.com" });
-      return ofCommunity(world);
+      return { ...ofCommunity(world), body: { confirm: true } };
     },
   }),
   callerRow({

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { monthFirstTest, readValidity } from "./validity";
+import { monthFirstTest, readDate, readValidity } from "./dates";
 
 test.each([
   "2030-04-05",
@@ -29,7 +29,34 @@ test.each([
   expect(readValidity(cell)).toBe(date);
 });
 
-test.each(["", "-", "Seumur hidup", "LIFETIME"])("%j is for life", (cell) => {
+test.each([
+  "Des-27",
+  "2027",
+  "2027-12",
+  "s/d 31 Des 2027",
+  "s.d. Desember 2027",
+  "31Des2027",
+  "20271231",
+  "01/01/2027 - 31/12/2027",
+  "01.01.2027 - 31.12.27",
+  "1 Jan s/d 31 Des 2027",
+  "Jan 2027 - Des 2027",
+  "2026/2027",
+])("%s ends on 31 December 2027", (cell) => {
+  expect(readValidity(cell)).toBe("2027-12-31");
+});
+
+test.each([
+  ["17/08/85", "1985-08-17"],
+  ["17/08/30", "2030-08-17"],
+  ["01/01/1970", "1970-01-01"],
+  ["2019", undefined],
+  ["40115", undefined],
+])("as a field's date, %s is %s", (cell, date) => {
+  expect(readDate(cell, "2027-01-09")).toBe(date);
+});
+
+test.each(["Seumur hidup", "LIFETIME"])("%j is for life", (cell) => {
   expect(readValidity(cell)).toBeNull();
 });
 
@@ -37,8 +64,13 @@ test.each([
   "31/04/2030",
   "29/02/2030",
   "3/31/2030",
-  "2030",
-  "Mar-30",
+  "30 - 02 - 2028",
+  "12/27",
+  "31 Des",
+  "01/01/2027 -",
+  "01/01/2027 s/d sekarang",
+  "01/01/2028 - 31/12/2027",
+  "-",
   "1/1/203",
   "0",
   "?",

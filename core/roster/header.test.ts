@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
-import { bestTable, guessColumns } from "./columns";
 import { parseCsv } from "./csv";
+import { findHeader } from "./header";
+import { guessColumns } from "./titles";
 
 test.each(
   Object.entries({
@@ -11,7 +12,9 @@ test.each(
     phone: "No. HP/WA;WhatsApp;Nomor Telepon;nohp;phoneNumber;Telp.",
     plate: "Nopol;No. Polisi;Plat Nomor;plate;Pelat",
     validUntil:
-      "validUntil;Berlaku s/d;Masa Berlaku;Expiry;Kadaluarsa;Kedaluwarsa",
+      "validUntil;Berlaku s/d;Masa Berlaku;Expiry;Kadaluarsa;Kedaluwarsa;KTA Berlaku s/d;Tgl Habis;Jatuh Tempo",
+    vehicle: "Tipe Motor;Merk/Type;Jenis Kendaraan;vehicle",
+    status: "Status;Status Keanggotaan",
   }).flatMap(([field, titles]) =>
     titles.split(";").map((each) => [each, field]),
   ),
@@ -27,7 +30,13 @@ test.each([
   "Masa Berlaku STNK",
   "Berlaku mulai",
   "Tanggal Lahir",
-])("%s is not read", (title) => {
+  "SIM berlaku s/d",
+  "Exp SIM",
+  "KTA dicetak",
+  "Grup WA",
+  "No Anggota Lama",
+  "Status Pernikahan",
+])("%s is no member detail", (title) => {
   expect(guessColumns([title])).toEqual([null]);
 });
 
@@ -40,26 +49,34 @@ test("the more telling of two titles wins", () => {
   ]);
 });
 
-const tableOf = (csv: string) => bestTable([parseCsv(csv)]);
+const headerOf = (csv: string) => findHeader(parseCsv(csv).lines);
 
 test("titles merged over two rows are read together", () => {
   expect(
-    tableOf("NRA,Nama,Kontak,\n,,E-mail,HP\n007,Sukarni,a@example.com,0812"),
+    headerOf("NRA,Nama,Kontak,\n,,E-mail,HP\n007,Sukarni,a@example.com,0812"),
   ).toMatchObject({
-    headerIndex: 1,
-    columns: ["memberNo", "name", "email", "phone"],
+    lines: [{ number: 1 }, { number: 2 }],
+    guesses: ["memberNo", "name", "email", "phone"],
   });
 });
 
+test("a word over two titles says whose they are", () => {
+  expect(
+    headerOf(
+      ",,Kontak Darurat,,\nNRA,Nama,Nama,HP,HP\n007,Sukarni,Ana,0813,0812",
+    ).guesses,
+  ).toEqual(["memberNo", "name", null, null, "phone"]);
+});
+
 test("unknown titles are still titles", () => {
-  expect(tableOf("Daftar\nSiapa;Apa;Kapan\nSukarni;007;2030")).toMatchObject({
-    headerIndex: 1,
-    columns: [],
+  expect(headerOf("Daftar\nSiapa;Apa;Kapan\nSukarni;007;2030")).toMatchObject({
+    lines: [{ number: 2 }],
+    guesses: [null, null, null],
   });
 });
 
 test("a file without titles loses no row", () => {
-  expect(tableOf("007,Sukarni,Anggota\n012,Dewa,Anggota").headerIndex).toBe(-1);
+  expect(headerOf("007,Sukarni,Anggota\n012,Dewa,Anggota").lines).toEqual([]);
 });
 
 test("an unclosed quotation mark is refused with its row", () => {

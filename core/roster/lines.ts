@@ -1,0 +1,102 @@
+import { hasKeyColumn, type ColumnTarget, type RosterField } from "./fields";
+import { countFilled, requireRowLimit } from "./sheet";
+import type { TableLine } from "./table";
+import { plainWords } from "./text";
+
+export interface MemberLine extends TableLine {
+  /** The nearest heading above it, such as "CHAPTER BOGOR", or else the sheet's own. */
+  heading: string;
+}
+
+export interface OtherLine {
+  line: TableLine;
+  kind: "titles" | "heading" | "total" | "note";
+}
+
+const TOTAL = /^((grand|sub) ?)?(total|jumlah|jml)\b/i;
+export const REGION =
+  /^(chapter|korwil|korda|wilayah|regional|region|cabang|rayon|distrik|zona|angkatan)\b/i;
+const HEADING =
+  /^(anggota|members?|pengurus|daftar|data|mantan|calon|keluar|non ?aktif|tidak aktif)\b/;
+const NUMBER_LIKE = /^(?=.*\d)[^\s,:]+( [^\s,:]+){0,2}$/;
+const PHONE_LIKE = /(\d[ .,()-]{0,2}){8}|E\+\d/;
+const KEYS = ["memberNo", "name", "email", "phone"] as const;
+
+/** Tells members from what else a sheet holds: headings, totals, signatures and repeated titles. */
+export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
+  const cellOf = ({ cells }: TableLine, field: RosterField) =>
+    cells[targets.indexOf(field)] ?? "";
+
+  const identifiable = hasKeyColumn(targets);
+
+  const hasContact = (line: TableLine) =>
+    cellOf(line, "email").includes("@") ||
+    PHONE_LIKE.test(cellOf(line, "phone"));
+
+  function hasNumber(line: TableLine) {
+    const number = cellOf(line, "memberNo");
+    return (
+      NUMBER_LIKE.test(number) && !REGION.test(number) && !TOTAL.test(number)
+    );
+  }
+
+  /** Undefined for a line that has words but nothing to identify a member by. */
+  function kindOf(line: TableLine): OtherLine["kind"] | "member" | undefined {
+    const name = cellOf(line, "name");
+    const filled = countFilled(line.cells);
+    if (line.place === "titles") return "titles";
+    if (line.place === "aboveTitles")
+      // Sorting a sheet can move its titles down among the members.
+      return name && hasContact(line) && filled > 2 ? "member" : "heading";
+    if (!identifiable || hasContact(line)) return "member";
+
+    const first = line.cells.find(Boolean) ?? "";
+    if (TOTAL.test(first) && !(hasNumber(line) && /^\D+$/.test(name)))
+      return "total";
+    if (hasNumber(line)) return "member";
+    const isHeading = name
+      ? REGION.test(name) || HEADING.test(plainWords(name))
+      : /\p{L}/u.test(first) && first !== cellOf(line, "plate");
+    return filled === 1 && isHeading ? "heading" : undefined;
+  }
+
+  const kinds = lines.map(kindOf);
+  const lastMember = new Map(
+    lines.flatMap((line, at) =>
+      kinds[at] === "member" ? [[line.sheet, line.number]] : [],
+    ),
+  );
+
+  const members: MemberLine[] = [];
+  const others: OtherLine[] = [];
+  let heading = "";
+  for (const [at, line] of lines.entries()) {
+    if (line.sheet !== lines[at - 1]?.sheet) heading = "";
+    const kind = kinds[at];
+    const above = members.at(-1);
+    const follows =
+      above?.sheet === line.sheet && above.number === line.number - 1;
+    const belowList = line.number > (lastMember.get(line.sheet) ?? Infinity);
+    const isNamed = KEYS.some((key) => cellOf(line, key));
+
+    if (kind === "member" || (!kind && isNamed && (follows || !belowList)))
+      members.push({ ...line, heading });
+    else if (!kind && follows && cellOf(line, "plate")) {
+      // A second vehicle of the member above.
+      const cells = targets.map(
+        (target, n) =>
+          (KEYS.some((key) => key === target) ? above : line).cells[n] ?? "",
+      );
+      members.push({ ...line, cells, heading });
+    } else if (line.place === "aboveTitles") {
+      const text = line.cells.find(Boolean) ?? "";
+      if (!heading || REGION.test(text)) heading = text;
+    } else if (kind === "heading" && !belowList) {
+      heading = line.cells.find(Boolean) ?? "";
+      others.push({ line, kind });
+    } else
+      others.push({ line, kind: !kind || kind === "heading" ? "note" : kind });
+  }
+  requireRowLimit(members.length, 0);
+  return { members, others };
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { updateMemberships } from "../communities/membershipWrites";
+import { holdersOf } from "../communities/numbers";
+import type { MembershipRow } from "../communities/tables";
+import type { Database } from "../database/types";
+import type { Batch } from "./planTask";
+
+/** Whether anyone has taken one of the batch's numbers since it was planned. */
+async function isNumberTaken(trx: Database, communityId: string, batch: Batch) {
+  const renumbered = batch.updates.filter(({ values }) => values.memberNo);
+  const numbers = [
+    ...batch.additions,
+    ...renumbered.map(({ values }) => values),
+  ].flatMap(({ memberNo }) => memberNo ?? []);
+  if (numbers.length === 0) return false;
+  const moving = new Set(renumbered.map(({ id }) => id));
+  const holders = await holdersOf(trx, communityId, numbers)
+    .select("id")
+    .execute();
+  return holders.some(({ id }) => !moving.has(id));
+}
+
+/** Each update with its row, or nothing if a member has changed since the batch was planned. */
+async function loadUpdates(trx: Database, { updates }: Batch) {
+  if (updates.length === 0) return [];
+  const rows = await trx
+    .selectFrom("memberships")
+    .selectAll()
+    .where(
+      "id",
+      "in",
+      updates.map(({ id }) => id),
+    )
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const changes = new Map<MembershipRow, Partial<MembershipRow>>();
+  for (const { id, updatedAt, values } of updates) {
+    const before = byId.get(id);
+    if (before?.updatedAt !== updatedAt) return undefined;
+    changes.set(before, {
+      ...values,
+      ...(values.status && { renewal: null, reason: null }),
+    });
+  }
+  return [...changes].map(([before, values]) => ({ before, changes: values }));
+}
+
+/** Answers with the memberships that it wrote, or with nothing if the plan is out of date. Needs the lock. */
+export async function writeBatch(
+  trx: Database,
+  communityId: string,
+  batch: Batch,
+  now: number,
+): Promise<Pick<MembershipRow, "id" | "userId">[] | undefined> {
+  const updates = await loadUpdates(trx, batch);
+  if (!updates || (await isNumberTaken(trx, communityId, batch)))
+    return undefined;
+
+  const updated = await updateMemberships(trx, updates, now);
+  const at = new Date(now).toISOString();
+  const added = batch.additions.map((columns) => ({
+    ...columns,
+    id: randomUUID(),
+    communityId,
+    userId: null,
+    createdAt: at,
+    updatedAt: at,
+  }));
+  if (added.length > 0)
+    await trx.insertInto("memberships").values(added).execute();
+  return [...updated, ...added];
+}
