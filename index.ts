@@ -2,7 +2,7 @@ import "@/src/platform/startup";
 import "expo-router/entry";
 import "@/src/services/announcements/task";
 import "@/src/services/tracking/task";
-import { watchDevice } from "@/src/services/device";
+import { watchSession } from "@/src/services/session/watch";
 
-// The database opens while the first screen is still loading.
-watchDevice();
+// Here and not in a screen, since the system may start the app for a background task alone.
+watchSession();

@@ -4,10 +4,14 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo, type PropsWithChildren } from "react";
 import { useAppearance } from "@/src/platform/appearance";
 import { KeyboardProvider } from "@/src/platform/keyboard";
-import { queryClient } from "@/src/services/queryClient";
+import { createQueryClient } from "@/src/services/queryClient";
 import { useColors, useScheme } from "@/src/theme/useColors";
+import { useOpenSession } from "@/store/currentSession";
+
+const signedOutQueries = createQueryClient();
 
 export function AppProviders({ children }: PropsWithChildren) {
+  const queries = useOpenSession(({ session }) => session?.queries);
   const ready = useAppearance();
   const dark = useScheme() === "dark";
   const { canvas } = useColors();
@@ -16,7 +20,7 @@ export function AppProviders({ children }: PropsWithChildren) {
     return { ...base, colors: { ...base.colors, background: canvas } };
   }, [dark, canvas]);
   return (
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider client={queries ?? signedOutQueries}>
       <ThemeProvider value={theme}>
         <StatusBar style={dark ? "light" : "dark"} />
         <KeyboardProvider>{ready && children}</KeyboardProvider>

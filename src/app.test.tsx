@@ -9,7 +9,7 @@ import {
   aVehicle,
 } from "@/core/sync/testing/samples";
 import { saveRecord } from "@/src/database/records";
-import { openDevice, watchDevice } from "@/src/services/device";
+import { watchSession } from "@/src/services/session/watch";
 import { clubAnswers, user } from "@/src/testing/club";
 import { loadNativeStyles } from "@/src/testing/nativeStyles";
 import tokens from "@/src/theme/tokens.json";
@@ -73,8 +73,7 @@ beforeAll(async () => {
     return { ok: true, status: 200, json: async () => answer };
   };
   beginSession({ user, accessToken: "access", refreshToken: "refresh" });
-  watchDevice();
-  await openDevice();
+  watchSession();
   await saveRecord("vehicle", vehicle);
   await saveRecord(
     "vehicle",

@@ -12,6 +12,8 @@ interface Preferences {
   returnTo: string | null;
   /** Server time less device time, in milliseconds, as last seen. */
   clockOffset: number;
+  /** The person chose the phone's own clock, until the next contact. */
+  ignoreClockOffset: boolean;
 }
 
 /** This device's own choices. They outlast a sign-out. */
@@ -23,6 +25,7 @@ export const usePreferences = create<Preferences>()(
       serverUrl: null,
       returnTo: null,
       clockOffset: 0,
+      ignoreClockOffset: false,
     }),
     {
       name: "preferences",

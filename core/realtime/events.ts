@@ -2,9 +2,16 @@
 export type RealtimeEvent =
   | { type: "membership.updated"; communityId: string; membershipId?: string }
   | { type: "community.updated"; communityId: string }
-  | { type: "announcement.created"; communityId: string; id: string }
-  | { type: "announcement.updated"; communityId: string; id: string }
-  | { type: "announcement.deleted"; communityId: string; id: string }
+  | {
+      type:
+        | "announcement.created"
+        | "announcement.updated"
+        | "announcement.deleted";
+      communityId: string;
+      id: string;
+      /** The feed's revisions before and after. A device that holds the first needs only this post. */
+      revisions?: [number, number];
+    }
   | { type: "announcement.answered"; communityId: string; id: string }
   | { type: "announcement.read"; communityId: string }
   | { type: "checkIns.changed"; communityId: string; id: string }

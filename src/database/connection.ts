@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import PQueue from "p-queue";
 import { Problem } from "@/core/problems";
 import type { SqliteDriver } from "@/src/platform/sqlite";
 
@@ -15,6 +16,7 @@ export type Database = Reader &
 
 export interface Connection {
   db: Reader;
+  query: SqliteDriver["query"];
   /** Inside, use only `tx`: `db` waits for the transaction to end. */
   transaction: <Result>(
     work: (tx: Database) => Promise<Result>,
@@ -37,7 +39,7 @@ function named(thrown: unknown): unknown {
     : error;
 }
 
-const over = (query: SqliteDriver["query"]): Database =>
+export const drizzleOver = (query: SqliteDriver["query"]): Database =>
   drizzle(async (sql, params, method) => {
     const rows = await query(sql, params);
     return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
@@ -62,15 +64,13 @@ export async function connect(
   migrations: string[],
   now: () => number,
 ): Promise<Connection> {
-  let last: Promise<unknown> = Promise.resolve();
+  const queue = new PQueue({ concurrency: 1 });
   let closed = false;
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    if (closed) return Promise.reject(new Error("The database is closed."));
-    const result = last.then(task).catch((error: unknown) => {
+    if (closed) return Promise.reject(new Problem("unauthorized"));
+    return queue.add(task).catch((error: unknown) => {
       throw named(error);
     });
-    last = result.catch(() => {});
-    return result;
   }
 
   await enqueue(() => migrate(driver, migrations)).catch(async (error) => {
@@ -78,9 +78,12 @@ export async function connect(
     throw error;
   });
 
-  const tx = over(driver.query);
+  const tx = drizzleOver(driver.query);
+  const query: Connection["query"] = (sql, params) =>
+    enqueue(() => driver.query(sql, params));
   return {
-    db: over((sql, params) => enqueue(() => driver.query(sql, params))),
+    db: drizzleOver(query),
+    query,
     transaction: (work) =>
       enqueue(async () => {
         await driver.script("begin immediate");

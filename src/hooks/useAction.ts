@@ -1,4 +1,5 @@
-import { useMutation } from "@tanstack/react-query";
+import { replaceEqualDeep, useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { isProblem, type Problem } from "@/core/problems";
 import { formatError } from "@/src/lib/format";
@@ -23,6 +24,7 @@ export function useAction<Input = void, Result = unknown>(
   { invalidates, onSuccess, onProblem }: Options<Input, Result> = {},
 ) {
   const { t } = useTranslation();
+  const underWay = useRef<Input[]>([]);
   const { mutate, isPending } = useMutation({
     mutationFn: (input: Input) => perform(input),
     onSuccess: (result, input) => onSuccess?.(result, input),
@@ -36,10 +38,17 @@ export function useAction<Input = void, Result = unknown>(
         action: isTransient(error) ? retry : undefined,
       });
     },
-    // A refusal often means that someone else acted first, so the screen catches up then too.
-    onSettled: () => void (invalidates && invalidatePaths(...invalidates)),
+    onSettled(_result, _error, input) {
+      underWay.current = underWay.current.filter((each) => each !== input);
+      // A refusal often means that someone else acted first, so the screen catches up then too.
+      if (invalidates) void invalidatePaths(...invalidates);
+    },
   });
   function run(input: Input): void {
+    // A second tap can come before the button is drawn as busy.
+    if (underWay.current.some((each) => replaceEqualDeep(each, input) === each))
+      return;
+    underWay.current.push(input);
     showToast(null);
     mutate(input);
   }

@@ -2,48 +2,51 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
-  type QueryPersister,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
 import type { Page, Route, RouteAnswer, RouteInput } from "@/core/route";
 import { api } from "@/src/services/api/client";
-import { offlinePersister, serverKey } from "@/src/services/queryClient";
+import { keptOffline } from "@/src/services/offline/cache";
+import type { Scope } from "@/src/services/offline/keys";
+import { serverKey } from "@/src/services/queryClient";
 
 interface Options {
   enabled?: boolean;
-  /** Keeps the last answer on the device, to show after a cold start with no signal. */
-  offline?: boolean;
+  /** Keeps the last answer on the device, to show after a cold start with no signal. Name the community whose data it is. */
+  offline?: true | Scope;
   /** Keeps showing the last answer while a changed input loads, as in a search. */
   keepPrevious?: boolean;
 }
+
+const useShared = ({ enabled, offline, keepPrevious }: Options) => ({
+  ...(offline && keptOffline(offline === true ? {} : offline)),
+  enabled,
+  placeholderData: keepPrevious ? keepPreviousData : undefined,
+  subscribed: useIsFocused(),
+});
 
 /** Reads a route, again whenever its screen comes into view or the signal returns. */
 export function useServerQuery<R extends Route>(
   route: R,
   input?: RouteInput<R>,
-  { enabled, offline, keepPrevious }: Options = {},
+  options: Options = {},
 ) {
   return useQuery({
     queryKey: serverKey(route, input),
     queryFn: () => api(route, input),
-    enabled,
-    persister: offline
-      ? (offlinePersister.persisterFn as QueryPersister<RouteAnswer<R>>)
-      : undefined,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    ...useShared(options),
   });
 }
 
 type ItemOf<R extends Route> =
   RouteAnswer<R> extends Page<infer Item> ? Item : never;
 
-/** The same for a route that answers in pages. Hand both results to a `List`. */
+/** The same for a route that answers in pages. Offline it keeps the first. Hand both results to a `List`. */
 export function useServerPages<R extends Route>(
   route: R,
   input?: RouteInput<R>,
-  { enabled, keepPrevious }: Omit<Options, "offline"> = {},
+  options: Options = {},
 ) {
   const query = useInfiniteQuery({
     queryKey: [...serverKey(route, input), "pages"],
@@ -56,9 +59,7 @@ export function useServerPages<R extends Route>(
       } as RouteInput<R>)) as Page<ItemOf<R>>;
     },
     getNextPageParam: (page) => page.nextCursor ?? undefined,
-    enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    ...useShared(options),
   });
   const items = useMemo(
     () => query.data?.pages.flatMap((page) => page.items),

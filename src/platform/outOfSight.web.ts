@@ -1,2 +1,2 @@
-// What this hides is not painted and takes no focus. It lies under the screen in sight.
-export const OUT_OF_SIGHT = { contentVisibility: "hidden", zIndex: -1 };
+/** The navigator only covers a tab. This also keeps it from being painted or focused, and keeps its scroll position. */
+export const OUT_OF_SIGHT = { contentVisibility: "hidden" };

@@ -1,48 +1,32 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { Problem } from "@/core/problems";
+import { discard, filesIn, writeWhole } from "./disk";
 import type { PhotoStore, PhotoStoreKind } from "./photoStore.types";
-
-// The systems stop writes a little before the disk is truly full.
-const SPARE_BYTES = 16 * 1024 * 1024;
-
-function discard(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
 
 export function openPhotoStore(
   kind: PhotoStoreKind,
-  photoStoreName: string,
+  storeName: string,
 ): PhotoStore {
   const root = kind === "kept" ? Paths.document : Paths.cache;
-  const folder = new Directory(root, photoStoreName);
+  const folder = new Directory(root, storeName);
   const file = (name: string) => new File(folder, name);
 
   return {
-    async write(name, bytes) {
-      // Written under another name first, so that a crash leaves no half of a picture.
-      const partial = file(`${name}.partial`);
-      try {
-        folder.create({ idempotent: true, intermediates: true });
-        partial.write(bytes);
-        partial.moveSync(file(name), { overwrite: true });
-      } catch (cause) {
-        discard(file(`${name}.partial`));
-        throw Paths.availableDiskSpace < bytes.length + SPARE_BYTES
-          ? new Problem("deviceDiskFull", {}, { cause })
-          : cause;
-      }
-    },
+    write: async (name, bytes) => writeWhole(folder, name, bytes),
     read: async (name) => (file(name).exists ? file(name).bytes() : null),
     has: async (name) => file(name).exists,
     open: async (name) =>
       file(name).exists ? { uri: file(name).uri, release() {} } : null,
     remove: async (name) => discard(file(name)),
     list: async () =>
-      (folder.exists ? folder.list() : []).flatMap((entry) =>
-        entry instanceof File
-          ? { name: entry.name, savedAt: entry.lastModified ?? 0 }
-          : [],
-      ),
+      filesIn(folder).map(({ name, lastModified }) => ({
+        name,
+        savedAt: lastModified ?? 0,
+      })),
     clear: async () => discard(folder),
   };
+}
+
+export async function deletePhotoStores(namePrefix: string): Promise<void> {
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()])
+    if (entry.name.startsWith(namePrefix)) discard(entry);
 }

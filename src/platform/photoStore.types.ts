@@ -1,4 +1,4 @@
-/** The system may empty a `cache` shelf when it runs short of space; never a `kept` one. */
+/** The system may empty a `cache` store when it runs short of space; never a `kept` one. */
 export type PhotoStoreKind = "kept" | "cache";
 
 /** A named folder of JPEG files. */

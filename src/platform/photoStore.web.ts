@@ -1,14 +1,19 @@
 import { Problem } from "@/core/problems";
+import * as inMemory from "./photoStore.memory";
 import type { PhotoStore, PhotoStoreKind } from "./photoStore.types";
 
 const SAVED_AT = "x-saved-at";
 
+// Missing over plain http and in some private windows, where nothing works offline anyway.
+const hasCaches = "caches" in globalThis;
+
 export function openPhotoStore(
   kind: PhotoStoreKind,
-  photoStoreName: string,
+  storeName: string,
 ): PhotoStore {
-  const cacheName = `${photoStoreName}-${kind}`;
-  // Unlike `caches.open`, this does not bring a cleared shelf back.
+  if (!hasCaches) return inMemory.openPhotoStore(kind, storeName);
+  const cacheName = `${storeName}-${kind}`;
+  // Unlike `caches.open`, this does not bring a cleared store back.
   const find = (name: string) => caches.match(`/${name}`, { cacheName });
   const existing = async () =>
     (await caches.has(cacheName)) ? caches.open(cacheName) : null;
@@ -36,9 +41,7 @@ export function openPhotoStore(
     has: async (name) => Boolean(await find(name)),
     async open(name) {
       const response = await find(name);
-      if (!response) return null;
-      const uri = URL.createObjectURL(await response.blob());
-      return { uri, release: () => URL.revokeObjectURL(uri) };
+      return response ? inMemory.openBlob(await response.blob()) : null;
     },
     remove: async (name) => void (await (await existing())?.delete(`/${name}`)),
     async list() {
@@ -50,4 +53,10 @@ export function openPhotoStore(
     },
     clear: async () => void (await caches.delete(cacheName)),
   };
+}
+
+export async function deletePhotoStores(namePrefix: string): Promise<void> {
+  if (!hasCaches) return inMemory.deletePhotoStores(namePrefix);
+  for (const name of await caches.keys())
+    if (name.startsWith(namePrefix)) await caches.delete(name);
 }

@@ -4,7 +4,7 @@ import {
   type SQLiteBindValue,
   type SQLiteStatement,
 } from "expo-sqlite";
-import { claimStorage, STORAGE_PRAGMAS } from "./sqliteStorage";
+import { STORAGE_PRAGMAS, withStorage } from "./sqliteStorage";
 
 /** One open database file. Callers run one statement at a time. */
 export interface SqliteDriver {
@@ -22,8 +22,7 @@ export async function openSqlite(
   name: string,
   letGo: () => Promise<void>,
 ): Promise<SqliteDriver> {
-  await claimStorage(letGo);
-  const file = await openDatabaseAsync(name);
+  const file = await withStorage(() => openDatabaseAsync(name), letGo);
   await file.execAsync(STORAGE_PRAGMAS);
 
   // Least recently used first. Keeping them saves two of the five calls that a query takes.

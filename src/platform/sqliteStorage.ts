@@ -2,6 +2,11 @@ export const STORAGE_PRAGMAS =
   "pragma journal_mode = wal; pragma synchronous = full";
 
 /** A phone runs one copy of the app, so its files are always its own. */
-export async function claimStorage(
+export const withStorage = <Opened>(
+  open: () => Promise<Opened>,
   _letGo: () => Promise<void>,
-): Promise<void> {}
+): Promise<Opened> => open();
+
+export const mayHaveDatabases = async (): Promise<boolean> => true;
+
+export const isStorageFree = async (): Promise<boolean> => true;

@@ -1,35 +1,43 @@
-import { whenSettled } from "./quiet";
+import { backoffMs } from "./backoff";
+import type { Session } from "./session/session";
 
-type Service = () => Promise<{ start: () => () => void }>;
+export interface Service {
+  /** Its `start` may return the way to stop it. */
+  load: () => Promise<{ start: (session: Session) => void | (() => void) }>;
+  /** It does not run while the session has lapsed. */
+  needsServer?: boolean;
+  /** It waits until a screen has opened the database. */
+  needsDatabase?: boolean;
+}
 
-/** These run for whoever's records are on the device, even after their session has lapsed. */
-export const deviceServices: Service[] = [
-  () => import("./tracking"),
-  () => import("./reminders"),
+export const services: Service[] = [
+  { load: () => import("./cards"), needsServer: true },
+  { load: () => import("./communities"), needsServer: true },
+  { load: () => import("./account/profile"), needsServer: true },
+  { load: () => import("./media/uploads"), needsServer: true },
+  { load: () => import("./realtime"), needsServer: true },
+  { load: () => import("./reminders") },
+  { load: () => import("./sync"), needsServer: true, needsDatabase: true },
+  { load: () => import("./media"), needsServer: true, needsDatabase: true },
+  { load: () => import("./tracking"), needsDatabase: true },
+  { load: () => import("./session/upgrade"), needsDatabase: true },
 ];
 
-/** These need a session. */
-export const sessionServices: Service[] = [
-  () => import("./sync"),
-  () => import("./media"),
-  () => import("./cards"),
-  () => import("./communities"),
-  // Last, so that the others hear it connect and catch up.
-  () => import("./realtime"),
-];
-
-/** Loads and starts the services in turn, once the screen has its data. Returns the way to stop them. */
-export function startServices(services: Service[]): () => void {
-  const stops: (() => void)[] = [];
+/** Loads and starts a service. Returns the way to stop it. */
+export function startService(session: Session, { load }: Service): () => void {
+  let stop: void | (() => void);
   let stopped = false;
-  for (const load of services) {
-    whenSettled()
-      .then(load)
-      .then(({ start }) => stopped || stops.push(start()))
-      .catch(console.error);
+  function attempt(failures: number): void {
+    if (stopped) return;
+    void session.restored.then(load).then(
+      ({ start }) => stopped || (stop = start(session)),
+      // In a browser its script may not have arrived.
+      () => setTimeout(attempt, backoffMs(failures + 1), failures + 1),
+    );
   }
+  attempt(0);
   return () => {
     stopped = true;
-    stops.forEach((stop) => stop());
+    stop?.();
   };
 }

@@ -15,7 +15,10 @@ export const garageQueries = {
     queryFn: () => readVehicles(),
   },
   rules: {
-    ...localQuery(["rules"], ["vehicle", "reminderRule", "service"]),
+    ...localQuery(
+      ["rules"],
+      ["vehicle", "reminderRule", "service", "odometerReading"],
+    ),
     queryFn: () => readRules(),
   },
   settings: {

@@ -1,14 +1,16 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { expect, test, vi } from "vitest";
 import {
+  createQueryClient,
+  invalidate,
   invalidateEntities,
-  invalidatePaths,
-  queryClient,
 } from "./queryClient";
+
+const session = { queries: createQueryClient() };
 
 test("a read that a write overtakes is shown, and then made again", async () => {
   const answers = [];
-  const observer = new QueryObserver(queryClient, {
+  const observer = new QueryObserver(session.queries, {
     queryKey: ["expenses"],
     meta: { reads: ["expense"] },
     staleTime: Infinity,
@@ -16,25 +18,25 @@ test("a read that a write overtakes is shown, and then made again", async () => 
   });
   const shown = [];
   observer.subscribe(({ data }) => shown.push(data));
-  invalidateEntities(["expense"]);
-  invalidateEntities(["expense"]);
+  invalidateEntities(["expense"], session);
+  invalidateEntities(["expense"], session);
   answers[0]("before");
   await vi.waitFor(() => expect(answers).toHaveLength(2));
   answers[1]("after");
   await vi.waitFor(() => expect(shown.at(-1)).toBe("after"));
   expect(shown).toContain("before");
-  invalidateEntities(["trip"]);
+  invalidateEntities(["trip"], session);
   expect(answers).toHaveLength(2);
 });
 
 test("a first fetch that an event overtakes is made again", async () => {
   const answers = [];
-  const observer = new QueryObserver(queryClient, {
+  const observer = new QueryObserver(session.queries, {
     queryKey: ["/me/communities"],
     queryFn: () => new Promise((resolve) => answers.push(resolve)),
   });
   observer.subscribe(() => {});
-  void invalidatePaths("/me");
+  void invalidate(session, "/me");
   answers[0]("before");
   await vi.waitFor(() => expect(answers).toHaveLength(2));
   answers[1]("after");

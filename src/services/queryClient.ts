@@ -1,56 +1,64 @@
-import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { QueryClient, type Query } from "@tanstack/react-query";
 import { MINUTE_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
 import type { Entity } from "@/core/records";
 import type { Route } from "@/core/route";
-import { readCache, removeCache, writeCache } from "@/src/database/cache";
+import { currentSession, useOpenSession } from "@/store/currentSession";
+import type { Session } from "./session/session";
 
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    // The browser's and the phone's idea of "online" is only a hint, so requests always go out.
-    queries: {
-      networkMode: "always",
-      refetchOnReconnect: true,
-      retry: (failures, error) =>
-        failures < 1 && isProblem(error, "unexpected"),
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // The browser's and the phone's idea of "online" is only a hint, so requests always go out.
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: true,
+        retry: (failures, error) =>
+          failures < 1 && isProblem(error, "unexpected"),
+      },
+      mutations: { networkMode: "always" },
     },
-    mutations: { networkMode: "always" },
-  },
-});
-
-export const OFFLINE_QUERY_PREFIX = "query";
-
-/** Keeps a server query's last answer in the device database, with no age limit. */
-export const offlinePersister = experimental_createQueryPersister({
-  storage: { getItem: readCache, setItem: writeCache, removeItem: removeCache },
-  prefix: OFFLINE_QUERY_PREFIX,
-  maxAge: Infinity,
-  refetchOnRestore: "always",
-});
+  });
 
 export const serverKey = (
   route: Route,
   input: object = {},
 ): readonly unknown[] => [route.path, input];
 
-/** Refetches the server queries whose route's path starts with one of these. */
-export async function invalidatePaths(...prefixes: string[]): Promise<void> {
+/** Refetches the queries whose route's path, or whose name, starts with one of these. */
+export async function invalidate(
+  { queries }: Session,
+  ...prefixes: string[]
+): Promise<void> {
   const predicate = ({ queryKey: [path] }: Query) =>
     prefixes.some((prefix) => String(path).startsWith(prefix));
   // react-query starts a refetch again, but not a first fetch, whose answer may predate the change.
-  for (const query of queryClient
+  for (const query of queries
     .getQueryCache()
     .findAll({ predicate, fetchStatus: "fetching" })) {
     if (query.state.data !== undefined) continue;
     const again = () =>
-      void queryClient.invalidateQueries({
+      void queries.invalidateQueries({
         predicate: (other) => other === query,
       });
     void query.promise?.then(again, again);
   }
-  await queryClient.invalidateQueries({ predicate });
+  await queries.invalidateQueries({ predicate });
 }
+
+/** The same for screens. An action that ended the session leaves nothing to refetch. */
+export async function invalidatePaths(...prefixes: string[]): Promise<void> {
+  const { session } = useOpenSession.getState();
+  if (session) await invalidate(session, ...prefixes);
+}
+
+/** @deprecated Use `useQueryClient()` or `currentSession().queries`. */
+export const queryClient = new Proxy({} as QueryClient, {
+  get(_, name) {
+    const { queries } = currentSession();
+    return Reflect.get(queries, name).bind(queries);
+  },
+});
 
 export const localKey = (key: readonly unknown[]) => ["local", ...key] as const;
 
@@ -67,10 +75,13 @@ export const localQuery = (
 });
 
 /** Reads again the local queries that name one of these entities in `meta.reads`. */
-export function invalidateEntities(entities: Iterable<Entity>): void {
+export function invalidateEntities(
+  entities: Iterable<Entity>,
+  { queries } = currentSession(),
+): void {
   const changed = new Set(entities);
   // Reads take turns, and the newest query belongs to what the person is looking at.
-  for (const query of queryClient.getQueryCache().getAll().reverse()) {
+  for (const query of queries.getQueryCache().getAll().reverse()) {
     const reads = query.meta?.reads;
     if (
       !Array.isArray(reads) ||
@@ -78,7 +89,7 @@ export function invalidateEntities(entities: Iterable<Entity>): void {
     )
       continue;
     const readAgain = () =>
-      void queryClient.invalidateQueries(
+      void queries.invalidateQueries(
         { predicate: (other) => other === query },
         { cancelRefetch: false },
       );

@@ -1,10 +1,7 @@
 import { router, useIsFocused, useUnstableGlobalHref } from "expo-router";
-import { useEffect, type PropsWithChildren } from "react";
-import { LoadingState } from "@/src/components/ui/States";
-import { openDevice, useDevice } from "@/src/services/device";
+import { Fragment, useEffect, type PropsWithChildren } from "react";
 import { usePreferences } from "@/store/preferences";
 import { statusOf, useSession } from "@/store/session";
-import { ErrorScreen } from "./ErrorScreen";
 
 const ENTRANCES = ["sign-in", "welcome"];
 
@@ -24,14 +21,13 @@ function AuthRedirect({ to }: { to: string | undefined }) {
   return null;
 }
 
-/** Stands before every screen: sends people through Sign-in and back, and waits for their database. */
+/** Stands before every screen, and sends people through Sign-in and back. */
 export function AuthGuard({
   screen,
   children,
 }: PropsWithChildren<{ screen: string }>) {
   const status = useSession(statusOf);
   const user = useSession((session) => session.user);
-  const { openFor, error } = useDevice();
   const entrance =
     status !== "active" ? "sign-in" : user?.displayName ? undefined : "welcome";
   const isCard = screen.startsWith("card/");
@@ -46,8 +42,6 @@ export function AuthGuard({
   }, [arrived]);
 
   if (!mayShow) return <AuthRedirect to={entrance} />;
-  // A card is kept outside the database, so it shows sooner, and even where that will not open.
-  if (isCard) return children;
-  if (error) return <ErrorScreen error={error} retry={openDevice} />;
-  return user && openFor !== user.id ? <LoadingState /> : children;
+  // A screen belongs to one session, and keeps its query cache.
+  return <Fragment key={user?.id}>{children}</Fragment>;
 }

@@ -1,33 +1,29 @@
 import { useEffect } from "react";
 import { keepAppOffline } from "@/src/platform/offlineApp";
 import {
-  deviceServices,
-  sessionServices,
-  startServices,
+  services,
+  startService,
+  type Service,
 } from "@/src/services/background";
 import { start as startCrashReports } from "@/src/services/crashReports";
-import { useDevice } from "@/src/services/device";
-import { whenSettled } from "@/src/services/quiet";
+import { useOpenSession } from "@/store/currentSession";
 import { statusOf, useSession } from "@/store/session";
 
-export function BackgroundServices() {
-  const { openFor, error } = useDevice();
-  const opening = useSession(({ user }) => !!user && !openFor && !error);
-  const active = useSession(
-    (session) => statusOf(session) === "active" && session.user?.id === openFor,
-  );
-  useEffect(startCrashReports, []);
-  // Sync goes first, since a new device has nothing to show without it.
+function Running({ service }: { service: Service }) {
+  const { session, databaseOpen } = useOpenSession();
+  const active = useSession(statusOf) === "active";
+  const due =
+    (active || !service.needsServer) &&
+    (databaseOpen || !service.needsDatabase);
   useEffect(
-    () => (active ? startServices(sessionServices) : undefined),
-    [active, openFor],
+    () => (session && due ? startService(session, service) : undefined),
+    [session, due, service],
   );
-  useEffect(
-    () => (openFor ? startServices(deviceServices) : undefined),
-    [openFor],
-  );
-  useEffect(() => {
-    if (!opening) void whenSettled().then(keepAppOffline);
-  }, [opening]);
   return null;
+}
+
+export function BackgroundServices() {
+  useEffect(startCrashReports, []);
+  useEffect(() => void keepAppOffline(), []);
+  return services.map((service, at) => <Running key={at} service={service} />);
 }

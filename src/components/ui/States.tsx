@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { isProblem } from "@/core/problems";
+import { useDebounced } from "@/src/hooks/useDebounced";
 import { formatDateTime, formatError } from "@/src/lib/format";
 import { useColors } from "@/src/theme/useColors";
 import { Banner } from "./Banner";
@@ -72,6 +73,15 @@ export function ErrorState({
         action={{ ...action, label: t("common.useHere") }}
       />
     );
+  // Trying again cannot help with these.
+  if (isProblem(error, "noFileStorage", "needsHttps"))
+    return (
+      <EmptyState
+        icon={AppWindow}
+        title={t("device.noGarage")}
+        hint={formatError(error)}
+      />
+    );
   return isProblem(error, "unreachable") ? (
     <EmptyState
       icon={WifiOff}
@@ -94,6 +104,7 @@ export interface QueryLike<Data> {
   data: Data | undefined;
   error: unknown;
   dataUpdatedAt: number;
+  isRefetching?: boolean;
   refetch: () => unknown;
 }
 
@@ -118,11 +129,16 @@ export function Loaded<Data>({
   );
 }
 
-/** Says how old the data on screen is, when it could not be refreshed. */
+const SLOW_MS = 2000;
+
+/** Says how old the data on screen is, when a refresh has failed or hangs. */
 export function StaleNotice({ query }: { query: QueryLike<unknown> }) {
   const { t } = useTranslation();
-  if (query.data === undefined || !query.error || isRefused(query)) return null;
-  if (!isProblem(query.error, "unreachable")) {
+  const waiting = !!query.isRefetching;
+  const slow = useDebounced(waiting, waiting ? SLOW_MS : 0, false) && waiting;
+  if (query.data === undefined || isRefused(query)) return null;
+  if (!query.error && !slow) return null;
+  if (query.error && !isProblem(query.error, "unreachable")) {
     return (
       <Banner
         tone="warning"
@@ -134,7 +150,7 @@ export function StaleNotice({ query }: { query: QueryLike<unknown> }) {
   return (
     <Banner
       icon={WifiOff}
-      message={t("common.offlineUpdated", {
+      message={t(query.error ? "common.offlineUpdated" : "device.slowUpdated", {
         time: formatDateTime(query.dataUpdatedAt),
       })}
     />

@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import Sqlite from "better-sqlite3";
 import type { SqliteDriver } from "@/src/platform/sqlite";
-import { openDatabaseWith } from "../client";
+import { useOpenSession } from "@/store/currentSession";
 import { connect } from "../connection";
 
 const folder = path.resolve("drizzle");
@@ -28,11 +27,11 @@ export function nodeDriver(file: Sqlite.Database): SqliteDriver {
   };
 }
 
-/** Makes an empty database in memory the app's own. Gives its file, for plans and pragmas. */
+/** Makes a session of nothing but an empty database in memory. Gives its file, for plans and pragmas. */
 export async function openTestDatabase(now = () => Date.now()) {
   const file = new Sqlite(":memory:");
-  await openDatabaseWith(randomUUID(), () =>
-    connect(nodeDriver(file), migrations, now),
-  );
+  const connection = await connect(nodeDriver(file), migrations, now);
+  const database = { open: async () => connection, now };
+  useOpenSession.setState({ session: { database } });
   return file;
 }

@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { flushAndCount, signOutHere } from "@/src/services/account/signOut";
+import { useCurrentSession } from "@/store/currentSession";
 import { confirm } from "@/store/feedback";
 import { useAction } from "../useAction";
 
 export function useSignOut() {
   const { t } = useTranslation();
+  const session = useCurrentSession();
   return useAction(async () => {
-    const count = await flushAndCount();
+    const count = await flushAndCount(session);
     const agreed = await confirm(
       count > 0
         ? {
@@ -21,6 +23,6 @@ export function useSignOut() {
             confirmLabel: t("accounts.signOut"),
           },
     );
-    if (agreed) await signOutHere();
+    if (agreed) await signOutHere(session);
   });
 }

@@ -1,85 +1,55 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useMemo } from "react";
-import { postsIn, type FeedPage } from "@/core/announcements/board";
+import { postsIn } from "@/core/announcements/board";
+import { getAnnouncement } from "@/core/announcements/routes";
 import {
-  getAnnouncement,
-  listAnnouncements,
-} from "@/core/announcements/routes";
-import { storedFeed } from "@/src/database/queries/posts";
-import {
-  feedKey,
-  copyKey,
-  fetchFeed,
+  feedQuery,
+  fetchPost,
   loadedPosts,
 } from "@/src/services/announcements/feeds";
-import { api } from "@/src/services/api/client";
-import { useServerQuery } from "../useServerQuery";
-import { useInbox } from "./useInbox";
+import { serverKey } from "@/src/services/queryClient";
+import { useCurrentSession } from "@/store/currentSession";
 
-function useCopy(communityId: string) {
-  const { data } = useQuery({
-    queryKey: copyKey(communityId),
-    queryFn: () => storedFeed(communityId).read(),
-    staleTime: Infinity,
-  });
-  // A validity can run out with no signal, before the copy has been cleared.
-  const admitted = useInbox()?.communities.some(
-    (entry) => entry.communityId === communityId,
-  );
-  return (admitted !== false && data) || undefined;
-}
-
-/** A community's feed: the device's copy at once, then the server's pages. */
+/** A community's feed: the saved first page at once, then the server's pages. */
 export function useCommunityFeed(communityId: string) {
-  const copy = useCopy(communityId);
-  const live = useInfiniteQuery({
-    queryKey: feedKey(communityId),
-    initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor }): Promise<FeedPage> =>
-      cursor
-        ? api(listAnnouncements, {
-            params: { id: communityId },
-            query: { cursor },
-          })
-        : fetchFeed(communityId),
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+  const feed = useInfiniteQuery({
+    ...feedQuery(useCurrentSession(), communityId),
     subscribed: useIsFocused(),
   });
-
-  const copyIsBetter =
-    copy && (!live.data || (live.error && copy.fetchedAt > live.dataUpdatedAt));
-  const livePages = live.data?.pages;
-  const pages = useMemo(
-    () => (copyIsBetter ? [copy] : livePages),
-    [copyIsBetter, copy, livePages],
-  );
   return {
-    data: pages,
-    dataUpdatedAt: copyIsBetter ? copy.fetchedAt : live.dataUpdatedAt,
-    error: live.error,
-    refetch: live.refetch,
-    hasNextPage: live.hasNextPage,
-    isFetching: live.isFetching,
-    isFetchingNextPage: live.isFetchingNextPage,
+    data: feed.data?.pages,
+    dataUpdatedAt: feed.dataUpdatedAt,
+    error: feed.error,
+    refetch: feed.refetch,
+    hasNextPage: feed.hasNextPage,
+    isFetching: feed.isFetching,
+    isRefetching: feed.isRefetching,
+    isFetchingNextPage: feed.isFetchingNextPage,
     // Asking for a page would cancel a refresh, and the newest post would be missed.
-    fetchNextPage: () => live.fetchNextPage({ cancelRefetch: false }),
+    fetchNextPage: () => feed.fetchNextPage({ cancelRefetch: false }),
   };
 }
 
-/** One post: as a list or the device's copy has it at once, then as the server does. */
+/** One post: as a list or the saved feed has it at once, then as the server does. */
 export function usePost(communityId: string, id: string) {
-  const copy = useCopy(communityId);
-  const live = useServerQuery(getAnnouncement, { params: { id } });
-  const known =
-    live.data ??
-    [...(copy ? postsIn(copy) : []), ...loadedPosts(communityId)].find(
-      (post) => post.id === id,
-    );
-  return {
-    data: known,
-    dataUpdatedAt: live.dataUpdatedAt || (copy?.fetchedAt ?? 0),
-    error: live.error,
-    refetch: live.refetch,
-  };
+  const session = useCurrentSession();
+  const feed = useInfiniteQuery({
+    ...feedQuery(session, communityId),
+    enabled: false,
+  });
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
+    queryKey: serverKey(getAnnouncement, { params: { id } }),
+    queryFn: () => fetchPost(session, communityId, id),
+    subscribed: useIsFocused(),
+  });
+  const isThis = (post: { id: string }) => post.id === id;
+  const inFeed = feed.data?.pages.flatMap(postsIn).find(isThis);
+  return inFeed && feed.dataUpdatedAt > dataUpdatedAt
+    ? { data: inFeed, dataUpdatedAt: feed.dataUpdatedAt, error, refetch }
+    : {
+        data: data ?? loadedPosts(session, communityId).find(isThis),
+        dataUpdatedAt: dataUpdatedAt || feed.dataUpdatedAt,
+        error,
+        refetch,
+      };
 }

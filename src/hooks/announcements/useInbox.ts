@@ -1,22 +1,25 @@
 import { useQuery } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
-import { INBOX_KEY, readInbox } from "@/src/services/announcements/storedInbox";
+import { inboxQuery, inForce } from "@/src/services/announcements/inbox";
+import { useCurrentSession } from "@/store/currentSession";
 
 /** The device's copy of the inbox, which the realtime service keeps fresh. */
 export const useInbox = () =>
-  useQuery({ queryKey: INBOX_KEY, queryFn: readInbox, staleTime: Infinity })
-    .data;
-
-function pullInbox(): void {
-  import("@/src/services/announcements/inbox")
-    .then(({ refreshInbox }) => refreshInbox())
-    // With no signal the last counts stand.
-    .catch(() => {});
-}
+  useQuery({
+    ...inboxQuery(useCurrentSession()),
+    enabled: false,
+    select: inForce,
+  }).data;
 
 /** For a screen that shows unread counts: they are right even where no socket gets through. */
-export const usePullInboxOnFocus = (): void => useFocusEffect(pullInbox);
+export function usePullInboxOnFocus(): void {
+  useQuery({
+    ...inboxQuery(useCurrentSession()),
+    subscribed: useIsFocused(),
+    notifyOnChangeProps: [],
+  });
+}
 
 export function useUnreadCounts() {
   const communities = useInbox()?.communities;

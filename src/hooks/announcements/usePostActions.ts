@@ -13,9 +13,12 @@ import { routeUrl } from "@/core/route";
 import { formatEventDay, formatZoneClock } from "@/src/lib/eventTime";
 import { shareFile, shareText } from "@/src/platform/share";
 import { changePosts } from "@/src/services/announcements/feeds";
-import { refreshInbox } from "@/src/services/announcements/inbox";
-import { changeInboxEntry } from "@/src/services/announcements/storedInbox";
+import {
+  changeInboxEntry,
+  refreshInbox,
+} from "@/src/services/announcements/inbox";
 import { api, apiFetch, serverUrl } from "@/src/services/api/client";
+import { currentSession } from "@/store/currentSession";
 import { showToast } from "@/store/feedback";
 import { useAction } from "../useAction";
 
@@ -23,7 +26,7 @@ export const POST_PATHS = ["/communities/:id/announcements", "/announcements"];
 
 /** Shows the server's answer everywhere at once. The inbox holds the reminders, so it follows. */
 export async function keepPost(saved: Announcement): Promise<void> {
-  await changePosts(saved.communityId, (post) =>
+  await changePosts(currentSession(), saved.communityId, (post) =>
     post.id === saved.id ? saved : post,
   );
   refreshInbox().catch(() => {});
@@ -50,7 +53,9 @@ export function useDeletePost(
   function finish() {
     leave();
     showToast({ message: t("announcements.deleted") });
-    return changePosts(communityId, (post) => (post.id === id ? null : post));
+    return changePosts(currentSession(), communityId, (post) =>
+      post.id === id ? null : post,
+    );
   }
   return useAction(() => api(deleteAnnouncement, { params: { id } }), {
     onSuccess: finish,
@@ -92,7 +97,7 @@ export function useMute(id: string) {
   const { t } = useTranslation();
   return useAction(async (muted: boolean) => {
     await api(setMuted, { params: { id }, body: { muted } });
-    await changeInboxEntry(id, () => ({ muted }));
+    changeInboxEntry(currentSession(), id, () => ({ muted }));
     showToast({
       message: t(`announcements.${muted ? "mutedToast" : "unmutedToast"}`),
     });
@@ -102,7 +107,7 @@ export function useMute(id: string) {
 export const useMarkAllRead = (id: string, onCleared: () => void) =>
   useAction(async (through: number) => {
     await api(markRead, { params: { id }, body: { through } });
-    await changePosts(id, (post) =>
+    await changePosts(currentSession(), id, (post) =>
       post.position > through ? post : { ...post, isNew: false },
     );
     await refreshInbox();

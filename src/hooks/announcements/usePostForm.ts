@@ -10,24 +10,22 @@ import {
 import type { Announcement } from "@/core/announcements/schemas";
 import type { TimeZone } from "@/core/dates";
 import { parseOrRefuse } from "@/core/problems/fromIssue";
-import { storedDraft, type SavedDraft } from "@/src/database/queries/posts";
 import { newId } from "@/src/platform/random";
+import {
+  unsentDraft,
+  type SavedDraft,
+} from "@/src/services/announcements/drafts";
 import { api } from "@/src/services/api/client";
 import { serverNow } from "@/src/services/clock";
 import { uploadNow } from "@/src/services/media/uploads";
-import { localKey } from "@/src/services/queryClient";
+import { useCurrentSession } from "@/store/currentSession";
 import { showToast } from "@/store/feedback";
 import { useAction } from "../useAction";
 import { useZodForm } from "../useZodForm";
 import { keepPost, POST_PATHS } from "./usePostActions";
 
 export const useSavedDraft = (communityId: string, postId?: string) =>
-  useQuery({
-    queryKey: localKey(["draft", communityId, postId]),
-    queryFn: () => storedDraft(communityId, postId).read(),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  useQuery(unsentDraft(useCurrentSession(), communityId, postId).query);
 
 export interface PostFormOptions {
   communityId: string;
@@ -42,6 +40,7 @@ export interface PostFormOptions {
 export function usePostForm(options: PostFormOptions) {
   const { communityId, timeZone, saved, onSent } = options;
   const { t } = useTranslation();
+  const session = useCurrentSession();
   // As it was when the form opened: a refresh must not count as the admin's own change.
   const [post] = useState(options.post);
   const [restored, setRestored] = useState(saved !== null);
@@ -49,10 +48,10 @@ export function usePostForm(options: PostFormOptions) {
   const { schema, stored, blank } = useMemo(
     () => ({
       schema: draftSchema(timeZone, serverNow, post),
-      stored: storedDraft(communityId, post?.id),
+      stored: unsentDraft(session, communityId, post?.id),
       blank: draftOf(post),
     }),
-    [communityId, timeZone, post],
+    [session, communityId, timeZone, post],
   );
   const { form, submit } = useZodForm(schema, saved?.values ?? blank);
 
@@ -62,7 +61,7 @@ export function usePostForm(options: PostFormOptions) {
       const draft = isSameDraft(values, blank)
         ? null
         : { id: id.current, values };
-      stored.write(draft).catch(console.error);
+      stored.update(() => draft).catch(console.error);
     },
     [form, stored, blank],
   );
@@ -91,7 +90,7 @@ export function usePostForm(options: PostFormOptions) {
     {
       invalidates: POST_PATHS,
       async onSuccess(sent) {
-        await stored.write(null);
+        await stored.update(() => null);
         await keepPost(sent);
         showToast({
           message: t(post ? "common.saved" : "announcements.form.sent"),

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { Card, NoCardReason } from "@/core/cards/schemas";
 import { cardIn } from "@/core/cards/validity";
 import { dropIfRevoked } from "@/src/services/cards/savedCards";
-import { openDevice, useDevice } from "@/src/services/device";
+import { useCurrentSession } from "@/store/currentSession";
 import { statusOf, useSession } from "@/store/session";
 import { useFromClock } from "../useFromClock";
 import { useSavedCards, useSavedCardsRefresh } from "./useSavedCards";
@@ -11,7 +11,7 @@ import { useSavedCards, useSavedCardsRefresh } from "./useSavedCards";
 export function useCard(communityId: string) {
   const wallet = useSavedCards();
   const refresh = useSavedCardsRefresh();
-  const device = useDevice();
+  const session = useCurrentSession();
   const lapsed = useSession(statusOf) === "lapsed";
   const found = useFromClock(
     (now) => wallet && cardIn(wallet, communityId, now),
@@ -20,7 +20,7 @@ export function useCard(communityId: string) {
 
   useQuery({
     queryKey: ["cardRevoked", card?.credential],
-    queryFn: () => card && dropIfRevoked(card),
+    queryFn: () => card && dropIfRevoked(session, card),
     enabled: lapsed && card !== null,
   });
 
@@ -29,8 +29,9 @@ export function useCard(communityId: string) {
   // Someone who has just joined is not in the kept wallet yet.
   const unknown = !(communityId in (wallet?.withheld ?? {}));
   if (reason === "notMember" && unknown && refresh.isFetching) reason = null;
-  const failure = device.error
-    ? { error: device.error, onRetry: openDevice }
-    : refresh.error && { error: refresh.error, onRetry: refresh.refetch };
+  const failure = refresh.error && {
+    error: refresh.error,
+    onRetry: refresh.refetch,
+  };
   return { card, reason, wallet, lapsed, failure };
 }

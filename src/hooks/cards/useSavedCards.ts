@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import type { SavedCards } from "@/core/cards/schemas";
 import { savedCardsQuery } from "@/src/services/cards/savedCards";
-import { useDevice } from "@/src/services/device";
+import { useCurrentSession } from "@/store/currentSession";
 import { statusOf, useSession } from "@/store/session";
 import { useSavedCardsStore } from "@/store/savedCards";
 
@@ -17,11 +17,9 @@ export function useSavedCards(): SavedCards | null {
 
 /** Asks the server for changes when the screen comes into view. */
 export function useSavedCardsRefresh(refetchInterval?: number) {
-  // The card shows before the database is open, but a refresh stores the scanner's lists there.
-  const { openFor } = useDevice();
-  const enabled = useSession(statusOf) === "active" && openFor !== undefined;
+  const enabled = useSession(statusOf) === "active";
   return useQuery({
-    ...savedCardsQuery,
+    ...savedCardsQuery(useCurrentSession()),
     enabled,
     refetchInterval,
     subscribed: useIsFocused(),

@@ -12,6 +12,7 @@ import {
   verificationQuery,
 } from "@/src/services/cards/verificationData";
 import { localKey } from "@/src/services/queryClient";
+import { useCurrentSession } from "@/store/currentSession";
 import { useSavedCards } from "./useSavedCards";
 
 const FEEL = {
@@ -30,7 +31,7 @@ function announce(verdict: Verdict): void {
 /** `tools.data` takes the camera's texts, once the decoder and the cached lists are loaded. */
 export function useScanner(communityId: string) {
   const [state, setState] = useState<ScanState>({ kind: "waiting" });
-  const trust = useQuery(verificationQuery(communityId));
+  const trust = useQuery(verificationQuery(useCurrentSession(), communityId));
   const wallet = useSavedCards();
   const tools = useQuery({
     queryKey: localKey(["scanner", communityId, useId()]),

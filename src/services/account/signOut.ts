@@ -1,54 +1,57 @@
 import { deleteMe, signOut } from "@/core/accounts/routes";
-import { database, deleteDatabase } from "@/src/database/client";
-import { recording } from "@/src/database/schema";
+import { notifier } from "@/src/platform/notifier";
+import { clearSharedFiles } from "@/src/platform/share";
+import { mayHaveDatabases } from "@/src/platform/sqliteStorage";
+import { currentSession } from "@/store/currentSession";
 import { endSession, useSession } from "@/store/session";
-import { api } from "../api/client";
+import { clearCards } from "../cards/savedCards";
+import { flush as flushUploads } from "../media/uploads";
+import { clearCache } from "../offline/clear";
+import { countUnsent } from "../offline/unsent";
+import type { Session } from "../session/session";
 
 /** With a poor signal the person is asked, rather than kept waiting. */
 const PATIENCE_MS = 8000;
 
-// Loaded on demand, so that the web app's first screen does not carry them.
-const loadQueues = () => Promise.all([import("../sync"), import("../media")]);
-
 /** Sends what it can, and answers with how many changes are still only on this device. */
-export async function flushAndCount(): Promise<number> {
-  const queues = await loadQueues();
+export async function flushAndCount(session: Session): Promise<number> {
+  const sync = (await mayHaveDatabases()) ? await import("../sync") : null;
+  if (sync) await session.database.open();
   await Promise.race([
-    Promise.allSettled(queues.map((queue) => queue.flush())),
+    Promise.allSettled([sync?.flush(session), flushUploads(session)]),
     new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
   ]);
-  const counts = await Promise.all([
-    ...queues.map((queue) => queue.countPending()),
-    database().$count(recording),
-  ]);
-  return counts.reduce((sum, count) => sum + count);
-}
-
-async function clearDevice(): Promise<void> {
-  const userId = useSession.getState().user?.id;
-  if (!userId) return;
-  const [media, cards, reminders] = await Promise.all([
-    import("../media"),
-    import("../cards/savedCards"),
-    import("../reminders/reconcile"),
-  ]);
-  // Ending the session first stops the screens and services that would write again.
-  endSession();
-  await Promise.all([
-    deleteDatabase(userId),
-    media.clearMedia(userId),
-    cards.clearCards(),
-    reminders.clearReminders(),
-  ]);
+  const records = (await sync?.countPending(session)) ?? 0;
+  return records + (await countUnsent(session));
 }
 
 /** Works with no connection too. The server then lists the device until another signs it out. */
-export async function signOutHere(): Promise<void> {
-  await api(signOut, undefined, { timeoutMs: PATIENCE_MS }).catch(() => {});
-  await clearDevice();
+export async function signOutHere(session: Session): Promise<void> {
+  await session
+    .api(signOut, undefined, { timeoutMs: PATIENCE_MS })
+    .catch(() => {});
+  endSession();
 }
 
 export async function deleteAccount(): Promise<void> {
-  await api(deleteMe);
-  await clearDevice();
+  try {
+    await currentSession().api(deleteMe);
+    endSession({ deleted: true });
+  } catch (error) {
+    // After a try whose answer was lost, the refusal of this one has cleared the device.
+    if (!useSession.getState().deleted) throw error;
+  }
+}
+
+/** Removes what the device keeps outside a session. */
+export async function afterSignOut(): Promise<void> {
+  await clearCards();
+  await notifier.clear();
+  clearSharedFiles();
+}
+
+/** A device that was signed out from another may be in a stranger's hands. */
+export async function afterRevocation(session: Session): Promise<void> {
+  await clearCards();
+  await clearCache(session);
 }

@@ -1,4 +1,9 @@
-import { afterAll, afterEach, expect, test, vi } from "vitest";
+import {
+  restartApp,
+  signInOnDevice,
+  startServerForDevice,
+} from "@/src/testing/device";
+import { afterEach, expect, test, vi } from "vitest";
 import {
   changeAnnouncement,
   getAnnouncement,
@@ -11,68 +16,51 @@ import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { seedClub } from "@/server/announcements/testing/club";
 import { seedMember } from "@/server/communities/testing/fixtures";
 import { uploadPicture } from "@/server/media/testing/pictures";
-import { createTestServer } from "@/server/testing/server";
-import { storedFeed, storedCommunityIds } from "@/src/database/queries/posts";
-import { openTestDatabase } from "@/src/database/testing/database";
+import { notifier } from "@/src/platform/notifier";
 import { usePreferences } from "@/store/preferences";
-import { beginSession, endSession } from "@/store/session";
-import { loadMyCommunities } from "../communities/mine";
-import { queryClient } from "../queryClient";
-import { fetchFeed } from "./feeds";
-import { forgetExpiredFeeds, refreshInbox } from "./inbox";
+import { endSession } from "@/store/session";
+import { clearExpired, knownCommunities } from "../communities/mine";
+import { photoStores } from "../media/photoStores";
+import { reconcileReminders } from "../reminders/reconcile";
+import { feedQuery, fetchPost, loadedPosts } from "./feeds";
+import { readInbox, refreshInbox } from "./inbox";
 import { checkForNews } from "./news";
 import { noteRead } from "./reads";
-import { readInbox } from "./storedInbox";
 
 // The device's own code and database against the real server. Only the phone's parts stand in.
 const phone = vi.hoisted(() => ({
   shown: [],
   scheduled: new Map(),
-  posters: new Set(),
   fetchCards: vi.fn(async () => null),
 }));
-vi.mock("expo-localization", () => ({ getLocales: () => [] }));
-vi.mock("@/src/platform/server", () => ({ defaultServerUrl: "" }));
-vi.mock("@/src/platform/secureStorage", () => ({
-  secureStorage: { getItem: () => null, setItem() {} },
-}));
-vi.mock("../device", () => ({ openDevice: async () => {} }));
 vi.mock("../cards/savedCards", () => ({
-  savedCardsQuery: { queryKey: ["cards"], queryFn: phone.fetchCards },
+  savedCardsQuery: () => ({ queryKey: ["cards"], queryFn: phone.fetchCards }),
+  clearCards() {},
 }));
-vi.mock("../media/files", () => ({
-  keepOffline: async (url) => phone.posters.add(url),
-  forgetMedia: async (url) => phone.posters.delete(url),
-}));
-vi.mock("@/src/platform/notifier", () => ({
-  notifier: {
-    access: async () => "granted",
-    scheduled: async () => [...phone.scheduled.values()],
-    cancel: async (id) => phone.scheduled.delete(id),
-    async schedule(id, at, title, body, path) {
-      if (at <= Date.now()) phone.shown.push({ title, body, path });
-      else phone.scheduled.set(id, { id, at, title, body, path });
-    },
+Object.assign(notifier, {
+  access: async () => "granted",
+  scheduled: async () => [...phone.scheduled.values()],
+  cancel: async (id) => phone.scheduled.delete(id),
+  async schedule(id, at, title, body, path) {
+    if (at <= Date.now()) phone.shown.push({ title, body, path });
+    else phone.scheduled.set(id, { id, at, title, body, path });
   },
-}));
+});
 
-const server = await createTestServer();
-const serverUrl = await server.app.listen({ port: 0, host: "127.0.0.1" });
-usePreferences.setState({ serverUrl });
+const server = await startServerForDevice();
+let session;
 
 afterEach(() => {
   vi.restoreAllMocks();
   usePreferences.setState({ clockOffset: 0 });
 });
-afterAll(() => server.close());
 
 async function signInOnPhone(person) {
   phone.shown.length = 0;
   phone.scheduled.clear();
-  phone.posters.clear();
-  beginSession(person);
-  await openTestDatabase();
+  session = await signInOnDevice(person);
   await checkForNews();
+  phone.fetchCards.mockClear();
 }
 
 async function memberWithPhone() {
@@ -87,6 +75,8 @@ const reminders = () =>
   [...phone.scheduled.values()]
     .filter(({ id }) => id.startsWith("activity:"))
     .map(({ at }) => at);
+const keysOf = async ({ id }) =>
+  (await session.storage.keys()).filter((key) => key.startsWith(id));
 const START = Date.parse("2091-03-01T00:00:00Z");
 
 async function goToActivity(club, posterUrl?) {
@@ -114,7 +104,7 @@ test("the task notifies once of each new post, in order, and keeps it for readin
     },
     expect.objectContaining({ body: "Second" }),
   ]);
-  expect((await storedFeed(club.id).read()).items).toHaveLength(3);
+  expect(loadedPosts(session, club.id)).toHaveLength(3);
 });
 
 test("it is silent on what the open app has seen, what was read elsewhere, and what is muted", async () => {
@@ -159,8 +149,7 @@ test("an applicant is notified of the decision once, and has club and card witho
       path: `/community/${club.id}`,
     },
   ]);
-  queryClient.clear();
-  expect(await loadMyCommunities()).toMatchObject([
+  expect(knownCommunities(await restartApp())).toMatchObject([
     { membership: { status: "active" } },
   ]);
   expect(phone.fetchCards).toHaveBeenCalledTimes(1);
@@ -193,8 +182,8 @@ test.each(["removal", "expiry with no signal"])(
       .execute();
     await goToActivity(club, await uploadPicture(server, club.admin));
     const kept = async () => [
-      (await storedCommunityIds()).length,
-      phone.posters.size,
+      (await keysOf(club)).length,
+      (await photoStores(session).pinned.list()).length,
       reminders().length,
     ];
     expect(await kept()).toEqual([1, 1, 2]);
@@ -202,12 +191,13 @@ test.each(["removal", "expiry with no signal"])(
     if (cause === "removal") {
       const params = { id: club.membership.id };
       await club.admin.call(membershipAction("remove"), { params });
-      await refreshInbox();
+      await checkForNews();
     } else {
       loseSignal();
       const clockOffset = Date.parse("2090-01-02T00:00:00+07:00") - Date.now();
       usePreferences.setState({ clockOffset });
-      await forgetExpiredFeeds();
+      await clearExpired(session);
+      await reconcileReminders(session);
     }
     expect(await kept()).toEqual([0, 0, 0]);
   },
@@ -217,9 +207,9 @@ test("a community joined since the last look at the inbox is not taken for a los
   const club = await memberWithPhone();
   const joined = await seedClub(server);
   await seedMember(server, joined.id, club.member);
-  await fetchFeed(joined.id);
-  await forgetExpiredFeeds();
-  expect(await storedCommunityIds()).toContain(joined.id);
+  await session.queries.fetchInfiniteQuery(feedQuery(session, joined.id));
+  await clearExpired(session);
+  expect(await keysOf(joined)).toHaveLength(1);
 });
 
 test("a post read with no signal lowers the count at once, and reaches the admin later", async () => {
@@ -227,20 +217,31 @@ test("a post read with no signal lowers the count at once, and reaches the admin
   const { id } = await club.post();
   await club.post();
   await checkForNews();
-  const post = (await storedFeed(club.id).read()).items[1];
-  const unread = async () => (await readInbox()).communities[0].unread;
+  const post = loadedPosts(session, club.id)[1];
+  const unread = async () => readInbox(session).communities[0].unread;
 
   const signal = loseSignal();
   await noteRead(club.id, [post]);
   await noteRead(club.id, [post]);
   expect(await unread()).toBe(1);
 
+  session = await restartApp();
   signal.mockRestore();
   await refreshInbox();
   expect(await unread()).toBe(1);
   expect(
     await club.admin.call(getAnnouncement, { params: { id } }),
   ).toMatchObject({ readCount: 1 });
+});
+
+test("what was last read of a post is what shows after a restart", async () => {
+  const club = await memberWithPhone();
+  const { id } = await club.post({ title: "At the harbour" });
+  await checkForNews();
+  const body = { title: "At the stadium" };
+  await club.admin.call(changeAnnouncement, { params: { id }, body });
+  await fetchPost(session, club.id, id);
+  expect(loadedPosts(await restartApp(), club.id)).toMatchObject([body]);
 });
 
 test("signed out, the task asks the server nothing", async () => {

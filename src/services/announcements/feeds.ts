@@ -1,4 +1,9 @@
-import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
+import {
+  infiniteQueryOptions,
+  type InfiniteData,
+  type Query,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { mapPosts, postsIn, type FeedPage } from "@/core/announcements/board";
 import {
   getAnnouncement,
@@ -9,38 +14,68 @@ import {
 import type { Announcement } from "@/core/announcements/schemas";
 import { HOUR_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
-import {
-  removeStoredPosts,
-  storedFeed,
-  type FeedCopy,
-} from "@/src/database/queries/posts";
-import { api } from "../api/client";
 import { forgetMedia, keepOffline } from "../media/files";
-import { localKey, queryClient, serverKey } from "../queryClient";
-import { forSamePerson } from "./samePerson";
-import { readInbox } from "./storedInbox";
+import { keptOffline } from "../offline/cache";
+import { serverKey } from "../queryClient";
+import type { Session } from "../session/session";
+import { readInbox } from "./inbox";
 
-/** Counts of people going change without a new revision, so a copy also ages. */
+/** Counts of people going change without a new revision, so a saved feed also ages. */
 const COPY_LIFE_MS = 6 * HOUR_MS;
 
+/** The first page notes the inbox's revision from just before it was fetched. */
+type Page = FeedPage & { revision?: number };
+type Pages = InfiniteData<Page>;
+
 const ofCommunity = (id: string) => ({ params: { id } });
+const feedKey = (id: string) => serverKey(listAnnouncements, ofCommunity(id));
 
-export const feedKey = (communityId: string) =>
-  serverKey(listAnnouncements, ofCommunity(communityId));
-export const copyKey = (communityId: string) =>
-  localKey(["board", communityId]);
+const firstPage = ({ queries }: Session, communityId: string) =>
+  queries.getQueryData<Pages>(feedKey(communityId))?.pages[0];
 
-const postersOf = (posts: Announcement[]) =>
-  new Set(posts.flatMap(({ posterUrl }) => posterUrl ?? []));
-const postersOfCopy = (copy: FeedCopy | null) =>
-  postersOf(copy ? postsIn(copy) : []);
+const postersOf = (page: Page | undefined) =>
+  new Set(page && postsIn(page).flatMap(({ posterUrl }) => posterUrl ?? []));
 
-type Pages = InfiniteData<FeedPage>;
+async function forgetOldPosters(session: Session, before?: Page, after?: Page) {
+  const wanted = postersOf(after);
+  for (const url of postersOf(before))
+    if (!wanted.has(url)) await forgetMedia(session, url);
+}
 
-/** The queries in memory that hold posts of this community. */
-function queriesOf(communityId: string) {
+async function fetchFirstPage(session: Session, communityId: string) {
+  // Read first: if a post lands during the fetch, the page is taken for old, never for new.
+  const revision = readInbox(session)?.communities.find(
+    (entry) => entry.communityId === communityId,
+  )?.revision;
+  const [posts, highlights] = await Promise.all([
+    session.api(listAnnouncements, ofCommunity(communityId)),
+    session.api(getHighlights, ofCommunity(communityId)),
+  ]);
+  const page = { ...posts, ...highlights, revision };
+  await forgetOldPosters(session, firstPage(session, communityId), page);
+  return page;
+}
+
+/** A community's feed. Its first page, with the highlights, is kept for reading with no signal. */
+export const feedQuery = (session: Session, communityId: string) =>
+  infiniteQueryOptions({
+    queryKey: feedKey(communityId),
+    initialPageParam: null as string | null,
+    queryFn: ({ pageParam: cursor }): Promise<Page> =>
+      cursor
+        ? session.api(listAnnouncements, {
+            ...ofCommunity(communityId),
+            query: { cursor },
+          })
+        : fetchFirstPage(session, communityId),
+    getNextPageParam: (page) => page.nextCursor,
+    ...keptOffline({ communityId }),
+  });
+
+/** The queries that hold posts of this community. */
+function queriesOf({ queries }: Session, communityId: string) {
   const find = <Data>(queryKey: QueryKey) =>
-    queryClient.getQueryCache().findAll({ queryKey }) as Query<Data>[];
+    queries.getQueryCache().findAll({ queryKey }) as Query<Data>[];
   return {
     lists: [
       ...find<Pages>(feedKey(communityId)),
@@ -52,91 +87,26 @@ function queriesOf(communityId: string) {
   };
 }
 
-/** The community's posts that screens have loaded lately. */
-export function loadedPosts(communityId: string): Announcement[] {
-  const { lists, singles } = queriesOf(communityId);
+/** The community's posts that the device has. */
+export function loadedPosts(
+  session: Session,
+  communityId: string,
+): Announcement[] {
+  const { lists, singles } = queriesOf(session, communityId);
   return [
     ...lists.flatMap(({ state }) => state.data?.pages.flatMap(postsIn) ?? []),
     ...singles.flatMap(({ state }) => state.data ?? []),
   ];
 }
 
-async function changeCopy(
-  communityId: string,
-  change: (copy: FeedCopy | null) => FeedCopy | null,
-): Promise<void> {
-  const { before, after } = await storedFeed(communityId).change(change);
-  queryClient.setQueryData(copyKey(communityId), after);
-  const kept = postersOfCopy(after);
-  for (const url of postersOfCopy(before))
-    if (!kept.has(url)) await forgetMedia(url);
-}
-
-/** Removes all that this device has of a community's posts. */
-export async function forgetFeed(communityId: string): Promise<void> {
-  const posters = postersOf(loadedPosts(communityId));
-  const { lists, singles } = queriesOf(communityId);
-  // Emptied, not removed: a screen that is open keeps its query, to show the refusal.
-  for (const query of [...lists, ...singles])
-    query.setState({ data: undefined, dataUpdatedAt: 0 });
-  await changeCopy(communityId, () => null);
-  await removeStoredPosts(communityId);
-  for (const url of posters) await forgetMedia(url);
-}
-
-/** Fetches the first page with the highlights, and keeps it for reading with no signal. */
-export async function fetchFeed(communityId: string): Promise<FeedCopy> {
-  // Read first: if a post lands during the fetch, the copy is taken for old, never for new.
-  const { revision = 0 } =
-    (await readInbox())?.communities.find(
-      (entry) => entry.communityId === communityId,
-    ) ?? {};
-  try {
-    const [page, highlights] = await forSamePerson(
-      Promise.all([
-        api(listAnnouncements, ofCommunity(communityId)),
-        api(getHighlights, ofCommunity(communityId)),
-      ]),
-    );
-    const copy = { ...page, ...highlights, revision, fetchedAt: Date.now() };
-    await changeCopy(communityId, () => copy);
-    return copy;
-  } catch (error) {
-    if (isProblem(error, "membersOnly", "notFound"))
-      await forgetFeed(communityId);
-    throw error;
-  }
-}
-
-async function keepPosters(communityId: string): Promise<void> {
-  const wanted = async () =>
-    postersOfCopy(await storedFeed(communityId).read());
-  for (const url of await wanted()) {
-    await keepOffline(url, "full");
-    // The post or the membership may have gone during the download.
-    if (!(await wanted()).has(url)) await forgetMedia(url);
-  }
-}
-
-/** Brings every community's copy and its posters up to the stored inbox. */
-export async function refreshCopies(): Promise<void> {
-  const { communities = [] } = (await readInbox()) ?? {};
-  for (const { communityId, revision } of communities) {
-    const copy = await storedFeed(communityId).read();
-    const current =
-      copy?.revision === revision && Date.now() - copy.fetchedAt < COPY_LIFE_MS;
-    if (!current) await fetchFeed(communityId);
-  }
-  // All the text first: on a weak signal it matters more.
-  for (const { communityId } of communities) await keepPosters(communityId);
-}
-
-/** Applies this device's own action to every place that holds the community's posts. */
+/** Applies a change to every place that holds the community's posts, the saved feed included. */
 export async function changePosts(
+  session: Session,
   communityId: string,
   change: (post: Announcement) => Announcement | null,
 ): Promise<void> {
-  const { lists, singles } = queriesOf(communityId);
+  const before = firstPage(session, communityId);
+  const { lists, singles } = queriesOf(session, communityId);
   // `setQueryData` would hide that the last fetch failed, and how long ago it last worked.
   for (const query of lists) {
     const { data } = query.state;
@@ -147,5 +117,50 @@ export async function changePosts(
     const { data } = query.state;
     if (data) query.setState({ data: change(data) ?? undefined });
   }
-  await changeCopy(communityId, (copy) => copy && mapPosts(copy, change));
+  await forgetOldPosters(session, before, firstPage(session, communityId));
+}
+
+/** Fetches one post into the feed as well, so that what was last read is what shows after a restart. */
+export async function fetchPost(
+  session: Session,
+  communityId: string,
+  id: string,
+): Promise<Announcement> {
+  await session.restored;
+  const replaceWith = (fetched: Announcement | null) =>
+    changePosts(session, communityId, (post) =>
+      post.id === id ? fetched : post,
+    );
+  try {
+    const post = await session.api(getAnnouncement, { params: { id } });
+    await replaceWith(post);
+    return post;
+  } catch (error) {
+    if (isProblem(error, "notFound")) await replaceWith(null);
+    throw error;
+  }
+}
+
+async function keepPosters(session: Session, communityId: string) {
+  const wanted = () => postersOf(firstPage(session, communityId));
+  for (const url of wanted()) {
+    await keepOffline(session, url, "thumb");
+    // The post or the membership may have gone during the download.
+    if (!wanted().has(url)) await forgetMedia(session, url);
+  }
+}
+
+/** Brings every community's saved feed and its posters up to the inbox. */
+export async function refreshCopies(session: Session): Promise<void> {
+  const { communities = [] } = readInbox(session) ?? {};
+  for (const { communityId, revision } of communities) {
+    const current = firstPage(session, communityId)?.revision === revision;
+    await session.queries.fetchInfiniteQuery({
+      ...feedQuery(session, communityId),
+      staleTime: current ? COPY_LIFE_MS : 0,
+    });
+  }
+  // All the text first: on a weak signal it matters more.
+  for (const { communityId } of communities)
+    await keepPosters(session, communityId);
 }

@@ -1,45 +1,65 @@
+import { queryOptions } from "@tanstack/react-query";
+import { withoutExpired } from "@/core/announcements/inbox";
 import { getInbox } from "@/core/announcements/routes";
 import type { Inbox } from "@/core/announcements/schemas";
-import { storedCommunityIds, storedInbox } from "@/src/database/queries/posts";
-import { api } from "../api/client";
+import { serverNow } from "../clock";
+import { keptOffline } from "../offline/cache";
+import { oneAtATime } from "../queue";
 import { reconcileReminders } from "../reminders/reconcile";
-import { forgetFeed } from "./feeds";
-import { sendReads } from "./reads";
-import { forSamePerson } from "./samePerson";
-import { changeInbox, readInbox } from "./storedInbox";
+import type { Session } from "../session/session";
+import { sendReads } from "./unsentReads";
 
-/** Clears the posts and reminders of those of these communities that the stored inbox does not admit to. */
-async function forgetUnlessAdmitted(communityIds: string[]): Promise<void> {
-  const { communities = [] } = (await readInbox()) ?? {};
-  const admitted = new Set(communities.map((each) => each.communityId));
-  for (const id of communityIds) if (!admitted.has(id)) await forgetFeed(id);
-  await reconcileReminders();
+// Spelled out, since naming the route would load its schemas before the first screen shows.
+const INBOX_KEY = ["/me/inbox"];
+
+export const inForce = (inbox: Inbox) => withoutExpired(inbox, serverNow());
+
+/** Undefined until this device has fetched one. */
+export function readInbox(session: Session): Inbox | undefined {
+  const inbox = session.queries.getQueryData<Inbox>(INBOX_KEY);
+  return inbox && inForce(inbox);
 }
 
-/** A validity runs out with no signal too. */
-export async function forgetExpiredFeeds(): Promise<void> {
-  const { communities = [] } = (await storedInbox.read()) ?? {};
-  await forgetUnlessAdmitted(communities.map((each) => each.communityId));
+/** Tells the server of the posts that were read with no signal first, so that its counts are right. */
+export async function fetchInbox(session: Session): Promise<Inbox> {
+  for (const { communityId } of readInbox(session)?.communities ?? [])
+    await sendReads(session, communityId);
+  return session.api(getInbox);
 }
 
-let last: Promise<unknown> = Promise.resolve();
-
-/**
- * Fetches the inbox and makes it the device's. `beforeKeeping` can still compare it with the one
- * before. Fetches run one after another, so that a slow answer never replaces a newer one.
- */
-export function refreshInbox(
-  beforeKeeping?: (inbox: Inbox) => Promise<void>,
-): Promise<void> {
-  const turn = last.then(async () => {
-    await sendReads();
-    // Listed first: a community joined during the request is missing from the answer, but not lost.
-    const stored = await storedCommunityIds();
-    const inbox = await forSamePerson(api(getInbox));
-    await beforeKeeping?.(inbox);
-    await changeInbox(() => inbox);
-    await forgetUnlessAdmitted(stored);
+export const inboxQuery = (session: Session) =>
+  queryOptions({
+    queryKey: INBOX_KEY,
+    queryFn: () => fetchInbox(session),
+    ...keptOffline(),
   });
-  last = turn.catch(() => {});
-  return turn;
+
+/** Fetches the inbox anew, and the reminders follow it. */
+export const refreshInbox = oneAtATime(async (session) => {
+  // A screen's fetch that is under way may predate the change.
+  await session.queries.cancelQueries({ queryKey: INBOX_KEY });
+  await session.queries.fetchQuery(inboxQuery(session));
+  await reconcileReminders(session);
+});
+
+type Entry = Inbox["communities"][number];
+
+/** Shows the effect of this device's own action without waiting for the server's count. */
+export function changeInboxEntry(
+  session: Session,
+  communityId: string,
+  change: (entry: Entry) => Partial<Entry>,
+): void {
+  session.queries.setQueryData<Inbox>(
+    INBOX_KEY,
+    (inbox) =>
+      inbox && {
+        ...inbox,
+        communities: inbox.communities.map((entry) =>
+          entry.communityId === communityId
+            ? { ...entry, ...change(entry) }
+            : entry,
+        ),
+      },
+  );
 }

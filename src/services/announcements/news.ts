@@ -2,26 +2,22 @@ import { decisionsBetween, postsBetween } from "@/core/announcements/inbox";
 import { postPath } from "@/core/announcements/links";
 import { listUnreadPosts } from "@/core/announcements/routes";
 import type { Inbox } from "@/core/announcements/schemas";
-import { listMyCommunities } from "@/core/communities/routes";
 import { t } from "@/src/i18n";
 import { notifier } from "@/src/platform/notifier";
+import { currentSession } from "@/store/currentSession";
 import { statusOf, useSession } from "@/store/session";
-import { api } from "../api/client";
 import { savedCardsQuery } from "../cards/savedCards";
-import { mineKey } from "../communities/mine";
-import { openDevice } from "../device";
-import { offlinePersister, queryClient } from "../queryClient";
+import { myCommunitiesQuery } from "../communities/mine";
+import { keepAnswer } from "../offline/cache";
 import { reconcileReminders } from "../reminders/reconcile";
+import type { Session } from "../session/session";
 import { refreshCopies } from "./feeds";
-import { refreshInbox } from "./inbox";
-import { forSamePerson } from "./samePerson";
-import { readInbox } from "./storedInbox";
+import { fetchInbox, inboxQuery, readInbox } from "./inbox";
 
 /** Notifies of what happened since the app last looked, in the foreground or here. */
-async function notifyOfChanges(after: Inbox): Promise<void> {
-  const before = await readInbox();
-  if (!before || (await notifier.access()) !== "granted") return;
-  const { items } = await forSamePerson(api(listUnreadPosts));
+async function notifyOfChanges(session: Session, before: Inbox, after: Inbox) {
+  if ((await notifier.access()) !== "granted") return;
+  const { items } = await session.api(listUnreadPosts);
   const names = new Map(
     after.standings.map(({ communityId, name }) => [communityId, name]),
   );
@@ -38,23 +34,20 @@ async function notifyOfChanges(after: Inbox): Promise<void> {
     await show(`post:${post.id}`, post.communityId, post.title, postPath(post));
 }
 
-/** Someone who is told of their approval may next open the app where there is no signal. */
-async function keepMembershipAndCard(): Promise<void> {
-  const mine = await forSamePerson(api(listMyCommunities));
-  queryClient.setQueryData(mineKey, mine);
-  await offlinePersister.persistQueryByKey(mineKey, queryClient);
-  await reconcileReminders();
-  await queryClient.fetchQuery(savedCardsQuery);
-}
-
-/** The periodic task's work. It may run with no screen, so it opens what it needs. */
+/** The periodic task's work. It may run with no screen. */
 export async function checkForNews(): Promise<void> {
   if (statusOf(useSession.getState()) !== "active") return;
-  await openDevice();
-  const before = await readInbox();
-  await refreshInbox(notifyOfChanges);
-  const after = await readInbox();
-  if (before && after && decisionsBetween(before, after).length > 0)
-    await keepMembershipAndCard();
-  await refreshCopies();
+  const session = currentSession();
+  await session.restored;
+  const before = readInbox(session);
+  const after = await fetchInbox(session);
+  if (before) await notifyOfChanges(session, before, after);
+  await keepAnswer(session, inboxQuery(session), after);
+  // Someone who is told of their approval may next open the app where there is no signal.
+  if (JSON.stringify(before?.standings) !== JSON.stringify(after.standings)) {
+    await session.queries.fetchQuery(myCommunitiesQuery(session));
+    await session.queries.fetchQuery(savedCardsQuery(session));
+  }
+  await reconcileReminders(session);
+  await refreshCopies(session);
 }

@@ -4,11 +4,12 @@ import type { PlannedNotification } from "@/core/notifications";
 import { t } from "@/src/i18n";
 import { formatEventClock } from "@/src/lib/eventTime";
 import { dotted } from "@/src/lib/format";
-import { readInbox } from "./storedInbox";
+import type { Session } from "../session/session";
+import { readInbox } from "./inbox";
 
 /** The reminders before each activity that the person is going to. Muting does not stop them. */
-export async function planActivityReminders(): Promise<PlannedNotification[]> {
-  const { going = [] } = (await readInbox()) ?? {};
+export function planActivityReminders(session: Session): PlannedNotification[] {
+  const { going = [] } = readInbox(session) ?? {};
   return going.flatMap((activity) =>
     activityReminders(activity.eventAt).map(({ lead, at }) => ({
       id: `activity:${activity.id}:${lead}`,

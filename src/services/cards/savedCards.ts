@@ -1,18 +1,12 @@
 import { queryOptions } from "@tanstack/react-query";
 import { checkCard, issueCards } from "@/core/cards/routes";
 import type { Card, SavedCards } from "@/core/cards/schemas";
-import { useSession } from "@/store/session";
 import { useSavedCardsStore } from "@/store/savedCards";
-import { api } from "../api/client";
 import { noteServerTime } from "../clock";
 import { forgetMedia, keepOffline } from "../media/files";
-import { queryClient } from "../queryClient";
-import { whenQuiet } from "../quiet";
+import type { Session } from "../session/session";
 import { deviceKey, forgetDeviceKey, makeCode } from "./deviceKey";
-import {
-  forgetVerificationData,
-  syncVerificationData,
-} from "./verificationData";
+import { verificationQuery } from "./verificationData";
 
 const picturesOf = (wallet: SavedCards | null) =>
   (wallet?.cards ?? []).flatMap((card) => [
@@ -21,61 +15,56 @@ const picturesOf = (wallet: SavedCards | null) =>
   ]);
 
 /** Replaces the kept wallet, and drops whatever only the old one needed. */
-async function saveCards(userId: string | null, wallet: SavedCards) {
+async function saveCards(session: Session, wallet: SavedCards) {
   const before = useSavedCardsStore.getState().wallet;
-  useSavedCardsStore.setState({ userId, wallet });
+  useSavedCardsStore.setState({ userId: session.userId, wallet });
   const pictures = picturesOf(wallet);
-  const fetching = pictures.map((url) => keepOffline(url));
+  const fetching = pictures.map((url) => keepOffline(session, url));
   for (const url of picturesOf(before)) {
-    if (!pictures.includes(url)) await forgetMedia(url);
+    if (!pictures.includes(url)) await forgetMedia(session, url);
   }
-  for (const id of Object.keys(before?.checkable ?? {})) {
-    if (!(id in wallet.checkable)) await forgetVerificationData(id);
-  }
+  const checked = Object.keys({ ...before?.checkable, ...wallet.checkable });
+  for (const id of checked)
+    await session.queries.fetchQuery(verificationQuery(session, id));
   await Promise.all(fetching);
 }
 
-async function refreshSavedCards(signal: AbortSignal): Promise<SavedCards> {
-  // A card on screen gets its code first.
-  await whenQuiet();
-  const userId = useSession.getState().user?.id ?? null;
+async function refreshSavedCards(
+  session: Session,
+  signal: AbortSignal,
+): Promise<SavedCards> {
   const kept = useSavedCardsStore.getState();
-  if (kept.wallet && kept.userId !== userId) await clearCards();
+  if (kept.wallet && kept.userId !== session.userId) await clearCards();
 
   const { publicKey } = await deviceKey();
-  const wallet = await api(issueCards, { body: { deviceKey: publicKey } });
-  // A newer request, or a sign-out, has overtaken this answer.
+  const wallet = await session.api(issueCards, {
+    body: { deviceKey: publicKey },
+  });
+  // A newer request has overtaken this answer.
   if (signal.aborted) return wallet;
   noteServerTime(wallet.updatedAt);
-  await Promise.all([
-    saveCards(userId, wallet),
-    ...Object.entries(wallet.checkable).map(([id, version]) =>
-      syncVerificationData(id, version, signal),
-    ),
-  ]);
+  await saveCards(session, wallet);
   return wallet;
 }
 
 /** Every reader shares this query. The cards themselves are read from the kept wallet. */
-export const savedCardsQuery = queryOptions({
-  // Spelled out, since naming the route would load its schemas before the card shows.
-  queryKey: ["/cards"],
-  queryFn: ({ signal }) => refreshSavedCards(signal),
-});
-
-/** Asks again even if a request is under way, since its answer may predate the change. */
-export async function refetchSavedCards(): Promise<void> {
-  await queryClient.cancelQueries(savedCardsQuery);
-  await queryClient.invalidateQueries(savedCardsQuery);
-}
+export const savedCardsQuery = (session: Session) =>
+  queryOptions({
+    // Spelled out, since naming the route would load its schemas before the card shows.
+    queryKey: ["/cards"],
+    queryFn: ({ signal }) => refreshSavedCards(session, signal),
+  });
 
 /** Without a session, the public check is the only way to learn that a card was revoked. */
-export async function dropIfRevoked(card: Card): Promise<boolean> {
+export async function dropIfRevoked(
+  session: Session,
+  card: Card,
+): Promise<boolean> {
   const code = await makeCode(card);
-  const { kind } = await api(checkCard, { body: { code } });
-  const { userId, wallet } = useSavedCardsStore.getState();
+  const { kind } = await session.api(checkCard, { body: { code } });
+  const { wallet } = useSavedCardsStore.getState();
   if (kind !== "revoked" || !wallet) return false;
-  await saveCards(userId, {
+  await saveCards(session, {
     ...wallet,
     cards: wallet.cards.filter((each) => each.credential !== card.credential),
     withheld: { ...wallet.withheld, [card.community.id]: "revoked" },
@@ -83,7 +72,7 @@ export async function dropIfRevoked(card: Card): Promise<boolean> {
   return true;
 }
 
-/** Removes the cards and their key. What a scanner keeps goes with the person's database. */
+/** Removes the cards and their key. */
 export async function clearCards(): Promise<void> {
   useSavedCardsStore.setState({ userId: null, wallet: null });
   await forgetDeviceKey();

@@ -1,33 +1,19 @@
-import { QueryObserver, type QueryPersister } from "@tanstack/react-query";
-import type { Community } from "@/core/communities/community";
-import { listMyCommunities } from "@/core/communities/routes";
-import type { Page } from "@/core/route";
-import { api } from "../api/client";
-import { offlinePersister, queryClient } from "../queryClient";
+import { focusManager } from "@tanstack/react-query";
+import { keepFresh } from "../keepFresh";
 import { reconcileReminders } from "../reminders/reconcile";
-import { mineKey } from "./mine";
-import { useWaitingCount } from "./waiting";
+import { reportFault } from "../reportFault";
+import type { Session } from "../session/session";
+import { clearExpired, myCommunitiesQuery } from "./mine";
 
 /** Keeps this person's communities current whatever screen is open: badge, reminders and offline copy. */
-export function start(): () => void {
-  let known: Page<Community> | undefined;
-  const mine = new QueryObserver<Page<Community>>(queryClient, {
-    queryKey: mineKey,
-    queryFn: () => api(listMyCommunities),
-    persister: offlinePersister.persisterFn as QueryPersister<Page<Community>>,
-  });
-  const stopObserving = mine.subscribe(({ data }) => {
-    if (!data || data === known) return;
-    known = data;
-    useWaitingCount.setState(
-      data.items.reduce((sum, { waitingCount }) => sum + waitingCount, 0),
-      true,
-    );
-    reconcileReminders().catch(console.error);
-  });
-
-  return () => {
-    stopObserving();
-    useWaitingCount.setState(0, true);
-  };
+export function start(session: Session): () => void {
+  const checkExpiry = () => void clearExpired(session).catch(reportFault);
+  checkExpiry();
+  const stops = [
+    focusManager.subscribe(checkExpiry),
+    keepFresh(session, myCommunitiesQuery(session), {
+      onData: () => void reconcileReminders(session).catch(reportFault),
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,15 +1,41 @@
-import { hashKey } from "@tanstack/react-query";
+import { queryOptions } from "@tanstack/react-query";
 import type { Community } from "@/core/communities/community";
 import { listMyCommunities } from "@/core/communities/routes";
-import { effectiveStatus } from "@/core/communities/status";
+import {
+  effectiveStatus,
+  hasAccess,
+  isAdmin,
+  isAdmitted,
+} from "@/core/communities/status";
 import { dateInZone } from "@/core/dates";
-import type { Page } from "@/core/route";
 import { serverNow } from "../clock";
-import { offlinePersister, queryClient, serverKey } from "../queryClient";
+import { keptOffline } from "../offline/cache";
+import { clearLost } from "../offline/clear";
+import type { Session } from "../session/session";
 
-export const mineKey = serverKey(listMyCommunities);
+const todayIn = ({ timeZone }: Community) => dateInZone(serverNow(), timeZone);
 
-/** A kept copy may be weeks old, and its membership may have run out since. */
+/** This person's communities. Each answer also clears the device of those that they have lost. */
+export const myCommunitiesQuery = (session: Session) =>
+  queryOptions({
+    // Spelled out, since naming the route would load its schemas before the first screen shows.
+    queryKey: ["/me/communities", {}],
+    async queryFn() {
+      // Listed first: a community joined during the request is missing from the answer, but not lost.
+      const keys = await session.storage.keys();
+      const mine = await session.api(listMyCommunities);
+      await clearLost(session, keys, (id, adminOnly) => {
+        const found = mine.items.find((each) => each.id === id);
+        return adminOnly
+          ? !isAdmin(found?.membership)
+          : !found || !hasAccess(found.membership, todayIn(found));
+      });
+      return mine;
+    },
+    ...keptOffline(),
+  });
+
+/** A saved copy may be weeks old, and its membership may have run out since. */
 export function asOf(community: Community, today: string): Community {
   const { membership } = community;
   if (!membership) return community;
@@ -20,13 +46,20 @@ export function asOf(community: Community, today: string): Community {
 }
 
 /** The last known list of this person's communities, with no network call. */
-export async function loadMyCommunities(): Promise<Community[]> {
-  const page =
-    queryClient.getQueryData<Page<Community>>(mineKey) ??
-    (await offlinePersister.retrieveQuery<Page<Community>>(hashKey(mineKey)));
-  return (
-    page?.items.map((each) =>
-      asOf(each, dateInZone(serverNow(), each.timeZone)),
-    ) ?? []
+export const knownCommunities = (session: Session): Community[] =>
+  session.queries
+    .getQueryData(myCommunitiesQuery(session).queryKey)
+    ?.items.map((each) => asOf(each, todayIn(each))) ?? [];
+
+/** A membership runs out with no signal too. */
+export async function clearExpired(session: Session): Promise<void> {
+  await clearLost(session, await session.storage.keys(), (id) =>
+    knownCommunities(session).some(
+      (each) =>
+        each.id === id &&
+        each.membership &&
+        isAdmitted(each.membership) &&
+        !hasAccess(each.membership, todayIn(each)),
+    ),
   );
 }

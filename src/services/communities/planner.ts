@@ -3,10 +3,11 @@ import { localInstant } from "@/core/dates";
 import { REMINDER_HOUR, type PlannedNotification } from "@/core/notifications";
 import { t } from "@/src/i18n";
 import { formatDate } from "@/src/lib/format";
-import { loadMyCommunities } from "./mine";
+import type { Session } from "../session/session";
+import { knownCommunities } from "./mine";
 
-export async function planExpiryReminders(): Promise<PlannedNotification[]> {
-  return (await loadMyCommunities()).flatMap(({ id, name, membership }) =>
+export function planExpiryReminders(session: Session): PlannedNotification[] {
+  return knownCommunities(session).flatMap(({ id, name, membership }) =>
     expiryReminders(membership).map(({ date, daysLeft, validUntil }) => ({
       id: `membership:${id}:${daysLeft}`,
       at: localInstant(date, REMINDER_HOUR),

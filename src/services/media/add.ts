@@ -1,29 +1,30 @@
+import PQueue from "p-queue";
 import { mediaUrlOf } from "@/core/media/urls";
-import { queueUpload } from "@/src/database/queries/media";
 import type { ChosenPhoto } from "@/src/platform/photoPicker.types";
 import { newId } from "@/src/platform/random";
+import { currentSession } from "@/store/currentSession";
 import { converting } from "./files";
-import { currentPhotoStores, fileName } from "./photoStores";
-import { flush } from "./uploads";
+import { fileName, photoStores } from "./photoStores";
+import { queueUpload } from "./uploads";
 
-let previous: Promise<unknown> = Promise.resolve();
+// A decoded photo takes much memory.
+const conversions = new PQueue({ concurrency: 1 });
 
 /**
  * Gives a chosen photo its URL at once, so that a form saved a moment later has it.
  * `stored` settles when the photo is on the device and in the upload queue.
  */
 export function addPhoto(toJpeg: ChosenPhoto) {
+  const session = currentSession();
   const id = newId();
   const url = mediaUrlOf(id);
-  const { own, requireSamePerson } = currentPhotoStores();
-  const stored = previous.then(async () => {
-    const bytes = await toJpeg();
-    requireSamePerson();
-    await own.write(fileName(url), bytes);
-    await queueUpload(id);
-    void flush();
+  const stored = conversions.add(async () => {
+    await photoStores(session).own.write(fileName(url), await toJpeg());
+    await queueUpload(session, id);
   });
-  previous = stored.catch(() => {}).finally(() => converting.delete(url));
-  converting.set(url, previous);
+  converting.set(
+    url,
+    stored.catch(() => {}).finally(() => converting.delete(url)),
+  );
   return { url, stored };
 }

@@ -1,14 +1,7 @@
+import { signInOnDevice, startServerForDevice } from "@/src/testing/device";
 import { randomBytes } from "node:crypto";
 import sharp from "sharp";
-import {
-  afterAll,
-  afterEach,
-  beforeEach,
-  describe,
-  expect,
-  test,
-  vi,
-} from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { removeMedia } from "@/core/media/routes";
 import { mediaIdOf } from "@/core/media/urls";
 import { Problem } from "@/core/problems";
@@ -19,17 +12,15 @@ import {
   plainPicture,
   uploadPicture,
 } from "@/server/media/testing/pictures";
-import { createTestServer } from "@/server/testing/server";
 import { saveRecord } from "@/src/database/records";
-import { openTestDatabase } from "@/src/database/testing/database";
-import { usePreferences } from "@/store/preferences";
+import { openPhotoStore } from "@/src/platform/photoStore";
 import { beginSession, endSession, lapseSession } from "@/store/session";
-import { clearMedia } from ".";
-import { queryClient } from "../queryClient";
+import { countUnsent } from "../offline/unsent";
+import { invalidate } from "../queryClient";
 import { addPhoto } from "./add";
 import { forgetMedia, keepOffline, photoQuery } from "./files";
-import { currentPhotoStores, fileName, type PhotoSize } from "./photoStores";
-import { useUploads } from "./status";
+import { fileName, photoStores, type PhotoSize } from "./photoStores";
+import { useUploads } from "@/store/uploads";
 import {
   fetchVehiclePhotos,
   MAX_SEEN_FILES,
@@ -38,52 +29,13 @@ import {
 } from "./upkeep";
 import {
   abandonUpload,
-  countPending,
-  flush,
+  flush as flushUploads,
   retryRefused,
-  stopRetrying,
+  start,
   uploadNow,
 } from "./uploads";
 
-const disk = vi.hoisted(
-  () => new Map<string, Map<string, { bytes; savedAt }>>(),
-);
-
-vi.mock("@/src/platform/photoStore", () => ({
-  openPhotoStore(_, photoStore) {
-    const files = () => disk.get(photoStore) ?? new Map();
-    return {
-      write: async (name, bytes) =>
-        void disk.set(
-          photoStore,
-          files().set(name, { bytes, savedAt: Date.now() }),
-        ),
-      read: async (name) => files().get(name)?.bytes ?? null,
-      has: async (name) => files().has(name),
-      open: async (name) =>
-        files().has(name)
-          ? { uri: `${photoStore}/${name}`, release() {} }
-          : null,
-      remove: async (name) => void files().delete(name),
-      list: async () =>
-        [...files()].map(([name, { savedAt }]) => ({ name, savedAt })),
-      clear: async () => void disk.delete(photoStore),
-    };
-  },
-}));
-vi.mock("@/src/platform/formFile", () => import("@/src/platform/formFile.web"));
-vi.mock("@/src/platform/share", () => import("@/src/platform/share.web"));
-vi.mock("@/src/platform/random", () => ({ newId: () => crypto.randomUUID() }));
-vi.mock("@/src/platform/server", () => ({ defaultServerUrl: "" }));
-vi.mock("@/src/platform/secureStorage", () => ({
-  secureStorage: { getItem: () => null, setItem() {}, removeItem() {} },
-}));
-
-const server = await createTestServer({ STORAGE_LIMIT_MB: "1" });
-usePreferences.setState({
-  serverUrl: await server.app.listen({ port: 0, host: "127.0.0.1" }),
-});
-afterAll(() => server.close());
+const server = await startServerForDevice({ STORAGE_LIMIT_MB: "1" });
 
 const DAY = 24 * 60 * 60 * 1000;
 const realFetch = fetch;
@@ -107,36 +59,44 @@ async function take(toJpeg = small) {
 }
 
 function shows(url, size: PhotoSize = "thumb") {
-  queryClient.clear();
-  return queryClient.fetchQuery(photoQuery(url, size)).then(
+  session.queries.removeQueries({ queryKey: ["photo"] });
+  return session.queries.fetchQuery(photoQuery(session, url, size)).then(
     () => true,
     () => false,
   );
 }
 
-let ana;
+let ana, session, stop;
+const flush = () => flushUploads(session).catch(() => {});
+const countPending = () => countUnsent(session);
+async function filesOnDevice() {
+  const lists = ["own", "pinned", "seen"].map((name) =>
+    openPhotoStore("kept", `media-${ana.user.id}-${name}`).list(),
+  );
+  return (await Promise.all(lists)).flat();
+}
 const onServer = (url) => canSeePicture(server, ana, url);
 
 beforeEach(async () => {
-  disk.clear();
   goOnline();
-  beginSession((ana = await server.signIn()));
-  await openTestDatabase();
+  session = await signInOnDevice((ana = await server.signIn()));
 });
 afterEach(() => {
-  stopRetrying();
+  stop?.();
   vi.useRealTimers();
 });
 
 describe("a chosen photo", () => {
   test("shows at once with no signal, and uploads by itself when the server is back", async () => {
-    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
     goOffline();
+    stop = start(session);
     const { url } = addPhoto(small);
     expect(await shows(url)).toBe(true);
     await flush();
     expect(useUploads.getState().waiting).toBe(1);
 
+    await invalidate(session, "uploads");
     goOnline();
     vi.advanceTimersToNextTimer();
     vi.useRealTimers();
@@ -185,6 +145,7 @@ describe("a chosen photo", () => {
     await abandonUpload(broken);
     server.context.config.storageLimitMb = 10;
     await retryRefused();
+    await flush();
     expect([await countPending(), await onServer(large)]).toEqual([0, true]);
   });
 
@@ -228,7 +189,8 @@ describe("a chosen photo", () => {
     );
     await ana.call(removeMedia, { params: { id: mediaIdOf(deleted) } });
 
-    await resendMissing();
+    await resendMissing(session);
+    await flush();
     expect([await onServer(lost), await onServer(deleted)]).toEqual([
       true,
       false,
@@ -245,7 +207,7 @@ describe("a chosen photo", () => {
       return small();
     });
     await expect(stored).rejects.toMatchObject({ code: "unauthorized" });
-    await openTestDatabase();
+    session = await signInOnDevice(budi);
     await flush();
     expect(await shows(earlier)).toBe(false);
     expect(await canSeePicture(server, budi, earlier)).toBe(false);
@@ -265,17 +227,17 @@ describe("a picture from the server", () => {
     const url = await uploadPicture(server, ana);
     network(async () => new Response("<h1>Log in</h1>"));
     expect(await shows(url)).toBe(false);
-    expect(disk.size).toBe(0);
+    expect(await filesOnDevice()).toEqual([]);
   });
 
   test("kept for offline outlasts the cache and the session, until it is forgotten", async () => {
     const url = await uploadPicture(server, ana);
-    await keepOffline(url);
-    await currentPhotoStores().seen.clear();
+    await keepOffline(session, url);
+    await photoStores(session).seen.clear();
     goOffline();
     lapseSession(false);
     expect(await shows(url)).toBe(true);
-    await forgetMedia(url);
+    await forgetMedia(session, url);
     expect(await shows(url)).toBe(false);
   });
 
@@ -285,7 +247,7 @@ describe("a picture from the server", () => {
       "vehicle",
       aVehicle({ photoUrls: [`/media/${crypto.randomUUID()}`, url] }),
     );
-    await fetchVehiclePhotos();
+    await fetchVehiclePhotos(session);
     goOffline();
     expect(await shows(url, "full")).toBe(true);
   });
@@ -295,11 +257,10 @@ describe("a picture from the server", () => {
     const url = await uploadPicture(server, ana);
     network(async (...request) => {
       endSession();
-      await clearMedia(ana.user.id);
       return realFetch(...request);
     });
-    await keepOffline(url);
-    expect(disk.size).toBe(0);
+    await keepOffline(session, url);
+    expect(await filesOnDevice()).toEqual([]);
   });
 });
 
@@ -308,20 +269,20 @@ test("tidying removes old photos that nothing uses, and the oldest of too many s
   await saveRecord("vehicle", aVehicle({ photoUrls: [used] }));
   goOffline();
   const unsent = await take();
-  const { own, seen } = currentPhotoStores();
+  const { own, seen } = photoStores(session);
   vi.useFakeTimers({ toFake: ["Date"] });
   for (let index = 0; index <= MAX_SEEN_FILES; index++) {
     vi.setSystemTime(Date.now() + 1);
     await seen.write(String(index), new Uint8Array());
   }
 
-  await removeUnusedFiles(Date.now() + 29 * DAY);
+  await removeUnusedFiles(session, Date.now() + 29 * DAY);
   expect([
     await seen.has("0"),
     await seen.has("1"),
     await own.has(fileName(unused)),
   ]).toEqual([false, true, true]);
-  await removeUnusedFiles(Date.now() + 31 * DAY);
+  await removeUnusedFiles(session, Date.now() + 31 * DAY);
   expect((await own.list()).map(({ name }) => name)).toEqual([
     fileName(used),
     fileName(unsent),

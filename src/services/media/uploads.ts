@@ -1,135 +1,136 @@
+import PQueue from "p-queue";
 import { uploadMedia } from "@/core/media/routes";
 import { mediaIdOf, mediaUrlOf } from "@/core/media/urls";
-import { isProblem } from "@/core/problems";
-import {
-  clearUploadRefusals,
-  listUploads,
-  refuseUpload,
-  removeUpload,
-} from "@/src/database/queries/media";
+import { isProblem, type Problem } from "@/core/problems";
+import { currentSession } from "@/store/currentSession";
+import { useUploads, type RefusedUpload } from "@/store/uploads";
 import { isTransient } from "../api/client";
 import { apiUpload } from "../api/multipart";
+import { jobQuery, keepFresh } from "../keepFresh";
+import { unsentWork } from "../offline/unsent";
+import { invalidate } from "../queryClient";
+import { oneAtATime, perSession } from "../queue";
+import { reportFault } from "../reportFault";
+import type { Session } from "../session/session";
 import { converting } from "./files";
-import { currentPhotoStores, fileName } from "./photoStores";
-import { useUploads, type RefusedUpload } from "./status";
+import { fileName, photoStores } from "./photoStores";
 
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 5 * 60 * 1000;
+const JOB = "uploads";
 
-const sending = new Map<string, Promise<void>>();
-let round = Promise.resolve();
-let retry: ReturnType<typeof setTimeout> | undefined;
-let failedRounds = 0;
-
-async function readQueue() {
-  const queue = await listUploads();
-  const refused = queue.flatMap(({ id, problem }): RefusedUpload[] =>
-    problem ? [{ ...JSON.parse(problem), url: mediaUrlOf(id) }] : [],
-  );
-  useUploads.setState({ waiting: queue.length - refused.length, refused });
-  return queue;
+interface Upload {
+  id: string;
+  refusal?: Omit<RefusedUpload, "url">;
 }
 
-async function transfer(id: string): Promise<void> {
-  const { own, requireSamePerson } = currentPhotoStores();
+const unsentUploads = (session: Session) =>
+  unsentWork<Upload[]>(session, JOB, { count: (uploads) => uploads.length });
+
+export const listUploads = async (session: Session): Promise<Upload[]> =>
+  (await unsentUploads(session).read()) ?? [];
+
+async function changeUploads(
+  session: Session,
+  change: (uploads: Upload[]) => Upload[],
+): Promise<void> {
+  const uploads =
+    (await unsentUploads(session).update((now) => change(now ?? []))) ?? [];
+  const refused = uploads.flatMap(({ id, refusal }) =>
+    refusal ? { ...refusal, url: mediaUrlOf(id) } : [],
+  );
+  useUploads.setState({ waiting: uploads.length - refused.length, refused });
+}
+
+export async function queueUpload(session: Session, id: string): Promise<void> {
+  await changeUploads(session, (uploads) =>
+    uploads.some((each) => each.id === id) ? uploads : [...uploads, { id }],
+  );
+  void invalidate(session, JOB);
+}
+
+const removeUpload = (session: Session, id: string) =>
+  changeUploads(session, (uploads) => uploads.filter((each) => each.id !== id));
+
+const isRefusal = (error: unknown): error is Problem =>
+  isProblem(error) && !isTransient(error) && error.status !== 401;
+
+async function transfer(session: Session, id: string): Promise<void> {
+  if (!(await listUploads(session)).some((each) => each.id === id)) return;
   const name = fileName(mediaUrlOf(id));
-  const bytes = await own.read(name);
-  requireSamePerson();
+  const bytes = await photoStores(session).own.read(name);
   try {
     // With no file there is nothing left to send: the browser's storage was cleared.
     if (bytes) {
       const file = { name, type: "image/jpeg", bytes };
-      await apiUpload(uploadMedia, { file, fields: { id } });
+      await apiUpload(uploadMedia, { file, fields: { id }, session });
     }
   } catch (error) {
-    requireSamePerson();
+    if (!isRefusal(error)) throw error;
     // `notFound` means that it was deleted on purpose, after an upload whose answer was lost.
-    if (!isProblem(error, "notFound")) {
-      if (isProblem(error) && !isTransient(error) && error.status !== 401) {
-        const { code, params } = error;
-        await refuseUpload(id, JSON.stringify({ code, params }));
-        await readQueue();
-      }
+    if (error.code !== "notFound") {
+      const refusal = { code: error.code, params: error.params };
+      await changeUploads(session, (uploads) =>
+        uploads.map((each) => (each.id === id ? { id, refusal } : each)),
+      );
       throw error;
     }
   }
-  requireSamePerson();
-  await removeUpload(id);
-  await readQueue();
+  await removeUpload(session, id);
 }
 
-/** A screen that needs a photo now shares the queue's attempt at it. */
-function send(id: string): Promise<void> {
-  const attempt =
-    sending.get(id) ?? transfer(id).finally(() => sending.delete(id));
-  sending.set(id, attempt);
-  return attempt;
-}
+const transfers = perSession(() => new PQueue({ concurrency: 1 }));
 
-async function sendWaiting(): Promise<void> {
-  clearTimeout(retry);
-  const { requireSamePerson } = currentPhotoStores();
-  for (const { id, problem } of await readQueue()) {
-    if (problem) continue;
-    requireSamePerson();
-    try {
-      await send(id);
-    } catch (error) {
-      // Signing in starts the queue again.
-      if (isProblem(error) && error.status === 401) return;
-      // These would meet every photo. Any other failure is this one's alone.
-      if (isProblem(error, "unreachable", "rateLimited", "serverDiskFull"))
-        break;
-    }
+const send = (session: Session, id: string, priority = 0) =>
+  transfers(session).add(() => transfer(session, id), { priority });
+
+/** Tries every waiting photo now. Rejects if some are still waiting. */
+export const flush = oneAtATime(async (session) => {
+  let failure: unknown;
+  for (const { id, refusal } of await listUploads(session)) {
+    if (refusal) continue;
+    await send(session, id).catch((error: unknown) => {
+      if (!isRefusal(error)) failure = error;
+    });
+    // These would meet every photo. Any other failure is this one's alone.
+    if (isProblem(failure, "unreachable", "rateLimited", "serverDiskFull"))
+      break;
   }
-  if (useUploads.getState().waiting === 0) {
-    failedRounds = 0;
-    return;
-  }
-  const wait = Math.min(FIRST_RETRY_MS * 2 ** failedRounds++, LONGEST_RETRY_MS);
-  retry = setTimeout(flush, wait);
-}
-
-let asked = false;
-
-/** Tries every waiting photo now, and again later if some remain. Resolves either way. */
-export function flush(): Promise<void> {
-  if (asked) return round;
-  asked = true;
-  return (round = round.then(() => {
-    asked = false;
-    // It fails only when the person has left or their database is closed; the queue keeps.
-    return sendWaiting().catch(() => {});
-  }));
-}
-
-export function stopRetrying(): void {
-  clearTimeout(retry);
-  failedRounds = 0;
-  useUploads.setState(useUploads.getInitialState());
-}
+  if (failure) throw failure;
+});
 
 /** For what goes straight to the server: resolves once it has these photos, or throws why not. */
 export async function uploadNow(
   urls: readonly (string | null | undefined)[],
 ): Promise<void> {
+  const session = currentSession();
+  if (!urls.some(Boolean)) return;
   await Promise.all(urls.map((url) => url && converting.get(url)));
-  for (const { id } of await listUploads()) {
-    if (urls.includes(mediaUrlOf(id))) await send(id);
+  for (const { id } of await listUploads(session)) {
+    if (urls.includes(mediaUrlOf(id))) await send(session, id, 1);
   }
 }
 
-/** Photos that exist only on this device, refused ones included. */
-export const countPending = async (): Promise<number> =>
-  (await readQueue()).length;
-
-export async function retryRefused(): Promise<void> {
-  await clearUploadRefusals();
-  await flush();
+async function clearRefusals(session: Session): Promise<void> {
+  await changeUploads(session, (uploads) => uploads.map(({ id }) => ({ id })));
+  await invalidate(session, JOB);
 }
 
+export const retryRefused = (): Promise<void> =>
+  clearRefusals(currentSession());
+
 /** Gives up sending a photo. It still shows on this device. */
-export async function abandonUpload(url: string): Promise<void> {
-  await removeUpload(mediaIdOf(url));
-  await readQueue();
+export const abandonUpload = (url: string): Promise<void> =>
+  removeUpload(currentSession(), mediaIdOf(url));
+
+/** Sends the waiting photos whenever it can. */
+export function start(session: Session): () => void {
+  const stop = keepFresh(
+    session,
+    jobQuery(JOB, () => flush(session)),
+  );
+  // Room may have been made since they were refused.
+  clearRefusals(session).catch(reportFault);
+  return () => {
+    stop();
+    useUploads.setState(useUploads.getInitialState());
+  };
 }

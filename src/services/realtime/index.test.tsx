@@ -5,9 +5,7 @@ import { usePreferences } from "@/store/preferences";
 import { start } from "./index";
 
 jest.mock("../announcements/feeds", () => ({}));
-jest.mock("../announcements/inbox", () => ({
-  forgetExpiredFeeds: async () => {},
-}));
+jest.mock("../announcements/inbox", () => ({}));
 jest.mock("../announcements/task", () => ({
   scheduleNewsChecks: async () => {},
 }));
@@ -28,7 +26,7 @@ test("the socket follows the foreground and the network", () => {
   const open = () => sockets.filter(({ close }) => !close.mock.calls.length);
   usePreferences.setState({ serverUrl: "https://club.example" });
   watchPresence();
-  const stop = start();
+  const stop = start({});
   network("wifi");
   expect(open()).toMatchObject([{ url: "wss://club.example/ws" }]);
 

@@ -2,21 +2,21 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { SOCKET_PATH } from "@/core/realtime/protocol";
 import { onNetworkSwitch } from "@/src/platform/network";
 import { useSession } from "@/store/session";
-import { forgetExpiredFeeds } from "../announcements/inbox";
 import { scheduleNewsChecks } from "../announcements/task";
-import { refreshSession, serverUrl } from "../api/client";
-import { emitRealtime, onRealtime } from "./listeners";
-import { createRefresher, reportFault } from "./refresh";
+import { serverUrl } from "../api/client";
+import { reportFault } from "../reportFault";
+import type { Session } from "../session/session";
+import { createRefresher } from "./refresh";
 import { createSocket } from "./socket";
 
 /** Keeps the socket open while the app is in front and has a signal. Returns the way to stop. */
-export function start(): () => void {
-  const refresher = createRefresher();
+export function start(session: Session): () => void {
+  const refresher = createRefresher(session);
   const socket = createSocket({
     url: () => serverUrl().replace(/^http/, "ws") + SOCKET_PATH,
     token: () => useSession.getState().tokens?.accessToken,
-    renewToken: refreshSession,
-    onSignal: emitRealtime,
+    renewToken: session.refreshTokens,
+    onSignal: refresher.handle,
   });
 
   function follow(): void {
@@ -24,11 +24,9 @@ export function start(): () => void {
       socket.resume();
       refresher.pull();
     } else socket.pause();
-    forgetExpiredFeeds().catch(reportFault);
   }
 
   const stops = [
-    onRealtime(refresher.handle),
     focusManager.subscribe(follow),
     onlineManager.subscribe(follow),
     onNetworkSwitch(follow),

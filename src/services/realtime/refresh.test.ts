@@ -1,11 +1,11 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { refreshCopies } from "../announcements/feeds";
-import { invalidatePaths } from "../queryClient";
+import { invalidate } from "../queryClient";
 import { createRefresher } from "./refresh";
 
 vi.mock("../announcements/feeds", () => ({ refreshCopies: vi.fn() }));
 vi.mock("../announcements/inbox", () => ({ refreshInbox: async () => {} }));
-vi.mock("../queryClient", () => ({ invalidatePaths: vi.fn(async () => {}) }));
+vi.mock("../queryClient", () => ({ invalidate: vi.fn(async () => {}) }));
 
 const POSTED = { type: "announcement.created", communityId: "1", id: "1" };
 
@@ -21,9 +21,9 @@ test("a hundred phones answer one post spread over time", async () => {
   vi.spyOn(Math, "random").mockImplementation(() => (phone + 0.5) / 100);
   for (; phone < 100; phone++) createRefresher().handle(POSTED);
   await vi.advanceTimersByTimeAsync(150);
-  expect(invalidatePaths).toHaveBeenCalledTimes(10);
+  expect(invalidate).toHaveBeenCalledTimes(10);
   await vi.advanceTimersByTimeAsync(1350);
-  expect(invalidatePaths).toHaveBeenCalledTimes(100);
+  expect(invalidate).toHaveBeenCalledTimes(100);
   expect(refreshCopies).toHaveBeenCalledTimes(10);
 });
 
@@ -32,7 +32,7 @@ test("a burst of events costs one fetch, and a later event another", async () =>
   for (const fetches of [1, 2]) {
     for (let count = 0; count < 50; count++) refresher.handle(POSTED);
     await vi.runAllTimersAsync();
-    expect(invalidatePaths).toHaveBeenCalledTimes(fetches);
+    expect(invalidate).toHaveBeenCalledTimes(fetches);
   }
 });
 

@@ -1,19 +1,31 @@
-import { isProblem } from "@/core/problems";
 import { refreshCopies } from "../announcements/feeds";
 import { refreshInbox } from "../announcements/inbox";
 import { CLUB_PATHS } from "../communities/paths";
-import { invalidatePaths } from "../queryClient";
-import type { RealtimeSignal } from "./listeners";
+import { invalidate } from "../queryClient";
+import { reportFault } from "../reportFault";
+import type { Session } from "../session/session";
+import type { RealtimeSignal } from "./socket";
+
+/** It gets the signals that asked for it since it last ran. */
+type Fetch = (session: Session, signals: RealtimeSignal[]) => Promise<void>;
+
+const refetch =
+  (...prefixes: string[]): Fetch =>
+  (session) =>
+    invalidate(session, ...prefixes);
 
 const JOBS = {
-  inbox: () => refreshInbox(),
+  inbox: (session) => refreshInbox(session),
   /** The copies kept for reading offline. They go by the inbox, so it comes first. */
-  copies: () => refreshInbox().then(refreshCopies),
-  posts: () =>
-    invalidatePaths("/communities/:id/announcements", "/announcements"),
-  communities: () => invalidatePaths(...CLUB_PATHS, "/announcements"),
-  stories: () => invalidatePaths("/stories"),
-};
+  copies: (session) => refreshInbox(session).then(() => refreshCopies(session)),
+  posts: refetch("/communities/:id/announcements", "/announcements"),
+  checkIns: refetch("/announcements/:id/check-ins"),
+  communities: refetch(...CLUB_PATHS, "/announcements"),
+  cards: refetch("/cards"),
+  stories: refetch("/stories"),
+  profile: refetch("profile"),
+  sync: refetch("sync"),
+} satisfies Record<string, Fetch>;
 type Job = keyof typeof JOBS;
 
 // Each job waits a random time up to its limit. An event for a whole club is thereby not answered
@@ -27,53 +39,66 @@ const POST_CHANGED = {
   inbox: ON_SCREEN_MS,
   copies: UNSEEN_MS,
 };
-const ACCESS_CHANGED = { communities: OWN_MS, copies: OWN_MS, stories: OWN_MS };
+const ACCESS_CHANGED = {
+  communities: OWN_MS,
+  cards: OWN_MS,
+  copies: OWN_MS,
+  stories: OWN_MS,
+  // Joining gives an account with no name its name.
+  profile: OWN_MS,
+};
 
 const PLAN: Record<RealtimeSignal["type"], Partial<Record<Job, number>>> = {
   // Connections are spread out already.
-  connected: ACCESS_CHANGED,
+  connected: { ...ACCESS_CHANGED, sync: 0 },
   "membership.updated": ACCESS_CHANGED,
-  "community.updated": { communities: ON_SCREEN_MS, inbox: ON_SCREEN_MS },
+  "community.updated": {
+    communities: ON_SCREEN_MS,
+    cards: ON_SCREEN_MS,
+    inbox: ON_SCREEN_MS,
+  },
   "announcement.created": POST_CHANGED,
   "announcement.updated": POST_CHANGED,
   "announcement.deleted": POST_CHANGED,
   "announcement.answered": { posts: ON_SCREEN_MS, inbox: ON_SCREEN_MS },
   "announcement.read": { inbox: OWN_MS },
   "story.created": { stories: ON_SCREEN_MS },
-  "account.updated": {},
-  "checkIns.changed": {},
-  "sync.changed": {},
+  "account.updated": { profile: OWN_MS, cards: OWN_MS },
+  "checkIns.changed": { checkIns: ON_SCREEN_MS },
+  "sync.changed": { sync: 0 },
 };
 
-/** A lost connection is mended by the next one. Anything else is a fault. */
-export function reportFault(error: unknown): void {
-  if (!isProblem(error)) console.error(error);
-}
-
 /** Turns what the socket says into fetches. */
-export function createRefresher() {
+export function createRefresher(session: Session) {
   const waiting = new Map<
     Job,
-    { dueAt: number; timer: ReturnType<typeof setTimeout> }
+    {
+      signals: RealtimeSignal[];
+      dueAt: number;
+      timer: ReturnType<typeof setTimeout>;
+    }
   >();
 
-  function schedule(job: Job, limitMs: number): void {
+  function schedule(job: Job, limitMs: number, signal?: RealtimeSignal): void {
     const earlier = waiting.get(job);
+    const signals = earlier?.signals ?? [];
+    if (signal) signals.push(signal);
     if (earlier && earlier.dueAt <= Date.now() + limitMs) return;
     clearTimeout(earlier?.timer);
     const delay = Math.random() * limitMs;
     const timer = setTimeout(() => {
       waiting.delete(job);
-      JOBS[job]().catch(reportFault);
+      const fetch: Fetch = JOBS[job];
+      fetch(session, signals).catch(reportFault);
     }, delay);
-    waiting.set(job, { dueAt: Date.now() + delay, timer });
+    waiting.set(job, { signals, dueAt: Date.now() + delay, timer });
   }
 
   return {
-    handle({ type }: RealtimeSignal): void {
+    handle(signal: RealtimeSignal): void {
       // A newer server may send events that this app does not know.
-      for (const [job, limitMs] of Object.entries(PLAN[type] ?? {}))
-        schedule(job as Job, limitMs);
+      for (const [job, limitMs] of Object.entries(PLAN[signal.type] ?? {}))
+        schedule(job as Job, limitMs, signal);
     },
     /** For when there may be no socket to say `connected`. */
     pull: () => schedule("copies", ON_SCREEN_MS),

@@ -1,14 +1,17 @@
+import type { RealtimeEvent } from "@/core/realtime/events";
 import {
   CLOSE,
   HEARTBEAT_MS,
   type ClientFrame,
   type ServerFrame,
 } from "@/core/realtime/protocol";
-import type { RealtimeSignal } from "./listeners";
+import { backoffMs } from "../backoff";
+
+/** `connected` follows every connection: events may have been missed before it, so catch up. */
+export type RealtimeSignal = RealtimeEvent | { type: "connected" };
 
 const ANSWER_MS = 10_000;
-const FIRST_RETRY_MS = 4_000;
-const LAST_RETRY_MS = 60_000;
+const LONGEST_RETRY_MS = 60_000;
 
 interface Options {
   url: () => string;
@@ -44,12 +47,9 @@ export function createSocket({ url, token, renewToken, onSignal }: Options) {
     ready = false;
   }
 
-  // The wait is anywhere up to the limit, so that a restarted server is not met by every phone at once.
   function retry(): void {
     drop();
-    const limit = Math.min(FIRST_RETRY_MS * 2 ** failures, LAST_RETRY_MS);
-    failures += 1;
-    after(Math.random() * limit, connect);
+    after(backoffMs(++failures, LONGEST_RETRY_MS), connect);
   }
 
   function ping(): void {

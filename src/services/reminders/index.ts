@@ -3,18 +3,20 @@ import { router } from "expo-router";
 import { onRecordsChanged } from "@/src/database/changes";
 import { notifier } from "@/src/platform/notifier";
 import { usePreferences } from "@/store/preferences";
+import { reportFault } from "../reportFault";
+import type { Session } from "../session/session";
 import { reconcileReminders } from "./reconcile";
 
 /** Lets a save reach the screen first, and the pages of a pull share a run. */
 const SETTLE_MS = 500;
 
 /** Keeps the scheduled notifications true to the records, and opens those that are tapped. */
-export function start(): () => void {
+export function start(session: Session): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const now = () => {
     clearTimeout(timer);
     timer = undefined;
-    reconcileReminders().catch(console.error);
+    reconcileReminders(session).catch(reportFault);
   };
   const soon = () => void (timer ??= setTimeout(now, SETTLE_MS));
 

@@ -1,16 +1,14 @@
+import { signInOnDevice } from "@/src/testing/device";
 import { randomUUID } from "node:crypto";
 import { router } from "expo-router";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { aVehicle } from "@/core/sync/testing/samples";
-import {
-  markPaid,
-  saveReading,
-  saveRule,
-  saveVehicle,
-} from "@/src/database/queries/garage/writes";
-import { deleteRecord } from "@/src/database/records";
-import { openTestDatabase } from "@/src/database/testing/database";
+import { markPaid, saveVehicle } from "@/src/database/queries/garage/writes";
+import { saveRule } from "@/src/database/queries/garage/ruleWrites";
+import { deleteRecord, saveRecord } from "@/src/database/records";
+import { notifier } from "@/src/platform/notifier";
 import { usePreferences } from "@/store/preferences";
+import { watchSession } from "../session/watch";
 import { start } from "./index";
 import { reconcileReminders } from "./reconcile";
 
@@ -21,23 +19,15 @@ const phone = vi.hoisted(() => ({
 }));
 
 vi.mock("expo-router", () => ({ router: { push: vi.fn() } }));
-vi.mock("expo-localization", () => ({ getLocales: () => [] }));
-vi.mock("@/src/platform/secureStorage", () => ({
-  secureStorage: { getItem: () => null, setItem() {} },
-}));
-vi.mock("./planners", async () => ({
-  planners: [(await import("./garage")).planGarageReminders],
-}));
-vi.mock("@/src/platform/notifier", () => ({
-  notifier: {
-    access: async () => phone.access,
-    scheduled: async () => [...phone.scheduled.values()],
-    schedule: async (id, at, title, body, path) =>
-      phone.scheduled.set(id, { id, at, title, body, path }),
-    cancel: async (id) => phone.scheduled.delete(id),
-    onOpen: (listener) => ((phone.tap = listener), () => {}),
-  },
-}));
+Object.assign(notifier, {
+  access: async () => phone.access,
+  scheduled: async () => [...phone.scheduled.values()],
+  schedule: async (id, at, title, body, path) =>
+    phone.scheduled.set(id, { id, at, title, body, path }),
+  cancel: async (id) => phone.scheduled.delete(id),
+  onOpen: (listener) => ((phone.tap = listener), () => {}),
+});
+watchSession();
 
 const TODAY = "2027-03-01";
 let vehicle;
@@ -45,6 +35,7 @@ let stop;
 
 async function scheduled() {
   await vi.runOnlyPendingTimersAsync();
+  await vi.dynamicImportSettled();
   return [...phone.scheduled.values()].map(
     ({ at, body }) => `${new Date(at).toISOString().slice(0, 16)} ${body}`,
   );
@@ -56,10 +47,10 @@ beforeEach(async () => {
   phone.access = "granted";
   phone.scheduled.clear();
   usePreferences.setState({ language: "en" });
-  await openTestDatabase();
+  const session = await signInOnDevice({ user: { id: randomUUID() } });
   vehicle = aVehicle({ taxDueDate: "2027-03-10" });
   await saveVehicle(vehicle);
-  stop = start();
+  stop = start(session);
 });
 afterEach(() => {
   stop();
@@ -92,7 +83,12 @@ test("a reading that brings a service near is announced the next morning, and a 
     { vehicleId, component: "Oli", intervalKm: 3000, lastDoneKm: 10_000 },
     TODAY,
   );
-  await saveReading({ id: randomUUID(), vehicleId, date: TODAY, km: 12_600 });
+  await saveRecord("odometerReading", {
+    id: randomUUID(),
+    vehicleId,
+    date: TODAY,
+    km: 12_600,
+  });
   expect(await scheduled()).toContain("2027-03-02T02:00 Engine oil: due soon.");
   phone.tap([...phone.scheduled.values()][0].path);
   expect(router.push).toHaveBeenCalledWith(`/vehicle/${vehicleId}/maintenance`);

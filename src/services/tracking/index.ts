@@ -16,7 +16,7 @@ import { locator } from "@/src/platform/location";
 import { newId } from "@/src/platform/random";
 import { useRecorder } from "@/store/recorder";
 import { useSession } from "@/store/session";
-import { openDevice } from "../device";
+import type { Session } from "../session/session";
 
 /** The live line stays under twice this, so drawing it costs the same all trip long. */
 const LINE_POINTS = 250;
@@ -56,7 +56,6 @@ async function store(fixes: Fix[]): Promise<void> {
     if (waiting?.fixes === fixes) waiting = undefined;
   };
   try {
-    await openDevice();
     const step = await stored.advanceRecording((tracker) => {
       close();
       return track(tracker, fixes, Date.now());
@@ -146,13 +145,13 @@ export async function restoreTrip(): Promise<void> {
   }
 }
 
-export function start(): () => void {
-  const userId = useSession.getState().user?.id;
+function forgetTrip(): void {
+  useRecorder.setState({ line: [] }, true);
+  void stopLocating();
+}
+
+export function start(session: Session): void {
   void restoreTrip();
-  return () => {
-    // Android also takes the screens down when the app is swiped away, and the trip goes on then.
-    if (useSession.getState().user?.id === userId) return;
-    useRecorder.setState({ line: [] }, true);
-    void stopLocating();
-  };
+  // Not when the service stops: Android takes the screens down when the app is swiped away, and the trip goes on then.
+  session.signal.addEventListener("abort", forgetTrip);
 }
