@@ -280,7 +280,7 @@ export async function decide(
   const retried = await findRetried(decision, rows);
   const toMatch =
     action === "approve" && options.asMembershipId === undefined
-      ? rows.filter(({ status }) => status === "pending")
+      ? rows.filter(({ status, userId }) => status === "pending" && userId)
       : [];
   const matches = await findMatches(trx, community, toMatch, now);
 

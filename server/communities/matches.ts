@@ -9,7 +9,7 @@ import {
   type Matched,
 } from "@/core/communities/matching";
 import type { Membership } from "@/core/communities/membership";
-import { numberKey } from "@/core/communities/numbers";
+import { numberKey, serialOf } from "@/core/communities/numbers";
 import { platesIn } from "@/core/communities/plates";
 import { effectiveStatus } from "@/core/communities/status";
 import type { Database } from "../database/types";
@@ -105,15 +105,22 @@ async function findEntries(
 }
 
 /** The applicants who share a number, phone or plate with any of these entries. */
-async function findRivals(db: Database, communityId: string, entries: Entry[]) {
+async function findRivals(
+  db: Database,
+  community: CommunityRow,
+  entries: Entry[],
+) {
   const unclaimed = entries.filter(({ userId }) => userId === null);
   if (unclaimed.length === 0) return [];
   const serials = new Set(
-    unclaimed.map(({ memberNo }) => serialDigits(memberNo)),
+    unclaimed.flatMap(({ memberNo }) => [
+      serialDigits(memberNo),
+      String(serialOf(community, memberNo ?? "")),
+    ]),
   );
   const phones = new Set(unclaimed.map(({ phone }) => phone));
   const plates = new Set(unclaimed.flatMap(({ plate }) => platesIn(plate)));
-  const waiting = await membersOf(db, communityId)
+  const waiting = await membersOf(db, community.id)
     .select(["id", "name", "phone", "plate", "statedMemberNo"])
     .where("status", "=", "pending")
     .execute();
@@ -146,7 +153,7 @@ export async function findMatches(
   const match = matcher(
     community,
     entries,
-    await findRivals(db, community.id, entries),
+    await findRivals(db, community, entries),
   );
   const refusals = await db
     .selectFrom("claimRefusals")

@@ -139,7 +139,11 @@ async function undoEntries(
       const { memberNo } = record.before;
       if (memberNo)
         await requireFreeNumber(trx, community.id, row.id, memberNo);
-      changes.push({ before: row, changes: record.before });
+      // Someone whose approval is undone never was a member, so no membership of theirs has ended.
+      changes.push({
+        before: row,
+        changes: { endedAt: row.endedAt, ...record.before },
+      });
     }
   }
   const restored = await updateMemberships(trx, changes, now);

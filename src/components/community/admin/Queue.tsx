@@ -29,7 +29,15 @@ export function Queue({ community }: { community: Community }) {
   const selection = useSelection(pages, { communityId: id, filter: WAITING });
   const [intent, setIntent] = useState<Intent>();
   const approve = useMemberAction({ onDone: selection.clear });
-  const { members, ids, count } = selection;
+  const { members, count, ticked } = selection;
+  // Oldest first, so that numbers follow the order of asking and not of ticking.
+  const listed = pages.items?.map((member) => member.id) ?? [];
+  const ids = [
+    ...new Set([
+      ...listed.filter((each) => ticked.has(each)),
+      ...selection.ids,
+    ]),
+  ];
   const many = (action: "approve" | "reject") =>
     t("approvals.act.onMany", {
       action: t(`approvals.actions.${action}`),
