@@ -2,9 +2,14 @@ import { createHash, createPublicKey, verify } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { base32nopad } from "@scure/base";
 import { expect, test } from "vitest";
-import { readCode } from "./format";
+import { readCode } from "./layout";
 import { holderOf, serialOf } from "./serial";
-import { SERVER_KEY, sampleLink } from "./testing/sample";
+import {
+  PRINTED_CLAIMS,
+  SERVER_KEY,
+  sampleLink,
+  samplePrintedLink,
+} from "./testing/sample";
 import { judge } from "./verdict";
 
 const page = readFileSync("docs/reference/card-format.md", "utf8");
@@ -21,24 +26,22 @@ test("the manual's example is what the code makes", () => {
   expect(listed.join("")).toBe(bytes.toString("hex"));
 });
 
+function isSigned(context, at, publicKey, code = bytes) {
+  const jwk = {
+    kty: "OKP",
+    crv: "Ed25519",
+    x: publicKey.toString("base64url"),
+  };
+  const message = Buffer.concat([Buffer.from(context), code.subarray(0, at)]);
+  return verify(
+    null,
+    message,
+    createPublicKey({ key: jwk, format: "jwk" }),
+    code.subarray(at, at + 64),
+  );
+}
+
 test("it verifies by the manual's layout with Node's own Ed25519", () => {
-  function isSigned(context, at, publicKey) {
-    const jwk = {
-      kty: "OKP",
-      crv: "Ed25519",
-      x: publicKey.toString("base64url"),
-    };
-    const message = Buffer.concat([
-      Buffer.from(context),
-      bytes.subarray(0, at),
-    ]);
-    return verify(
-      null,
-      message,
-      createPublicKey({ key: jwk, format: "jwk" }),
-      bytes.subarray(at, at + 64),
-    );
-  }
   expect(
     isSigned(
       "garasi-credential",
@@ -58,19 +61,33 @@ test("it verifies by the manual's layout with Node's own Ed25519", () => {
   );
 });
 
-test("it has the serial and the verdicts that the manual gives", () => {
+test("it has the serial and the verdicts that the manual gives", async () => {
   const code = readCode(link);
-  const kindAt = (time, revocations = {}) =>
-    judge(code, {
-      trust: { keys: [SERVER_KEY], revocations, asOf: null },
-      now: Date.parse(`2027-03-14T${time}Z`),
-    }).kind;
+  const kindAt = async (time, revocations = {}) =>
+    (
+      await judge(code, {
+        verificationData: { keys: [SERVER_KEY], revocations, asOf: null },
+        now: Date.parse(`2027-03-14T${time}Z`),
+      })
+    ).kind;
   expect(page).toContain(
     `\`${serialOf(code.claims.holder, code.claims.deviceKey)}\``,
   );
-  expect(kindAt("02:01:00")).toBe("valid");
-  expect(kindAt("02:03:00")).toBe("stale");
+  expect(await kindAt("02:01:00")).toBe("valid");
+  expect(await kindAt("02:03:00")).toBe("stale");
   expect(
-    kindAt("02:01:00", JSON.parse(page.match(/revocation `(.+?)`/)[1])),
+    await kindAt("02:01:00", JSON.parse(page.match(/revocation `(.+?)`/)[1])),
   ).toBe("revoked");
+});
+
+test("the manual's printed code is what the code makes, and verifies by its layout", async () => {
+  expect(block("printed")).toBe(await samplePrintedLink());
+  const code = Buffer.from(base32nopad.decode(block("printed").split("#")[1]));
+  expect(
+    isSigned("garasi-printed", 41, Buffer.from(block("key"), "hex"), code),
+  ).toBe(true);
+  expect(code.toString("hex", 21, 37)).toBe(
+    PRINTED_CLAIMS.membershipId.replaceAll("-", ""),
+  );
+  expect(code.readUInt32BE(37)).toBe(PRINTED_CLAIMS.printedAt);
 });

@@ -25,6 +25,41 @@ export const reissueCard = route({
   params: idParams,
 });
 
+/** Twenty sheets. */
+export const MAX_PRINTED_CARDS = 200;
+
+export const printCards = route({
+  method: "POST",
+  path: "/communities/:id/printed-cards",
+  summary: `A PDF with the cards of up to ${MAX_PRINTED_CARDS} members, ten to an A4 sheet`,
+  params: idParams,
+  body: z.object({
+    membershipIds: z.array(id).min(1).max(MAX_PRINTED_CARDS),
+    /** Of the captions. */
+    language: z.enum(["en", "id"]).default("id"),
+  }),
+});
+
+export const getPrintedCard = route({
+  method: "GET",
+  path: "/memberships/:id/printed-card",
+  summary:
+    "When a member's present card was first printed, and when one was last voided",
+  params: idParams,
+  response: z.object({
+    printedAt: z.string().nullable(),
+    voidedAt: z.string().nullable(),
+  }),
+});
+
+export const voidPrintedCard = route({
+  method: "POST",
+  path: "/memberships/:id/void-printed-card",
+  summary:
+    "Void what has been printed for a member so far. Their phone's card stays valid",
+  params: idParams,
+});
+
 export const getCardKeys = route({
   method: "GET",
   path: "/cards/keys",

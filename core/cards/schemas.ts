@@ -9,6 +9,24 @@ const communitySchema = z.object({
   logoUrl: z.string().nullable(),
 });
 
+/** One of the details that a club shows on its cards, such as a chapter or a plate. */
+export const cardDetailSchema = z.object({
+  label: z.object({ en: z.string(), id: z.string() }),
+  value: z.string(),
+  /** The value is `YYYY-MM-DD`. */
+  isDate: z.boolean().optional(),
+});
+export type CardDetail = z.infer<typeof cardDetailSchema>;
+
+const cardColorsSchema = z.object({
+  background: z.string(),
+  text: z.string(),
+  /** For captions. */
+  quietText: z.string(),
+  accent: z.string(),
+});
+export type CardColors = z.infer<typeof cardColorsSchema>;
+
 export const cardSchema = z.object({
   community: communitySchema,
   membershipId: z.string(),
@@ -18,6 +36,9 @@ export const cardSchema = z.object({
   photoUrl: z.string().nullable(),
   validUntil: z.string().nullable(),
   utcOffsetHours: z.number(),
+  /** Left out for the standard colours. */
+  colors: cardColorsSchema.optional(),
+  details: z.array(cardDetailSchema).optional(),
   credential: z.string(),
   /** The check page, to which the QR links. */
   checkUrl: z.string(),
@@ -40,7 +61,7 @@ export type NoCardReason = z.infer<typeof noCardReason>;
 export const savedCardsSchema = z.object({
   cards: z.array(cardSchema),
   withheld: z.record(z.string(), noCardReason),
-  /** The communities whose cards this person may check, each with its current trust version. */
+  /** The communities whose cards this person may check, each with the version of its verification data. */
   checkable: z.record(z.string(), z.string()),
   updatedAt: z.string(),
 });
@@ -71,20 +92,38 @@ const memberSchema = z.object({
   /** These two come only from the server. The photo is a small `data:` URL. */
   communityName: z.string().optional(),
   photo: z.string().optional(),
+  /** These two come from the server or from an admin's offline roster, if the club has chosen any. */
+  details: z.array(cardDetailSchema).optional(),
+  color: z.string().optional(),
 });
+export type VerdictMember = z.infer<typeof memberSchema>;
+
+/** Set for a printed card, which anyone could copy. */
+const printed = z.literal(true).optional();
 
 export const verdictSchema = z.discriminatedUnion("kind", [
   z.object({
-    kind: z.enum(["valid", "expired", "revoked"]),
+    kind: z.enum(["valid", "expired"]),
     member: memberSchema,
+    printed,
   }),
   z.object({
     kind: z.literal("validAsOf"),
     member: memberSchema,
     asOf: z.string(),
+    printed,
+  }),
+  // A printed card carries no name, so there is none to give once its membership is gone.
+  z.object({
+    kind: z.literal("revoked"),
+    member: memberSchema.optional(),
+    printed,
   }),
   z.object({
     kind: z.enum(["stale", "otherCommunity", "notACard", "mustSync"]),
+    printed,
   }),
 ]);
-export type Verdict = z.infer<typeof verdictSchema>;
+export type Verdict = z.infer<typeof verdictSchema> & {
+  member?: VerdictMember;
+};

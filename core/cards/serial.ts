@@ -12,13 +12,16 @@ export const holderOf = (membershipId: string): string =>
 export const serialOf = (holder: string, deviceKey: string): string =>
   holder + deviceKey.slice(0, DEVICE_TAG_LENGTH);
 
+export const holderIn = (serial: string): string =>
+  serial.slice(0, 2 * HOLDER_BYTES);
+
 /** The serial prefix that every card of a community has. */
 export const EVERY_CARD = "";
 
 /** The prefixes by which a serial can be revoked: its community, its holder, itself. */
-export const prefixesOf = (serial: string): string[] => [
+const prefixesOf = (serial: string): string[] => [
   EVERY_CARD,
-  serial.slice(0, 2 * HOLDER_BYTES),
+  holderIn(serial),
   serial,
 ];
 
@@ -50,3 +53,9 @@ export const isInGap = (
   issuedAt >= gap.since &&
   issuedAt <= gap.until &&
   gap.kept[serial] !== issuedAt;
+
+/** Names one printed card, and its copies. */
+export const printedSerialOf = (
+  membershipId: string,
+  printedAt: number,
+): string => `${membershipId}:${printedAt}`;

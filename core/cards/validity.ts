@@ -1,10 +1,17 @@
-import { effectiveStatus, type MembershipState } from "../communities/status";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../dates";
+import {
+  effectiveStatus,
+  isAdmitted,
+  type MembershipState,
+} from "../communities/status";
+import { DAY_MS, HOUR_MS, MINUTE_MS, ZONES, type TimeZone } from "../dates";
 import type { Card, NoCardReason, SavedCards } from "./schemas";
 
 export const CODE_RENEWAL_MS = 30_000;
 /** How far the time in a code may be from the checker's, either way. */
 export const CODE_TOLERANCE_MS = 2 * MINUTE_MS;
+
+export const utcOffsetHoursOf = (timeZone: TimeZone): number =>
+  ZONES[timeZone].offsetMs / HOUR_MS;
 
 /** Validity ends with the last day in the community's time zone, wherever the phone is. */
 export const hasExpired = (
@@ -34,15 +41,25 @@ export function whyNoCard(
   }
 }
 
+/** Takes a community's settings, or its row with flags of 0 and 1. */
+export const acceptsPrinted = (
+  community: Record<"cardEnabled" | "printedCards", boolean | number>,
+): boolean => !!community.cardEnabled && !!community.printedCards;
+
+/** Also while expired or suspended: a printed card has no date, and is judged by the present standing. */
+export const mayHavePrintedCard = (
+  membership: Pick<MembershipState, "status">,
+): boolean => isAdmitted(membership) || membership.status === "suspended";
+
 /** The card to show for a community, or why there is none. Expiry needs no server. */
 export function cardIn(
-  wallet: SavedCards,
+  saved: SavedCards,
   communityId: string,
   now: number,
 ): Card | NoCardReason {
-  const card = wallet.cards.find(
+  const card = saved.cards.find(
     ({ community }) => community.id === communityId,
   );
-  if (!card) return wallet.withheld[communityId] ?? "notMember";
+  if (!card) return saved.withheld[communityId] ?? "notMember";
   return hasExpired(card, now) ? "expired" : card;
 }

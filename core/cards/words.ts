@@ -9,11 +9,11 @@ type Wording = { tone: VerdictTone } & Record<
 >;
 
 /** The scanner and the check page say the same thing. */
-export const VERDICTS: Record<Verdict["kind"], Wording> = {
+const VERDICTS: Record<Verdict["kind"], Wording> = {
   valid: {
     tone: "good",
     en: { title: "Valid", hint: "Confirmed by the server just now." },
-    id: { title: "Berlaku", hint: "Baru saja dipastikan oleh server." },
+    id: { title: "Kartu berlaku", hint: "Baru saja dicek ke server." },
   },
   validAsOf: {
     tone: "good",
@@ -22,14 +22,17 @@ export const VERDICTS: Record<Verdict["kind"], Wording> = {
       hint: "Checked offline. A later revocation would not show.",
     },
     id: {
-      title: "Berlaku per",
-      hint: "Diperiksa offline. Pencabutan sesudahnya belum terlihat.",
+      title: "Kartu berlaku",
+      hint: "Dicek offline. Perubahan setelah waktu itu belum terlihat.",
     },
   },
   expired: {
     tone: "bad",
     en: { title: "Expired", hint: "This membership needs to be renewed." },
-    id: { title: "Kedaluwarsa", hint: "Keanggotaan ini perlu diperpanjang." },
+    id: {
+      title: "Masa berlaku habis",
+      hint: "Keanggotaan ini perlu diperpanjang.",
+    },
   },
   revoked: {
     tone: "bad",
@@ -38,7 +41,7 @@ export const VERDICTS: Record<Verdict["kind"], Wording> = {
       hint: "This card was withdrawn or replaced. Do not accept it.",
     },
     id: {
-      title: "Dicabut",
+      title: "Kartu dicabut",
       hint: "Kartu ini sudah ditarik atau diganti. Jangan diterima.",
     },
   },
@@ -50,7 +53,7 @@ export const VERDICTS: Record<Verdict["kind"], Wording> = {
     },
     id: {
       title: "Kode lama atau jam salah",
-      hint: "Minta kartu langsung dari aplikasi, bukan tangkapan layar. Jika sudah, periksa jam di kedua ponsel.",
+      hint: "Minta kartu langsung dari aplikasi, bukan screenshot. Kalau sudah, cek jam di kedua HP.",
     },
   },
   otherCommunity: {
@@ -82,8 +85,42 @@ export const VERDICTS: Record<Verdict["kind"], Wording> = {
       hint: "This phone lacks the key for this card. Connect to the internet once, then scan again.",
     },
     id: {
-      title: "Perlu sinkronisasi",
-      hint: "Ponsel ini belum punya kunci untuk kartu ini. Sambungkan ke internet sekali, lalu pindai lagi.",
+      title: "Perlu online dulu",
+      hint: "HP ini belum bisa mengecek kartu ini. Sambungkan ke internet sebentar, lalu scan lagi.",
     },
   },
 };
+
+const PRINTED_OFFLINE: Wording = {
+  tone: "doubt",
+  en: {
+    title: "Must connect to check",
+    hint: "This is a printed card. Connect this phone to the internet, or use an admin's phone.",
+  },
+  id: {
+    title: "Perlu online dulu",
+    hint: "Ini kartu cetak. Sambungkan HP ini ke internet, atau pakai HP admin.",
+  },
+};
+
+export const wordingOf = ({ kind, printed }: Verdict): Wording =>
+  printed && kind === "mustSync" ? PRINTED_OFFLINE : VERDICTS[kind];
+
+export const isValid = ({ kind }: Verdict): boolean =>
+  VERDICTS[kind].tone === "good";
+
+/** Goes with every verdict that names the holder of a printed card. */
+export const PRINTED_NOTE: Record<Language, string> = {
+  en: "Printed card: compare the photo",
+  id: "Kartu cetak: cocokkan fotonya",
+};
+
+/** The captions that the check page and a printed card share. */
+export const CAPTIONS = {
+  memberNo: { en: "Member no.", id: "No. anggota" },
+  title: { en: "Membership card", id: "Kartu tanda anggota" },
+  scanToCheck: {
+    en: "Scan to check validity",
+    id: "Scan untuk cek masa berlaku",
+  },
+} satisfies Record<string, Record<Language, string>>;

@@ -1,41 +1,120 @@
-import { readCode, type Claims } from "@/core/cards/format";
+import { claimsOf, readCode, type Code } from "@/core/cards/layout";
 import type { Verdict } from "@/core/cards/schemas";
 import { serialOf } from "@/core/cards/serial";
-import { judge } from "@/core/cards/verdict";
+import { acceptsPrinted, utcOffsetHoursOf } from "@/core/cards/validity";
+import {
+  judge,
+  type MemberRecord,
+  type VerificationData,
+} from "@/core/cards/verdict";
+import { notDeleted } from "../communities/access";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
+import type { Database } from "../database/types";
 import { readPortrait } from "../media/portrait";
+import { detailsOnCards } from "./details";
 import { publicKeys } from "./keys";
+import { lastVoided } from "./print/records";
 import { restoreGapsOf } from "./restore";
 import { revocationsOf } from "./verificationData";
 
-const serialIn = (claims: Claims) => serialOf(claims.holder, claims.deviceKey);
-
-/** What the records add to a card: the whole name, a renewal and the photo. */
-async function currentDetails(context: Context, claims: Claims) {
-  const row = await context.db
-    .selectFrom("cards")
-    .innerJoin("memberships", "memberships.id", "cards.membershipId")
-    .innerJoin("users", "users.id", "memberships.userId")
-    .select(({ fn }) => [
-      "memberships.name",
-      "memberships.validUntil",
-      fn.coalesce("memberships.photoUrl", "users.avatarUrl").as("photoUrl"),
+const members = (db: Database) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("communities", "communities.id", "memberships.communityId")
+    .leftJoin("users", "users.id", "memberships.userId")
+    .selectAll("memberships")
+    .select([
+      "users.avatarUrl",
+      "communities.name as communityName",
+      "communities.timeZone",
+      "communities.cardEnabled",
+      "communities.printedCards",
+      "communities.cardColor",
+      "communities.cardDetails",
+      "communities.form",
+      lastVoided,
     ])
-    .where("cards.communityId", "=", claims.communityId)
-    .where("cards.serial", "=", serialIn(claims))
-    .executeTakeFirst();
-  if (!row) return {};
-  const { photoUrl, ...details } = row;
-  const photo = photoUrl && (await readPortrait(context, photoUrl));
+    .where(notDeleted);
+
+type MemberRow = Awaited<
+  ReturnType<ReturnType<typeof members>["executeTakeFirstOrThrow"]>
+>;
+
+const phoneCardHolders = prepared(
+  (db, card: { communityId: string; serial: string }) =>
+    members(db)
+      .innerJoin("cards", "cards.membershipId", "memberships.id")
+      .select("cards.credential")
+      .where("cards.communityId", "=", card.communityId)
+      .where("cards.serial", "=", card.serial),
+);
+
+/** A card that was printed since the last backup has no row after a restore, and still names its member. */
+const printedCardHolders = prepared(
+  (db, card: { membershipId: string; printedAt: number }) =>
+    members(db).where("memberships.id", "=", (eb) =>
+      eb.fn.coalesce(
+        eb
+          .selectFrom("printedCards")
+          .select("printedCards.membershipId")
+          .where("printedFor", "=", card.membershipId)
+          .where("printedAt", "=", card.printedAt),
+        eb.val(card.membershipId),
+      ),
+    ),
+);
+
+/** Asks for the record of this very card, so that a leaked signing key cannot add one. */
+async function findHolder(
+  db: Database,
+  code: Code,
+): Promise<MemberRow | undefined> {
+  if (code.printed) {
+    const rows = await printedCardHolders(db, code.claims);
+    return rows.find((row) => row.communityId === code.claims.communityId);
+  }
+  const { communityId, holder, deviceKey } = code.claims;
+  const rows = await phoneCardHolders(db, {
+    communityId,
+    serial: serialOf(holder, deviceKey),
+  });
+  return rows.find((row) => claimsOf(row.credential).deviceKey === deviceKey);
+}
+
+const toRecord = (row: MemberRow): MemberRecord => ({
+  member: {
+    name: row.name,
+    memberNo: row.memberNo ?? "",
+    validUntil: row.validUntil,
+    communityName: row.communityName,
+    details: detailsOnCards(row)(row),
+    color: row.cardColor ?? undefined,
+  },
+  status: row.status,
+  utcOffsetHours: utcOffsetHoursOf(row.timeZone),
+  printedVoidUpTo: acceptsPrinted(row) ? (row.lastVoided ?? 0) : Infinity,
+});
+
+async function verificationDataFor(
+  db: Database,
+  code: Code,
+): Promise<VerificationData> {
+  const keys = await publicKeys(db);
+  if (code.printed) return { keys, revocations: {}, asOf: null };
+  const { communityId, holder, deviceKey } = code.claims;
   return {
-    ...details,
-    ...(photo && {
-      photo: `data:image/jpeg;base64,${photo.toString("base64")}`,
-    }),
+    keys,
+    revocations: await revocationsOf(
+      db,
+      communityId,
+      serialOf(holder, deviceKey),
+    ),
+    restoreGaps: await restoreGapsOf(db, communityId),
+    asOf: null,
   };
 }
 
-/** Only signatures and revocations decide, so a card issued after the last backup still passes. */
 export async function liveVerdict(
   context: Context,
   link: string,
@@ -43,29 +122,20 @@ export async function liveVerdict(
 ): Promise<Verdict> {
   const { db, now } = context;
   const code = readCode(link);
-  const claims = code?.claims;
-  const trust = {
-    keys: await publicKeys(db),
-    revocations: claims
-      ? await revocationsOf(db, claims.communityId, serialIn(claims))
-      : {},
-    restoreGaps: claims && (await restoreGapsOf(db, claims.communityId)),
-    asOf: null,
-  };
-  const verdict = judge(code, { trust, communityId, now: now() });
-  if (!claims || !("member" in verdict)) return verdict;
+  const row = code && (await findHolder(db, code));
+  const verdict = await judge(code, {
+    verificationData: code && (await verificationDataFor(db, code)),
+    lookup: { record: row ? toRecord(row) : undefined, asOf: null },
+    communityId,
+    now: now(),
+  });
 
-  const community = await db
-    .selectFrom("communities")
-    .select("name")
-    .where("id", "=", claims.communityId)
-    .executeTakeFirst();
-  return {
-    ...verdict,
-    member: {
-      ...verdict.member,
-      communityName: community?.name,
-      ...(verdict.kind === "valid" && (await currentDetails(context, claims))),
-    },
-  };
+  const photoUrl = row?.photoUrl ?? row?.avatarUrl;
+  if (!photoUrl || !verdict.member || verdict.kind === "revoked")
+    return verdict;
+  const portrait = await readPortrait(context, photoUrl);
+  const photo = portrait
+    ? `data:image/jpeg;base64,${portrait.toString("base64")}`
+    : undefined;
+  return { ...verdict, member: { ...verdict.member, photo } };
 }

@@ -1,3 +1,4 @@
+import { notDeleted } from "../communities/access";
 import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
 
@@ -15,18 +16,16 @@ export const cardHoldersOf = (db: Database, { userId, sessionId }: Caller) =>
         .onRef("cards.communityId", "=", "communities.id"),
     )
     .where("memberships.userId", "=", userId)
+    .where(notDeleted)
+    .selectAll("memberships")
     .select((eb) => [
-      "memberships.id",
-      "memberships.communityId",
-      "memberships.status",
-      "memberships.role",
-      "memberships.name",
-      "memberships.memberNo",
-      "memberships.validUntil",
-      eb.fn.coalesce("memberships.photoUrl", "users.avatarUrl").as("photoUrl"),
+      "users.avatarUrl",
       "communities.name as communityName",
       "communities.logoUrl",
       "communities.cardEnabled",
+      "communities.cardColor",
+      "communities.cardDetails",
+      "communities.form",
       "communities.timeZone",
       "cards.credential",
       eb

@@ -12,6 +12,7 @@ import { liveVerdict } from "./check";
 import { cardsFor } from "./issue";
 import { ensureCardKeys, publicKeys } from "./keys";
 import { checkPageRoutes } from "./page/routes";
+import { printRoutes } from "./print/routes";
 import { reissue } from "./reissue";
 import { verificationDataOf } from "./verificationData";
 
@@ -39,6 +40,7 @@ export const cards: Feature = {
       liveVerdict(context, body.code, body.communityId),
     );
 
+    printRoutes(app, context);
     checkPageRoutes(app, context);
   },
 };

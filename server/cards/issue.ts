@@ -1,21 +1,18 @@
 import { isDeepStrictEqual } from "node:util";
-import {
-  claimsOf,
-  shortName,
-  signCredential,
-  type Claims,
-} from "@/core/cards/format";
+import { cardColorsOf } from "@/core/cards/colors";
+import { signCredential } from "@/core/cards/format";
+import { claimsOf, shortName, type Claims } from "@/core/cards/layout";
 import { CHECK_PAGE_PATH } from "@/core/cards/routes";
 import type { NoCardReason, SavedCards } from "@/core/cards/schemas";
 import { holderOf, revokedUpTo, serialOf } from "@/core/cards/serial";
-import { whyNoCard } from "@/core/cards/validity";
+import { utcOffsetHoursOf, whyNoCard } from "@/core/cards/validity";
 import { hasAccess } from "@/core/communities/status";
-import { HOUR_MS, ZONES } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import { lockCommunity, todayIn } from "../communities/access";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import type { Caller } from "../http/serve";
+import { detailsOnCards } from "./details";
 import { cardHoldersOf, type CardHolder } from "./holders";
 import { signingKey } from "./keys";
 import { restoreGapsOf } from "./restore";
@@ -48,7 +45,7 @@ const claimsFor = (
   memberNo: membership.memberNo ?? "",
   name: shortName(membership.name),
   validUntil: membership.validUntil,
-  utcOffsetHours: ZONES[membership.timeZone].offsetMs / HOUR_MS,
+  utcOffsetHours: utcOffsetHoursOf(membership.timeZone),
   deviceKey,
 });
 
@@ -164,7 +161,11 @@ export async function cardsFor(
       membershipId: membership.id,
       role: membership.role,
       name: membership.name,
-      photoUrl: membership.photoUrl,
+      photoUrl: membership.photoUrl ?? membership.avatarUrl,
+      colors: membership.cardColor
+        ? cardColorsOf(membership.cardColor)
+        : undefined,
+      details: detailsOnCards(membership)(membership),
       credential,
       checkUrl: config.publicUrl + CHECK_PAGE_PATH,
     });

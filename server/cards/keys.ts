@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
-import { keyIdOf, publicKeyOf } from "@/core/cards/format";
+import { publicKeyOf } from "@/core/cards/format";
+import { keyIdOf } from "@/core/cards/layout";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { OperatorError } from "../operatorError";

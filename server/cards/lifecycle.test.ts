@@ -40,7 +40,9 @@ test.each([
   const club = await seedClub(server, { validUntil });
   await change(club);
   expect((await club.online(club.card.show())).kind).toBe("revoked");
-  expect((await club.syncChecker())(club.card.show()).kind).toBe("revoked");
+  expect((await (await club.syncChecker())(club.card.show())).kind).toBe(
+    "revoked",
+  );
   expect(await club.member.wallet()).toMatchObject({
     cards: [],
     withheld: { [club.community.id]: reason },

@@ -1,4 +1,5 @@
 import type { RestoreGap } from "@/core/cards/serial";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 
 /** A card that follows a revocation is dated after it, which can be a few seconds ahead of the clock. */
@@ -34,15 +35,18 @@ export async function prepareRestoredCards(
   }
 }
 
+const gapsOf = prepared((db, { communityId }: { communityId: string }) =>
+  db
+    .selectFrom("cardRestoreGaps")
+    .select(["since", "until", "kept"])
+    .where("communityId", "=", communityId)
+    .orderBy("until"),
+);
+
 export async function restoreGapsOf(
   db: Database,
   communityId: string,
 ): Promise<RestoreGap[]> {
-  const gaps = await db
-    .selectFrom("cardRestoreGaps")
-    .select(["since", "until", "kept"])
-    .where("communityId", "=", communityId)
-    .orderBy("until")
-    .execute();
+  const gaps = await gapsOf(db, { communityId });
   return gaps.map((gap) => ({ ...gap, kept: JSON.parse(gap.kept) }));
 }

@@ -1,25 +1,39 @@
-import { keyIdOf } from "@/core/cards/format";
+import { keyIdOf } from "@/core/cards/layout";
 import type { SyncedVerificationData } from "@/core/cards/schemas";
-import { prefixesOf, type Revocations } from "@/core/cards/serial";
+import { EVERY_CARD, holderIn, type Revocations } from "@/core/cards/serial";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { publicKeys } from "./keys";
 import { restoreGapsOf } from "./restore";
 
-/** A community's revocations: all of them, or only those that could apply to one serial. */
-export async function revocationsOf(
-  db: Database,
-  communityId: string,
-  serial?: string,
-): Promise<Revocations> {
-  const all = db
+const allRevocations = (db: Database, communityId: string) =>
+  db
     .selectFrom("cardRevocations")
     .select(["prefix", "upTo"])
     .where("communityId", "=", communityId);
-  const query = serial ? all.where("prefix", "in", prefixesOf(serial)) : all;
-  const rows = await query.execute();
-  return Object.fromEntries(rows.map(({ prefix, upTo }) => [prefix, upTo]));
-}
+
+const revocationsFor = prepared(
+  (db, card: { communityId: string; holder: string; serial: string }) =>
+    allRevocations(db, card.communityId).where("prefix", "in", [
+      EVERY_CARD,
+      card.holder,
+      card.serial,
+    ]),
+);
+
+const toRevocations = (rows: { prefix: string; upTo: number }[]): Revocations =>
+  Object.fromEntries(rows.map(({ prefix, upTo }) => [prefix, upTo]));
+
+/** The revocations that could apply to one serial. */
+export const revocationsOf = async (
+  db: Database,
+  communityId: string,
+  serial: string,
+): Promise<Revocations> =>
+  toRevocations(
+    await revocationsFor(db, { communityId, holder: holderIn(serial), serial }),
+  );
 
 /** Taken from the content, so that it also changes when a restore takes the list back. */
 export async function verificationVersion(
@@ -47,7 +61,7 @@ export async function verificationDataOf(
     asOf: new Date(now()).toISOString(),
     version: await verificationVersion(db, communityId),
     keys: await publicKeys(db),
-    revocations: await revocationsOf(db, communityId),
+    revocations: toRevocations(await allRevocations(db, communityId).execute()),
     restoreGaps: await restoreGapsOf(db, communityId),
   };
 }

@@ -2,6 +2,8 @@ import { Problem, type ProblemCode, type ProblemParams } from "@/core/problems";
 
 /** Each is a function of one plain value that returns another. They load when first asked for. */
 const tasks = {
+  printCards: async () =>
+    (await import("../cards/print/sheets")).drawCardSheets,
   backUp: async () => (await import("../operations/backup")).backUp,
   planRoster: async () => (await import("../roster/planTask")).planRoster,
   preparePicture: async () =>

@@ -1,3 +1,5 @@
+const CHECK_TIMEOUT_MS = 10_000;
+
 /**
  * The code is in the link's fragment, which browsers keep out of requests and so out of logs.
  * This posts it and shows the markup that the server answers with.
@@ -14,14 +16,15 @@ const show = (shown) => {
 let latest;
 async function check() {
   latest?.abort();
-  const { signal } = (latest = new AbortController());
+  const request = (latest = new AbortController());
+  const timer = setTimeout(() => request.abort(), ${CHECK_TIMEOUT_MS});
   show(checking);
   try {
     const response = await fetch(location.pathname, {
       method: "POST",
       headers: { "content-type": "application/json" },
       body: JSON.stringify({ code: location.hash.slice(0, 2000) }),
-      signal,
+      signal: request.signal,
     });
     if (!response.ok) throw new Error(response.statusText);
     result.innerHTML = await response.text();
@@ -33,7 +36,9 @@ async function check() {
     }
     show(result);
   } catch {
-    if (!signal.aborted) show(failed);
+    if (request === latest) show(failed);
+  } finally {
+    clearTimeout(timer);
   }
 }
 
@@ -77,7 +82,10 @@ svg { width: 4rem; fill: none; stroke: currentColor; stroke-width: 2; stroke-lin
 h1 { margin-bottom: .25rem; font-size: 2rem; line-height: 1.15; }
 img { width: 9rem; height: 9rem; margin-bottom: .5rem; border-radius: 28px; }
 h2 { font-size: 1.375rem; line-height: 1.25; }
-dl { display: grid; grid-auto-flow: column; grid-auto-columns: 1fr; gap: 1rem; margin-top: 1.25rem; padding-top: 1.25rem; border-top: 1px solid var(--line); }
+.printed { padding: .625rem 1rem; font-weight: 700; }
+.stripe { display: block; width: 4rem; height: .375rem; margin: .5rem auto 0; border-radius: 3px; outline: 1px solid var(--line); stroke: none; }
+dl div { flex: 1 1 40%; }
+dl { display: flex; flex-wrap: wrap; gap: 1rem; margin-top: 1.25rem; padding-top: 1.25rem; border-top: 1px solid var(--line); }
 dt { color: var(--quiet); font-size: .6875rem; font-weight: 700; letter-spacing: .06em; text-transform: uppercase; }
 dd { font-size: 1.125rem; font-weight: 700; font-variant-numeric: tabular-nums; }
 small, .member p { color: var(--quiet); }

@@ -1,7 +1,14 @@
 import escape from "escape-html";
 import { CHECK_PAGE_PATH } from "@/core/cards/routes";
 import type { Verdict } from "@/core/cards/schemas";
-import { VERDICTS, type VerdictTone } from "@/core/cards/words";
+import {
+  CAPTIONS,
+  PRINTED_NOTE,
+  wordingOf,
+  type VerdictTone,
+} from "@/core/cards/words";
+import type { Language } from "@/core/problems";
+import { longDate } from "../longDate";
 
 /** The page carries both languages and hides one, so that switching needs no fresh code. */
 const both = (en: string, id: string) =>
@@ -38,32 +45,46 @@ const MARKS: Record<VerdictTone, string> = {
   bad: "M9 9l6 6M15 9l-6 6",
 };
 
-const longDate = (date: string, locale: string) =>
-  new Date(date).toLocaleDateString(locale, {
-    dateStyle: "medium",
-    timeZone: "UTC",
-  });
+const bothDates = (date: string) =>
+  both(longDate(date, "en"), longDate(date, "id"));
 
-function memberMarkup(verdict: Verdict): string {
-  if (!("member" in verdict)) return "";
-  const { name, memberNo, validUntil, communityName, photo } = verdict.member;
-  const until = validUntil
-    ? both(longDate(validUntil, "en-GB"), longDate(validUntil, "id"))
-    : both("Lifetime", "Seumur hidup");
-  const validity = `<div><dt>${both("Valid until", "Berlaku sampai")}</dt><dd>${until}</dd></div>`;
-  return `<div class="member">
+const fact = ({ en, id }: Record<Language, string>, markup: string) =>
+  `<div><dt>${both(escape(en), escape(id))}</dt><dd>${markup}</dd></div>`;
+
+function memberMarkup({ kind, member, printed }: Verdict): string {
+  if (!member) return "";
+  const {
+    name,
+    memberNo,
+    validUntil,
+    communityName,
+    photo,
+    color,
+    details = [],
+  } = member;
+  const validity = fact(
+    { en: "Valid until", id: "Berlaku sampai" },
+    validUntil ? bothDates(validUntil) : both("Lifetime", "Seumur hidup"),
+  );
+  const facts = [
+    fact(CAPTIONS.memberNo, escape(memberNo)),
+    kind === "revoked" ? "" : validity,
+    ...details.map(({ label, value, isDate }) =>
+      fact(label, isDate ? bothDates(value) : escape(value)),
+    ),
+  ];
+  return `${printed && kind !== "revoked" ? `<p class="printed doubt">${both(PRINTED_NOTE.en, PRINTED_NOTE.id)}</p>` : ""}
+<div class="member">
 ${photo ? `<img src="${photo}" alt="${escape(name)}">` : ""}
 <h2>${escape(name)}</h2>
 <p>${escape(communityName ?? "")}</p>
-<dl>
-<div><dt>${both("Member no.", "No. anggota")}</dt><dd>${escape(memberNo)}</dd></div>
-${verdict.kind === "revoked" ? "" : validity}
-</dl>
+${color ? `<svg class="stripe" aria-hidden="true"><rect width="100%" height="100%" fill="${escape(color)}"/></svg>` : ""}
+<dl>${facts.join("")}</dl>
 </div>`;
 }
 
 export function verdictMarkup(verdict: Verdict, now: number): string {
-  const { tone, en, id } = VERDICTS[verdict.kind];
+  const { tone, en, id } = wordingOf(verdict);
   const time = `<time datetime="${new Date(now).toISOString()}"></time>`;
   return `<article>
 <div class="verdict ${tone}">

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { runInNewContext } from "node:vm";
 import sharp from "sharp";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { cardLink } from "@/core/cards/format";
@@ -9,6 +10,7 @@ import { MINUTE_MS } from "@/core/dates";
 import { uploadPicture } from "../../media/testing/pictures";
 import { createTestServer } from "../../testing/server";
 import { seedClub } from "../testing/holder";
+import { SCRIPT } from "./assets";
 
 let server, club;
 beforeAll(async () => {
@@ -20,7 +22,7 @@ beforeAll(async () => {
     .png()
     .toBuffer();
   await club.member.call(editOwnDetails, {
-    params: { id: club.entry.id },
+    params: { id: club.membership.id },
     body: { photoUrl: await uploadPicture(server, club.member, { bytes }) },
   });
 });
@@ -33,7 +35,7 @@ test("a fresh code shows the member in both languages, and the whole page stays 
   const markup = await markupFor(club.card.show());
   for (const part of [
     ">Valid<",
-    ">Berlaku<",
+    ">Kartu berlaku<",
     "VR-77",
     "Vario Riders",
     "data:image/jpeg",
@@ -64,10 +66,43 @@ test.each([
 
 test("a revoked card shows no photo", async () => {
   await club.admin.call(membershipAction("remove"), {
-    params: { id: club.entry.id },
+    params: { id: club.membership.id },
     body: {},
   });
   const markup = await markupFor(club.card.show());
   expect(markup).toContain("Revoked");
   expect(markup).not.toContain("data:image");
+});
+
+test("a request that hangs ends in an error, and Try again asks once more", async () => {
+  const parts = {
+    checking: {},
+    failed: {},
+    result: {},
+    language: {},
+    retry: {},
+  };
+  const timers = [];
+  let requests = 0;
+  runInNewContext(`var onhashchange; ${SCRIPT}`, {
+    document: { documentElement: {}, getElementById: (id) => parts[id] },
+    navigator: { language: "en" },
+    location: { pathname: "/c", hash: "#CODE" },
+    AbortController,
+    setTimeout: (run) => timers.push(run),
+    clearTimeout() {},
+    fetch: (_, { signal }) =>
+      new Promise((_, fail) => {
+        requests++;
+        signal.onabort = fail;
+      }),
+  });
+  expect(parts.checking.hidden).toBe(false);
+  timers[0]();
+  await expect.poll(() => parts.failed.hidden).toBe(false);
+  expect(parts.checking.hidden).toBe(true);
+
+  parts.retry.onclick();
+  expect(parts.checking.hidden).toBe(false);
+  expect(requests).toBe(2);
 });

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
-import { cardLink, publicKeyOf, readCode } from "@/core/cards/format";
+import { cardLink, publicKeyOf } from "@/core/cards/format";
+import { readCode } from "@/core/cards/layout";
 import {
   checkCard,
   getVerificationData,
@@ -33,28 +34,37 @@ export function phoneOf(
   };
 }
 
+/** Syncs a phone that keeps no roster, and answers with the scanner that it has from then on. */
+export async function offlineChecker(
+  server: TestServer,
+  person: Person,
+  communityId: string,
+) {
+  const verificationData = await person.call(getVerificationData, {
+    params: { id: communityId },
+  });
+  return (code: string) =>
+    judge(readCode(code), {
+      verificationData,
+      communityId,
+      now: server.context.now(),
+    });
+}
+
 /** A community with cards on, its admin, and one member who holds a card. */
-export async function seedClub(server: TestServer, values = {}) {
+export async function seedClub(server: TestServer, values = {}, settings = {}) {
   const admin = await server.signIn();
-  const community = await seedCommunity(server, admin, { cardEnabled: true });
+  const community = await seedCommunity(server, admin, {
+    cardEnabled: true,
+    ...settings,
+  });
   const member = phoneOf(server, await server.signIn());
   const membership = await seedMember(server, community.id, member, values);
   const online = (code: string) =>
     server.anonymous.call(checkCard, {
       body: { code, communityId: community.id },
     });
-  /** Syncs the admin's phone, and answers with the scanner that it has from then on. */
-  async function syncChecker() {
-    const trust = await admin.call(getVerificationData, {
-      params: { id: community.id },
-    });
-    return (code: string) =>
-      judge(readCode(code), {
-        trust,
-        communityId: community.id,
-        now: server.context.now(),
-      });
-  }
+  const syncChecker = () => offlineChecker(server, admin, community.id);
   const card = await member.takeCard();
   return { admin, community, member, membership, card, online, syncChecker };
 }

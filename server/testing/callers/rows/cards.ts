@@ -29,6 +29,22 @@ export const rows = [
     }),
   }),
   callerRow({
+    route: routes.printCards,
+    settings: { ...settings, printedCards: true },
+    allowed: ADMINS,
+    request: ({ community, entries }) => ({
+      params: { id: community.id },
+      body: { membershipIds: [entries.member!.id] },
+    }),
+  }),
+  ...[routes.getPrintedCard, routes.voidPrintedCard].map((route) =>
+    callerRow({
+      route,
+      allowed: ADMINS,
+      request: ({ entries }) => ({ params: { id: entries.member!.id } }),
+    }),
+  ),
+  callerRow({
     route: routes.getVerificationData,
     settings,
     allowed: MEMBERS,
