@@ -1,0 +1,132 @@
+import { sql } from "kysely";
+import type { CheckIn } from "@/core/attendance/schemas";
+import { holderOf } from "@/core/cards/serial";
+import { Problem } from "@/core/problems";
+import { requirePostRow } from "../announcements/reading";
+import { lockCommunity, requireAdmin } from "../communities/access";
+import type { Context } from "../context";
+import type { Database } from "../database/types";
+
+/** An activity and its community, for an admin of it. */
+export async function requireActivity(
+  db: Database,
+  id: string,
+  userId: string,
+) {
+  const activity = await requirePostRow(db, id);
+  const { community } = await requireAdmin(db, activity.communityId, userId);
+  if (activity.kind !== "activity") throw new Problem("notAnActivity");
+  return { activity, community };
+}
+
+/** Maps the ids and holders in these check-ins to present memberships of the community. */
+async function resolveMembers(
+  trx: Database,
+  communityId: string,
+  checkIns: CheckIn[],
+): Promise<Map<string | undefined, string>> {
+  const ids = checkIns.map((checkIn) => checkIn.membershipId ?? "");
+  const merged = await trx
+    .selectFrom("mergedMemberships")
+    .selectAll()
+    .where("formerId", "in", ids)
+    .execute();
+  const holders = new Set(
+    checkIns.flatMap((checkIn) =>
+      checkIn.membershipId ? [] : (checkIn.holder ?? []),
+    ),
+  );
+  const byHolder = [];
+  for (const holder of holders) {
+    const card = await trx
+      .selectFrom("cards")
+      .select("membershipId")
+      .where("communityId", "=", communityId)
+      .where("serial", ">", holder)
+      .orderBy("serial")
+      .limit(1)
+      .executeTakeFirst();
+    if (card && holderOf(card.membershipId) === holder)
+      byHolder.push([holder, card.membershipId] as const);
+  }
+  // Whoever has a number, since a member may have left between the scan and its arrival here.
+  const rows = await trx
+    .selectFrom("memberships")
+    .select("id")
+    .where("communityId", "=", communityId)
+    .where("id", "in", [...ids, ...merged.map((row) => row.membershipId)])
+    .where("memberNo", "is not", null)
+    .execute();
+  const present = new Set(rows.map(({ id }) => id));
+  return new Map([
+    ...byHolder,
+    ...merged
+      .filter((row) => present.has(row.membershipId))
+      .map((row) => [row.formerId, row.membershipId] as const),
+    ...rows.map(({ id }) => [id, id] as const),
+  ]);
+}
+
+/** A check-in that names nobody is ignored, so that it cannot hold up the rest of a gate's queue. */
+export async function saveCheckIns(
+  { db, bus, now }: Context,
+  announcementId: string,
+  userId: string,
+  checkIns: CheckIn[],
+): Promise<{ count: number; ignored: number }> {
+  const { communityId, ignored } = await db
+    .transaction()
+    .execute(async (trx) => {
+      const { communityId } = await requirePostRow(trx, announcementId);
+      await lockCommunity(trx, communityId);
+      await requireActivity(trx, announcementId, userId);
+      if (checkIns.length === 0) return { communityId, ignored: 0 };
+
+      const members = await resolveMembers(trx, communityId, checkIns);
+      const rows = checkIns.flatMap((checkIn) => {
+        const membershipId = members.get(
+          checkIn.membershipId ?? checkIn.holder,
+        );
+        if (!membershipId) return [];
+        const at = Date.parse(checkIn.at);
+        const undone = checkIn.undone ? 1 : 0;
+        return {
+          announcementId,
+          membershipId,
+          at,
+          cameAt: Math.min(at, now()),
+          undone,
+        };
+      });
+      // PostgreSQL refuses to upsert one key twice in a statement. An undo wins.
+      const distinct = new Map(
+        rows
+          .toSorted((a, b) => a.undone - b.undone)
+          .map((row) => [row.membershipId + row.at, row]),
+      );
+      if (distinct.size > 0) {
+        await trx
+          .insertInto("checkIns")
+          .values([...distinct.values()])
+          .onConflict((conflict) =>
+            conflict
+              .columns(["announcementId", "membershipId", "at"])
+              .doUpdateSet({ undone: 1 })
+              .where(sql.ref("excluded.undone"), "=", 1),
+          )
+          .execute();
+      }
+      return { communityId, ignored: checkIns.length - rows.length };
+    });
+  bus.publish({
+    audience: { adminsOf: communityId },
+    event: { type: "checkIns.changed", communityId, id: announcementId },
+  });
+  const { count } = await db
+    .selectFrom("checkIns")
+    .select(({ fn }) => fn.count<number>("membershipId").distinct().as("count"))
+    .where("announcementId", "=", announcementId)
+    .where("undone", "=", 0)
+    .executeTakeFirstOrThrow();
+  return { count, ignored };
+}
