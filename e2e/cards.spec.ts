@@ -1,5 +1,4 @@
-import { rmSync } from "node:fs";
-import { reissueCard } from "@/core/cards/routes";
+import { checkCard, reissueCard } from "@/core/cards/routes";
 import { membershipAction } from "@/core/communities/actionRoutes";
 import {
   editMembership,
@@ -17,8 +16,7 @@ import {
   openAdmin,
 } from "./steps/communities";
 import { uploadPhoto } from "./steps/media";
-import { launchOptions } from "./support/browser";
-import { fakeCamera } from "./support/camera";
+import { useFakeCamera } from "./support/camera";
 import {
   button,
   dialogButton,
@@ -30,14 +28,7 @@ import {
   text,
 } from "./support/test";
 
-const camera = fakeCamera();
-test.use({
-  launchOptions: {
-    ...launchOptions,
-    args: [...launchOptions.args, ...camera.args],
-  },
-});
-test.afterAll(() => rmSync(camera.file, { force: true }));
+const camera = useFakeCamera();
 
 const SETTINGS = {
   joinMode: "approval",
@@ -115,7 +106,7 @@ test("with both phones offline a live card is valid, its picture goes stale, and
   await checker.goOffline();
   await scan();
   await expect(text(page, "Valid as of")).toBeVisible();
-  await expect(text(page, /^Ráden Ayu .*…$/)).toBeVisible();
+  await expect(text(page, /^Ráden Ayu /)).toBeVisible();
   await expect(text(page, "VR-0002")).toBeVisible();
   await expectAccessible(page);
 
@@ -222,7 +213,7 @@ test("changes reach an open card at once, and any browser checks its link", asyn
   const first = await readQr(page);
 
   const { page: workshop } = await visitor({ path: first, locale: "id-ID" });
-  await expect(text(workshop, "Berlaku")).toBeVisible();
+  await expect(text(workshop, "Kartu berlaku")).toBeVisible();
   await button(workshop, "English").click();
   for (const words of ["Valid", "Budi", "VR-0002", "Vario Riders"]) {
     await expect(text(workshop, words)).toBeVisible();
@@ -233,7 +224,7 @@ test("changes reach an open card at once, and any browser checks its link", asyn
   await dialogButton(page, "Reissue").click();
   await expectToast(page, "Card reissued");
   await workshop.reload();
-  await expect(text(workshop, "Dicabut")).toBeVisible();
+  await expect(text(workshop, "Kartu dicabut")).toBeVisible();
 
   await admin.call(editMembership, {
     params: { id },
@@ -245,4 +236,41 @@ test("changes reach an open card at once, and any browser checks its link", asyn
     body: { cardEnabled: false },
   });
   await expect(text(page, UNAVAILABLE)).toBeVisible();
+});
+
+test("a clock that was fast at the last contact, and is corrected offline, costs one tap", async ({
+  person,
+  server,
+}) => {
+  const admin = await server.signIn();
+  const club = await foundClub(admin, SETTINGS);
+  const holder = await person({ name: "Budi" });
+  const { page } = holder;
+  await admit(admin, holder, club);
+  await page.clock.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await page.goto(`/card/${club.id}`);
+  await expect(text(page, /clock was 5 min off/)).toBeVisible();
+  const verdict = async () =>
+    (await admin.call(checkCard, { body: { code: await readQr(page) } })).kind;
+  await expect.poll(verdict).toBe("valid");
+
+  await holder.goOffline();
+  await page.clock.setSystemTime(Date.now());
+  await expect.poll(verdict).toBe("stale");
+  await button(page, "The clock is right now").click();
+  await qrOn(page).scrollIntoViewIfNeeded();
+  await expect.poll(verdict).toBe("valid");
+});
+
+test("the scanner asks for the camera where the browser cannot say what it allows", async ({
+  person,
+}) => {
+  const admin = await person({ permissions: ["camera"] });
+  const { page } = admin;
+  const club = await foundClub(admin, SETTINGS);
+  await camera.pointAt(await page.screenshot());
+  await page.addInitScript("delete Navigator.prototype.permissions");
+  await page.goto(`/scan/${club.id}`);
+  await button(page, "Allow camera").click();
+  await expect(text(page, "Point at a member's QR code")).toBeVisible();
 });

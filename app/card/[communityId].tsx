@@ -1,9 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useTranslation } from "react-i18next";
+import { ClockChoice } from "@/src/components/card/ClockChoice";
 import { MembershipCard } from "@/src/components/card/MembershipCard";
 import { NoCard } from "@/src/components/card/NoCard";
 import { ReissueCard } from "@/src/components/card/ReissueCard";
+import { InstallOffer } from "@/src/components/install/InstallOffer";
+import { OfflineStatus } from "@/src/components/install/OfflineStatus";
 import { IconButton } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import { ErrorState, LoadingState } from "@/src/components/ui/States";
@@ -38,6 +41,13 @@ export default function CardScreen() {
         <Text variant="meta" className="-mt-1 text-center">
           {t("common.lastUpdated", { time: formatDateTime(wallet.updatedAt) })}
         </Text>
+      )}
+      {card && (
+        <>
+          <OfflineStatus />
+          <ClockChoice />
+          <InstallOffer />
+        </>
       )}
       {card && !lapsed && <ReissueCard membershipId={card.membershipId} />}
     </Screen>

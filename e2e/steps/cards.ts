@@ -1,19 +1,19 @@
 import type { Page } from "@playwright/test";
-import jsQR from "jsqr";
-import sharp from "sharp";
+import { readQrIn } from "@/server/cards/testing/pdf";
+import { text } from "../support/test";
 
 export const qrOn = (page: Page) => page.getByRole("img", { name: /QR/ });
 
 /** What an independent reader finds in a screenshot of the card. */
 export async function readQr(page: Page) {
   await qrOn(page).waitFor();
-  const { data, info } = await sharp(await page.screenshot())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data ?? "";
+  return (await readQrIn(await page.screenshot())) ?? "";
 }
 
 /** Resolves once a card is on the device, without opening it. */
 export const cardKept = (page: Page) =>
   page.waitForFunction(() => localStorage.wallet?.includes("credential"));
+
+/** Resolves once an admin's scanner says that the members and their photos are on the device. */
+export const rosterReady = (page: Page) =>
+  text(page, /^Ready without signal/).waitFor({ timeout: 60_000 });

@@ -1,19 +1,23 @@
-import { writeFileSync } from "node:fs";
+import { rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import sharp from "sharp";
+import { launchOptions } from "./browser";
+import { test } from "./test";
 
 const [WIDTH, HEIGHT] = [480, 640];
 
-/** Chromium's fake camera, which plays a file. It reads the file whenever the camera starts. */
-export function fakeCamera() {
+/** Gives a test file Chromium's fake camera, which plays a file. It reads the file whenever the camera starts. */
+export function useFakeCamera() {
   const file = path.join(tmpdir(), `garasi-camera-${process.pid}.y4m`);
+  const args = [
+    ...launchOptions.args,
+    "--use-fake-device-for-media-stream",
+    `--use-file-for-fake-video-capture=${file}`,
+  ];
+  test.use({ launchOptions: { ...launchOptions, args } });
+  test.afterAll(() => rmSync(file, { force: true }));
   return {
-    file,
-    args: [
-      "--use-fake-device-for-media-stream",
-      `--use-file-for-fake-video-capture=${file}`,
-    ],
     /** Makes a film of one grey frame. */
     async pointAt(picture: Buffer) {
       const luma = await sharp(picture)

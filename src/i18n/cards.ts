@@ -8,7 +8,6 @@ const en = {
   qr: "Membership QR code",
   live: "Live",
   renewsIn: "New code in {{seconds}} s",
-  kept: "Your cards still work",
   unavailable: "Card not available in this community",
   reasons: {
     notMember:
@@ -37,6 +36,53 @@ const en = {
       "The card stops working on all of {{name}}'s devices. They get a new one by signing in again.",
     confirm: "Reissue",
     done: "Card reissued",
+  },
+  clock: {
+    corrected:
+      "This phone's clock was {{minutes}} min off when it was last online, and Garasi allows for that. Have you corrected it since?",
+    own: "Garasi is using this phone's own clock.",
+    useOwn: "The clock is right now",
+    undo: "Undo",
+  },
+  design: {
+    title: "The club's card",
+    color: "Card colour",
+    colors: {
+      standard: "Standard",
+      black: "Black",
+      blue: "Blue",
+      teal: "Teal",
+      purple: "Purple",
+      red: "Red",
+      orange: "Orange",
+      yellow: "Yellow",
+      pink: "Pink",
+      silver: "Silver",
+    },
+    colorCode: "Or a colour code",
+    colorCodeHint: "Six digits or letters, such as #1D4ED8.",
+    details: "Details on the card",
+    detailsHint: "Up to two. Whoever scans the card sees them too.",
+    printed: "Printed cards",
+    printedHint:
+      "Admins can print cards, for members with no smartphone too. While this is off, printed cards are refused.",
+  },
+  print: {
+    title: "Printed card",
+    one: "Print card",
+    many: "Print cards",
+    file: "Cards",
+    ready: "Print at actual size (100%) on A4",
+    nobody: "Only current members have a card to print.",
+    none: "Not printed yet.",
+    printedAt: "Printed on {{date}}. A renewal needs no reprint.",
+    voidedAt: "Voided on {{date}}. Print a new one to replace it.",
+    void: "Void lost card",
+    voidQuestion: "Void the printed card?",
+    voidMessage:
+      "Every copy printed for {{name}} so far stops working. The card on their phone stays valid. Print the replacement afterwards.",
+    voidConfirm: "Void",
+    voided: "Printed card voided",
   },
   scan: {
     title: "Check cards",
@@ -72,7 +118,6 @@ const id: typeof en = {
   qr: "Kode QR keanggotaan",
   live: "Aktif",
   renewsIn: "Kode baru {{seconds}} dtk",
-  kept: "Kartu Anda tetap bisa dipakai",
   unavailable: "Kartu tidak tersedia di komunitas ini",
   reasons: {
     notMember:
@@ -80,9 +125,9 @@ const id: typeof en = {
     pending: "Permintaan Anda menunggu admin. Kartu muncul setelah disetujui.",
     suspended: "Keanggotaan Anda ditangguhkan. Minta admin memulihkannya.",
     expired:
-      "Keanggotaan Anda sudah berakhir. Ajukan perpanjangan di halaman komunitas.",
+      "Masa berlaku keanggotaan Anda sudah habis. Ajukan perpanjangan di halaman komunitas.",
     cardsOff:
-      "Komunitas ini tidak memakai kartu. Admin dapat mengaktifkannya di menu Kelola.",
+      "Komunitas ini tidak memakai kartu. Admin bisa mengaktifkannya di menu Kelola.",
     reissued:
       "Kartu Anda diterbitkan ulang, jadi salinan di perangkat ini dicabut. Masuk lagi untuk mendapat yang baru.",
     revoked:
@@ -92,7 +137,7 @@ const id: typeof en = {
   signInAgain: "Masuk lagi",
   reissue: {
     action: "Terbitkan ulang kartu",
-    ownAction: "Ponsel hilang? Terbitkan ulang",
+    ownAction: "HP hilang? Terbitkan ulang",
     question: "Terbitkan ulang kartu?",
     ownMessage:
       "Perangkat ini mendapat kartu baru. Di semua perangkat Anda yang lain, kartu tidak berlaku sampai Anda masuk lagi di sana.",
@@ -101,24 +146,72 @@ const id: typeof en = {
     confirm: "Terbitkan",
     done: "Kartu diterbitkan ulang",
   },
+  clock: {
+    corrected:
+      "Saat terakhir online, jam HP ini selisih {{minutes}} menit dan Garasi menyesuaikannya. Jamnya sudah Anda betulkan?",
+    own: "Garasi memakai jam HP ini.",
+    useOwn: "Jam sudah benar",
+    undo: "Batalkan",
+  },
+  design: {
+    title: "Desain kartu anggota",
+    color: "Warna kartu",
+    colors: {
+      standard: "Standar",
+      black: "Hitam",
+      blue: "Biru",
+      teal: "Toska",
+      purple: "Ungu",
+      red: "Merah",
+      orange: "Oranye",
+      yellow: "Kuning",
+      pink: "Pink",
+      silver: "Silver",
+    },
+    colorCode: "Atau kode warna",
+    colorCodeHint: "Enam angka atau huruf, misalnya #1D4ED8.",
+    details: "Data di kartu",
+    detailsHint:
+      "Maksimal dua. Ikut terlihat oleh siapa pun yang men-scan kartu.",
+    printed: "Kartu cetak",
+    printedHint:
+      "Admin bisa mencetak kartu, termasuk untuk anggota tanpa smartphone. Selama dimatikan, kartu cetak ditolak.",
+  },
+  print: {
+    title: "Kartu cetak",
+    one: "Cetak kartu",
+    many: "Cetak kartu",
+    file: "Kartu",
+    ready: "Cetak di kertas A4 dengan ukuran asli (100%)",
+    nobody: "Kartu hanya bisa dicetak untuk yang masih anggota.",
+    none: "Belum pernah dicetak.",
+    printedAt: "Dicetak {{date}}. Tidak perlu cetak ulang saat perpanjangan.",
+    voidedAt: "Diblokir {{date}}. Cetak kartu baru sebagai gantinya.",
+    void: "Blokir kartu hilang",
+    voidQuestion: "Blokir kartu cetak?",
+    voidMessage:
+      "Semua kartu {{name}} yang sudah dicetak tidak berlaku lagi. Kartu di HP-nya tetap berlaku. Cetak penggantinya setelah ini.",
+    voidConfirm: "Blokir",
+    voided: "Kartu cetak diblokir",
+  },
   scan: {
-    title: "Periksa kartu",
-    syncedAt: "Sinkron {{time}}",
-    neverSynced: "Belum disinkronkan",
+    title: "Cek kartu",
+    syncedAt: "Data per {{time}}",
+    neverSynced: "Data belum diunduh",
     torchOn: "Nyalakan senter",
     torchOff: "Matikan senter",
     waiting: "Arahkan ke kode QR anggota",
-    waitingHint: "Pemindaian terus berjalan, dengan atau tanpa sinyal.",
-    checking: "Memeriksa…",
+    waitingHint: "Scan jalan terus, ada sinyal atau tidak.",
+    checking: "Mengecek…",
     next: "Berikutnya",
-    refused: "Anda tidak dapat memeriksa kartu di sini",
+    refused: "Anda tidak bisa mengecek kartu di sini",
     refusedHint:
       "Ini untuk anggota aktif dan admin komunitas yang memakai kartu.",
     camera: "Izinkan kamera",
     cameraWhy:
       "Kamera membaca kode QR di kartu anggota. Tidak ada gambar yang disimpan atau dikirim.",
     cameraDenied:
-      "Akses kamera mati. Izinkan untuk Garasi di pengaturan ponsel atau peramban ini.",
+      "Akses kamera mati. Izinkan untuk Garasi di pengaturan HP atau browser ini.",
     allow: "Izinkan kamera",
     noCamera: "Kamera tidak menyala",
     noCameraHint: "Tutup aplikasi lain yang memakainya, lalu coba lagi.",

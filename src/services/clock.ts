@@ -4,11 +4,17 @@ import { usePreferences } from "@/store/preferences";
 const NOISE_MS = 2000;
 
 /** Now, corrected by the last known offset to the server's clock. */
-export const serverNow = (): number =>
-  Date.now() + usePreferences.getState().clockOffset;
+export function serverNow(): number {
+  const { clockOffset, ignoreClockOffset } = usePreferences.getState();
+  return Date.now() + (ignoreClockOffset ? 0 : clockOffset);
+}
 
 export function noteServerTime(serverTime: string): void {
   const clockOffset = Date.parse(serverTime) - Date.now();
-  if (Math.abs(clockOffset - usePreferences.getState().clockOffset) > NOISE_MS)
-    usePreferences.setState({ clockOffset });
+  const known = usePreferences.getState();
+  if (
+    known.ignoreClockOffset ||
+    Math.abs(clockOffset - known.clockOffset) > NOISE_MS
+  )
+    usePreferences.setState({ clockOffset, ignoreClockOffset: false });
 }

@@ -9,7 +9,6 @@ import Svg, {
 } from "react-native-svg";
 import { CODE_RENEWAL_MS } from "@/core/cards/validity";
 import { useFromClock } from "@/src/hooks/useFromClock";
-import { useColors } from "@/src/theme/useColors";
 
 const SIZE = 420;
 const CENTRE = SIZE / 2;
@@ -31,8 +30,13 @@ function tickPath(index: number): string {
 const PATHS = Array.from({ length: TICKS }, (_, index) => tickPath(index));
 
 /** A rev counter behind the card's face. It climbs as the code ages, which no screenshot does. */
-export const Dial = memo(function Dial() {
-  const { accent } = useColors();
+export const Dial = memo(function Dial({
+  accent,
+  glowOpacity,
+}: {
+  accent: string;
+  glowOpacity: number;
+}) {
   const glow = useId();
   const lit = useFromClock(
     (now) => Math.floor((now % CODE_RENEWAL_MS) / 1000) + 1,
@@ -42,7 +46,7 @@ export const Dial = memo(function Dial() {
       <Svg width={SIZE} height={SIZE} fill="none">
         <Defs>
           <RadialGradient id={glow}>
-            <Stop offset={0} stopColor={accent} stopOpacity={0.5} />
+            <Stop offset={0} stopColor={accent} stopOpacity={glowOpacity} />
             <Stop offset={1} stopColor={accent} stopOpacity={0} />
           </RadialGradient>
         </Defs>

@@ -17,9 +17,14 @@ const QR_SIZE = { min: 220, max: 320 };
 /** What the screen shows beside and above the QR. */
 const AROUND_QR = { width: 80, height: 440 };
 
-function useQrSize(): number {
+const DETAILS_HEIGHT = 52;
+
+function useQrSize({ details }: Card): number {
   const { width, height } = useWindowDimensions();
-  const room = Math.min(width - AROUND_QR.width, height - AROUND_QR.height);
+  const room = Math.min(
+    width - AROUND_QR.width,
+    height - AROUND_QR.height - (details ? DETAILS_HEIGHT : 0),
+  );
   return Math.max(QR_SIZE.min, Math.min(QR_SIZE.max, room));
 }
 
@@ -30,7 +35,7 @@ export function MembershipCard({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { print, paper } = useColors();
   const code = useLiveCode(card);
-  const size = useQrSize();
+  const size = useQrSize(card);
   const inSight = useInSight();
   useStayAwake(inSight);
   useEffect(() => (inSight ? brighten() : undefined), [inSight]);

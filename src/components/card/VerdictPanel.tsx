@@ -5,20 +5,24 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import IdCard from "lucide-react-native/icons/id-card";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShieldX from "lucide-react-native/icons/shield-x";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import type { Verdict } from "@/core/cards/schemas";
-import { VERDICTS } from "@/core/cards/words";
+import { ScrollView, View } from "react-native";
+import type { Verdict, VerdictMember } from "@/core/cards/schemas";
+import { PRINTED_NOTE, wordingOf, type VerdictTone } from "@/core/cards/words";
 import { currentLanguage } from "@/src/i18n";
 import { cn } from "@/src/lib/cn";
 import { formatDate, formatDateTime } from "@/src/lib/format";
 import { Avatar } from "../media/Avatar";
+import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { ClockChoice } from "./ClockChoice";
+import { detailText } from "./detailText";
 
 const ICONS: Record<Verdict["kind"], LucideIcon> = {
   valid: ShieldCheck,
@@ -38,15 +42,20 @@ const LOOKS = {
   bad: { fill: "bg-danger", ink: "canvas", text: "text-canvas" },
 } as const;
 
-const PHOTO = { width: 88, height: 88, borderRadius: 16 };
+const PHOTO_SIDE = 96;
+const PHOTO = { width: PHOTO_SIDE, height: PHOTO_SIDE, borderRadius: 26 };
 
 function Member({
-  verdict,
+  member,
+  revoked,
+  portraitUrl,
 }: {
-  verdict: Extract<Verdict, { member: object }>;
+  member: VerdictMember;
+  revoked: boolean;
+  portraitUrl?: string | null;
 }) {
   const { t } = useTranslation();
-  const { name, memberNo, validUntil, photo } = verdict.member;
+  const { name, memberNo, validUntil, photo, color, details } = member;
   return (
     <View className="flex-row items-center gap-3.5">
       {photo ? (
@@ -58,14 +67,37 @@ function Member({
           style={PHOTO}
         />
       ) : (
-        <Avatar square size={56} name={name} />
+        <Avatar
+          square
+          size={portraitUrl ? PHOTO_SIDE : 56}
+          url={portraitUrl}
+          name={name}
+        />
       )}
       <View className="flex-1">
         <Text variant="subheading">{name}</Text>
-        <Text figure variant="strong">
-          {memberNo}
-        </Text>
-        {verdict.kind !== "revoked" && (
+        <View className="flex-row items-center gap-2">
+          {color && (
+            <View
+              className="h-3 w-5 rounded-[3px] border border-line"
+              style={{ backgroundColor: color }}
+            />
+          )}
+          <Text figure variant="strong" className="shrink">
+            {memberNo}
+          </Text>
+        </View>
+        {details?.map(detailText).map(({ label, value }, index) => (
+          <Text
+            key={index}
+            variant="smallLabel"
+            numberOfLines={1}
+            accessibilityHint={label}
+          >
+            {value}
+          </Text>
+        ))}
+        {!revoked && (
           <Text variant="meta">
             {validUntil
               ? `${t("cards.validUntil")} ${formatDate(validUntil)}`
@@ -77,48 +109,99 @@ function Member({
   );
 }
 
+export interface Headline {
+  tone: VerdictTone;
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string;
+  hint?: string;
+}
+
+export function headlineOf(verdict: Verdict): Headline {
+  const { tone, [currentLanguage()]: words } = wordingOf(verdict);
+  const subtitle =
+    verdict.kind === "validAsOf" ? formatDateTime(verdict.asOf) : undefined;
+  return { ...words, tone, subtitle, icon: ICONS[verdict.kind] };
+}
+
+interface Props {
+  verdict: Verdict;
+  /** In place of the verdict's own. */
+  headline?: Headline;
+  /** From an admin's offline roster. */
+  portraitUrl?: string | null;
+  /** Beside Next. */
+  action?: { label: string; onPress: () => void };
+  onNext: () => void;
+}
+
 export function VerdictPanel({
   verdict,
+  headline,
+  portraitUrl,
+  action,
   onNext,
-}: {
-  verdict: Verdict;
-  onNext: () => void;
-}) {
+}: Props) {
   const { t } = useTranslation();
-  const { tone } = VERDICTS[verdict.kind];
-  const words = VERDICTS[verdict.kind][currentLanguage()];
+  const { tone, icon, title, subtitle, hint } = headline ?? headlineOf(verdict);
   const { fill, ink, text } = LOOKS[tone];
+  const { member, printed, kind } = verdict;
+  const revoked = kind === "revoked";
   return (
-    <View className="overflow-hidden rounded-xl border border-line bg-card">
-      <View role="alert" className={cn("gap-2 p-4", fill)}>
+    <View className="shrink overflow-hidden rounded-xl border border-line bg-card">
+      <View role="alert" className={cn("gap-2 px-4 py-3", fill)}>
         <View className="flex-row items-center gap-3">
-          <Icon icon={ICONS[verdict.kind]} size={52} color={ink} />
+          <Icon icon={icon} size={48} color={ink} />
           <View className="flex-1">
             <Text
-              variant={words.title.length > 14 ? "heading" : "title"}
+              variant={title.length > 14 ? "heading" : "title"}
               className={text}
             >
-              {words.title}
+              {title}
             </Text>
-            {verdict.kind === "validAsOf" && (
-              <Text figure variant="strong" className={text}>
-                {formatDateTime(verdict.asOf)}
+            {subtitle && (
+              <Text figure variant="label" className={text}>
+                {subtitle}
               </Text>
             )}
           </View>
         </View>
-        <Text variant="smallLabel" className={text}>
-          {words.hint}
-        </Text>
+        {hint && (
+          <Text variant="smallLabel" className={text}>
+            {hint}
+          </Text>
+        )}
       </View>
-      <View className="gap-3 p-4">
-        {"member" in verdict && <Member verdict={verdict} />}
-        <Button
-          variant="secondary"
-          label={t("cards.scan.next")}
-          onPress={onNext}
-        />
-      </View>
+      <ScrollView>
+        <View className="gap-3 p-4">
+          {member && printed && !revoked && (
+            <Banner
+              tone="warning"
+              icon={IdCard}
+              message={PRINTED_NOTE[currentLanguage()]}
+            />
+          )}
+          {member && (
+            <Member
+              member={member}
+              revoked={revoked}
+              portraitUrl={revoked ? null : portraitUrl}
+            />
+          )}
+          {kind === "stale" && <ClockChoice />}
+          <View className="flex-row flex-wrap gap-2.5">
+            {action && (
+              <Button className="grow" variant="secondary" {...action} />
+            )}
+            <Button
+              className="grow"
+              variant="secondary"
+              label={t("cards.scan.next")}
+              onPress={onNext}
+            />
+          </View>
+        </View>
+      </ScrollView>
     </View>
   );
 }

@@ -1,56 +1,91 @@
-import { useQuery } from "@tanstack/react-query";
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
-import { useEffect, useId, useState } from "react";
-import { AccessibilityInfo } from "react-native";
-import type { Verdict } from "@/core/cards/schemas";
-import { VERDICTS } from "@/core/cards/words";
-import { currentLanguage } from "@/src/i18n";
+import { onlineManager, useQuery } from "@tanstack/react-query";
+import { useEffect, useId, useLayoutEffect, useRef, useState } from "react";
+import { lookUp } from "@/core/attendance/roster";
+import { prepareToVerify } from "@/core/cards/ed25519";
+import { checkCard } from "@/core/cards/routes";
+import { judge } from "@/core/cards/verdict";
+import { MINUTE_MS } from "@/core/dates";
 import { prepareQrReader } from "@/src/platform/qrReader";
-import { createScanner, type ScanState } from "@/src/services/cards/scanner";
+import { loadedRoster } from "@/src/services/attendance/offlineRoster";
 import {
+  createScanner,
+  LINGER_MS,
+  type ScanResult,
+  type ScanState,
+} from "@/src/services/cards/scanner";
+import {
+  currentVerificationData,
   freshened,
   verificationQuery,
 } from "@/src/services/cards/verificationData";
+import { serverNow } from "@/src/services/clock";
 import { localKey } from "@/src/services/queryClient";
+import type { Session } from "@/src/services/session/session";
 import { useCurrentSession } from "@/store/currentSession";
-import { useSavedCards } from "./useSavedCards";
+import { useOfflineRoster } from "../attendance/useOfflineRoster";
+import { useSavedCards, useSavedCardsRefresh } from "./useSavedCards";
 
-const FEEL = {
-  good: NotificationFeedbackType.Success,
-  doubt: NotificationFeedbackType.Warning,
-  bad: NotificationFeedbackType.Error,
-};
-
-function announce(verdict: Verdict): void {
-  const { tone, [currentLanguage()]: words } = VERDICTS[verdict.kind];
-  notificationAsync(FEEL[tone]).catch(console.warn);
-  const name = "member" in verdict ? verdict.member.name : "";
-  AccessibilityInfo.announceForAccessibility(`${words.title}. ${name}`);
-}
-
-/** `tools.data` takes the camera's texts, once the decoder and the cached lists are loaded. */
-export function useScanner(communityId: string) {
-  const [state, setState] = useState<ScanState>({ kind: "waiting" });
-  const trust = useQuery(verificationQuery(useCurrentSession(), communityId));
-  const wallet = useSavedCards();
-  const tools = useQuery({
-    queryKey: localKey(["scanner", communityId, useId()]),
-    async queryFn() {
-      await prepareQrReader();
-      return createScanner(communityId, {
-        onState: setState,
-        onNews: announce,
+async function openScanner(
+  session: Session,
+  communityId: string,
+  onState: (state: ScanState) => void,
+) {
+  await Promise.all([prepareQrReader(), prepareToVerify()]);
+  return createScanner({
+    judgeHere(code) {
+      const roster = loadedRoster(session, communityId);
+      return judge(code, {
+        verificationData: currentVerificationData(communityId),
+        lookup: roster && code ? lookUp(roster, code) : undefined,
+        communityId,
+        now: serverNow(),
       });
     },
-    enabled: !trust.isPending,
+    askServer: (code) =>
+      session.api(
+        checkCard,
+        { body: { code, communityId } },
+        { timeoutMs: LINGER_MS },
+      ),
+    isOnline: () => onlineManager.isOnline(),
+    onState,
+  });
+}
+
+/**
+ * `tools.data` takes the camera's texts, once the decoder and the saved lists are loaded.
+ * `onResult` gets each verdict once.
+ */
+export function useScanner(
+  communityId: string,
+  onResult: (result: ScanResult) => void,
+) {
+  const session = useCurrentSession();
+  const [state, setState] = useState<ScanState>("waiting");
+  const listener = useRef(onResult);
+  useLayoutEffect(() => {
+    listener.current = onResult;
+  });
+
+  // Refreshed often, so that the lists are recent whenever the signal goes.
+  const reachedServer = useSavedCardsRefresh(MINUTE_MS).isSuccess;
+  const { roster, isLoading } = useOfflineRoster(communityId, MINUTE_MS);
+  const verification = useQuery(verificationQuery(session, communityId));
+  const saved = useSavedCards();
+
+  const tools = useQuery({
+    queryKey: localKey(["scanner", communityId, useId()]),
+    queryFn: () =>
+      openScanner(session, communityId, (next) => {
+        setState(next);
+        if (typeof next !== "string" && next.isNew) listener.current(next);
+      }),
+    enabled: !verification.isPending && !isLoading,
     staleTime: Infinity,
     gcTime: 0,
   });
   const scanner = tools.data;
   useEffect(() => scanner?.reset, [scanner]);
-  return {
-    state,
-    tools,
-    syncedAt: freshened(communityId, trust.data, wallet)?.asOf,
-  };
+  const syncedAt = freshened(communityId, verification.data, saved)?.asOf;
+  return { state, tools, roster, syncedAt, reachedServer };
 }

@@ -1,8 +1,10 @@
+import { hex } from "@scure/base";
+import { derivePublicKey, sign } from "@/core/cards/ed25519";
+import { unsignedCardLink } from "@/core/cards/layout";
 import type { Card } from "@/core/cards/schemas";
 import { randomBytes } from "@/src/platform/random";
 import { secureStorage } from "@/src/platform/secureStorage";
 import { serverNow } from "../clock";
-import { loadCryptography } from "./loadCryptography";
 
 const NAME = "cardKey";
 
@@ -18,10 +20,10 @@ const readKey = (): DeviceKey | null =>
 export async function deviceKey(): Promise<DeviceKey> {
   const known = readKey();
   if (known) return known;
-  const { bytesToHex, publicKeyOf } = await loadCryptography();
-  const secretKey = bytesToHex(randomBytes(32));
-  // Another caller may have made one while the module loaded.
-  const key = readKey() ?? { secretKey, publicKey: publicKeyOf(secretKey) };
+  const secretKey = hex.encode(randomBytes(32));
+  const publicKey = await derivePublicKey(secretKey);
+  // Another caller may have made one in the meantime.
+  const key = readKey() ?? { secretKey, publicKey };
   secureStorage.setItem(NAME, JSON.stringify(key));
   return key;
 }
@@ -31,7 +33,6 @@ export const forgetDeviceKey = (): Promise<void> =>
 
 /** The card's link, as this device vouches for it now. */
 export async function makeCode(card: Card): Promise<string> {
-  const { cardLink } = await loadCryptography();
   const { secretKey } = await deviceKey();
-  return cardLink(card, secretKey, serverNow());
+  return sign(unsignedCardLink(card, serverNow()), secretKey);
 }
