@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Roster } from "@/core/attendance/roster";
@@ -16,8 +17,7 @@ import { EmptyState, type QueryLike } from "../ui/States";
 
 interface Props {
   roster: Roster;
-  search: string;
-  onSearch: (text: string) => void;
+  initialSearch: string;
   /** The server's list, which could not be fetched. */
   query: Pick<QueryLike<unknown>, "error" | "refetch">;
 }
@@ -25,12 +25,12 @@ interface Props {
 /** Stands in for the list of members while there is no signal. */
 export function OfflineMembers({
   roster,
-  search,
-  onSearch,
+  initialSearch,
   query: { error, refetch },
 }: Props) {
   const { t } = useTranslation();
   const today = useTodayIn()(roster);
+  const [search, setSearch] = useState(initialSearch);
   const members = search.trim()
     ? searchRoster(roster.members, search)
     : [...roster.members].sort(byName);
@@ -40,7 +40,7 @@ export function OfflineMembers({
         <SearchField
           label={t("attendance.find")}
           value={search}
-          onChangeText={onSearch}
+          onChangeText={setSearch}
         />
       </View>
       <List
