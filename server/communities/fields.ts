@@ -12,7 +12,7 @@ import type { Rename } from "@/core/communities/fieldRoutes";
 import { Problem } from "@/core/problems";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
-import { updateMembership } from "./membershipWrites";
+import { updateMemberships } from "./membershipWrites";
 import { reholdPictures } from "./pictures";
 import { fieldValuesOf, removedFieldsOf, storedFieldsOf } from "./rows";
 import type { CommunityRow } from "./tables";
@@ -20,11 +20,21 @@ import type { CommunityRow } from "./tables";
 const MAX_REMOVED_FIELDS = 60;
 const ROWS_A_TURN = 200;
 
+/** Longer than any field's id. */
+const PLAIN_KEY = "k".repeat(41);
+
 /** A member's value in a field, or null, in a query that has `memberships`. */
-export const fieldValue = (fieldId: string) =>
-  sql<
-    string | null
-  >`(jsonb("memberships"."answers") ->> cast(${fieldId} as text))`;
+export function fieldValue(fieldId: string) {
+  const answers = sql.ref("memberships.answers");
+  // SQLite would read an id such as `$a` or `[0]` as a path, so that key is renamed first.
+  const [json, key] = /^[\w-]+$/.test(fieldId)
+    ? [answers, fieldId]
+    : [
+        sql`replace(${answers}, ${`${JSON.stringify(fieldId)}:`}, ${`"${PLAIN_KEY}":`})`,
+        PLAIN_KEY,
+      ];
+  return sql<string | null>`(jsonb(${json}) ->> cast(${key} as text))`;
+}
 
 const havingValue = (db: Database, communityId: string, fieldId: string) =>
   db
@@ -91,12 +101,12 @@ async function convertValues(
         batch.map(({ id }) => id),
       )
       .execute();
-    const after = [];
-    for (const row of rows) {
-      const { [fieldId]: value = "", ...others } = fieldValuesOf(row);
+    const changes = rows.map((before) => {
+      const { [fieldId]: value = "", ...others } = fieldValuesOf(before);
       const answers = JSON.stringify({ ...others, ...converted.get(value) });
-      after.push(await updateMembership(trx, row, { answers }, now));
-    }
+      return { before, changes: { answers } };
+    });
+    const after = await updateMemberships(trx, changes, now);
     if (kind === "photo") await reholdPictures(trx, community, after);
     await nextTurn();
   }
@@ -111,7 +121,7 @@ function conversionOf(
 ): Conversion {
   const renamed = new Map(renames.map(({ from, to }) => [from, to]));
   return (value) => {
-    if (before.kind === "photo" && after.kind !== "photo")
+    if ((before.kind === "photo") !== (after.kind === "photo"))
       return { [spareId]: value };
     if (after.kind !== "choice")
       return { [valueFault(after, value) ? spareId : after.id]: value };

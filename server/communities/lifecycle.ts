@@ -17,7 +17,7 @@ import { checkedSettings } from "./settings";
 
 /** Answers with the new community's id. */
 export async function foundCommunity(
-  { db, now }: Context,
+  { db, now, config }: Context,
   userId: string,
   { id: wanted = randomUUID(), memberNo, ...chosen }: NewCommunity,
 ): Promise<string> {
@@ -25,6 +25,8 @@ export async function foundCommunity(
   const id = wanted.toLowerCase();
   await db.transaction().execute(async (trx) => {
     const founder = await lockUser(trx, userId);
+    if (config.founders && !config.founders.includes(founder.email))
+      throw new Problem("foundingNotAllowed");
     const founded = await trx
       .selectFrom("communities")
       .select("id")

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { ClubField } from "@/core/communities/clubFields";
 import { DEFAULT_SETTINGS, type Settings } from "@/core/communities/community";
 import { addDays, dateInZone } from "@/core/dates";
 import { batches } from "../../database/batches";
@@ -109,11 +110,39 @@ const FAMILY = [
   "Halim",
 ];
 
+const choice = (options: string[]) => ({ kind: "choice" as const, options });
+
+/** The columns that a club's spreadsheet has besides the usual six. */
+export const CROWD_FIELDS: ClubField[] = (
+  [
+    [
+      "chapter",
+      "Chapter",
+      choice(Array.from({ length: 40 }, (_, at) => `Chapter ${at + 1}`)),
+    ],
+    ["blood", "Blood type", choice(["A", "B", "AB", "O"])],
+    ["shirt", "Shirt", choice(["S", "M", "L", "XL", "XXL"])],
+    ["born", "Date of birth", { kind: "date" }],
+    ["address", "Address", { kind: "text" }],
+    ["job", "Occupation", { kind: "text" }],
+    ["kin", "Emergency contact", { kind: "text" }],
+    ["notes", "Notes", { kind: "text", adminOnly: true }],
+  ] as const
+).map(([id, label, rest]) => ({ id, label, required: false, ...rest }));
+
+function sampleValue({ kind, label, options = [] }: ClubField, index: number) {
+  if (kind === "choice") return options[index % options.length];
+  return kind === "date"
+    ? `${1960 + (index % 45)}-03-${10 + (index % 19)}`
+    : `${label} of member ${index}`;
+}
+
 /** Many imported entries, numbered from 10001, of which about a quarter have expired. */
 export async function seedCrowd(
   { context: { db, now } }: Server,
   communityId: string,
   count: number,
+  fields: ClubField[] = [],
 ) {
   const at = new Date(now()).toISOString();
   const today = dateInZone(now(), "Asia/Jakarta");
@@ -123,6 +152,11 @@ export async function seedCrowd(
       memberNo: String(10_001 + index),
       plate: `B${1000 + (index % 9000)}XY${"ABC"[index % 3]}`,
       phone: `+62812${String(index).padStart(8, "0")}`,
+      answers: JSON.stringify(
+        Object.fromEntries(
+          fields.map((field) => [field.id, sampleValue(field, index)]),
+        ),
+      ),
     };
     return {
       ...details,
