@@ -110,7 +110,7 @@ export const memberFieldsMigration: Migration = {
     await db.schema
       .createIndex("memberships_number")
       .on("memberships")
-      .columns(["communityId", "numberKey"])
+      .columns(["communityId", "numberKey", "id"])
       .execute();
     // Now also with what the member table sorts by.
     await db.schema.dropIndex("memberships_list").execute();

@@ -10,7 +10,7 @@ import { mayContain } from "./search";
 import type { CommunityRow } from "./tables";
 
 // As an expression it cannot use the status index, which for a page would mean sorting every match.
-const UNINDEXED_STATUS = sql`("status" || '')`;
+const UNINDEXED_STATUS = sql`coalesce("status", '')`;
 
 function hasStatus(
   filter: StatusFilter,

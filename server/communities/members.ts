@@ -19,25 +19,10 @@ import { fieldValue } from "./fields";
 import { filteredMembers, requireField } from "./memberFilters";
 import { holdersOf } from "./numbers";
 import { membershipView } from "./rows";
-import { matchesSearch, platePattern } from "./search";
+import { hasPlate, matchesSearch } from "./search";
 import type { CommunityRow } from "./tables";
 
 const PAGE = 50;
-const MAX_EXACT = 10;
-
-type Members = ReturnType<typeof filteredMembers>;
-
-/** Those whose very number or plate was typed. "007" is also a part of many phone numbers. */
-async function exactMatches(members: Members, q?: string): Promise<string[]> {
-  if (!q) return [];
-  const first = members.select("id").limit(MAX_EXACT);
-  const plate = platePattern(q);
-  const rows = [
-    ...(await first.where("numberKey", "=", numberKey(q)).execute()),
-    ...(plate ? await first.where("search", "like", plate).execute() : []),
-  ];
-  return [...new Set(rows.map(({ id }) => id))];
-}
 
 /** What a list is ordered by, ending with the id. None of them is ever null. */
 function sortKeys(
@@ -49,7 +34,7 @@ function sortKeys(
   const byName = [sql.ref<string>("sortName"), id];
   // Short, since a cursor carries it. Empty cells come last in both directions.
   const cell = (value: Expression<string | null>) => [
-    sql<string>`coalesce('1' || lower(substr(${value}, 1, 36)), ${sql.lit(order === "desc" ? "0" : "2")})`,
+    sql<string>`coalesce('1' || lower(substr(${value}, 1, 32)), ${sql.lit(order === "desc" ? "0" : "2")})`,
     ...byName,
   ];
   if (sortField) return cell(fieldValue(requireField(community, sortField).id));
@@ -77,22 +62,27 @@ function sortKeys(
   }
 }
 
-/** Everyone who passes the filter, in order: the exact matches of a search, then a query for the rest. */
-async function orderedMembers(
+/** The ids of everyone who passes the filter, in order. A search puts exact matches first. */
+function orderedMembers(
   db: Database,
   community: CommunityRow,
   options: MemberFilter & MemberOrder,
   now: number,
 ) {
+  const { q, order = "asc" } = options;
   const today = todayIn(community, now);
-  const members = filteredMembers(db, community, options, today);
-  const exact = await exactMatches(members, options.q);
   const keys = sortKeys(community, options, today);
-  let rest = members.select("id");
-  if (exact.length > 0) rest = rest.where("id", "not in", exact);
-  if (options.q) rest = rest.where(matchesSearch(options.q));
-  for (const key of keys) rest = rest.orderBy(key, options.order ?? "asc");
-  return { exact, rest, keys };
+  let members = filteredMembers(db, community, options, today).select("id");
+  if (q)
+    members = members.where((eb) =>
+      eb.or([matchesSearch(q), eb("numberKey", "=", numberKey(q))]),
+    );
+  if (q && /\d/.test(q))
+    keys.unshift(
+      sql`case when ${matchesExactly(q)} then ${sql.lit(order === "asc" ? "0" : "2")} else '1' end`,
+    );
+  for (const key of keys) members = members.orderBy(key, order);
+  return { members, keys };
 }
 
 async function rowsInOrder(db: Database, ids: string[]) {
@@ -114,13 +104,8 @@ export async function pageOfMembers(
   options: MemberFilter & MemberOrder & { cursor?: string },
   now: number,
 ): Promise<Page<Membership>> {
-  const { exact, rest, keys } = await orderedMembers(
-    db,
-    community,
-    options,
-    now,
-  );
-  let query = rest
+  const { members, keys } = orderedMembers(db, community, options, now);
+  let query = members
     .select(keys.map((key, index) => sql<string>`${key}`.as(`key${index}`)))
     .limit(PAGE + 1);
   const after = readCursor(options.cursor, cursorKey.length(keys.length));
@@ -133,10 +118,10 @@ export async function pageOfMembers(
   const { items, nextCursor } = toPage(await query.execute(), PAGE, (row) =>
     keys.map((_, index) => row[`key${index}`]),
   );
-  const rows = await rowsInOrder(db, [
-    ...(after ? [] : exact),
-    ...items.map(({ id }) => id),
-  ]);
+  const rows = await rowsInOrder(
+    db,
+    items.map(({ id }) => id),
+  );
   return {
     items: rows.map(membershipView(community, now, "admin")),
     nextCursor,
@@ -189,9 +174,13 @@ async function findByFilter(
   filter: MemberFilter,
   now: number,
 ) {
-  const { exact, rest } = await orderedMembers(db, community, filter, now);
-  const ids = (await rest.execute()).map(({ id }) => id);
-  return { ids: [...exact, ...ids], notFound: [] };
+  const rows = await orderedMembers(
+    db,
+    community,
+    filter,
+    now,
+  ).members.execute();
+  return { ids: rows.map(({ id }) => id), notFound: [] };
 }
 
 export async function selectionOf(

@@ -51,7 +51,6 @@ export async function allocateNumbers(
 export async function allocateNumber(
   trx: Database,
   communityId: string,
-  _membershipId?: string,
 ): Promise<string> {
   const [number = ""] = await allocateNumbers(trx, communityId, 1);
   return number;
@@ -74,5 +73,3 @@ export async function requireFreeNumber(
   if (others.length > 0 && !keeps)
     throw new Problem("memberNoTaken", { memberNo, field: "memberNo" });
 }
-
-export const reserveNumber = requireFreeNumber;

@@ -59,14 +59,15 @@ export function searchColumns(member: Searched) {
 
 const MAX_WORDS = 6;
 
-/** LIKE patterns that must all match. A phone number is one word however it is spaced. */
-export function searchPatterns(query: string): string[] {
+/** LIKE patterns that must all match, the longest first. A phone number is one word however it is spaced. */
+function searchPatterns(query: string): string[] {
   const words = /\p{L}/u.test(query) ? fold(query) : compact(query);
   // Punctuation alone finds nobody, rather than everybody.
   if (!words) return ["-"];
   return words
     .split(" ")
     .slice(0, MAX_WORDS)
+    .sort((a, b) => b.length - a.length)
     .map((word) => `%${word}%`);
 }
 
@@ -77,14 +78,15 @@ export const matchesSearch = (query: string) =>
     sql` and `,
   )}`;
 
-/** Finds exactly this plate, if the query looks like one. */
-export function platePattern(query: string): string | undefined {
+/** Whether the query is a member's very number or plate. "007" is also a part of many phone numbers. */
+export function matchesExactly(query: string) {
+  const byNumber = sql<SqlBool>`"numberKey" = ${numberKey(query)}`;
   const plate = compact(query);
-  return /^[a-z]{1,2}\d{1,5}[a-z]{0,3}$/.test(plate)
-    ? `% ${plate} %`
-    : undefined;
+  if (!/^[a-z]{1,2}\d{1,5}[a-z]{0,3}$/.test(plate)) return byNumber;
+  // The second pattern is tried at every space, so the quicker one goes first.
+  return sql<SqlBool>`(${byNumber} or "search" like ${`%${plate} %`} and "search" like ${`% ${plate} %`})`;
 }
 
 /** False only for members who have this value nowhere. One whose `search` may have been cut always passes. */
 export const mayContain = (value: string) =>
-  sql<SqlBool>`("search" like ${`% ${fold(value)} %`} or octet_length("search") >= ${sql.lit(MAX_SEARCH_BYTES)})`;
+  sql<SqlBool>`("search" like ${`%${fold(value)} %`} or octet_length("search") >= ${sql.lit(MAX_SEARCH_BYTES)})`;

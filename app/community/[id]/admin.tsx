@@ -34,6 +34,7 @@ export default function CommunityAdmin() {
       {(community) => (
         <Screen
           layout="fill"
+          wide={wide}
           title={title}
           subtitle={community.name}
           actions={

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { askedFields } from "@/core/communities/clubFields";
 import type { Community } from "@/core/communities/community";
@@ -16,12 +17,14 @@ import { useSendForm } from "@/src/hooks/useSendForm";
 import { api } from "@/src/services/api/client";
 import { showOwnMembership } from "@/src/services/communities/cache";
 import { CLUB_PATHS } from "@/src/services/communities/paths";
+import { uploadNow } from "@/src/services/media/uploads";
 import { showToast } from "@/store/feedback";
 import { useSession } from "@/store/session";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { FormText } from "../ui/Form";
 import { Screen } from "../ui/Screen";
+import { DuesFields } from "./approval/DuesFields";
 import {
   inputValues,
   MemberInputs,
@@ -49,6 +52,7 @@ export function ApplicationScreen({ community }: { community: Community }) {
       onward: () => router.dismissTo(`/community/${id}`),
       async send(body) {
         await uploadInputs(asks.questions, body);
+        await uploadNow([body.proofUrl]);
         const membership = await api(joinCommunity, { params: { id }, body });
         showOwnMembership(community, membership);
         showToast({
@@ -61,6 +65,7 @@ export function ApplicationScreen({ community }: { community: Community }) {
     },
   );
   const { control } = form;
+  const statedMemberNo = useWatch({ control, name: "statedMemberNo" });
   // An admin may change the fields while this is being filled in.
   useEffect(
     () =>
@@ -105,6 +110,12 @@ export function ApplicationScreen({ community }: { community: Community }) {
         />
       )}
       <MemberInputs control={control} form={asks} />
+      <DuesFields
+        control={control}
+        community={community}
+        purpose="join"
+        statedMemberNo={statedMemberNo}
+      />
       {mustAcceptRules(community) && (
         <RulesInput control={control} rules={community.rules} />
       )}

@@ -7,6 +7,7 @@ import { canApply } from "@/core/communities/machine";
 import { hasAccess, isAdmin } from "@/core/communities/status";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { CommunityFeed } from "../announcements/CommunityFeed";
+import { RestoreNotice } from "../operations/RestoreNotice";
 import { ClaimCodeEntry } from "../roster/ClaimCodeEntry";
 import { Banner } from "../ui/Banner";
 import { Button, IconButton } from "../ui/Button";
@@ -52,6 +53,7 @@ export function CommunityDetail({
           isAdmin={isAdmin(membership)}
           header={
             <>
+              {isAdmin(membership) && <RestoreNotice communityId={id} />}
               {notice}
               {isAdmin(membership) && <GettingStarted community={community} />}
             </>

@@ -16,6 +16,7 @@ import { showToast } from "@/store/feedback";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
+import { Contacts } from "./approval/Contacts";
 import { inputValues, MemberInputs, uploadInputs } from "./form/MemberInputs";
 
 export function OwnDetailsScreen({ community }: { community: Community }) {
@@ -46,6 +47,7 @@ export function OwnDetailsScreen({ community }: { community: Community }) {
     >
       <MemberInputs control={form.control} form={asks} />
       <Banner message={t("communities.apply.nameHint")} />
+      <Contacts community={community} />
     </Screen>
   );
 }

@@ -21,10 +21,7 @@ const byId = (members: Membership[]) =>
 /** The members ticked in a list. They stay ticked through a search, so that a list of payers can be looked up one by one. */
 export function useSelection(
   { query, items = [] }: Pages,
-  { communityId, filter }: { communityId: string; filter: MemberFilter } = {
-    communityId: items[0]?.communityId ?? "",
-    filter: { status: "waiting" },
-  },
+  { communityId, filter }: { communityId: string; filter: MemberFilter },
 ) {
   const [ticked, setTicked] = useState<Ticked>(new Map());
   function add(found: Pick<Found, "ids" | "items">) {

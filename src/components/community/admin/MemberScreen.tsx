@@ -14,17 +14,17 @@ import type { Membership } from "@/core/communities/membership";
 import { listHistory } from "@/core/communities/actionRoutes";
 import { isAdmitted } from "@/core/communities/status";
 import { useDeleteEntries } from "@/src/hooks/communities/useDeleteEntries";
-import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { goBack } from "@/src/lib/navigation";
-import { newId } from "@/src/platform/random";
 import { ReissueCard } from "../../card/ReissueCard";
 import { MemberClaim } from "../../roster/MemberClaim";
 import { Button, IconButton } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
 import { StaleNotice, type QueryLike } from "../../ui/States";
+import { DecisionButtons } from "../approval/Decision";
+import { RequestDetails } from "../approval/RequestDetails";
 import { ActionSheet } from "./ActionSheet";
 import { HistoryCard } from "./History";
 import { Answers, Contact, MemberSummary } from "./MemberFacts";
@@ -73,8 +73,6 @@ export function MemberScreen({
   const { t } = useTranslation();
   const todayIn = useTodayIn();
   const [chosen, choose] = useState<AdminAction>();
-  // A decision leads back to the queue, where the next request waits.
-  const approve = useMemberAction({ onDone: goBack });
   const deletion = useDeleteEntries(community.id, goBack);
   const waiting = isWaiting(member);
   const usual = (["renew", "restore"] as const).find((action) =>
@@ -104,25 +102,12 @@ export function MemberScreen({
       }
       footer={
         waiting ? (
-          <View className="flex-row gap-2.5">
-            <Button
-              className="flex-1"
-              variant="secondary"
-              {...offer("reject")}
-            />
-            <Button
-              className="flex-1"
-              label={t("approvals.actions.approve")}
-              busy={approve.busy}
-              onPress={() =>
-                approve.run({
-                  action: "approve",
-                  members: [member],
-                  requestId: newId(),
-                })
-              }
-            />
-          </View>
+          // A decision leads back to the queue, where the next request waits.
+          <DecisionButtons
+            member={member}
+            onReject={() => choose("reject")}
+            onDone={goBack}
+          />
         ) : (
           usual && <Button {...offer(usual)} />
         )
@@ -130,6 +115,11 @@ export function MemberScreen({
     >
       <StaleNotice query={query} />
       <MemberSummary member={member} today={todayIn(community)} />
+      <RequestDetails
+        community={community}
+        member={member}
+        onApproved={goBack}
+      />
       <Answers community={community} member={member} />
       <Contact member={member} />
       <MemberClaim membership={member} />

@@ -78,6 +78,7 @@ export function Members({
       {...pages}
       // Another search, filter or order starts at the top.
       key={JSON.stringify(query)}
+      flush={asTable}
       keyOf={(member) => member.id}
       renderItem={(member) =>
         asTable ? (

@@ -13,6 +13,7 @@ import { FieldPair } from "../../ui/Field";
 import { FormChips, FormText, FormToggle } from "../../ui/Form";
 import { Section } from "../../ui/Section";
 import { Text } from "../../ui/Text";
+import { TermSettings } from "../approval/TermSettings";
 
 export type SettingsControl = Control<SettingsInput, unknown, SettingsOutput>;
 
@@ -67,33 +68,6 @@ function NumberFields({ control }: { control: SettingsControl }) {
         </Text>
       )}
     </View>
-  );
-}
-
-function TermFields({ control }: { control: SettingsControl }) {
-  const { t } = useTranslation();
-  const fixedTerm = useWatch({ control, name: "fixedTerm" });
-  return (
-    <>
-      <FormChips
-        control={control}
-        name="fixedTerm"
-        label={t("communities.fields.termMonths")}
-        options={[
-          { value: false, label: t("communities.lifetime") },
-          { value: true, label: t("communities.form.fixedTerm") },
-        ]}
-      />
-      {fixedTerm && (
-        <FormText
-          control={control}
-          name="termMonths"
-          label={t("communities.form.termMonths")}
-          hint={t("communities.form.termHint")}
-          inputMode="numeric"
-        />
-      )}
-    </>
   );
 }
 
@@ -159,7 +133,7 @@ export function SettingsFields({
               hint={t("communities.form.cardHint")}
             />
           )}
-          <TermFields control={control} />
+          <TermSettings control={control} />
           <NumberFields control={control} />
           {founding && (
             <FormText

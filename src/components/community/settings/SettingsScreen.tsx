@@ -26,6 +26,8 @@ import { showToast } from "@/store/feedback";
 import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
+import { ContactSettings } from "../approval/ContactSettings";
+import { DuesSettings } from "../approval/DuesSettings";
 import { FieldsLink } from "../fields/FieldsLink";
 import { ApplicationFields } from "./ApplicationFields";
 import { SettingsFields } from "./SettingsFields";
@@ -53,7 +55,7 @@ async function create(id: string, { memberNo, ...settings }: SettingsOutput) {
 export function SettingsScreen({ community }: { community?: Community }) {
   const { t } = useTranslation();
   const [id] = useState(() => community?.id ?? newId());
-  const [showApplication, setShowApplication] = useState(!!community);
+  const [showMore, setShowMore] = useState(!!community);
   const { form, button } = useSendForm(
     settingsFormSchema,
     toSettingsForm(
@@ -89,17 +91,22 @@ export function SettingsScreen({ community }: { community?: Community }) {
       }
     >
       <SettingsFields control={form.control} founding={!community} />
-      {showApplication ? (
-        <Section title={t("communities.form.application")}>
-          <ApplicationFields control={form.control} />
-          {community && <FieldsLink community={community} />}
-        </Section>
+      {showMore ? (
+        <>
+          {" "}
+          <Section title={t("communities.form.application")}>
+            <ApplicationFields control={form.control} />
+            {community && <FieldsLink community={community} />}
+          </Section>
+          <DuesSettings control={form.control} />
+          <ContactSettings control={form.control} />
+        </>
       ) : (
         <Button
           variant="secondary"
           icon={ChevronDown}
-          label={t("communities.form.application")}
-          onPress={() => setShowApplication(true)}
+          label={t("communities.form.more")}
+          onPress={() => setShowMore(true)}
         />
       )}
     </Screen>
