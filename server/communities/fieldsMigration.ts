@@ -107,6 +107,8 @@ export const memberFieldsMigration: Migration = {
     await markAutomatic(db, "automaticNumber", "memberNo");
     await markAutomatic(db, "automaticDate", "validUntil");
 
+    // It held every number ever given. One is now taken only while a membership has it.
+    await db.schema.dropTable("memberNumbers").execute();
     await db.schema
       .createIndex("memberships_number")
       .on("memberships")

@@ -19,7 +19,7 @@ import { fieldValue } from "./fields";
 import { filteredMembers, requireField } from "./memberFilters";
 import { holdersOf } from "./numbers";
 import { membershipView } from "./rows";
-import { hasPlate, matchesSearch } from "./search";
+import { matchesExactly, matchesSearch } from "./search";
 import type { CommunityRow } from "./tables";
 
 const PAGE = 50;

@@ -58,15 +58,6 @@ export function membershipView(
   });
 }
 
-export const toMembership = (
-  row: MembershipRow,
-  today: string,
-): Membership => ({
-  ...row,
-  status: effectiveStatus(row, today),
-  answers: [],
-});
-
 /** With the fields that only admins may see. */
 export const toSettings = (row: CommunityRow) => ({
   ...row,

@@ -80,12 +80,6 @@ export interface CommunitiesTables {
     createdAt: string;
     updatedAt: string;
   };
-  /** Every number ever given. A row outlives its member, so that nobody else gets the number. */
-  memberNumbers: {
-    communityId: string;
-    numberKey: string;
-    membershipId: string | null;
-  };
   /** Who has followed the current invite link. */
   invitees: { communityId: string; userId: string };
   communityHistory: {

@@ -9,6 +9,7 @@ import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { CommunityFeed } from "../announcements/CommunityFeed";
 import { RestoreNotice } from "../operations/RestoreNotice";
 import { ClaimCodeEntry } from "../roster/ClaimCodeEntry";
+import { ClaimOffers } from "../roster/ClaimOffers";
 import { Banner } from "../ui/Banner";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/Screen";
@@ -81,6 +82,7 @@ export function CommunityDetail({
     >
       <StaleNotice query={query} />
       {notice}
+      <ClaimOffers communityId={id} />
       <Profile community={community} />
       <Banner icon={Lock} message={t("communities.detail.membersOnly")} />
       {(mayJoin || membership?.status === "pending") && <ClaimCodeEntry />}
