@@ -6,7 +6,7 @@ import { List } from "@/src/components/ui/List";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState } from "@/src/components/ui/States";
 import { useRejections } from "@/src/hooks/sync/useAttention";
-import { useUploads } from "@/src/services/media/status";
+import { useUploads } from "@/store/uploads";
 
 export default function AttentionScreen() {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import {
   dialogButton,
   expect,
   expectAccessible,
+  expectToast,
   field,
   test,
   text,
@@ -42,6 +43,7 @@ test("check 7: fuel of 420,000 fills a budget of 500,000 to 84%, in the warning 
   await addExpense(page, "15000", "Parking");
   await expectBar("60%", tokens.dark.accent);
   await addExpense(page, "Rp120.000");
+  await expectToast(page, "Fuel: 84% of the budget is spent.");
   await expectBar("84%", tokens.dark.warning);
   await expect(bar).toHaveAttribute("aria-valuenow", "84");
   await expect(costsTotal(page)).toHaveText("Rp435,000");

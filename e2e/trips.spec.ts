@@ -30,8 +30,16 @@ test("check 8: a 2 km walk is saved with its route, and adds a reading of 13,102
   await walk(page, 0, 2000);
   await expect(text(page, "2 km")).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Stop").click();
+  await button(page, "Stop").evaluate((stop: HTMLElement) => [
+    stop.click(),
+    stop.click(),
+  ]);
   await field(page, "Title").fill("Morning walk");
+  await expect(page.getByLabel("Title", { exact: true })).toHaveCount(1);
+  await field(page, "Start odometer").fill("131000");
+  await button(page, "Save").click();
+  await dialogButton(page, "Correct it").click();
+  await field(page, "Start odometer").fill("13100");
   await expectAccessible(page);
   await button(page, "Save").click();
 
@@ -73,12 +81,18 @@ test("a trip that a crash cut short reopens paused and goes on; a short one asks
   await button(page, "Start").click();
   await walk(page, 0, 1200);
   await expect(text(page, "1.2 km")).toBeVisible();
-  await page.reload();
+  await page.goto("/");
+  await tab(page, "Trips, unfinished trip").click();
   await expect(text(page, "Paused")).toBeVisible();
   await expect(text(page, "1.2 km")).toBeVisible();
   await button(page, "Resume").click();
   await walk(page, 5000, 5300);
   await expect(text(page, "1.5 km")).toBeVisible();
+
+  await page.evaluate("arriveAt(-6.1, 106.8, 1, 2000)");
+  await page.evaluate("arriveAt(-6.1, 106.8, 10, 2000)");
+  await expect(text(page, "Not recording")).toBeVisible();
+  await expect(button(page, "Open Settings")).toBeVisible();
 });
 
 test("check 10: a shared trip appears at the top of a second user's feed", async ({

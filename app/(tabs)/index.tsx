@@ -16,7 +16,7 @@ import { useGarage, type GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { useSyncNow } from "@/src/hooks/sync/useSyncNow";
 import { formatError } from "@/src/lib/format";
-import { useSyncStatus } from "@/src/services/sync/status";
+import { useSyncStatus } from "@/store/syncStatus";
 
 const SCREENFUL = 4;
 const FIRST_PAINT_MS = 150;

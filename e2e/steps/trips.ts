@@ -11,9 +11,9 @@ export async function attachGps(page: Page) {
     Date.now = () => realNow() + Number(sessionStorage.ahead ?? 0);
     navigator.geolocation.watchPosition = (listener) => ((window.gps = listener), 1);
     navigator.geolocation.clearWatch = () => delete window.gps;
-    window.arriveAt = (latitude, longitude, seconds) => {
+    window.arriveAt = (latitude, longitude, seconds, accuracy = 4) => {
       sessionStorage.ahead = Number(sessionStorage.ahead ?? 0) + seconds * 1000;
-      return gps({ coords: { latitude, longitude, accuracy: 4 }, timestamp: Date.now() });
+      return gps({ coords: { latitude, longitude, accuracy }, timestamp: Date.now() });
     };`);
   await page.reload();
 }

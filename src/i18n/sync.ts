@@ -34,6 +34,15 @@ const en = {
   dismiss: "OK",
   tooManyPhotos:
     "With those added on another device, it has more than {{max}} photos. Edit it and remove some.",
+  export: {
+    title: "Download my data",
+    hint: "Spreadsheets, routes and photos in one zip",
+    busy: "Downloading… Keep Garasi open.",
+    done: "Your data was downloaded",
+    leftOut_one: "Downloaded, without {{count}} change that has not synced.",
+    leftOut_other:
+      "Downloaded, without {{count}} changes that have not synced.",
+  },
   entities: {
     vehicle: "Vehicle",
     odometerReading: "Odometer reading",
@@ -82,6 +91,16 @@ const id: typeof en = {
   dismiss: "Mengerti",
   tooManyPhotos:
     "Ditambah foto dari perangkat lain, fotonya lebih dari {{max}}. Buka lalu hapus beberapa.",
+  export: {
+    title: "Unduh data saya",
+    hint: "Spreadsheet, rute, dan foto dalam satu file zip",
+    busy: "Mengunduh… Jangan tutup Garasi.",
+    done: "Data Anda sudah diunduh",
+    leftOut_one:
+      "Sudah diunduh, tanpa {{count}} perubahan yang belum tersinkron.",
+    leftOut_other:
+      "Sudah diunduh, tanpa {{count}} perubahan yang belum tersinkron.",
+  },
   entities: {
     vehicle: "Kendaraan",
     odometerReading: "Catatan odometer",

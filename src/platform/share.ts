@@ -24,7 +24,9 @@ export async function shareFile({
   folder().create({ idempotent: true });
   const file = new File(folder(), safeFileName(name));
   file.create({ overwrite: true });
-  file.write(content);
+  if (typeof content === "string" || content instanceof Uint8Array)
+    file.write(content);
+  else await content.pipeTo(file.writableStream());
   await shareAsync(file.uri, { mimeType: type });
 }
 

@@ -5,7 +5,7 @@ export interface SharedFile {
   name: string;
   /** A MIME type. */
   type: string;
-  content: string | Uint8Array<ArrayBuffer>;
+  content: string | Uint8Array<ArrayBuffer> | ReadableStream<Uint8Array>;
 }
 
 /** Names come from titles that people type, which may hold anything. */

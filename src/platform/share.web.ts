@@ -25,7 +25,10 @@ export async function shareFile({
   type,
   content,
 }: SharedFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([content], { type }));
+  const headers = { "content-type": type };
+  const href = URL.createObjectURL(
+    await new Response(content, { headers }).blob(),
+  );
   const download = safeFileName(name);
   Object.assign(document.createElement("a"), { href, download }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTED_MS);

@@ -4,16 +4,13 @@ import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { useState } from "react";
 import { Linking } from "react-native";
-import { queueUpload } from "@/src/database/queries/media";
-import { currentPhotoStores, fileName } from "@/src/services/media/photoStores";
+import { fileName, photoStores } from "@/src/services/media/photoStores";
+import { queueUpload } from "@/src/services/media/uploads";
 import { renderScreen } from "@/src/testing/renderScreen";
-import { useSession } from "@/store/session";
+import { currentSession } from "@/store/currentSession";
 import { PhotoField } from "./PhotoField";
 
-jest.mock("@/src/database/queries/media", () => ({
-  queueUpload: jest.fn(),
-  listUploads: async () => [],
-}));
+jest.mock("@/src/services/media/uploads", () => ({ queueUpload: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
   ImageManipulator: { manipulate: jest.fn() },
@@ -69,7 +66,6 @@ const stored = (count) =>
 beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(ImageManipulator.manipulate).mockImplementation(manipulate);
-  useSession.setState({ user: { id: "ana" } });
 });
 
 test("says why before the system asks for the camera, then keeps a downsized JPEG", async () => {
@@ -87,7 +83,9 @@ test("says why before the system asks for the camera, then keeps a downsized JPE
   await press("Continue");
   await stored(1);
 
-  const bytes = await currentPhotoStores().own.read(fileName(urls()[0]));
+  const bytes = await photoStores(currentSession()).own.read(
+    fileName(urls()[0]),
+  );
   expect(Buffer.from(bytes).toString()).toBe("jpeg 1536x2048");
   expect(new File(Paths.cache, "shot.heic.jpeg").exists).toBe(false);
 });

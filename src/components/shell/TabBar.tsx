@@ -13,6 +13,7 @@ import { COLUMN } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { useCommunitiesBadge } from "@/src/hooks/communities/useCommunitiesBadge";
 import { cn } from "@/src/lib/cn";
+import { useRecorder } from "@/store/recorder";
 
 const TABS = [
   { name: "index", icon: CarFront },
@@ -26,6 +27,8 @@ interface TabProps {
   tab: (typeof TABS)[number];
   selected: boolean;
   count: number;
+  /** Says what a dot on the tab stands for. */
+  mark?: string;
   onChoose: (name: string) => void;
 }
 
@@ -33,6 +36,7 @@ const Tab = memo(function Tab({
   tab: { name, icon },
   selected,
   count,
+  mark,
   onChoose,
 }: TabProps) {
   const { t } = useTranslation();
@@ -42,7 +46,11 @@ const Tab = memo(function Tab({
       role="tab"
       aria-selected={selected}
       aria-label={
-        count ? t("common.tabWithBadge", { tab: label, count }) : label
+        count
+          ? t("common.tabWithBadge", { tab: label, count })
+          : mark
+            ? `${label}, ${mark}`
+            : label
       }
       onPress={() => onChoose(name)}
       className="min-w-14 shrink grow items-center gap-0.5 pb-1.5 pt-2 active:opacity-70"
@@ -55,6 +63,9 @@ const Tab = memo(function Tab({
       >
         <Icon icon={icon} size={21} color={selected ? "success" : "muted"} />
         <CountBadge count={count} className="absolute -top-1 left-8" />
+        {mark ? (
+          <View className="absolute left-9 top-0 h-2.5 w-2.5 rounded-full bg-warning" />
+        ) : null}
       </View>
       <Text
         numberOfLines={1}
@@ -73,6 +84,8 @@ export function TabBar({
   onChoose,
 }: Pick<TabProps, "onChoose"> & { current?: string }) {
   const { bottom } = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const riding = useRecorder(({ recording }) => !!recording);
   const waiting = useCommunitiesBadge();
   return (
     <View
@@ -86,6 +99,9 @@ export function TabBar({
             tab={tab}
             selected={tab.name === current}
             count={tab.name === "community" ? waiting : 0}
+            mark={
+              tab.name === "trips" && riding ? t("trips.unfinished") : undefined
+            }
             onChoose={onChoose}
           />
         ))}

@@ -9,7 +9,8 @@ import {
   readSummary,
   type ListedExpense,
 } from "@/src/database/queries/costs";
-import { localQuery, queryClient } from "@/src/services/queryClient";
+import { localQuery } from "@/src/services/queryClient";
+import { currentSession } from "@/store/currentSession";
 import { useLocalPages, useLocalQuery } from "../useLocalQuery";
 import { useWatched } from "../useWatched";
 
@@ -38,7 +39,7 @@ function overviewQuery(
 type View = Parameters<typeof overviewQuery>;
 
 export const readAhead = (...view: View): Promise<void> =>
-  queryClient.prefetchQuery(overviewQuery(...view));
+  currentSession().queries.prefetchQuery(overviewQuery(...view));
 
 export const useCostsOverview = (...view: View) =>
   useQuery({

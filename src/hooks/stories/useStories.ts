@@ -12,7 +12,8 @@ import { useServerPages, useServerQuery } from "../useServerQuery";
 
 export const STORY_PATHS = [listStories.path];
 
-export const useFeed = () => useServerPages(listStories);
+export const useFeed = () =>
+  useServerPages(listStories, undefined, { offline: true });
 
 export const useStory = (id: string) =>
   useServerQuery(getStory, { params: { id } });

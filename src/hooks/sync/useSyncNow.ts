@@ -1,5 +1,5 @@
 import { Problem } from "@/core/problems";
-import { useSyncStatus } from "@/src/services/sync/status";
+import { useSyncStatus } from "@/store/syncStatus";
 import { useAction } from "../useAction";
 
 /** Rejects if the round did not get through. */

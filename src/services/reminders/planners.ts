@@ -12,7 +12,7 @@ export type Planner = (
 
 /** All features share the system's slots. A notification that none of these lists is cancelled. */
 export const planners: Planner[] = [
-  (_, now) => planGarageReminders(now),
+  planGarageReminders,
   planActivityReminders,
   planExpiryReminders,
 ];

@@ -69,6 +69,7 @@ async function pull(deps: SyncDeps): Promise<PullPage> {
 
   let since = (await readCache(CURSOR, deps.connection.db)) ?? undefined;
   if (!since) deps.onProgress?.(0);
+  await finishUpgrade(deps.connection);
   let total = 0;
   for (;;) {
     const page = await fetchPage(since);
@@ -139,7 +140,6 @@ async function push(deps: SyncDeps, pulled: PullPage): Promise<boolean> {
  * must not run at once. Pulling comes first: it corrects the clock and notices a restore.
  */
 export async function syncRound(deps: SyncDeps): Promise<void> {
-  await finishUpgrade(deps.connection);
   for (let behind = true; behind;) {
     const pulled = await pull(deps);
     deps.onProgress?.(1);

@@ -69,8 +69,9 @@ export async function readReading(id: string): Promise<ReadingRow | null> {
 export async function dateOfReaching(
   vehicleId: string,
   km: number,
+  db = database(),
 ): Promise<string | undefined> {
-  const [reading] = await database()
+  const [reading] = await db
     .select({ date: odometerReadings.date })
     .from(odometerReadings)
     .where(

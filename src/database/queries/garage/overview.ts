@@ -33,8 +33,8 @@ const HIGHEST_FIRST = sql`order by km desc, date desc`;
 const NEWEST_FIRST = sql`order by date desc, km desc`;
 
 /** In the order in which they were added, sold ones too. */
-export async function readVehicles(): Promise<Vehicle[]> {
-  const rows = await database()
+export async function readVehicles(db = database()): Promise<Vehicle[]> {
+  const rows = await db
     .select({
       ...getTableColumns(vehicles),
       highest: asReading(readingWhere(HIGHEST_FIRST)),
@@ -61,8 +61,8 @@ const kmWhere = (rest: SQL) => sql`(
   where vehicleId = reminderRules.vehicleId ${rest} limit 1)`;
 
 /** Every vehicle's rules. */
-export const readRules = (): Promise<TrackedRule[]> =>
-  database()
+export const readRules = (db = database()): Promise<TrackedRule[]> =>
+  db
     .select({
       ...getTableColumns(reminderRules),
       lastService: asReading(sql`(
