@@ -135,7 +135,9 @@ test("three people go from an invite link to approval, renewal and removal", asy
   await button(admin, /^Citra/).click();
   await button(admin, "Remove").click();
   await dialogButton(admin, "Remove").click();
-  await expect(text(citra, "This community is not available")).toBeVisible();
+  await expect(
+    text(citra, "An admin removed you from this community."),
+  ).toBeVisible();
 
   await button(admin, "Back").click();
   await tab(admin, "History").click();

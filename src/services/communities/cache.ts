@@ -4,13 +4,14 @@ import { isWaiting } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import * as routes from "@/core/communities/routes";
 import type { Page, RouteInput } from "@/core/route";
-import { queryClient, serverKey } from "../queryClient";
+import { currentSession } from "@/store/currentSession";
+import { serverKey } from "../queryClient";
 
 const communityKey = (id: string) =>
   serverKey(routes.getCommunity, { params: { id } });
 
 export function showCommunity(community: Community): void {
-  queryClient.setQueryData(communityKey(community.id), community);
+  currentSession().queries.setQueryData(communityKey(community.id), community);
 }
 
 export function showOwnMembership(
@@ -21,17 +22,17 @@ export function showOwnMembership(
 }
 
 const memberLists = () =>
-  queryClient.getQueriesData<InfiniteData<Page<Membership>>>({
+  currentSession().queries.getQueriesData<InfiniteData<Page<Membership>>>({
     queryKey: [routes.listMembers.path],
   });
 
 /** Puts an action's answer on screen at once, without waiting for the lists to load again. */
 export function showMembers(changed: Membership[]): void {
-  const byId = new Map(changed.map((entry) => [entry.id, entry]));
-  for (const entry of changed)
-    queryClient.setQueryData<Membership>(
-      serverKey(routes.getMembership, { params: { id: entry.id } }),
-      (shown) => shown && entry,
+  const byId = new Map(changed.map((member) => [member.id, member]));
+  for (const member of changed)
+    currentSession().queries.setQueryData<Membership>(
+      serverKey(routes.getMembership, { params: { id: member.id } }),
+      (shown) => shown && member,
     );
 
   for (const [key, list] of memberLists()) {
@@ -40,10 +41,10 @@ export function showMembers(changed: Membership[]): void {
     const pages = list.pages.map((page) => ({
       ...page,
       items: page.items
-        .map((entry) => byId.get(entry.id) ?? entry)
-        .filter((entry) => query?.status !== "waiting" || isWaiting(entry)),
+        .map((member) => byId.get(member.id) ?? member)
+        .filter((member) => query?.status !== "waiting" || isWaiting(member)),
     }));
-    queryClient.setQueryData(key, { ...list, pages });
+    currentSession().queries.setQueryData(key, { ...list, pages });
   }
 }
 
@@ -52,4 +53,4 @@ export const listedMember = (id: string): Membership | undefined =>
   memberLists()
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.items)
-    .find((entry) => entry.id === id);
+    .find((member) => member.id === id);

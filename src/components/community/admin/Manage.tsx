@@ -13,6 +13,7 @@ import { useCommunityAction } from "@/src/hooks/communities/useCommunityAction";
 import { api } from "@/src/services/api/client";
 import { showCommunity } from "@/src/services/communities/cache";
 import { confirm, showToast } from "@/store/feedback";
+import { OfflineRosterStatus } from "../../attendance/OfflineRosterStatus";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Toggle } from "../../ui/Choice";
@@ -142,6 +143,7 @@ export function Manage({ community }: { community: Community }) {
         meta={t("communities.manage.settingsHint")}
         onPress={open("settings")}
       />
+      <OfflineRosterStatus communityId={community.id} />
       <Deletion community={community} />
     </ScrollView>
   );

@@ -17,6 +17,8 @@ import { useDeleteEntries } from "@/src/hooks/communities/useDeleteEntries";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useServerPages } from "@/src/hooks/useServerQuery";
 import { goBack } from "@/src/lib/navigation";
+import { MemberAttendance } from "../../attendance/MemberAttendance";
+import { MemberPrintedCard } from "../../card/MemberPrintedCard";
 import { ReissueCard } from "../../card/ReissueCard";
 import { MemberClaim } from "../../roster/MemberClaim";
 import { Button, IconButton } from "../../ui/Button";
@@ -123,6 +125,7 @@ export function MemberScreen({
       <Answers community={community} member={member} />
       <Contact member={member} />
       <MemberClaim membership={member} />
+      <MemberPrintedCard community={community} member={member} />
       <Section title={t("communities.member.actions")}>
         {community.cardEnabled &&
           member.userId !== null &&
@@ -166,6 +169,7 @@ export function MemberScreen({
           )}
         </View>
       </Section>
+      <MemberAttendance member={member} />
       <MemberHistory member={member} />
       {chosen && (
         <ActionSheet

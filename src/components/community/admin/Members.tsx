@@ -11,11 +11,14 @@ import {
   type MemberOrder,
 } from "@/core/communities/memberList";
 import { listMembers } from "@/core/communities/routes";
+import { isProblem } from "@/core/problems";
+import { useOfflineRoster } from "@/src/hooks/attendance/useOfflineRoster";
 import { useSelection } from "@/src/hooks/communities/useSelection";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useDebounced } from "@/src/hooks/useDebounced";
 import { useServerPages } from "@/src/hooks/useServerQuery";
-import { Button, IconButton } from "../../ui/Button";
+import { OfflineMembers } from "../../attendance/OfflineMembers";
+import { IconButton } from "../../ui/Button";
 import { SearchField } from "../../ui/Field";
 import { List } from "../../ui/List";
 import { EmptyState } from "../../ui/States";
@@ -72,6 +75,15 @@ export function Members({
     () => columnsOf(t, form.questions, today),
     [t, form.questions, today],
   );
+  const { roster } = useOfflineRoster(id);
+  if (roster && isProblem(pages.query.error, "unreachable"))
+    return (
+      <OfflineMembers
+        roster={roster}
+        query={pages.query}
+        initialSearch={search}
+      />
+    );
 
   const list = (
     <List

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { Community } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
 import { getMembership } from "@/core/communities/routes";
+import { useOfflineMember } from "@/src/hooks/attendance/useOfflineRoster";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { listedMember } from "@/src/services/communities/cache";
 import { Screen } from "../../ui/Screen";
@@ -21,16 +22,26 @@ export function WithMember({
     query: QueryLike<Membership>,
   ) => ReactNode;
 }) {
-  const { membershipId: id } = useLocalSearchParams<{ membershipId: string }>();
+  const { id: communityId, membershipId: id } = useLocalSearchParams<{
+    id: string;
+    membershipId: string;
+  }>();
   const query = useServerQuery(getMembership, { params: { id } });
+  const kept = useOfflineMember(communityId, id);
   const member = isRefused(query)
     ? undefined
-    : (query.data ?? listedMember(id));
+    : (query.data ?? listedMember(id) ?? kept?.member);
+  const { error, refetch } = query;
+  // With no signal, the notice gives the age of the device's copy.
+  const source =
+    !query.data && kept
+      ? { data: kept.member, dataUpdatedAt: kept.updatedAt, error, refetch }
+      : query;
   return (
     <WithCommunity adminsOnly title={title}>
       {(community) =>
         member ? (
-          children(community, member, query)
+          children(community, member, source)
         ) : (
           <Screen title={title}>
             <Loaded query={query}>{() => null}</Loaded>

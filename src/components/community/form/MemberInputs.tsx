@@ -1,5 +1,5 @@
 import { Fragment, useState } from "react";
-import { useController, type Control, type FieldValues } from "react-hook-form";
+import { type Control, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { TextInputProps } from "react-native";
 import {
@@ -21,19 +21,15 @@ import {
   askFor,
   type MemberEdit,
 } from "@/core/communities/requests";
-import { vehicleName } from "@/core/garage/vehicle";
-import { useVehicles } from "@/src/hooks/garage/useVehicles";
 import { uploadNow } from "@/src/services/media/uploads";
 import { FormPhoto } from "../../media/PhotoField";
 import { Card } from "../../ui/Card";
-import { Chips, Toggle } from "../../ui/Choice";
+import { Toggle } from "../../ui/Choice";
 import { Field } from "../../ui/Field";
 import { FormDate, FormText, useField } from "../../ui/Form";
 import { Text } from "../../ui/Text";
 import { ChoiceInput } from "./ChoiceInput";
-
-type Inputs = MemberEdit & { acceptsRules?: boolean };
-type InputsControl = Control<Inputs, unknown, FieldValues>;
+import { GarageChoice, type InputsControl } from "./GarageChoice";
 
 interface InForm<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -59,33 +55,6 @@ export const inputValues = <Key extends DetailKey>(
 /** Uploads the pictures among these values, which must reach the server before they do. */
 export const uploadInputs = (fields: ClubField[], values: MemberEdit) =>
   uploadNow([values.photoUrl, ...answerPictures(fields, values.answers)]);
-
-/** Copies the plate and the model, and nothing else of the vehicle, into the form. */
-function GarageChoice({ control }: { control: InputsControl }) {
-  const { t } = useTranslation();
-  const vehicles = useVehicles().data ?? [];
-  const plate = useController({ control, name: "plate" }).field;
-  const model = useController({ control, name: "vehicle" }).field;
-  if (vehicles.length === 0) return null;
-  const label = t("communities.apply.fromGarage");
-  return (
-    <Field label={label}>
-      <Chips
-        label={label}
-        options={vehicles.map((each) => ({
-          value: each,
-          label: `${each.model} · ${each.plate}`,
-        }))}
-        value={vehicles.find((each) => each.plate === plate.value)}
-        onChange={(chosen) => {
-          if (!chosen) return;
-          plate.onChange(chosen.plate);
-          model.onChange(vehicleName(chosen));
-        }}
-      />
-    </Field>
-  );
-}
 
 const KEYBOARDS: Partial<Record<DetailKind, TextInputProps>> = {
   email: { inputMode: "email", autoCapitalize: "none" },

@@ -5,6 +5,7 @@ import { can } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import { useDeleteEntries } from "@/src/hooks/communities/useDeleteEntries";
 import type { Selection } from "@/src/hooks/communities/useSelection";
+import { PrintCardsButton } from "../../card/PrintCardsButton";
 import { Button } from "../../ui/Button";
 import { ActionSheet, type Intent } from "../admin/ActionSheet";
 import { SelectionBar } from "../admin/SelectionBar";
@@ -60,6 +61,13 @@ export function BulkActions({
             />
           );
         })}
+        <PrintCardsButton
+          shape="pill"
+          className="grow"
+          community={community}
+          ids={selection.ids}
+          members={selection.members}
+        />
         {unclaimed.members.length > 0 && (
           <Button
             shape="pill"

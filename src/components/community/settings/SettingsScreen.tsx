@@ -23,6 +23,7 @@ import { showCommunity } from "@/src/services/communities/cache";
 import { CLUB_PATHS } from "@/src/services/communities/paths";
 import { uploadNow } from "@/src/services/media/uploads";
 import { showToast } from "@/store/feedback";
+import { CardSettingsFields } from "../../card/CardSettingsFields";
 import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
@@ -91,6 +92,11 @@ export function SettingsScreen({ community }: { community?: Community }) {
       }
     >
       <SettingsFields control={form.control} founding={!community} />
+      {community?.cardEnabled && (
+        <Section title={t("cards.design.title")}>
+          <CardSettingsFields control={form.control} community={community} />
+        </Section>
+      )}
       {showMore ? (
         <>
           {" "}
