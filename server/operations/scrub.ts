@@ -1,15 +1,18 @@
 import { existsSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
+import type { Config } from "../config";
 import type { Context } from "../context";
 import { sqliteFile } from "../database/open";
 
+const usesSqliteFile = ({ databaseUrl, dataDir }: Config) =>
+  !databaseUrl && existsSync(sqliteFile(dataDir));
+
 /** SQLite overwrites what is deleted, but its log keeps the earlier pages until it is emptied. */
 export async function emptyWriteAheadLog({ config }: Context): Promise<void> {
-  const file = sqliteFile(config.dataDir);
-  if (config.databaseUrl || !existsSync(file)) return;
+  if (!usesSqliteFile(config)) return;
   // A connection of its own, since the server's may be in a transaction. Then the next run does it.
-  const database = new Sqlite(file, { timeout: 0 });
+  const database = new Sqlite(sqliteFile(config.dataDir), { timeout: 0 });
   try {
     database.pragma("synchronous = FULL");
     database.pragma("wal_checkpoint(TRUNCATE)");
@@ -23,7 +26,7 @@ export async function scrubOldDeletions({
   config,
   db,
 }: Context): Promise<void> {
-  if (config.databaseUrl) return;
+  if (!usesSqliteFile(config)) return;
   const { rows } = await sql<{
     user_version: number;
   }>`pragma user_version`.execute(db);
