@@ -5,6 +5,7 @@ import { cardStorage } from "@/src/platform/cardStorage";
 
 interface SavedCardsState {
   userId: string | null;
+  /** Devices have stored it under this name. */
   wallet: SavedCards | null;
 }
 

@@ -17,9 +17,9 @@ import { formatDateTime } from "@/src/lib/format";
 export default function CardScreen() {
   const { t } = useTranslation();
   const { communityId } = useLocalSearchParams<{ communityId: string }>();
-  const { card, reason, wallet, lapsed, failure } = useCard(communityId);
+  const { card, reason, saved, lapsed, failure } = useCard(communityId);
 
-  const scan = !lapsed && wallet?.checkable[communityId] && (
+  const scan = !lapsed && saved?.checkable[communityId] && (
     <IconButton
       icon={ScanLine}
       label={t("cards.scan.title")}
@@ -37,9 +37,9 @@ export default function CardScreen() {
       ) : (
         <LoadingState />
       )}
-      {wallet && (
+      {saved && (
         <Text variant="meta" className="-mt-1 text-center">
-          {t("common.lastUpdated", { time: formatDateTime(wallet.updatedAt) })}
+          {t("common.lastUpdated", { time: formatDateTime(saved.updatedAt) })}
         </Text>
       )}
       {card && (

@@ -99,7 +99,7 @@ describe("issuing", () => {
     const { id } = await seedCommunity(server, admin, { cardEnabled });
     const person = phoneOf(server, await server.signIn());
     await seedMember(server, id, person, values);
-    expect(await person.wallet()).toMatchObject({
+    expect(await person.savedCards()).toMatchObject({
       cards: [],
       withheld: { [id]: reason },
     });
@@ -145,7 +145,7 @@ describe("reissuing", () => {
 
     expect((await online(club.card.show())).kind).toBe("revoked");
     expect((await online((await phone.takeCard()).show())).kind).toBe("valid");
-    expect((await lost.wallet()).withheld[community.id]).toBe("reissued");
+    expect((await lost.savedCards()).withheld[community.id]).toBe("reissued");
     await expect(lost.call(reissueCard, { params })).rejects.toMatchObject({
       code: "cardReissuedElsewhere",
     });
@@ -156,7 +156,7 @@ describe("reissuing", () => {
     await admin.call(reissueCard, { params: { id: membership.id } });
 
     expect((await online(card.show())).kind).toBe("revoked");
-    expect((await member.wallet()).cards).toEqual([]);
+    expect((await member.savedCards()).cards).toEqual([]);
     expect(server.published).toContainEqual({
       audience: { users: [member.user.id] },
       event: expect.objectContaining({ type: "membership.updated" }),
@@ -193,7 +193,8 @@ describe("revocations", () => {
 
   test("have a version that changes only with them or with the keys", async () => {
     const { admin, member, membership, community } = await seedClub(server);
-    const version = async () => (await member.wallet()).checkable[community.id];
+    const version = async () =>
+      (await member.savedCards()).checkable[community.id];
     const trust = await admin.call(getVerificationData, {
       params: { id: community.id },
     });

@@ -43,7 +43,7 @@ test.each([
   expect((await (await club.syncChecker())(club.card.show())).kind).toBe(
     "revoked",
   );
-  expect(await club.member.wallet()).toMatchObject({
+  expect(await club.member.savedCards()).toMatchObject({
     cards: [],
     withheld: { [club.community.id]: reason },
   });
@@ -128,7 +128,7 @@ test("in Makassar a card valid until 31 March is valid at 23:59 and expired at 0
 
   server.setTime("2031-03-31T16:00:00Z");
   expect((await club.online(card.show())).kind).toBe("expired");
-  expect((await club.member.wallet()).withheld[club.community.id]).toBe(
+  expect((await club.member.savedCards()).withheld[club.community.id]).toBe(
     "expired",
   );
 });

@@ -121,7 +121,8 @@ test.each([0, 1])(
       await clubWithLeakedKey();
     const { db } = server.context;
     if (rotations) await rotateCardKey(db);
-    const version = async () => (await member.wallet()).checkable[community.id];
+    const version = async () =>
+      (await member.savedCards()).checkable[community.id];
     const before = await version();
     expect((await (await syncChecker())(signWithLeak())).kind).toBe(
       "validAsOf",

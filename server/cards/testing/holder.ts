@@ -18,14 +18,14 @@ export function phoneOf(
   secret = randomBytes(32).toString("hex"),
 ) {
   const body = { deviceKey: publicKeyOf(secret) };
-  const wallet = () => person.call(issueCards, { body });
+  const savedCards = () => person.call(issueCards, { body });
   return {
     ...person,
     secret,
-    wallet,
+    savedCards,
     /** Fetches the person's one card, and keeps showing it whatever happens later. */
     async takeCard() {
-      const [card] = (await wallet()).cards as [Card];
+      const [card] = (await savedCards()).cards as [Card];
       return {
         ...card,
         show: () => cardLink(card, secret, server.context.now()),

@@ -9,13 +9,11 @@ import { useSavedCards, useSavedCardsRefresh } from "./useSavedCards";
 
 /** A community's card, or the reason for none. Neither, while the device has yet to find out. */
 export function useCard(communityId: string) {
-  const wallet = useSavedCards();
+  const saved = useSavedCards();
   const refresh = useSavedCardsRefresh();
   const session = useCurrentSession();
   const lapsed = useSession(statusOf) === "lapsed";
-  const found = useFromClock(
-    (now) => wallet && cardIn(wallet, communityId, now),
-  );
+  const found = useFromClock((now) => saved && cardIn(saved, communityId, now));
   const card: Card | null = typeof found === "string" ? null : found;
 
   useQuery({
@@ -25,13 +23,13 @@ export function useCard(communityId: string) {
   });
 
   let reason: NoCardReason | null = typeof found === "string" ? found : null;
-  if (lapsed && !wallet) reason = "revoked";
-  // Someone who has just joined is not in the kept wallet yet.
-  const unknown = !(communityId in (wallet?.withheld ?? {}));
+  if (lapsed && !saved) reason = "revoked";
+  // Someone who has just joined is not in the saved cards yet.
+  const unknown = !(communityId in (saved?.withheld ?? {}));
   if (reason === "notMember" && unknown && refresh.isFetching) reason = null;
   const failure = refresh.error && {
     error: refresh.error,
     onRetry: refresh.refetch,
   };
-  return { card, reason, wallet, lapsed, failure };
+  return { card, reason, saved, lapsed, failure };
 }

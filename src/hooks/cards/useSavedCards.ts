@@ -6,7 +6,7 @@ import { useCurrentSession } from "@/store/currentSession";
 import { statusOf, useSession } from "@/store/session";
 import { useSavedCardsStore } from "@/store/savedCards";
 
-/** The wallet on this device, if it is this person's and has not been revoked. */
+/** The cards on this device, if they are this person's and have not been revoked. */
 export function useSavedCards(): SavedCards | null {
   const { userId, wallet } = useSavedCardsStore();
   const mayShow = useSession(

@@ -43,7 +43,7 @@ afterEach(async () => {
   await clearCards();
 });
 
-describe("the wallet", () => {
+describe("the store of saved cards", () => {
   test("follows the server without being opened, pictures and scanner's lists included", async () => {
     const params = { id: entry.id };
     const photoUrl = await uploadPicture(server, me);

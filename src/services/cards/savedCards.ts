@@ -8,22 +8,22 @@ import type { Session } from "../session/session";
 import { deviceKey, forgetDeviceKey, makeCode } from "./deviceKey";
 import { verificationQuery } from "./verificationData";
 
-const picturesOf = (wallet: SavedCards | null) =>
-  (wallet?.cards ?? []).flatMap((card) => [
+const picturesOf = (saved: SavedCards | null) =>
+  (saved?.cards ?? []).flatMap((card) => [
     card.photoUrl,
     card.community.logoUrl,
   ]);
 
-/** Replaces the kept wallet, and drops whatever only the old one needed. */
-async function saveCards(session: Session, wallet: SavedCards) {
+/** Replaces the saved cards, and drops whatever only the old ones needed. */
+async function saveCards(session: Session, saved: SavedCards) {
   const before = useSavedCardsStore.getState().wallet;
-  useSavedCardsStore.setState({ userId: session.userId, wallet });
-  const pictures = picturesOf(wallet);
+  useSavedCardsStore.setState({ userId: session.userId, wallet: saved });
+  const pictures = picturesOf(saved);
   const fetching = pictures.map((url) => keepOffline(session, url));
   for (const url of picturesOf(before)) {
     if (!pictures.includes(url)) await forgetMedia(session, url);
   }
-  const checked = Object.keys({ ...before?.checkable, ...wallet.checkable });
+  const checked = Object.keys({ ...before?.checkable, ...saved.checkable });
   for (const id of checked)
     await session.queries.fetchQuery(verificationQuery(session, id));
   await Promise.all(fetching);
@@ -37,17 +37,17 @@ async function refreshSavedCards(
   if (kept.wallet && kept.userId !== session.userId) await clearCards();
 
   const { publicKey } = await deviceKey();
-  const wallet = await session.api(issueCards, {
+  const saved = await session.api(issueCards, {
     body: { deviceKey: publicKey },
   });
   // A newer request has overtaken this answer.
-  if (signal.aborted) return wallet;
-  noteServerTime(wallet.updatedAt);
-  await saveCards(session, wallet);
-  return wallet;
+  if (signal.aborted) return saved;
+  noteServerTime(saved.updatedAt);
+  await saveCards(session, saved);
+  return saved;
 }
 
-/** Every reader shares this query. The cards themselves are read from the kept wallet. */
+/** Every reader shares this query. The cards themselves are read from their store. */
 export const savedCardsQuery = (session: Session) =>
   queryOptions({
     // Spelled out, since naming the route would load its schemas before the card shows.
@@ -62,12 +62,12 @@ export async function dropIfRevoked(
 ): Promise<boolean> {
   const code = await makeCode(card);
   const { kind } = await session.api(checkCard, { body: { code } });
-  const { wallet } = useSavedCardsStore.getState();
-  if (kind !== "revoked" || !wallet) return false;
+  const saved = useSavedCardsStore.getState().wallet;
+  if (kind !== "revoked" || !saved) return false;
   await saveCards(session, {
-    ...wallet,
-    cards: wallet.cards.filter((each) => each.credential !== card.credential),
-    withheld: { ...wallet.withheld, [card.community.id]: "revoked" },
+    ...saved,
+    cards: saved.cards.filter((each) => each.credential !== card.credential),
+    withheld: { ...saved.withheld, [card.community.id]: "revoked" },
   });
   return true;
 }
