@@ -1,25 +1,38 @@
 import { DAY_MS, HOUR_MS } from "../dates";
 import type { ProblemCode } from "../problems";
-import type { Announcement } from "./schemas";
+import { POST_LIMITS, type Announcement } from "./schemas";
 
-/** An activity has no end time, and latecomers still need its place, so it is over only after this. */
-const ACTIVITY_SPAN_MS = 6 * HOUR_MS;
+/** How long an activity with no end stays listed, since latecomers still need its place. */
+export const OPEN_ENDED_SPAN_MS = 6 * HOUR_MS;
 
-/** Activities that began before this instant are over. */
-export const upcomingFrom = (now: number): string =>
-  new Date(now - ACTIVITY_SPAN_MS).toISOString();
+type Timed = Pick<Announcement, "eventAt" | "endsAt">;
 
-export const isOver = (eventAt: string | null, now: number): boolean =>
-  eventAt !== null && eventAt < upcomingFrom(now);
+export function isOver({ eventAt, endsAt }: Timed, now: number): boolean {
+  if (endsAt) return Date.parse(endsAt) < now;
+  return eventAt !== null && Date.parse(eventAt) + OPEN_ENDED_SPAN_MS < now;
+}
+
+/** What is wrong with an activity's end, if anything. */
+export function endRefusal({
+  eventAt,
+  endsAt,
+}: Timed): ProblemCode | undefined {
+  if (!endsAt) return undefined;
+  const length = eventAt ? Date.parse(endsAt) - Date.parse(eventAt) : 0;
+  if (length <= 0) return "endsBeforeStart";
+  return length > POST_LIMITS.activityDays * DAY_MS
+    ? "activityTooLong"
+    : undefined;
+}
 
 /** Why nobody can say "going" to this post, if so. */
 export function attendanceRefusal(
-  post: Pick<Announcement, "kind" | "eventAt" | "cancelled">,
+  post: Timed & Pick<Announcement, "kind" | "cancelled">,
   now: number,
 ): ProblemCode | undefined {
   if (post.kind !== "activity") return "notAnActivity";
   if (post.cancelled) return "activityCancelled";
-  return isOver(post.eventAt, now) ? "activityOver" : undefined;
+  return isOver(post, now) ? "activityOver" : undefined;
 }
 
 /** A day ahead to prepare, and two hours ahead to set out. */

@@ -40,9 +40,7 @@ export function sectionsOf(
     posts.filter(({ id }) => !shown.has(id) && shown.add(id));
 
   const pinned = show(pages[0]?.pinned ?? []);
-  const ahead = (pages[0]?.upcoming ?? []).filter(
-    ({ eventAt }) => !isOver(eventAt, now),
-  );
+  const ahead = (pages[0]?.upcoming ?? []).filter((post) => !isOver(post, now));
   const unpinned = ahead.filter(({ id }) => !shown.has(id));
   const upcoming = show(
     allUpcoming ? unpinned : unpinned.slice(0, UPCOMING_AT_FIRST),

@@ -6,7 +6,9 @@ import {
   attendeeSchema,
   highlightsSchema,
   inboxSchema,
+  mailReachSchema,
   newPostSchema,
+  nonReaderSchema,
   POST_LIMITS,
   postChangeSchema,
   unreadPostSchema,
@@ -54,6 +56,8 @@ export const markRead = route({
   params: idParams,
   body: z.object({
     ids: z.array(id).max(POST_LIMITS.readsPerCall).default([]),
+    /** Names posts as they were when read, so that one which has changed since stays unread. */
+    positions: z.array(z.int32()).max(POST_LIMITS.readsPerCall).default([]),
     through: z.int32().min(0).optional(),
   }),
 });
@@ -77,7 +81,7 @@ export const getAnnouncement = route({
 export const changeAnnouncement = route({
   method: "PATCH",
   path: "/announcements/:id",
-  summary: "Edit, pin or cancel a post",
+  summary: "Edit, pin, cancel or mail a post",
   params: idParams,
   body: postChangeSchema,
   response: announcementSchema,
@@ -108,6 +112,35 @@ export const listAttendees = route({
   response: pageOf(attendeeSchema),
 });
 
+export const listNonReaders = route({
+  method: "GET",
+  path: "/announcements/:id/unread",
+  summary: "Members who have not read a post, those who are going first",
+  params: idParams,
+  query: cursorQuery,
+  response: pageOf(nonReaderSchema),
+});
+
+export const getMailReach = route({
+  method: "GET",
+  path: "/communities/:id/mail-reach",
+  summary: "How many members a mailed post would reach, and when",
+  params: idParams,
+  response: mailReachSchema,
+});
+
+export const getMailing = route({
+  method: "GET",
+  path: "/announcements/:id/mailing",
+  summary: "How far the mailing of a post has come",
+  params: idParams,
+  response: z.object({
+    sent: z.number(),
+    waiting: z.number(),
+    failed: z.number(),
+  }),
+});
+
 export const getCalendarFile = route({
   method: "GET",
   path: "/announcements/:id/calendar.ics",
@@ -125,6 +158,7 @@ export const getInbox = route({
 export const listUnreadPosts = route({
   method: "GET",
   path: "/me/inbox/posts",
-  summary: "The newest unread posts of communities that are not muted",
+  summary:
+    "The newest unread posts of communities that are not muted, and changed activities that one is going to",
   response: z.object({ items: z.array(unreadPostSchema) }),
 });

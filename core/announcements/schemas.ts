@@ -10,6 +10,7 @@ export const POST_LIMITS = {
   place: 200,
   pinned: 5,
   upcoming: 100,
+  activityDays: 90,
   /** Only a community's newest posts count as unread, so the count costs the same at any age. */
   unreadWindow: 100,
   readsPerCall: 200,
@@ -29,6 +30,7 @@ export const postContentSchema = z.object({
   body: text(POST_LIMITS.body),
   posterUrl: mediaUrl.nullish(),
   eventAt: eventInstant.nullish(),
+  endsAt: eventInstant.nullish(),
   place: text(POST_LIMITS.place).nullish(),
 });
 export type PostContent = z.output<typeof postContentSchema>;
@@ -38,24 +40,44 @@ export const newPostSchema = postContentSchema.extend({
   id: id.optional(),
   kind: postKind,
   pinned: z.boolean().optional(),
+  /** Also mail it to the members. */
+  email: z.boolean().optional(),
 });
 export type NewPost = z.output<typeof newPostSchema>;
 
 export const postChangeSchema = postContentSchema
-  .extend({ pinned: z.boolean(), cancelled: z.boolean() })
+  .extend({
+    pinned: z.boolean(),
+    cancelled: z.boolean(),
+    /** Mail it to the members, unless it was mailed before. */
+    email: z.boolean(),
+    /** Whether `place` is another place or a corrected spelling. Left out, the two texts decide. */
+    newPlace: z.boolean(),
+  })
   .partial();
 export type PostChange = z.output<typeof postChangeSchema>;
+
+/** What an activity was before it changed. Only what has changed is present. */
+const previousSchema = z.object({
+  time: z
+    .object({ eventAt: z.string().nullable(), endsAt: z.string().nullable() })
+    .optional(),
+  place: z.string().nullish(),
+  cancelled: z.boolean().optional(),
+});
+export type Previous = z.infer<typeof previousSchema>;
 
 export const announcementSchema = z.object({
   id: z.string(),
   communityId: z.string(),
-  /** Rises with each post of a community. */
+  /** Rises with each post of a community. An activity that changes takes a new one. */
   position: z.number(),
   kind: postKind,
   title: z.string(),
   body: z.string(),
   posterUrl: z.string().nullable(),
   eventAt: z.string().nullable(),
+  endsAt: z.string().nullable(),
   place: z.string().nullable(),
   /** The community's. */
   timeZone: z.enum(TIME_ZONES),
@@ -65,12 +87,17 @@ export const announcementSchema = z.object({
   editedAt: z.string().nullable(),
   pinned: z.boolean(),
   cancelled: z.boolean(),
-  /** Whether the caller has read it. */
+  /** When its time or place last changed, or it was cancelled or reinstated. */
+  changedAt: z.string().nullable(),
+  previous: previousSchema.nullable(),
+  /** Whether the caller has read it, since it last changed. */
   read: z.boolean(),
   /** Whether it counts towards the caller's unread badge. */
   isNew: z.boolean(),
-  /** For admins only. The author is not counted. */
+  /** For admins only. Whoever wrote or last changed it is not counted. */
   readCount: z.number().nullable(),
+  /** For admins only: whether it is or was being mailed. */
+  mailed: z.boolean().nullable(),
   /** The caller's answer, if any. */
   going: z.boolean().nullable(),
   goingCount: z.number(),
@@ -87,8 +114,28 @@ export const attendeeSchema = z.object({
   membershipId: z.string(),
   name: z.string(),
   memberNo: z.string().nullable(),
+  /** For admins only. */
   photoUrl: z.string().nullable(),
 });
+
+export const nonReaderSchema = attendeeSchema.extend({
+  phone: z.string().nullable(),
+  going: z.boolean(),
+  /** False for an imported member who has not signed in. */
+  hasAccount: z.boolean(),
+});
+export type NonReader = z.infer<typeof nonReaderSchema>;
+
+export const mailReachSchema = z.object({
+  /** False where the server mails no posts. */
+  available: z.boolean(),
+  recipients: z.number(),
+  /** How many of them fit under the daily limit now. */
+  atOnce: z.number(),
+  /** About when the last leaves, if some must wait. */
+  finishesAt: z.string().nullable(),
+});
+export type MailReach = z.infer<typeof mailReachSchema>;
 
 export const inboxSchema = z.object({
   /** Every community whose posts the caller may read now. */
@@ -129,10 +176,16 @@ export const inboxSchema = z.object({
 });
 export type Inbox = z.infer<typeof inboxSchema>;
 
-export const unreadPostSchema = z.object({
-  id: z.string(),
-  communityId: z.string(),
-  position: z.number(),
-  title: z.string(),
+export const unreadPostSchema = announcementSchema.pick({
+  id: true,
+  communityId: true,
+  position: true,
+  title: true,
+  eventAt: true,
+  endsAt: true,
+  place: true,
+  timeZone: true,
+  cancelled: true,
+  previous: true,
 });
 export type UnreadPost = z.infer<typeof unreadPostSchema>;

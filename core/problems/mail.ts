@@ -1,7 +1,7 @@
 export const mailProblems = {
-  mailUnavailable: {
-    status: 409,
-    en: "This server does not send posts by e-mail.",
-    id: "Server ini tidak mengirim pengumuman lewat email.",
+  badUnsubscribeLink: {
+    status: 404,
+    en: "This link is cut short or its account is gone. Mail can also be turned off in Garasi's Settings.",
+    id: "Link ini terpotong atau akunnya sudah dihapus. Email juga bisa dimatikan di Pengaturan Garasi.",
   },
 } as const;

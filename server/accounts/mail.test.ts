@@ -83,6 +83,8 @@ test("a mail that is not accepted is reported, and its code stays out of the log
   expect((await ask({ email: "busy@example.com" })).json().code).toBe(
     "mailFailed",
   );
-  expect(logged.mock.lastCall[0].err.cause.message).toBe("EMESSAGE DATA 451");
+  expect(logged.mock.lastCall[0].err.cause.message).toBe(
+    "Mail was not sent: EMESSAGE DATA 451",
+  );
   expect(JSON.stringify(logged.mock.calls)).not.toContain(codeIn(mails.at(-1)));
 });

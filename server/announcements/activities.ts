@@ -6,8 +6,9 @@ import {
   listAttendees,
   setGoing,
 } from "@/core/announcements/routes";
+import { isAdmin } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
-import { requireAdmin, requireMember, withAccess } from "../communities/access";
+import { requireMember, withAccess } from "../communities/access";
 import { localDates } from "../communities/localDates";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../database/paging";
@@ -58,7 +59,12 @@ export function activityRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, listAttendees, async ({ params, query, caller }) => {
     const { communityId } = await requirePostRow(db, params.id);
-    await requireAdmin(db, communityId, caller.userId);
+    const { membership } = await requireMember(
+      db,
+      communityId,
+      caller.userId,
+      now(),
+    );
     const [answeredAt, id] = readCursor(query.cursor, attendeeCursor) ?? [
       "",
       "",
@@ -92,7 +98,10 @@ export function activityRoutes(app: FastifyInstance, context: Context): void {
       .orderBy("attendances.userId")
       .limit(PAGE_SIZE + 1)
       .execute();
-    return toPage(rows, PAGE_SIZE, (row) => [row.answeredAt, row.userId]);
+    const shown = isAdmin(membership)
+      ? rows
+      : rows.map((row) => ({ ...row, photoUrl: null }));
+    return toPage(shown, PAGE_SIZE, (row) => [row.answeredAt, row.userId]);
   });
 
   serve(app, getCalendarFile, async ({ params, caller, reply }) => {

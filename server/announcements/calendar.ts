@@ -4,7 +4,7 @@ import { HOUR_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { PostRow } from "./tables";
 
-/** An activity has no end time, and calendars show an event without one as a sliver. */
+/** For an activity with no end, which calendars would show as a sliver. */
 const SHOWN_LENGTH_MS = 2 * HOUR_MS;
 
 export function calendarFile(post: PostRow, publicUrl: string): string {
@@ -16,7 +16,7 @@ export function calendarFile(post: PostRow, publicUrl: string): string {
     sequence: post.version,
     stamp: new Date(post.editedAt ?? post.createdAt),
     start: new Date(post.eventAt),
-    end: new Date(Date.parse(post.eventAt) + SHOWN_LENGTH_MS),
+    end: new Date(post.endsAt ?? Date.parse(post.eventAt) + SHOWN_LENGTH_MS),
     summary: post.title,
     description: post.body || null,
     location: post.place,

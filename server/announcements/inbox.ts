@@ -1,6 +1,5 @@
 import type { FastifyInstance } from "fastify";
-import { sql } from "kysely";
-import { upcomingFrom } from "@/core/announcements/activities";
+import { sql, type SqlBool } from "kysely";
 import { accessEndsAt } from "@/core/announcements/inbox";
 import {
   getInbox,
@@ -8,14 +7,16 @@ import {
   markRead,
   setMuted,
 } from "@/core/announcements/routes";
-import { requireMember } from "../communities/access";
+import { notDeleted, requireMember } from "../communities/access";
 import { localDates, type LocalDates } from "../communities/localDates";
 import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
 import { recordReads } from "./reads";
-import { feedsOf, isNew, ownRead, postsOf } from "./view";
+import { previousOf, scheduleOf } from "./tables";
+import { isUpcoming, upcomingBounds, type UpcomingBounds } from "./upcoming";
+import { feedsOf, isNew, ownRead, postsOf, saidGoing } from "./view";
 
 const UNREAD_POSTS = 20;
 
@@ -39,7 +40,7 @@ const unreadByCommunity = prepared(
       .orderBy("memberships.communityId"),
 );
 
-const standingsOf = prepared((db, values: { userId: string }) =>
+const membershipsOf = prepared((db, values: { userId: string }) =>
   db
     .selectFrom("memberships")
     .innerJoin("communities", "communities.id", "communityId")
@@ -52,11 +53,12 @@ const standingsOf = prepared((db, values: { userId: string }) =>
       "validUntil",
     ])
     .where("userId", "=", values.userId)
+    .where(notDeleted)
     .where("status", "not in", ["left", "withdrawn"]),
 );
 
 const activitiesGoingTo = prepared(
-  (db, values: { userId: string; from: string } & LocalDates) =>
+  (db, values: { userId: string } & UpcomingBounds & LocalDates) =>
     postsOf(db, values.userId, values)
       .innerJoin("attendances", (join) =>
         join
@@ -72,7 +74,7 @@ const activitiesGoingTo = prepared(
         "timeZone",
       ])
       .where("going", "=", 1)
-      .where("eventAt", ">=", values.from)
+      .where(isUpcoming(values))
       .where("cancelledAt", "is", null)
       .orderBy("eventAt")
       .$narrowType<{ eventAt: string }>(),
@@ -85,9 +87,17 @@ const unreadPosts = prepared((db, values: { userId: string } & LocalDates) =>
       "announcements.communityId",
       "position",
       "title",
+      "eventAt",
+      "endsAt",
+      "place",
+      "timeZone",
+      "cancelledAt",
+      "previous",
     ])
     .where(isNew)
-    .where((eb) => eb.fn.coalesce("muted", eb.lit(0)), "=", 0)
+    .where(
+      sql<SqlBool>`(coalesce("muted", 0) = 0 or ("changedAt" is not null and ${saidGoing}))`,
+    )
     .orderBy("announcements.createdAt", "desc")
     .orderBy("position", "desc")
     .limit(sql.lit(UNREAD_POSTS)),
@@ -99,13 +109,13 @@ interface Reader {
 }
 
 async function clearThrough(trx: Database, reader: Reader, through: number) {
-  const board = await trx
+  const feed = await trx
     .selectFrom("boards")
     .select("lastPosition")
     .where("communityId", "=", reader.communityId)
     .executeTakeFirst();
   // Posts that are yet to be written cannot be cleared.
-  const clearedThrough = Math.min(through, board?.lastPosition ?? 0);
+  const clearedThrough = Math.min(through, feed?.lastPosition ?? 0);
   await trx
     .insertInto("boardReaders")
     .values({ ...reader, clearedThrough })
@@ -133,8 +143,7 @@ export function inboxRoutes(
       userId,
       ...localDates(now()),
     });
-    const standings = await standingsOf(db, { userId });
-    const from = upcomingFrom(now());
+    const standings = await membershipsOf(db, { userId });
     return {
       communities: communities.map((row) => ({
         ...row,
@@ -149,23 +158,28 @@ export function inboxRoutes(
       })),
       going: await activitiesGoingTo(db, {
         userId,
-        from,
+        ...upcomingBounds(now()),
         ...localDates(now()),
       }),
     };
   });
 
-  serve(app, listUnreadPosts, async ({ caller: { userId } }) => ({
-    items: await unreadPosts(db, { userId, ...localDates(now()) }),
-  }));
+  serve(app, listUnreadPosts, async ({ caller: { userId } }) => {
+    const rows = await unreadPosts(db, { userId, ...localDates(now()) });
+    return {
+      items: rows.map((row) => ({
+        ...row,
+        ...scheduleOf(row),
+        previous: previousOf(row),
+      })),
+    };
+  });
 
   serve(app, markRead, async ({ params, body, caller: { userId } }) => {
     const reader = { userId, communityId: params.id };
     await requireMember(db, params.id, userId, now());
-    if (body.ids.length > 0)
-      await db
-        .transaction()
-        .execute((trx) => recordReads(trx, reader, body.ids));
+    if (body.ids.length + body.positions.length > 0)
+      await db.transaction().execute((trx) => recordReads(trx, reader, body));
     if (body.through) await clearThrough(db, reader, body.through);
     tellOwnDevices(reader);
   });

@@ -1,7 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 import { z } from "zod";
-import { upcomingFrom } from "@/core/announcements/activities";
 import {
   getAnnouncement,
   getHighlights,
@@ -18,6 +17,7 @@ import { pageText, readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
 import { sendJson, serve } from "../http/serve";
 import type { PostRow } from "./tables";
+import { isUpcoming, upcomingBounds, type UpcomingBounds } from "./upcoming";
 import { toAnnouncement, viewOf, type ViewRow } from "./view";
 
 const PAGE_SIZE = 20;
@@ -53,15 +53,19 @@ const pinnedPosts = prepared((db, values: Reader & LocalDates) =>
 );
 
 const upcomingPosts = prepared(
-  (db, values: Reader & { from: string } & LocalDates) =>
+  (db, values: Reader & UpcomingBounds & LocalDates) =>
     feedView(db, values)
-      .where("eventAt", ">=", values.from)
+      .where(isUpcoming(values))
       .orderBy("eventAt")
       .orderBy("position"),
 );
 
 const pastPage = prepared(
-  (db, values: Reader & { eventAt: string; position: number } & LocalDates) =>
+  (
+    db,
+    values: Reader & { eventAt: string; position: number } & UpcomingBounds &
+      LocalDates,
+  ) =>
     feedView(db, values)
       .where(({ eb, refTuple, tuple }) =>
         eb(
@@ -71,6 +75,7 @@ const pastPage = prepared(
         ),
       )
       .where("eventAt", "is not", null)
+      .where((eb) => eb.not(isUpcoming(values)))
       .orderBy("eventAt", "desc")
       .orderBy("position", "desc")
       .limit(sql.lit(PAGE_SIZE + 1)),
@@ -132,11 +137,10 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, getHighlights, async ({ params, caller }) => {
     const reader = { userId: caller.userId, communityId: params.id };
-    const from = upcomingFrom(now());
     const pinned = await pinnedPosts(db, { ...reader, ...localDates(now()) });
     const upcoming = await upcomingPosts(db, {
       ...reader,
-      from,
+      ...upcomingBounds(now()),
       ...localDates(now()),
     });
     await orRefuse([...pinned, ...upcoming], reader);
@@ -148,14 +152,16 @@ export function readingRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, listPastActivities, async ({ params, query, caller }) => {
     const reader = { userId: caller.userId, communityId: params.id };
+    const bounds = upcomingBounds(now());
     const [eventAt, position] = readCursor(query.cursor, pastCursor) ?? [
-      upcomingFrom(now()),
+      bounds.now,
       0,
     ];
     const rows = await pastPage(db, {
       ...reader,
       eventAt,
       position,
+      ...bounds,
       ...localDates(now()),
     });
     const posts = (await orRefuse(rows, reader)).map(toAnnouncement);

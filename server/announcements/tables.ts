@@ -5,7 +5,8 @@ import {
   type Migration,
   type Selectable,
 } from "kysely";
-import type { PostKind } from "@/core/announcements/schemas";
+import type { Schedule } from "@/core/announcements/changes";
+import type { PostKind, Previous } from "@/core/announcements/schemas";
 import { partOf, required } from "../database/columns";
 
 export interface AnnouncementsTables {
@@ -22,11 +23,16 @@ export interface AnnouncementsTables {
     body: string;
     posterUrl: string | null;
     eventAt: string | null;
+    endsAt: string | null;
     place: string | null;
     createdAt: string;
     editedAt: string | null;
     pinnedAt: string | null;
     cancelledAt: string | null;
+    changedAt: string | null;
+    changedBy: string | null;
+    /** JSON of `Previous`. */
+    previous: string | null;
     /** Counts edits and cancellations, so that a calendar takes the newer file. */
     version: Generated<number>;
     /** Its rows in `announcementReads`, which are too many to count for each page. */
@@ -49,6 +55,26 @@ export interface AnnouncementsTables {
 }
 
 export type PostRow = Selectable<AnnouncementsTables["announcements"]>;
+
+export const scheduleOf = ({
+  eventAt,
+  endsAt,
+  place,
+  cancelledAt,
+}: Pick<
+  PostRow,
+  "eventAt" | "endsAt" | "place" | "cancelledAt"
+>): Schedule => ({
+  eventAt,
+  endsAt,
+  place,
+  cancelled: cancelledAt !== null,
+});
+
+export const previousOf = ({
+  previous,
+}: Pick<PostRow, "previous">): Previous | null =>
+  previous ? JSON.parse(previous) : null;
 
 const fromZero = (column: ColumnDefinitionBuilder) =>
   column.notNull().defaultTo(0);

@@ -31,18 +31,27 @@ export const postsOf = (...reader: Parameters<typeof feedsOf>) =>
 
 // The fragments below belong in a query that has the tables of `postsOf`.
 
-const isRead = sql<SqlBool>`(coalesce("announcements"."authorId", '') = "memberships"."userId"
-  or "announcementReads"."userId" is not null)`;
+export const lastWriter = sql<string>`coalesce(case when "changedAt" is null then "authorId" else "changedBy" end, '')`;
 
-/** Unread, recent, and posted since the person first asked to join. */
+/** Whoever wrote a post, or last changed it, has read it. */
+export const isRead = sql<SqlBool>`("announcementReads"."userId" is not null
+  or ${lastWriter} = "memberships"."userId")`;
+
+export const saidGoing = sql<SqlBool>`exists (select 1 from "attendances" where "going" = 1
+  and "attendances"."announcementId" = "announcements"."id" and "attendances"."userId" = "memberships"."userId")`;
+
+/** Unread, recent, and posted or changed since the person first asked to join. */
 export const isNew = sql<SqlBool>`("announcements"."position" > "boards"."lastPosition" - ${sql.lit(POST_LIMITS.unreadWindow)}
   and "announcements"."position" > coalesce("boardReaders"."clearedThrough", 0)
-  and "announcements"."createdAt" >= "memberships"."createdAt"
+  and coalesce("changedAt", "announcements"."createdAt") >= "memberships"."createdAt"
   and not ${isRead})`;
 
 const readCount = sql<
   number | null
 >`case when "memberships"."role" = 'admin' then "readCount" end`;
+
+const mailed = sql<SqlBool | null>`case when "memberships"."role" = 'admin'
+  then exists (select 1 from "mailings" where "mailings"."announcementId" = "announcements"."id") end`;
 
 const going = sql<SqlBool | null>`case when "announcements"."kind" = 'activity'
   then (select "going" = 1 from "attendances" where "announcementId" = "announcements"."id" and "attendances"."userId" = "memberships"."userId") end`;
@@ -75,6 +84,7 @@ export const viewOf = (db: Database, userId: string, dates: LocalDates) =>
         body: ofPost("body"),
         posterUrl: ofPost("posterUrl"),
         eventAt: ofPost("eventAt"),
+        endsAt: ofPost("endsAt"),
         place: ofPost("place"),
         timeZone: sql.ref("communities.timeZone"),
         authorName: sql.ref("users.displayName"),
@@ -82,9 +92,12 @@ export const viewOf = (db: Database, userId: string, dates: LocalDates) =>
         editedAt: ofPost("editedAt"),
         pinned: isSet("pinnedAt"),
         cancelled: isSet("cancelledAt"),
+        changedAt: ofPost("changedAt"),
+        previous: sql`json(${ofPost("previous")})`,
         read: jsonFlag(isRead),
         isNew: jsonFlag(isNew),
         readCount,
+        mailed: jsonFlag(mailed),
         going: jsonFlag(going),
         goingCount: goingCount(dates),
       }).as("json"),

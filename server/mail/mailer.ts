@@ -41,7 +41,11 @@ export class MailFailure extends Error {
 
   constructor(error: NodemailerError) {
     const { code, command, responseCode } = error;
-    super([code, command, responseCode].filter(Boolean).join(" "));
+    super(
+      ["Mail was not sent:", code, command, responseCode]
+        .filter(Boolean)
+        .join(" "),
+    );
     this.kind = failureKind(error);
     this.addressRefused = this.kind === "refused" && command === "RCPT TO";
   }

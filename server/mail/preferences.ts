@@ -11,12 +11,14 @@ import {
 } from "@/core/mail/routes";
 import type { Language } from "@/core/problems";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 import { serve } from "../http/serve";
 import { sendsMail } from "./outbox";
+import type { OutboxKind } from "./tables";
 
 /** For someone who has not signed in or opened the app since the server began to send mail. */
-export const DEFAULT_LANGUAGE: Language = "id";
+const DEFAULT_LANGUAGE: Language = "id";
 
 /** An app that was removed says nothing, so a phone that is silent for this long counts as gone. */
 const PHONE_SILENCE_MS = 30 * DAY_MS;
@@ -34,6 +36,36 @@ export const remindingPhones = (db: Database, now: number) =>
     .select("sessions.userId")
     .where("endedAt", "is", null)
     .where("lastSeenAt", ">", now - PHONE_SILENCE_MS);
+
+const recipient = prepared((db, values: { userId: string; kind: OutboxKind }) =>
+  db
+    .selectFrom("users")
+    .leftJoin("mailProfiles", "mailProfiles.userId", "users.id")
+    .leftJoin("mailOptOuts", (join) =>
+      join
+        .onRef("mailOptOuts.userId", "=", "users.id")
+        .on("mailOptOuts.kind", "=", values.kind),
+    )
+    .select(["users.email", "mailProfiles.language", "mailOptOuts.kind"])
+    .where("users.id", "=", values.userId)
+    .where("users.deletedAt", "is", null),
+);
+
+/** Undefined once the account is closed. The address is the one that they sign in with. */
+export async function findRecipient(
+  db: Database,
+  userId: string,
+  kind: OutboxKind,
+) {
+  const [found] = await recipient(db, { userId, kind });
+  return (
+    found && {
+      email: found.email,
+      language: found.language ?? DEFAULT_LANGUAGE,
+      optedOut: found.kind !== null,
+    }
+  );
+}
 
 export async function saveMailProfile(
   db: Database,

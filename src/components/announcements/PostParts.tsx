@@ -17,8 +17,8 @@ export interface PostProps {
   post: Announcement;
 }
 
-const useIsOver = ({ eventAt }: Announcement) =>
-  useFromClock((now) => isOver(eventAt, now));
+const useIsOver = (post: Announcement) =>
+  useFromClock((now) => isOver(post, now));
 
 export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
   const { t } = useTranslation();
