@@ -42,7 +42,10 @@ export const postsBetween = (
     )
     .reverse();
 
-type Entry = Inbox["standings"][number];
+type Decided = Pick<
+  Inbox["standings"][number],
+  "status" | "validUntil" | "renewal"
+>;
 
 export type Decision =
   | "approved"
@@ -53,7 +56,10 @@ export type Decision =
   | "renewed"
   | "renewalDeclined";
 
-function decisionOn(before: Entry | undefined, after: Entry): Decision | null {
+export function decisionOn(
+  before: Decided | undefined,
+  after: Decided & { open: boolean },
+): Decision | null {
   if (before?.status === "active" && after.status === "active") {
     if (isShorter(before.validUntil, after.validUntil)) return "renewed";
     return before.renewal !== "declined" && after.renewal === "declined"
@@ -64,7 +70,7 @@ function decisionOn(before: Entry | undefined, after: Entry): Decision | null {
   switch (after.status) {
     case "active":
       if (before?.status === "suspended") return "restored";
-      // Walking into an open community is nobody's decision.
+      // Joining an open community needs no decision.
       return after.open && before?.status !== "pending" ? null : "approved";
     case "rejected":
     case "suspended":
@@ -81,10 +87,12 @@ function decisionOn(before: Entry | undefined, after: Entry): Decision | null {
 
 /** What admins decided about a person between two looks at the inbox. */
 export const decisionsBetween = (before: Inbox, after: Inbox) =>
-  after.standings.flatMap((entry) => {
+  after.standings.flatMap((membership) => {
     const decision = decisionOn(
-      before.standings.find((old) => old.communityId === entry.communityId),
-      entry,
+      before.standings.find(
+        (old) => old.communityId === membership.communityId,
+      ),
+      membership,
     );
-    return decision ? [{ ...entry, decision }] : [];
+    return decision ? [{ ...membership, decision }] : [];
   });

@@ -3,8 +3,9 @@ import { describe, expect, test } from "vitest";
 import { HOUR_MS } from "../dates";
 import { activityReminders } from "./activities";
 import { sectionsOf } from "./board";
+import { isSamePlace } from "./changes";
 import { draftOf, draftSchema } from "./draft";
-import { splitLinks } from "./text";
+import { splitLinks, splitText } from "./text";
 import { clockInZone, readersClock } from "./times";
 
 describe("times", () => {
@@ -139,4 +140,39 @@ test("Community Detail shows no post twice, and folds a long calendar", () => {
   };
   expect(idsOf(false)).toEqual(["a", "b,c,d", "notice,e,over", 1]);
   expect(idsOf(true)).toEqual(["a", "b,c,d,e", "notice,over", 0]);
+});
+
+test.each([
+  [
+    "*Wajib* helm, _tanpa_ knalpot brong",
+    "<b>Wajib</b> helm, <i>tanpa</i> knalpot brong",
+  ],
+  ["*_Penting_*! (*a*) *b c*", "<i><b>Penting</b></i>! (<b>a</b>) <b>b c</b>"],
+  ["2*3*4, nama_file_ini, * poin *", "2*3*4, nama_file_ini, * poin *"],
+  ["*dua\nbaris* ** __ ~a~ `b`", "*dua\nbaris* ** __ ~a~ `b`"],
+  ["https://example.com/_a_/b", "<a>https://example.com/_a_/b</a>"],
+  ["*Daftar: example.com/a_b*", "<b>Daftar: </b><a><b>example.com/a_b</b></a>"],
+])("%j shows as in the chat", (text, expected) => {
+  const wrap = (tag, on, inner) => (on ? `<${tag}>${inner}</${tag}>` : inner);
+  const shown = splitText(text).map((part) =>
+    wrap(
+      "a",
+      part.href,
+      wrap("i", part.italic, wrap("b", part.bold, part.text)),
+    ),
+  );
+  expect(shown.join("")).toBe(expected);
+});
+
+test.each([
+  ["Parkir Timur Senyan", "parkir timur Senayan.", true],
+  ["Alun-alun Badnung", "Alun alun Bandung", true],
+  ["Rest Area KM 57", "Rest Area KM 58", false],
+  ["GBK Pintu A", "GBK Pintu B", false],
+  ["Serang", "Semarang", false],
+  ["Jakarta Barat", "Jakarta Pusat", false],
+  ["maps.example.com/abcdef", "maps.example.com/abcdef Pintu 2", false],
+  [null, "Monas", false],
+])("%j and %j are one place: %j", (before, after, same) => {
+  expect(isSamePlace(before, after)).toBe(same);
 });

@@ -153,3 +153,33 @@ test("the addresses of one IPv6 subscriber share their tries", async () => {
     "wrongCode",
   );
 });
+
+test("a network is limited by its unused codes, so signing in makes room and a stranger stops", async () => {
+  const network = "192.0.2.88";
+  const many = (count, each) =>
+    Promise.all(Array.from({ length: count }, (_, i) => each(i)));
+  const sent = async (email) =>
+    (await post(requestCode, { email }, network)).statusCode === 204;
+
+  await ask("resend@example.com", network);
+  const code = await ask("resend@example.com", network);
+  const answers = await many(520, (i) => sent(`victim${i}@example.com`));
+  expect(answers.filter(Boolean)).toHaveLength(498);
+
+  // Both of her codes come off the count, and so does each later member's.
+  expect(await attempt("resend@example.com", code, network)).toBe("signedIn");
+  for (let i = 0; i < 10; i++) {
+    const email = `late${i}@example.com`;
+    expect(await attempt(email, await ask(email, network), network)).toBe(
+      "signedIn",
+    );
+  }
+  expect(
+    (await many(5, (i) => sent(`more${i}@example.com`))).filter(Boolean),
+  ).toHaveLength(2);
+
+  wait(61 * MINUTE_MS);
+  await many(500, (i) => sent(`second${i}@example.com`));
+  wait(61 * MINUTE_MS);
+  expect(await sent("third@example.com")).toBe(false);
+});

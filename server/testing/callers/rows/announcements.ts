@@ -18,7 +18,7 @@ async function ofPost({ people, community }: World, posterUrl?: string) {
   return { params: { id } };
 }
 
-/** With something on the board, so that a leak would have rows to show. */
+/** With something in the feed, so that a leak would have rows to show. */
 async function ofFeed(world: World) {
   const params = { id: world.community.id };
   await ofPost(world);
@@ -43,13 +43,16 @@ export const rows = [
   inFeed(routes.getHighlights, MEMBERS),
   inFeed(routes.listPastActivities, MEMBERS),
   inFeed(routes.createAnnouncement, ADMINS, ACTIVITY),
-  inFeed(routes.markRead, MEMBERS, { through: 1 }),
+  inFeed(routes.markRead, MEMBERS, { through: 1, positions: [1] }),
   inFeed(routes.setMuted, MEMBERS, { muted: true }),
   onPost(routes.getAnnouncement, MEMBERS),
   onPost(routes.changeAnnouncement, ADMINS, { title: "Changed" }),
   onPost(routes.deleteAnnouncement, ADMINS),
   onPost(routes.setGoing, MEMBERS, { going: true }),
-  onPost(routes.listAttendees, ADMINS),
+  onPost(routes.listAttendees, MEMBERS),
+  onPost(routes.listNonReaders, ADMINS),
+  onPost(routes.getMailing, ADMINS),
+  inFeed(routes.getMailReach, ADMINS),
   onPost(routes.getCalendarFile, MEMBERS),
   ...[routes.getInbox, routes.listUnreadPosts].map((route) =>
     callerRow({ route, allowed: SIGNED_IN, request: () => ({}) }),
