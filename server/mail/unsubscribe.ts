@@ -96,7 +96,7 @@ a { display: block; padding: .75rem; color: inherit; }
 <h1>${title}</h1>
 <p>${MAIL_KIND_NAMES[language][kind]}</p>
 <form method="post" action="${action}"><button${state === "ask" ? "" : ' class="quiet"'}>${button}</button></form>
-<a href="/settings/mail">${WORDS[language].settings}</a>
+<a href="/settings">${WORDS[language].settings}</a>
 </main>
 </html>`);
 }

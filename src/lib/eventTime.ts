@@ -9,25 +9,28 @@ import { formatAs } from "./format";
 
 interface Timed {
   eventAt: string;
+  endsAt?: string | null;
   timeZone: TimeZone;
 }
 
-const timeOf = ({ time, zone }: WallClock) => `${time} ${zone}`;
+const hoursOf = (start: WallClock, end?: WallClock) =>
+  `${start.time}${end ? `–${end.time}` : ""} ${start.zone}`;
 
-/** "07:00 WITA". */
-export const formatZoneClock = ({ eventAt, timeZone }: Timed): string =>
-  timeOf(clockInZone(eventAt, timeZone));
-
-/** The same, followed by the reader's own time where it differs. */
-export function formatEventClock({ eventAt, timeZone }: Timed): string {
-  const there = clockInZone(eventAt, timeZone);
+/** "07:00–12:00 WITA", followed by the reader's own time where it differs. */
+export function formatEventClock({ eventAt, endsAt, timeZone }: Timed): string {
+  const start = clockInZone(eventAt, timeZone);
+  const there = hoursOf(
+    start,
+    endsAt ? clockInZone(endsAt, timeZone) : undefined,
+  );
   const offsetMs = -new Date(eventAt).getTimezoneOffset() * MINUTE_MS;
   const here = readersClock(eventAt, timeZone, offsetMs);
-  if (!here) return timeOf(there);
-  const day = here.date === there.date ? "" : formatAs(here.date, "ddd ");
+  if (!here) return there;
+  const day = here.date === start.date ? "" : formatAs(here.date, "ddd ");
+  const end = endsAt ? readersClock(endsAt, timeZone, offsetMs) : undefined;
   return t("announcements.twoClocks", {
-    there: timeOf(there),
-    here: day + timeOf(here),
+    there,
+    here: day + hoursOf(here, end),
   });
 }
 
@@ -36,6 +39,15 @@ export const formatEventDay = (
   { eventAt, timeZone }: Timed,
   pattern: string,
 ): string => formatAs(clockInZone(eventAt, timeZone).date, pattern);
+
+/** Its day, or its first and last, and then the year. */
+export function formatEventDays(activity: Timed, pattern: string): string {
+  const last = { ...activity, eventAt: activity.endsAt ?? activity.eventAt };
+  const days = new Set(
+    [activity, last].map((each) => formatEventDay(each, pattern)),
+  );
+  return `${[...days].join(" – ")} ${formatEventDay(last, "YYYY")}`;
+}
 
 /** When a post was made: the time for today's, and the year only for another year's. */
 export function formatPostedAt(createdAt: string, today: string): string {

@@ -19,9 +19,9 @@ import {
   useAddToCalendar,
   useGoing,
 } from "@/src/hooks/announcements/usePostActions";
-import { formatEventClock, formatEventDay } from "@/src/lib/eventTime";
+import { formatEventClock, formatEventDays } from "@/src/lib/eventTime";
 import { useFromClock } from "@/src/hooks/useFromClock";
-import { LinkedText } from "./LinkedText";
+import { PostText } from "./PostText";
 import type { PostProps } from "./PostParts";
 
 function Line({ icon, children }: PropsWithChildren<{ icon: LucideIcon }>) {
@@ -39,7 +39,7 @@ export const useTakesAnswers = ({ post }: PostProps): boolean =>
 export function ActivityDetails({ post }: PostProps) {
   const { t } = useTranslation();
   const calendar = useAddToCalendar(post);
-  const { id, communityId, eventAt, timeZone, place } = post;
+  const { id, communityId, eventAt, place } = post;
   const open = useTakesAnswers({ post });
   return (
     <>
@@ -47,18 +47,18 @@ export function ActivityDetails({ post }: PostProps) {
         <Line icon={CalendarDays}>
           <Text variant="label">
             {eventAt
-              ? formatEventDay({ eventAt, timeZone }, "dddd, D MMMM YYYY")
+              ? formatEventDays({ ...post, eventAt }, "dddd, D MMMM")
               : t("announcements.undated")}
           </Text>
           {eventAt && (
             <Text figure tone="secondary">
-              {formatEventClock({ eventAt, timeZone })}
+              {formatEventClock({ ...post, eventAt })}
             </Text>
           )}
         </Line>
         {place ? (
           <Line icon={MapPin}>
-            <LinkedText text={place} variant="label" />
+            <PostText text={place} variant="label" />
           </Line>
         ) : null}
         <Line icon={Users}>
@@ -66,7 +66,7 @@ export function ActivityDetails({ post }: PostProps) {
             <Text variant="label">
               {t("announcements.goingCount", { count: post.goingCount })}
             </Text>
-            {post.readCount !== null && (
+            {post.goingCount > 0 && (
               <Button
                 variant="ghost"
                 shape="pill"

@@ -18,7 +18,12 @@ import { PostCard } from "./PostCard";
 
 type Row =
   | { type: "post" | "compact"; post: Announcement }
-  | { type: "upcoming"; post?: never; any: boolean }
+  | {
+      type: "upcoming";
+      post?: never;
+      none?: "noUpcoming" | "noOtherUpcoming";
+      last: boolean;
+    }
   | { type: "more"; post?: never; count: number }
   | { type: "latest" | "empty" | "cutOff"; post?: never };
 
@@ -34,16 +39,27 @@ function rowsOf(
     unfolded,
   );
   const compact = (post: Announcement): Row => ({ type: "compact", post });
+  if (upcoming.length + feed.length === 0)
+    return [
+      { type: "latest" },
+      ...(pinned.length > 0
+        ? pinned.map(compact)
+        : [{ type: "empty" } as const]),
+    ];
+
   const rows = pinned.map(compact);
-  if (pages[0]?.items.length) {
-    rows.push({ type: "upcoming", any: anyUpcoming }, ...upcoming.map(compact));
-  }
-  if (foldedUpcoming > 0) rows.push({ type: "more", count: foldedUpcoming });
+  const none = anyUpcoming ? "noOtherUpcoming" : "noUpcoming";
   rows.push(
-    { type: "latest" },
-    ...feed.map((post): Row => ({ type: "post", post })),
+    {
+      type: "upcoming",
+      none: upcoming.length === 0 ? none : undefined,
+      last: feed.length === 0,
+    },
+    ...upcoming.map(compact),
   );
-  if (!pages[0]?.items.length) rows.push({ type: "empty" });
+  if (foldedUpcoming > 0) rows.push({ type: "more", count: foldedUpcoming });
+  if (feed.length > 0) rows.push({ type: "latest" });
+  rows.push(...feed.map((post): Row => ({ type: "post", post })));
   if (cutOff && pages.at(-1)?.nextCursor) rows.push({ type: "cutOff" });
   return rows;
 }
@@ -72,15 +88,15 @@ export function CommunityFeed({
   header,
 }: CommunityFeedProps) {
   const { t } = useTranslation();
-  const board = useCommunityFeed(communityId);
+  const query = useCommunityFeed(communityId);
   usePullInboxOnFocus();
   const [unfolded, setUnfolded] = useState(false);
-  const [newIds, clearNew] = useNewThisVisit(board.data);
-  const failed = board.error !== null;
+  const [newIds, clearNew] = useNewThisVisit(query.data);
+  const failed = query.error !== null;
   const now = useMinute();
   const rows = useMemo(
-    () => board.data && rowsOf(board.data, unfolded, failed, now),
-    [board.data, unfolded, failed, now],
+    () => query.data && rowsOf(query.data, unfolded, failed, now),
+    [query.data, unfolded, failed, now],
   );
 
   function renderRow(row: Row) {
@@ -95,7 +111,13 @@ export function CommunityFeed({
           />
         );
       case "upcoming":
-        return <UpcomingHeading communityId={communityId} any={row.any} />;
+        return (
+          <UpcomingHeading
+            communityId={communityId}
+            none={row.none}
+            last={row.last}
+          />
+        );
       case "more":
         return (
           <Button
@@ -128,7 +150,7 @@ export function CommunityFeed({
   return (
     <List
       refreshable
-      query={board}
+      query={query}
       items={rows}
       keyOf={(row) => row.post?.id ?? row.type}
       getItemType={(row) => row.type}

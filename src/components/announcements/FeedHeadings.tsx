@@ -1,30 +1,58 @@
 import { router } from "expo-router";
-import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
+import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
-import { IconButton } from "@/src/components/ui/Button";
 import { Section } from "@/src/components/ui/Section";
 import { Text } from "@/src/components/ui/Text";
 import { useInbox } from "@/src/hooks/announcements/useInbox";
-import {
-  useMarkAllRead,
-  useMute,
-} from "@/src/hooks/announcements/usePostActions";
+import { useMarkAllRead } from "@/src/hooks/announcements/usePostActions";
+import { NewsBell } from "./NewsBell";
 
-export function UpcomingHeading(props: { communityId: string; any: boolean }) {
+const useFeedState = (id: string) =>
+  useInbox()?.communities.find(({ communityId }) => communityId === id);
+
+function HeadingWithBell({
+  communityId,
+  ...section
+}: ComponentProps<typeof Section> & { communityId: string }) {
   const { t } = useTranslation();
+  const muted = useFeedState(communityId)?.muted ?? false;
   return (
-    <Section
-      title={t("announcements.upcoming")}
-      action={{
-        label: t("announcements.past"),
-        onPress: () => router.push(`/community/${props.communityId}/past`),
-      }}
-    >
-      {!props.any && (
-        <Text variant="meta">{t("announcements.noUpcoming")}</Text>
+    <View className="gap-2.5">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Section {...section} />
+        </View>
+        <NewsBell communityId={communityId} muted={muted} />
+      </View>
+      {!muted && <NotificationPrompt reason={t("announcements.notifyNews")} />}
+    </View>
+  );
+}
+
+export function UpcomingHeading(props: {
+  communityId: string;
+  /** What to say where no activity is listed below. */
+  none?: "noUpcoming" | "noOtherUpcoming";
+  /** No other heading follows to carry the bell. */
+  last: boolean;
+}) {
+  const { t } = useTranslation();
+  const { communityId } = props;
+  const section = {
+    title: t("announcements.upcoming"),
+    action: {
+      label: t("announcements.past"),
+      onPress: () => router.push(`/community/${communityId}/past`),
+    },
+  };
+  if (props.last)
+    return <HeadingWithBell communityId={communityId} {...section} />;
+  return (
+    <Section {...section}>
+      {props.none && (
+        <Text variant="meta">{t(`announcements.${props.none}`)}</Text>
       )}
     </Section>
   );
@@ -35,33 +63,19 @@ export function LatestHeading(props: {
   onCleared: () => void;
 }) {
   const { t } = useTranslation();
-  const mute = useMute(props.communityId);
   const markAllRead = useMarkAllRead(props.communityId, props.onCleared);
-  const entry = useInbox()?.communities.find(
-    ({ communityId }) => communityId === props.communityId,
-  );
-  const clear = entry?.unread
+  const feed = useFeedState(props.communityId);
+  const clear = feed?.unread
     ? {
         label: t("announcements.markAllRead"),
-        onPress: () => markAllRead.run(entry.lastPosition),
+        onPress: () => markAllRead.run(feed.lastPosition),
       }
     : undefined;
   return (
-    <View className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Section title={t("announcements.latest")} action={clear} />
-        </View>
-        <IconButton
-          icon={entry?.muted ? BellOff : Bell}
-          label={t(`announcements.${entry?.muted ? "unmute" : "mute"}`)}
-          busy={mute.busy}
-          onPress={() => mute.run(!entry?.muted)}
-        />
-      </View>
-      {!entry?.muted && (
-        <NotificationPrompt reason={t("announcements.notifyNews")} />
-      )}
-    </View>
+    <HeadingWithBell
+      communityId={props.communityId}
+      title={t("announcements.latest")}
+      action={clear}
+    />
   );
 }

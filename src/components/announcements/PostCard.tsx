@@ -6,13 +6,15 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { postPath } from "@/core/announcements/links";
-import { Photo } from "@/src/components/media/Photo";
+import { WholePhoto } from "@/src/components/media/WholePhoto";
 import { Card } from "@/src/components/ui/Card";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { cn } from "@/src/lib/cn";
-import { formatEventClock, formatEventDay } from "@/src/lib/eventTime";
+import { formatEventClock, formatEventDays } from "@/src/lib/eventTime";
+import { PostText } from "./PostText";
 import { Byline, DateTile, PostBadges, type PostProps } from "./PostParts";
+import { ScheduleChanges } from "./ScheduleChanges";
 
 function Count({ icon, label }: { icon: LucideIcon; label: string }) {
   return (
@@ -25,17 +27,18 @@ function Count({ icon, label }: { icon: LucideIcon; label: string }) {
   );
 }
 
-function ActivityLines({ post: { eventAt, timeZone, place } }: PostProps) {
+function ActivityLines({ post }: PostProps) {
+  const { eventAt, place } = post;
   const { t } = useTranslation();
   return (
     <>
       {eventAt ? (
         <View className="flex-row flex-wrap gap-x-2">
           <Text variant="meta">
-            {formatEventDay({ eventAt, timeZone }, "ddd, D MMM YYYY")}
+            {formatEventDays({ ...post, eventAt }, "ddd, D MMM")}
           </Text>
           <Text variant="meta" tone="ink" className="shrink">
-            {formatEventClock({ eventAt, timeZone })}
+            {formatEventClock({ ...post, eventAt })}
           </Text>
         </View>
       ) : (
@@ -83,15 +86,16 @@ export const PostCard = memo(function PostCard({
           {activity ? (
             <ActivityLines post={post} />
           ) : post.body ? (
-            <Text tone="secondary" numberOfLines={compact ? 2 : 6}>
-              {post.body}
-            </Text>
+            <PostText
+              text={post.body}
+              variant="preview"
+              lines={compact ? 2 : 6}
+            />
           ) : null}
         </View>
       </View>
-      {post.posterUrl && !compact && (
-        <Photo url={post.posterUrl} className="aspect-video rounded-md" />
-      )}
+      {post.previous && <ScheduleChanges post={post} />}
+      {post.posterUrl && !compact && <WholePhoto url={post.posterUrl} />}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         {activity ? (
           <Count

@@ -16,6 +16,7 @@ import {
   useFlagPost,
 } from "@/src/hooks/announcements/usePostActions";
 import { confirm } from "@/store/feedback";
+import { useTakesAnswers } from "./ActivityDetails";
 import type { PostProps } from "./PostParts";
 
 /** What an admin can do to a post. */
@@ -23,6 +24,7 @@ export function PostMenu({ post }: PostProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { id, communityId, pinned, cancelled } = post;
+  const awaited = useTakesAnswers({ post }) && post.goingCount > 0;
   const flag = useFlagPost(post);
   const remove = useDeletePost(post, () =>
     router.dismissTo(`/community/${communityId}`),
@@ -34,7 +36,9 @@ export function PostMenu({ post }: PostProps) {
         !ask ||
         (await confirm({
           title: t(`announcements.${ask}Title`),
-          message: t(`announcements.${ask}Message`),
+          message: t(
+            `announcements.${ask === "delete" && awaited ? "deleteActivity" : ask}Message`,
+          ),
           confirmLabel: t(
             ask === "delete" ? "common.delete" : "announcements.cancelActivity",
           ),

@@ -17,7 +17,7 @@ export interface PostProps {
   post: Announcement;
 }
 
-const useIsOver = (post: Announcement) =>
+export const useIsOver = (post: Announcement) =>
   useFromClock((now) => isOver(post, now));
 
 export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
@@ -25,10 +25,19 @@ export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
   const { pinned, cancelled } = post;
   const over = useIsOver(post) && !cancelled;
   const going = post.going && !cancelled && !over;
-  if (!(isNew || pinned || cancelled || over || going)) return null;
+  const changed = !!post.previous && !cancelled && !over;
+  if (!(isNew || changed || pinned || cancelled || over || going)) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {isNew && <Badge tone="success" label={t("announcements.new")} />}
+      {changed && (
+        <Badge
+          tone="warning"
+          label={t(
+            `announcements.${post.previous?.cancelled ? "backOn" : "changed"}`,
+          )}
+        />
+      )}
       {pinned && <Badge icon={Pin} label={t("announcements.pinned")} />}
       {cancelled && (
         <Badge tone="danger" label={t("announcements.cancelled")} />
@@ -45,7 +54,7 @@ export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
   );
 }
 
-/** A leaf from a calendar. The line beside it gives the date to screen readers. */
+/** The day and month. The line beside it gives the date to screen readers. */
 export function DateTile({ post }: PostProps) {
   const { eventAt, timeZone, cancelled } = post;
   const ahead = !useIsOver(post) && !cancelled;

@@ -1,14 +1,13 @@
-import Eye from "lucide-react-native/icons/eye";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { Photo } from "@/src/components/media/Photo";
+import { View } from "react-native";
 import { PhotoViewer } from "@/src/components/media/PhotoViewer";
-import { Badge } from "@/src/components/ui/Badge";
+import { WholePhoto } from "@/src/components/media/WholePhoto";
 import { IconButton } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
 import { useInbox } from "@/src/hooks/announcements/useInbox";
 import { useSharePost } from "@/src/hooks/announcements/usePostActions";
 import { noteRead } from "@/src/services/announcements/reads";
@@ -17,24 +16,26 @@ import {
   GoingChoice,
   useTakesAnswers,
 } from "./ActivityDetails";
-import { LinkedText } from "./LinkedText";
+import { PostText } from "./PostText";
 import { PostMenu } from "./PostMenu";
 import { Byline, PostBadges, type PostProps } from "./PostParts";
+import { PostReach } from "./PostReach";
+import { ScheduleChanges } from "./ScheduleChanges";
 
-/** Shown whole, since posters carry text to their edges. A tap opens it for zooming. */
+/** The full picture is loaded only when a tap opens it. */
 function Poster({ url }: { url: string }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Pressable
+      <Touchable
         role="button"
         aria-label={t("announcements.poster")}
         className="active:opacity-70"
         onPress={() => setOpen(true)}
       >
-        <Photo url={url} fit="contain" className="aspect-square rounded-lg" />
-      </Pressable>
+        <WholePhoto url={url} />
+      </Touchable>
       <PhotoViewer
         urls={[url]}
         index={open ? 0 : null}
@@ -77,19 +78,13 @@ export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
         <Text selectable role="heading" aria-level={2} variant="heading">
           {post.title}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Byline post={post} className="shrink" />
-          {post.readCount !== null && (
-            <Badge
-              icon={Eye}
-              label={t("announcements.readBy", { count: post.readCount })}
-            />
-          )}
-        </View>
+        <Byline post={post} />
       </View>
+      <ScheduleChanges post={post} />
       {post.kind === "activity" && <ActivityDetails post={post} />}
-      {post.body ? <LinkedText text={post.body} /> : null}
+      {post.body ? <PostText text={post.body} /> : null}
       {post.posterUrl && <Poster url={post.posterUrl} />}
+      {post.readCount !== null && <PostReach post={post} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { LucideIcon } from "lucide-react-native";
 import ImageIcon from "lucide-react-native/icons/image";
 import ImageOff from "lucide-react-native/icons/image-off";
@@ -7,7 +7,7 @@ import { usePhoto } from "@/src/hooks/media/usePhoto";
 import { cn } from "@/src/lib/cn";
 import { Icon } from "../ui/Icon";
 
-interface PictureProps {
+interface PictureProps extends Pick<ImageProps, "onLoad"> {
   uri: string;
   /** Left out where the picture only decorates the text beside it. */
   label?: string;
@@ -15,13 +15,19 @@ interface PictureProps {
 }
 
 /** Fills its parent with a file of the device. */
-export const Picture = ({ uri, label = "", fit = "cover" }: PictureProps) => (
+export const Picture = ({
+  uri,
+  label = "",
+  fit = "cover",
+  onLoad,
+}: PictureProps) => (
   <Image
     source={{ uri }}
     recyclingKey={uri}
     accessible={!!label}
     accessibilityLabel={label}
     contentFit={fit}
+    onLoad={onLoad}
     // The files are the cache. A second one on disk would outlast sign-out.
     cachePolicy="memory"
     style={StyleSheet.absoluteFill}
