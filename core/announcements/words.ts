@@ -60,12 +60,12 @@ export function factsOf(post: Described, language: Language) {
   const { time, place } = post.previous ?? {};
   return [
     {
-      label: words.time,
+      kind: "time" as const,
       now: timeInWords(post, language),
       was: time && timeInWords({ ...post, ...time }, language),
     },
     {
-      label: words.place,
+      kind: "place" as const,
       now: post.place ?? words.unset,
       was: place === null ? words.unset : place,
     },
@@ -74,8 +74,8 @@ export function factsOf(post: Described, language: Language) {
 
 export const factLines = (post: Described, language: Language): string[] =>
   factsOf(post, language).map(
-    ({ label, was, now }) =>
-      `${label}: ${was && !post.cancelled ? `${was} → ` : ""}${now}`,
+    ({ kind, was, now }) =>
+      `${WORDS[language][kind]}: ${was && !post.cancelled ? `${was} → ` : ""}${now}`,
   );
 
 /** What last happened to an activity that members must know of. */

@@ -11,6 +11,9 @@ const LOOKS = {
   preview: { tone: "secondary" },
 } as const;
 
+// iOS does not slant a font that has no italic face.
+const ITALIC = "italic ios:font-[System]";
+
 /** More than the widest card shows in its few lines. */
 const PREVIEW_LENGTH = 700;
 
@@ -40,7 +43,7 @@ export function PostText({ text, variant = "prose", lines }: PostTextProps) {
             key={index}
             className={cn(
               bold && "font-bold",
-              italic && "italic",
+              italic && ITALIC,
               link && "text-success underline",
             )}
             {...(link && { role: "link", onPress: () => open(link) })}
