@@ -26,6 +26,36 @@ export function mapPosts<Changed extends FeedPage>(
   };
 }
 
+const byStart = (a: Announcement, b: Announcement) =>
+  Date.parse(a.eventAt ?? "") - Date.parse(b.eventAt ?? "") ||
+  a.position - b.position;
+
+/** The loaded pages with a new or changed post where the server would list it. */
+export function placePost<Placed extends FeedPage>(
+  pages: Placed[],
+  post: Announcement,
+  now: number,
+): Placed[] {
+  const newest = post.position > (pages[0]?.items[0]?.position ?? 0);
+  const others = (posts: Announcement[] = []) =>
+    posts.filter(({ id }) => id !== post.id);
+  return pages.map((loaded, index) => {
+    const page = mapPosts(loaded, (old) => (old.id === post.id ? post : old));
+    const items = newest ? others(page.items) : page.items;
+    if (index > 0) return { ...page, items };
+    const pinned = page.pinned?.includes(post)
+      ? page.pinned
+      : [post, ...others(page.pinned)];
+    const ahead = post.eventAt && !isOver(post, now) ? [post] : [];
+    return {
+      ...page,
+      items: newest ? [post, ...items] : items,
+      pinned: pinned.filter((each) => each.pinned),
+      upcoming: [...others(page.upcoming), ...ahead].sort(byStart),
+    };
+  });
+}
+
 /** A season's calendar would otherwise push the newest post out of sight. */
 const UPCOMING_AT_FIRST = 3;
 

@@ -4,7 +4,7 @@ import { HOUR_MS } from "../dates";
 import { activityReminders } from "./activities";
 import { sectionsOf } from "./board";
 import { isSamePlace } from "./changes";
-import { draftOf, draftSchema } from "./draft";
+import { draftOf, draftSchema, resumeDraft } from "./draft";
 import { splitLinks, splitText } from "./text";
 import { clockInZone, readersClock } from "./times";
 
@@ -109,6 +109,33 @@ describe("the form", () => {
     expect(faults({ ...activity, date: "2031-03-01" })).toEqual([
       "date activityInPast",
     ]);
+  });
+
+  test("takes an end on the same day, or a last day, but none before the start", () => {
+    const endOf = (end) => check({ ...activity, ...end }).data.endsAt;
+    expect(endOf({})).toBeNull();
+    expect(endOf({ endTime: "12:00" })).toBe("2031-03-02T04:00:00.000Z");
+    expect(endOf({ endDate: "2031-03-03" })).toBe("2031-03-03T15:59:00.000Z");
+    expect(faults({ ...activity, endTime: "06:00" })).toEqual([
+      "endTime endsBeforeStart",
+    ]);
+  });
+
+  test("lays an old draft over the activity as another admin has moved it", () => {
+    const eventAt = "2031-04-01T00:00:00.000Z";
+    const moved = {
+      ...activity,
+      eventAt,
+      place: "Monas",
+      editedAt: eventAt,
+      timeZone: "Asia/Makassar",
+    };
+    for (const typed of [{ title: "Fixed" }, { ...activity, title: "Fixed" }])
+      expect(check(resumeDraft(typed, moved), moved).data).toMatchObject({
+        title: "Fixed",
+        eventAt,
+        place: "Monas",
+      });
   });
 
   test("lets a past activity be edited without moving it", () => {

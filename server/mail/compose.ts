@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import escape from "escape-html";
+import { encodeWord } from "nodemailer/lib/mime-funcs";
 import { splitText } from "@/core/announcements/text";
 import type { Context } from "../context";
 import type { Message } from "./mailer";
@@ -41,6 +42,12 @@ interface Content {
   paragraphs: string[];
   open?: Link;
   stop?: Link;
+}
+
+function asSubject({ about, title }: Content): string {
+  const subject = (about ? `[${about}] ${title}` : title).replace(/\s+/g, " ");
+  // Nodemailer passes on text that looks encoded already, and mail programs would decode it.
+  return subject.includes("=?") ? encodeWord(subject, "B", 52) : subject;
 }
 
 const asText = ({ about, title, paragraphs, open, stop }: Content): string =>
@@ -113,7 +120,7 @@ export async function compose(
   return {
     to: optional ? person.email : row.topic,
     messageId: `<${id}@${new URL(publicUrl).hostname}>`,
-    subject: about ? `[${about}] ${title}` : title,
+    subject: asSubject(content),
     text,
     html: asHtml(content),
     headers: content.stop && {

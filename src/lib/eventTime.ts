@@ -16,9 +16,6 @@ interface Timed {
 const hoursOf = (start: WallClock, end?: WallClock) =>
   `${start.time}${end ? `–${end.time}` : ""} ${start.zone}`;
 
-export const formatZoneClock = ({ eventAt, timeZone }: Timed): string =>
-  hoursOf(clockInZone(eventAt, timeZone));
-
 /** "07:00–12:00 WITA", followed by the reader's own time where it differs. */
 export function formatEventClock({ eventAt, endsAt, timeZone }: Timed): string {
   const start = clockInZone(eventAt, timeZone);

@@ -7,18 +7,11 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { postPath } from "@/core/announcements/links";
 import type { Announcement } from "@/core/announcements/schemas";
-import { ZONES } from "@/core/dates";
 import { WithCommunity } from "@/src/components/community/WithCommunity";
 import { FormPhoto } from "@/src/components/media/PhotoField";
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
-import { FieldPair } from "@/src/components/ui/Field";
-import {
-  FormChips,
-  FormDate,
-  FormText,
-  FormToggle,
-} from "@/src/components/ui/Form";
+import { FormChips, FormText, FormToggle } from "@/src/components/ui/Form";
 import { Screen } from "@/src/components/ui/Screen";
 import { Loaded } from "@/src/components/ui/States";
 import {
@@ -26,11 +19,27 @@ import {
   useSavedDraft,
   type PostFormOptions,
 } from "@/src/hooks/announcements/usePostForm";
+import { useMailReach } from "@/src/hooks/mail/usePostMail";
 import { confirm } from "@/store/feedback";
+import { ActivityFields, type DraftControl } from "./ActivityFields";
+
+function MailToggle(props: { communityId: string; control: DraftControl }) {
+  const { t } = useTranslation();
+  const reach = useMailReach(props.communityId);
+  if (!reach) return null;
+  return (
+    <FormToggle
+      control={props.control}
+      name="email"
+      label={t("mail.post.also")}
+      hint={reach}
+    />
+  );
+}
 
 function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
   const { t } = useTranslation();
-  const { form, send, busy, restored, discard } = usePostForm(props);
+  const { form, button, restored, discard } = usePostForm(props);
   const { control } = form;
   const kind = useWatch({ control, name: "kind" });
   const isNew = !props.post;
@@ -50,8 +59,7 @@ function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
         <Button
           icon={isNew ? Send : undefined}
           label={t(isNew ? "announcements.form.send" : "common.save")}
-          busy={busy}
-          onPress={send}
+          {...button}
         />
       }
     >
@@ -87,30 +95,11 @@ function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
         label={t("announcements.form.title")}
       />
       {kind === "activity" && (
-        <>
-          <FieldPair>
-            <FormDate
-              control={control}
-              name="date"
-              label={t("announcements.form.date")}
-              className="flex-1"
-            />
-            <FormDate
-              control={control}
-              name="time"
-              mode="time"
-              label={t("announcements.form.time", {
-                zone: ZONES[props.timeZone].label,
-              })}
-              className="flex-1"
-            />
-          </FieldPair>
-          <FormText
-            control={control}
-            name="place"
-            label={t("announcements.form.place")}
-          />
-        </>
+        <ActivityFields
+          control={control}
+          timeZone={props.timeZone}
+          savedPlace={props.post?.place}
+        />
       )}
       <FormText
         multiline
@@ -131,6 +120,9 @@ function Fields(props: PostFormOptions & { title: string; subtitle: string }) {
           name="pinned"
           label={t("announcements.form.pin")}
         />
+      )}
+      {isNew && (
+        <MailToggle communityId={props.communityId} control={control} />
       )}
     </Screen>
   );

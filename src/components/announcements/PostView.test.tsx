@@ -41,6 +41,6 @@ test("on a phone a post is read on opening, opens its links and goes to the shar
   );
   expect(share).toHaveBeenCalledWith({
     message:
-      "<b>Sunmori</b>\nSun, 4 Mar 2091, 07:00 WITA\nLosari\nhttps://club.example/community/c/post/p",
+      "*<b>Sunmori</b>*\n\nTime: Sun, 4 Mar 2091, 07:00 WITA\nPlace: Losari\n\nRoute: example.com/rute.\n\nhttps://club.example/community/c/post/p",
   });
 });

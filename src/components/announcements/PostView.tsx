@@ -9,8 +9,8 @@ import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useInbox } from "@/src/hooks/announcements/useInbox";
-import { useSharePost } from "@/src/hooks/announcements/usePostActions";
 import { noteRead } from "@/src/services/announcements/reads";
+import { sharePost } from "@/src/services/announcements/share";
 import {
   ActivityDetails,
   GoingChoice,
@@ -47,7 +47,6 @@ function Poster({ url }: { url: string }) {
 
 export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
   const { t } = useTranslation();
-  const share = useSharePost(post);
   const community = useInbox()?.standings.find(
     ({ communityId }) => communityId === post.communityId,
   );
@@ -65,7 +64,7 @@ export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
           <IconButton
             icon={Share2}
             label={t("common.share")}
-            onPress={share.run}
+            onPress={() => sharePost(post)}
           />
           {post.readCount !== null && <PostMenu post={post} />}
         </>

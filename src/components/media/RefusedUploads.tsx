@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Problem } from "@/core/problems";
 import { useAction } from "@/src/hooks/useAction";
 import { formatError } from "@/src/lib/format";
-import { useUploads } from "@/src/services/media/status";
+import { useUploads } from "@/store/uploads";
 import { abandonUpload, retryRefused } from "@/src/services/media/uploads";
 import { confirm } from "@/store/feedback";
 import { Button } from "../ui/Button";

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { postPath } from "@/core/announcements/links";
 import {
   changeAnnouncement,
   deleteAnnouncement,
@@ -10,9 +9,8 @@ import {
 } from "@/core/announcements/routes";
 import type { Announcement } from "@/core/announcements/schemas";
 import { routeUrl } from "@/core/route";
-import { formatEventDay, formatZoneClock } from "@/src/lib/eventTime";
-import { shareFile, shareText } from "@/src/platform/share";
-import { changePosts } from "@/src/services/announcements/feeds";
+import { shareFile } from "@/src/platform/share";
+import { changePosts, POST_PATHS } from "@/src/services/announcements/feeds";
 import {
   changeInboxEntry,
   refreshInbox,
@@ -21,8 +19,6 @@ import { api, apiFetch, serverUrl } from "@/src/services/api/client";
 import { currentSession } from "@/store/currentSession";
 import { showToast } from "@/store/feedback";
 import { useAction } from "../useAction";
-
-export const POST_PATHS = ["/communities/:id/announcements", "/announcements"];
 
 /** Shows the server's answer everywhere at once. The inbox holds the reminders, so it follows. */
 export async function keepPost(saved: Announcement): Promise<void> {
@@ -38,12 +34,20 @@ export const useGoing = ({ id }: Announcement) =>
     { onSuccess: keepPost, invalidates: POST_PATHS },
   );
 
-export const useFlagPost = ({ id }: Announcement) =>
-  useAction(
+export function useFlagPost({ id }: Announcement) {
+  const { t } = useTranslation();
+  return useAction(
     (body: { pinned: boolean } | { cancelled: boolean }) =>
       api(changeAnnouncement, { params: { id }, body }),
-    { onSuccess: keepPost, invalidates: POST_PATHS },
+    {
+      invalidates: POST_PATHS,
+      async onSuccess(saved, body) {
+        await keepPost(saved);
+        if ("cancelled" in body) offerToShare(saved, t("common.saved"));
+      },
+    },
   );
+}
 
 export function useDeletePost(
   { id, communityId }: Announcement,
@@ -65,24 +69,6 @@ export function useDeletePost(
   });
 }
 
-export function useSharePost(post: Announcement) {
-  const { t } = useTranslation();
-  return useAction(async () => {
-    const { title, eventAt, timeZone, place } = post;
-    const when =
-      eventAt &&
-      `${formatEventDay({ eventAt, timeZone }, "ddd, D MMM YYYY")}, ${formatZoneClock({ eventAt, timeZone })}`;
-    const lines = [
-      post.cancelled ? `${title} (${t("announcements.cancelled")})` : title,
-      when,
-      place,
-      serverUrl() + postPath(post),
-    ];
-    if ((await shareText(lines.filter(Boolean).join("\n"))) === "copied")
-      showToast({ message: t("announcements.linkCopied") });
-  });
-}
-
 export const useAddToCalendar = ({ id, title }: Announcement) =>
   useAction(async () => {
     const file = await apiFetch(routeUrl(getCalendarFile, { params: { id } }));
@@ -93,16 +79,11 @@ export const useAddToCalendar = ({ id, title }: Announcement) =>
     });
   });
 
-export function useMute(id: string) {
-  const { t } = useTranslation();
-  return useAction(async (muted: boolean) => {
+export const useMute = (id: string) =>
+  useAction(async (muted: boolean) => {
     await api(setMuted, { params: { id }, body: { muted } });
     changeInboxEntry(currentSession(), id, () => ({ muted }));
-    showToast({
-      message: t(`announcements.${muted ? "mutedToast" : "unmutedToast"}`),
-    });
   });
-}
 
 export const useMarkAllRead = (id: string, onCleared: () => void) =>
   useAction(async (through: number) => {

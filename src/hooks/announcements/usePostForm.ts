@@ -1,28 +1,28 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
-import { draftOf, draftSchema, isSameDraft } from "@/core/announcements/draft";
+import { draftOf, draftSchema, resumeDraft } from "@/core/announcements/draft";
 import {
   changeAnnouncement,
   createAnnouncement,
 } from "@/core/announcements/routes";
 import type { Announcement } from "@/core/announcements/schemas";
+import { changesOf } from "@/core/communities/changes";
 import type { TimeZone } from "@/core/dates";
-import { parseOrRefuse } from "@/core/problems/fromIssue";
 import { newId } from "@/src/platform/random";
 import {
   unsentDraft,
   type SavedDraft,
 } from "@/src/services/announcements/drafts";
+import { POST_PATHS } from "@/src/services/announcements/feeds";
+import { offerToShare } from "@/src/services/announcements/share";
 import { api } from "@/src/services/api/client";
 import { serverNow } from "@/src/services/clock";
 import { uploadNow } from "@/src/services/media/uploads";
+import { reportFault } from "@/src/services/reportFault";
 import { useCurrentSession } from "@/store/currentSession";
-import { showToast } from "@/store/feedback";
-import { useAction } from "../useAction";
-import { useZodForm } from "../useZodForm";
-import { keepPost, POST_PATHS } from "./usePostActions";
+import { useSendForm } from "../useSendForm";
+import { keepPost } from "./usePostActions";
 
 export const useSavedDraft = (communityId: string, postId?: string) =>
   useQuery(unsentDraft(useCurrentSession(), communityId, postId).query);
@@ -53,69 +53,60 @@ export function usePostForm(options: PostFormOptions) {
     }),
     [session, communityId, timeZone, post],
   );
-  const { form, submit } = useZodForm(schema, saved?.values ?? blank);
 
-  const keepDraft = useMemo(
-    () => () => {
-      const values = form.getValues();
-      const draft = isSameDraft(values, blank)
-        ? null
-        : { id: id.current, values };
-      stored.update(() => draft).catch(console.error);
+  const { form, button } = useSendForm(schema, blank, {
+    draft: saved ? resumeDraft(saved.values, post) : undefined,
+    askBeforeLeaving: false,
+    invalidates: POST_PATHS,
+    onward: onSent,
+    async send(values, changes) {
+      await uploadNow([values.posterUrl]);
+      const sent = post
+        ? await api(changeAnnouncement, {
+            params: { id: post.id },
+            body: changes,
+          })
+        : await api(createAnnouncement, {
+            params: { id: communityId },
+            body: { ...values, id: id.current },
+          });
+      await stored.update(() => null);
+      await keepPost(sent);
+      offerToShare(sent, t(post ? "common.saved" : "announcements.form.sent"));
     },
-    [form, stored, blank],
-  );
+    onProblem({ code }) {
+      if (code === "alreadyPosted") {
+        id.current = newId();
+        stored
+          .update((draft) => draft && { ...draft, id: id.current })
+          .catch(reportFault);
+      }
+      return false;
+    },
+  });
+
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: keepDraft }),
-    [form, keepDraft],
-  );
-
-  async function deliver(values: z.output<typeof schema>) {
-    await uploadNow([values.posterUrl]);
-    return post
-      ? api(changeAnnouncement, {
-          params: { id: post.id },
-          // Pinning is done on the post's screen, so an old draft cannot undo it.
-          body: { ...values, pinned: undefined },
-        })
-      : api(createAnnouncement, {
-          params: { id: communityId },
-          body: { ...values, id: id.current },
-        });
-  }
-
-  // It reads the form itself, so that Retry sends what is on screen by then.
-  const { run, busy } = useAction(
-    async () => deliver(parseOrRefuse(schema, form.getValues())),
-    {
-      invalidates: POST_PATHS,
-      async onSuccess(sent) {
-        await stored.update(() => null);
-        await keepPost(sent);
-        showToast({
-          message: t(post ? "common.saved" : "announcements.form.sent"),
-        });
-        onSent();
-      },
-      onProblem({ code }) {
-        if (code === "alreadyPosted") {
-          id.current = newId();
-          keepDraft();
-        }
-        return false;
-      },
-    },
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values: all }) {
+          const values = changesOf(blank, all);
+          const draft =
+            Object.keys(values).length > 0 ? { id: id.current, values } : null;
+          stored.update(() => draft).catch(reportFault);
+        },
+      }),
+    [form, stored, blank],
   );
 
   return {
     form,
-    busy,
+    button,
     restored,
-    send: submit(() => run()),
     discard() {
       id.current = newId();
       form.reset(blank);
-      keepDraft();
+      stored.update(() => null).catch(reportFault);
       setRestored(false);
     },
   };

@@ -4,6 +4,7 @@ import {
   startServerForDevice,
 } from "@/src/testing/device";
 import { afterEach, expect, test, vi } from "vitest";
+import { deleteMe } from "@/core/accounts/routes";
 import {
   changeAnnouncement,
   getAnnouncement,
@@ -22,8 +23,9 @@ import { endSession } from "@/store/session";
 import { clearExpired, knownCommunities } from "../communities/mine";
 import { photoStores } from "../media/photoStores";
 import { reconcileReminders } from "../reminders/reconcile";
-import { feedQuery, fetchPost, loadedPosts } from "./feeds";
+import { feedQuery, fetchPost, loadedPosts, refreshCopies } from "./feeds";
 import { readInbox, refreshInbox } from "./inbox";
+import { followPosts } from "./live";
 import { checkForNews } from "./news";
 import { noteRead } from "./reads";
 
@@ -242,6 +244,96 @@ test("what was last read of a post is what shows after a restart", async () => {
   await club.admin.call(changeAnnouncement, { params: { id }, body });
   await fetchPost(session, club.id, id);
   expect(loadedPosts(await restartApp(), club.id)).toMatchObject([body]);
+});
+
+/** Hands the device the event that the server last published, as its socket would. */
+const hearLastEvent = () =>
+  followPosts(session, [server.published.at(-1).event]);
+
+test.each([
+  ["closed", checkForNews],
+  ["open", hearLastEvent],
+])(
+  "with the app %s, a moved activity notifies once with old and new, and a typo does not",
+  async (_, catchUp) => {
+    const club = await memberWithPhone();
+    const params = await goToActivity(club);
+    phone.shown.length = 0;
+    for (const body of [
+      { title: "Sunmori" },
+      { eventAt: "2091-03-01T01:00:00Z" },
+      { body: "Typo" },
+    ]) {
+      await club.admin.call(changeAnnouncement, { params, body });
+      await catchUp();
+    }
+    await checkForNews();
+    expect(phone.shown.map(({ body }) => body)).toEqual([
+      "Changed: Sunmori\nTime: Thu, 1 Mar 2091, 07:00 WIB → Thu, 1 Mar 2091, 08:00 WIB\nPlace: to be announced",
+    ]);
+  },
+);
+
+test("a new post costs an open app that post and its thumbnail, and leaves what a full fetch gives", async () => {
+  const club = await memberWithPhone();
+  const posterUrl = await uploadPicture(server, club.admin);
+  const eventAt = new Date(START).toISOString();
+  const requests = vi.spyOn(globalThis, "fetch");
+  const { id } = await club.post({ kind: "activity", eventAt, posterUrl });
+  await hearLastEvent();
+  await refreshCopies(session);
+  expect(requests.mock.calls.map(([url]) => url)).toEqual([
+    expect.stringContaining(`/announcements/${id}`),
+    expect.stringMatching(`${posterUrl}.*thumb`),
+  ]);
+
+  const change = (body) =>
+    club.admin.call(changeAnnouncement, { params: { id }, body });
+  const state = () => [
+    session.queries.getQueryData(feedQuery(session, club.id).queryKey),
+    readInbox(session),
+  ];
+  for (const step of [
+    () => club.post({ kind: "activity", eventAt, pinned: true }),
+    () => change({ pinned: true }),
+    () => change({ eventAt: "2091-04-01T00:00:00Z" }),
+    () => change({ pinned: false, eventAt: "2020-04-01T00:00:00Z" }),
+  ]) {
+    await step();
+    requests.mockClear();
+    await hearLastEvent();
+    expect(String(requests.mock.calls)).not.toContain("/highlights");
+    const patched = state();
+    await refreshInbox();
+    await session.queries.fetchInfiniteQuery(feedQuery(session, club.id));
+    expect(patched).toEqual(state());
+  }
+});
+
+test("reading the old plan with no signal does not hide a change", async () => {
+  const club = await memberWithPhone();
+  const params = await goToActivity(club);
+  const signal = loseSignal();
+  await noteRead(club.id, loadedPosts(session, club.id));
+  await club.admin.call(changeAnnouncement, {
+    params,
+    body: { place: "Monas" },
+  });
+  signal.mockRestore();
+  await checkForNews();
+  expect(readInbox(session).communities[0].unread).toBe(1);
+});
+
+test("saved posts are unsigned at the next contact after their author deleted their account", async () => {
+  const club = await memberWithPhone();
+  await seedMember(server, club.id, await server.signIn(), { role: "admin" });
+  await club.post();
+  await checkForNews();
+  await club.admin.call(deleteMe);
+  await checkForNews();
+  expect(loadedPosts(await restartApp(), club.id)).toMatchObject([
+    { authorName: null },
+  ]);
 });
 
 test("signed out, the task asks the server nothing", async () => {

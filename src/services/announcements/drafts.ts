@@ -5,7 +5,8 @@ import type { Session } from "../session/session";
 export interface SavedDraft {
   /** The id that the post will have. */
   id: string;
-  values: Draft;
+  /** Only the fields that were changed. */
+  values: Partial<Draft>;
 }
 
 export const unsentDraft = (

@@ -4,7 +4,12 @@ import {
   type Query,
   type QueryKey,
 } from "@tanstack/react-query";
-import { mapPosts, postsIn, type FeedPage } from "@/core/announcements/board";
+import {
+  mapPosts,
+  placePost,
+  postsIn,
+  type FeedPage,
+} from "@/core/announcements/board";
 import {
   getAnnouncement,
   getHighlights,
@@ -14,11 +19,14 @@ import {
 import type { Announcement } from "@/core/announcements/schemas";
 import { HOUR_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
+import { serverNow } from "../clock";
 import { forgetMedia, keepOffline } from "../media/files";
 import { keptOffline } from "../offline/cache";
 import { serverKey } from "../queryClient";
 import type { Session } from "../session/session";
 import { readInbox } from "./inbox";
+
+export const POST_PATHS = ["/communities/:id/announcements", "/announcements"];
 
 /** Counts of people going change without a new revision, so a saved feed also ages. */
 const COPY_LIFE_MS = 6 * HOUR_MS;
@@ -118,6 +126,40 @@ export async function changePosts(
     if (data) query.setState({ data: change(data) ?? undefined });
   }
   await forgetOldPosters(session, before, firstPage(session, communityId));
+}
+
+/** The revision that the feed on this device is true to. None while a fetch may replace it. */
+export function settledRevision(
+  { queries }: Session,
+  communityId: string,
+): number | undefined {
+  const state = queries.getQueryState<Pages>(feedKey(communityId));
+  return state?.fetchStatus === "idle"
+    ? state.data?.pages[0]?.revision
+    : undefined;
+}
+
+/** Takes the feed to the revision that this post's making or change gave it. */
+export async function addToFeed(
+  session: Session,
+  post: Announcement,
+  revision: number,
+): Promise<void> {
+  const { id, communityId } = post;
+  const replaced = changePosts(session, communityId, (old) =>
+    old.id === id ? post : old,
+  );
+  session.queries.setQueryData<Pages>(
+    feedKey(communityId),
+    (data) =>
+      data && {
+        ...data,
+        pages: placePost(data.pages, post, serverNow()).map((page, index) =>
+          index === 0 ? { ...page, revision } : page,
+        ),
+      },
+  );
+  await replaced;
 }
 
 /** Fetches one post into the feed as well, so that what was last read is what shows after a restart. */

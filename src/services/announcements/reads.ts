@@ -12,16 +12,16 @@ export async function noteRead(
   const unread = seen.filter(({ read }) => !read);
   if (unread.length === 0) return;
   const session = currentSession();
-  const ids = new Set(unread.map(({ id }) => id));
+  const positions = new Set(unread.map(({ position }) => position));
   let cleared = 0;
   await unsentReads(session, communityId).update((waiting) => {
     cleared = unread.filter(
-      ({ id, isNew }) => isNew && !waiting?.includes(id),
+      ({ position, isNew }) => isNew && !waiting?.includes(position),
     ).length;
-    return [...new Set([...(waiting ?? []), ...ids])];
+    return [...new Set([...(waiting ?? []), ...positions])];
   });
   await changePosts(session, communityId, (post) =>
-    ids.has(post.id) ? { ...post, read: true, isNew: false } : post,
+    positions.has(post.position) ? { ...post, read: true, isNew: false } : post,
   );
   changeInboxEntry(session, communityId, (entry) => ({
     unread: Math.max(0, entry.unread - cleared),

@@ -3,8 +3,14 @@ import { refreshCopies } from "../announcements/feeds";
 import { invalidate } from "../queryClient";
 import { createRefresher } from "./refresh";
 
-vi.mock("../announcements/feeds", () => ({ refreshCopies: vi.fn() }));
-vi.mock("../announcements/inbox", () => ({ refreshInbox: async () => {} }));
+vi.mock("../announcements/feeds", () => ({
+  POST_PATHS: [],
+  refreshCopies: vi.fn(async () => {}),
+}));
+vi.mock("../announcements/inbox", () => ({
+  readInbox() {},
+  refreshInbox: async () => {},
+}));
 vi.mock("../queryClient", () => ({ invalidate: vi.fn(async () => {}) }));
 
 const POSTED = { type: "announcement.created", communityId: "1", id: "1" };
@@ -24,7 +30,9 @@ test("a hundred phones answer one post spread over time", async () => {
   expect(invalidate).toHaveBeenCalledTimes(10);
   await vi.advanceTimersByTimeAsync(1350);
   expect(invalidate).toHaveBeenCalledTimes(100);
-  expect(refreshCopies).toHaveBeenCalledTimes(10);
+  expect(refreshCopies).not.toHaveBeenCalled();
+  await vi.runAllTimersAsync();
+  expect(refreshCopies).toHaveBeenCalledTimes(100);
 });
 
 test("a burst of events costs one fetch, and a later event another", async () => {

@@ -1,5 +1,6 @@
-import { refreshCopies } from "../announcements/feeds";
+import { POST_PATHS, refreshCopies } from "../announcements/feeds";
 import { refreshInbox } from "../announcements/inbox";
+import { followPosts } from "../announcements/live";
 import { CLUB_PATHS } from "../communities/paths";
 import { invalidate } from "../queryClient";
 import { reportFault } from "../reportFault";
@@ -18,7 +19,9 @@ const JOBS = {
   inbox: (session) => refreshInbox(session),
   /** The copies kept for reading offline. They go by the inbox, so it comes first. */
   copies: (session) => refreshInbox(session).then(() => refreshCopies(session)),
-  posts: refetch("/communities/:id/announcements", "/announcements"),
+  savedFeeds: refreshCopies,
+  changedPosts: followPosts,
+  posts: refetch(...POST_PATHS),
   checkIns: refetch("/announcements/:id/check-ins"),
   communities: refetch(...CLUB_PATHS, "/announcements"),
   cards: refetch("/cards"),
@@ -34,11 +37,10 @@ const OWN_MS = 100;
 const ON_SCREEN_MS = 1_500;
 const UNSEEN_MS = 15_000;
 
-const POST_CHANGED = {
-  posts: ON_SCREEN_MS,
-  inbox: ON_SCREEN_MS,
-  copies: UNSEEN_MS,
-};
+/** These may find that a saved feed is old or lacks a poster. Nobody is waiting for that. */
+const BEFORE_SAVED_FEEDS: Job[] = ["inbox", "changedPosts"];
+
+const POST_CHANGED = { changedPosts: ON_SCREEN_MS };
 const ACCESS_CHANGED = {
   communities: OWN_MS,
   cards: OWN_MS,
@@ -78,6 +80,7 @@ export function createRefresher(session: Session) {
       timer: ReturnType<typeof setTimeout>;
     }
   >();
+  let stopped = false;
 
   function schedule(job: Job, limitMs: number, signal?: RealtimeSignal): void {
     const earlier = waiting.get(job);
@@ -89,7 +92,12 @@ export function createRefresher(session: Session) {
     const timer = setTimeout(() => {
       waiting.delete(job);
       const fetch: Fetch = JOBS[job];
-      fetch(session, signals).catch(reportFault);
+      fetch(session, signals)
+        .then(() => {
+          if (BEFORE_SAVED_FEEDS.includes(job) && !stopped)
+            schedule("savedFeeds", UNSEEN_MS);
+        })
+        .catch(reportFault);
     }, delay);
     waiting.set(job, { signals, dueAt: Date.now() + delay, timer });
   }
@@ -102,6 +110,9 @@ export function createRefresher(session: Session) {
     },
     /** For when there may be no socket to say `connected`. */
     pull: () => schedule("copies", ON_SCREEN_MS),
-    stop: () => waiting.forEach(({ timer }) => clearTimeout(timer)),
+    stop(): void {
+      stopped = true;
+      waiting.forEach(({ timer }) => clearTimeout(timer));
+    },
   };
 }
