@@ -3,7 +3,9 @@ import ICAL from "ical.js";
 import { readFileSync } from "node:fs";
 import { postPath } from "@/core/announcements/links";
 import {
+  changeAnnouncement,
   createAnnouncement,
+  getAnnouncement,
   listAnnouncements,
 } from "@/core/announcements/routes";
 import type { NewPost } from "@/core/announcements/schemas";
@@ -71,11 +73,19 @@ test("an activity reaches a member's open screen, is answered, edited, cancelled
     `<img src=x> Route: ${server.url}/health.`,
   );
   await expectAccessible(admin);
+  await expect(text(admin, "Also send by e-mail")).toHaveCount(0);
   await button(admin, "Post").click();
 
   await expect(card(member, title)).toContainText(
     "07:00 WITA (06:00 WIB your time)",
   );
+  await expect(text(member, "Latest")).toHaveCount(0);
+  await button(member, "Notifications").click();
+  await expect(member.getByRole("dialog")).toContainText(
+    "raises no notifications",
+  );
+  await expect(member.getByRole("dialog")).not.toContainText("mail");
+  await dialogButton(member, "Close").click();
   await expectAccessible(member);
   await card(member, title).click();
   await expect(text(member, /^<img src=x> Route/)).toBeVisible();
@@ -108,6 +118,7 @@ test("an activity reaches a member's open screen, is answered, edited, cancelled
   await field(admin, "Place").fill("Benteng Rotterdam");
   await button(admin, "Save").click();
   await expect(text(member, "Benteng Rotterdam")).toBeVisible();
+  await expect(text(member, "→ Benteng Rotterdam")).toBeVisible();
   await expect(text(member, /· Edited$/)).toBeVisible();
 
   await manage("Pin");
@@ -230,11 +241,14 @@ test("a draft survives a failed send and a restart, and a retry posts once", asy
 
   await page.reload();
   await expect(field(page, "Message")).toHaveValue("Pay by May.");
+  await page.getByRole("switch", { name: "Pin to the top" }).click();
   await button(page, "Post").click();
   await expect(card(page, "Dues")).toBeVisible();
   expect(
     (await admin.call(listAnnouncements, { params: club })).items,
-  ).toMatchObject([{ title: "Dues", posterUrl: expect.any(String) }]);
+  ).toMatchObject([
+    { title: "Dues", pinned: true, posterUrl: expect.any(String) },
+  ]);
 
   await button(page, "New post").click();
   await expect(field(page, "Title")).toHaveValue("");
@@ -267,7 +281,9 @@ test("a shared link opens the post after sign-in, for members only", async ({
   await expectToast(sharer, "Link copied");
   const shared = await sharer.evaluate(() => navigator.clipboard.readText());
   const link = server.url + postPath(past);
-  expect(shared).toBe(`Touring Bromo\nSun, 1 Mar 2020, 07:00 WIB\n${link}`);
+  expect(shared).toBe(
+    `*Touring Bromo*\n\nTime: Sun, 1 Mar 2020, 07:00 WIB\nPlace: to be announced\n\nThanks for coming.\n\n${link}`,
+  );
 
   const { page } = await visitor({ path: link });
   await signIn(page, server, member.email);
@@ -276,4 +292,60 @@ test("a shared link opens the post after sign-in, for members only", async ({
   const stranger = await person({ path: link });
   await expect(text(stranger.page, "For members only")).toBeVisible();
   await expect(text(stranger.page, "Touring Bromo")).toHaveCount(0);
+});
+
+test("fixing a typo in an open form or an old draft leaves another admin's changes alone", async ({
+  server,
+  person,
+}) => {
+  const { admin, post } = await clubWithMember(server);
+  const params = await post({
+    kind: "activity",
+    title: "Sunmroi",
+    eventAt: "2091-03-04T00:00:00Z",
+    place: "Senayan",
+  });
+  const { page } = await person({
+    email: admin.email,
+    path: `${postPath(params)}/edit`,
+  });
+  await field(page, "Title").fill("Sunmori");
+  const eventAt = "2091-03-11T01:00:00.000Z";
+  await admin.call(changeAnnouncement, { params, body: { eventAt } });
+  await expectAccessible(page);
+  await page.reload();
+  await expect(field(page, "Title")).toHaveValue("Sunmori");
+  await admin.call(changeAnnouncement, { params, body: { place: "Monas" } });
+  await button(page, "Save").click();
+  await expectToast(page, "Saved");
+  expect(await admin.call(getAnnouncement, { params })).toMatchObject({
+    title: "Sunmori",
+    eventAt,
+    place: "Monas",
+  });
+});
+
+test("a portrait poster shows whole from its thumbnail, and loads in full only when opened", async ({
+  server,
+  person,
+}) => {
+  const { admin, member, post, path } = await clubWithMember(server);
+  const posterUrl = await uploadPhoto(server, admin, plainPicture(900, 1200));
+  const { page, context } = await person({ email: member.email, path });
+  let fullLoads = 0;
+  context.on(
+    "request",
+    (request) => (fullLoads += Number(request.url().endsWith(posterUrl))),
+  );
+  await post({ title: "Anniversary", posterUrl });
+  const image = card(page, "Anniversary").locator("img");
+  await expect(image).toHaveJSProperty("naturalHeight", 512);
+  await expect
+    .poll(() => image.evaluate((img) => img.clientWidth / img.clientHeight))
+    .toBeCloseTo(0.75, 1);
+  await card(page, "Anniversary").click();
+  await expect(button(page, "Poster").locator("img")).toBeVisible();
+  expect(fullLoads).toBe(0);
+  await button(page, "Poster").click();
+  await expect.poll(() => fullLoads).toBe(1);
 });

@@ -2,9 +2,7 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { postPath } from "@/core/announcements/links";
 import { listNonReaders } from "@/core/announcements/routes";
-import { chatText } from "@/core/announcements/words";
 import { Avatar } from "@/src/components/media/Avatar";
 import { Badge } from "@/src/components/ui/Badge";
 import { IconButton } from "@/src/components/ui/Button";
@@ -14,9 +12,8 @@ import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState } from "@/src/components/ui/States";
 import { useAction } from "@/src/hooks/useAction";
 import { useServerPages } from "@/src/hooks/useServerQuery";
-import { currentLanguage } from "@/src/i18n";
 import { dotted } from "@/src/lib/format";
-import { serverUrl } from "@/src/services/api/client";
+import { textToShare } from "@/src/services/announcements/share";
 import type { PostProps } from "./PostParts";
 
 export function NonReaders({ post }: PostProps) {
@@ -24,11 +21,7 @@ export function NonReaders({ post }: PostProps) {
   const members = useServerPages(listNonReaders, { params: { id: post.id } });
   const openChat = useAction((phone: string) => {
     // Without the message itself, which can be too long for a link.
-    const text = chatText(
-      { ...post, body: "" },
-      serverUrl() + postPath(post),
-      currentLanguage(),
-    );
+    const text = textToShare({ ...post, body: "" });
     return Linking.openURL(
       `https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(text)}`,
     );

@@ -2,6 +2,7 @@ import Share2 from "lucide-react-native/icons/share-2";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ActivityAttendance } from "@/src/components/attendance/ActivityAttendance";
 import { PhotoViewer } from "@/src/components/media/PhotoViewer";
 import { WholePhoto } from "@/src/components/media/WholePhoto";
 import { IconButton } from "@/src/components/ui/Button";
@@ -81,6 +82,9 @@ export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
       </View>
       <ScheduleChanges post={post} />
       {post.kind === "activity" && <ActivityDetails post={post} />}
+      {post.kind === "activity" && post.readCount !== null && (
+        <ActivityAttendance activity={post} />
+      )}
       {post.body ? <PostText text={post.body} /> : null}
       {post.posterUrl && <Poster url={post.posterUrl} />}
       {post.readCount !== null && <PostReach post={post} />}

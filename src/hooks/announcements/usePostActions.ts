@@ -15,7 +15,8 @@ import {
   changeInboxEntry,
   refreshInbox,
 } from "@/src/services/announcements/inbox";
-import { api, apiFetch, serverUrl } from "@/src/services/api/client";
+import { offerToShare } from "@/src/services/announcements/share";
+import { api, apiFetch } from "@/src/services/api/client";
 import { currentSession } from "@/store/currentSession";
 import { showToast } from "@/store/feedback";
 import { useAction } from "../useAction";
