@@ -76,6 +76,38 @@ const entryKeys = (entry: Entry) => ({
 type ApplicantKeys = ReturnType<typeof applicantKeys>;
 type EntryKeys = ReturnType<typeof entryKeys>;
 
+type Terms = (string | null | undefined)[];
+
+// Two people who match in any way share at least one of these.
+const applicantTerms = (keys: ApplicantKeys): Terms => [
+  keys.name,
+  keys.phone,
+  keys.bareDigits,
+  ...keys.numbers,
+  ...keys.plates,
+];
+const entryTerms = (keys: EntryKeys): Terms => [
+  keys.name,
+  keys.phone,
+  keys.digits,
+  keys.number,
+  ...keys.plates,
+];
+
+/** Answers with a function that finds the items which have any of some terms. */
+function indexBy<Item>(items: Item[], termsOf: (item: Item) => Terms) {
+  const index = new Map<Terms[number], Item[]>();
+  for (const item of items)
+    for (const term of termsOf(item).filter(Boolean)) {
+      const having = index.get(term);
+      if (having) having.push(item);
+      else index.set(term, [item]);
+    }
+  return (terms: Terms) => [
+    ...new Set(terms.flatMap((term) => index.get(term) ?? [])),
+  ];
+}
+
 const within = (words: string[], others: string[]) =>
   words.every((word) => word !== "" && others.includes(word));
 
@@ -148,12 +180,15 @@ export function matcher(
   entries: Entry[],
   waiting: Applicant[],
 ): (applicant: Applicant) => Matched {
-  const roster = entries.map(entryKeys);
-  const rivals = waiting.map((each) => applicantKeys(each, format));
+  const entriesWith = indexBy(entries.map(entryKeys), entryTerms);
+  const rivalsWith = indexBy(
+    waiting.map((each) => applicantKeys(each, format)),
+    applicantTerms,
+  );
 
   return (applicant) => {
     const own = applicantKeys(applicant, format);
-    const found = roster
+    const found = entriesWith(applicantTerms(own))
       .flatMap((keys) => (keys.entry.id !== own.id && compare(own, keys)) || [])
       .sort((a, b) => Number(b.strong) - Number(a.strong) || b.score - a.score);
     const listed = found.filter(({ keys: { entry }, nameOnly }) =>
@@ -175,7 +210,7 @@ export function matcher(
     function kindOf(match: Comparison): Match["kind"] {
       const { entry } = match.keys;
       if (isBarred(entry)) return "warning";
-      const contested = rivals.some((rival) => {
+      const contested = rivalsWith(entryTerms(match.keys)).some((rival) => {
         const theirs = rival.id !== own.id && compare(rival, match.keys);
         return theirs && (theirs.strong || theirs.number);
       });

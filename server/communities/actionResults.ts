@@ -21,9 +21,9 @@ export interface Outcome {
 }
 
 /** Work on many members takes one transaction for each of so many, so that other requests run in between. */
-export const ROWS_AT_ONCE = 250;
+export const ROWS_AT_ONCE = 100;
 /** A merge is many statements, and cannot be batched. */
-const MERGES_AT_ONCE = 15;
+const MERGES_AT_ONCE = 8;
 
 /** The first of these that fit in one transaction. */
 export function nextBatch<Item>(

@@ -62,7 +62,12 @@ export const approvalsMigration: Migration = {
     for (const each of [
       index("addressBans", "member", ["membershipId"], "membershipId"),
       index("memberships", "phone", ["communityId", "phone"], "phone"),
-      index("memberships", "plate", ["communityId", "plate", "id"], "plate"),
+      index("memberships", "plate", ["communityId", "plate"], "plate"),
+      schema
+        .createIndex("memberships_plate_lists")
+        .on("memberships")
+        .columns(["communityId", "plate"])
+        .where(sql<boolean>`"plate" like '%,%'`),
       index(
         "communityHistory",
         "request",

@@ -1,6 +1,7 @@
 import { createHmac } from "node:crypto";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
 import { loadSecret } from "../database/secrets";
 import type { Database } from "../database/types";
 import { lockAsAdmin } from "./access";
@@ -84,12 +85,22 @@ export async function keepBan(
     .execute();
 }
 
+const anyBanIn = prepared((db, { communityId }: { communityId: string }) =>
+  db
+    .selectFrom("addressBans")
+    .select("banned")
+    .where("communityId", "=", communityId)
+    .limit(1),
+);
+
 /** Refuses an address that was banned under another account. Answers whether it must wait for an admin. */
 export async function requireNotBanned(
   trx: Database,
   communityId: string,
   email: string,
 ): Promise<{ needsApproval: boolean }> {
+  if ((await anyBanIn(trx, { communityId })).length === 0)
+    return { needsApproval: false };
   const ban = await trx
     .selectFrom("addressBans")
     .leftJoin("memberships", "memberships.id", "addressBans.membershipId")

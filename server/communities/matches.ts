@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from "kysely";
 import {
+  clearMatchOf,
   matcher,
   MAX_MATCHES,
   serialDigits,
@@ -12,6 +13,7 @@ import type { Membership } from "@/core/communities/membership";
 import { numberKey, serialOf } from "@/core/communities/numbers";
 import { platesIn } from "@/core/communities/plates";
 import { effectiveStatus } from "@/core/communities/status";
+import { batches } from "../database/batches";
 import type { Database } from "../database/types";
 import { todayIn } from "./access";
 import { sortNameOf } from "./search";
@@ -49,8 +51,8 @@ async function plateValues(
   if (plates.size === 0) return [];
   const lists = await membersOf(db, communityId)
     .select("plate")
-    .where("plate", "is not", null)
-    .where("plate", "like", "%,%")
+    // A literal, or the partial index is not used.
+    .where("plate", "like", sql.lit("%,%"))
     .$narrowType<{ plate: string }>()
     .execute();
   return [
@@ -92,15 +94,18 @@ async function findEntries(
   }
 
   const columns = sql.raw(ENTRY.map((column) => `"${column}"`).join());
-  const namesakes = [
-    ...new Set(applicants.map(({ name }) => sortNameOf(name))),
-  ].map(
-    (name) => sql`select * from (select ${columns} from "memberships"
-      where "communityId" = ${community.id} and "sortName" = ${name} and ${UNCLAIMED} limit ${sql.lit(MAX_MATCHES)}) as "namesakes"`,
-  );
-  const { rows } =
-    await sql<Entry>`${sql.join(namesakes, sql` union all `)}`.execute(db);
-  const byId = new Map([...found, ...rows].map((entry) => [entry.id, entry]));
+  const names = new Set(applicants.map(({ name }) => sortNameOf(name)));
+  // Ten to a statement, which keeps it short enough for SQLite's driver to cache.
+  for (const batch of batches([...names], 10)) {
+    const namesakes = batch.map(
+      (name) => sql`select * from (select ${columns} from "memberships"
+        where "communityId" = ${community.id} and "sortName" = ${name} and ${UNCLAIMED} limit ${sql.lit(MAX_MATCHES)}) as "namesakes"`,
+    );
+    const { rows } =
+      await sql<Entry>`${sql.join(namesakes, sql` union all `)}`.execute(db);
+    found.push(...rows);
+  }
+  const byId = new Map(found.map((entry) => [entry.id, entry]));
   return [...byId.values()].filter(({ status }) => status !== "pending");
 }
 
@@ -155,28 +160,32 @@ export async function findMatches(
     entries,
     await findRivals(db, community, entries),
   );
-  const refusals = await db
-    .selectFrom("claimRefusals")
-    .selectAll()
-    .where(
-      "membershipId",
-      "in",
-      entries.map(({ id }) => id),
-    )
-    .execute();
+  const results = applicants.map((applicant) => ({
+    applicant,
+    matched: match(applicant),
+  }));
+  const clearIds = results.flatMap(
+    ({ matched }) => clearMatchOf(matched)?.membershipId ?? [],
+  );
+  const refusals =
+    clearIds.length === 0
+      ? []
+      : await db
+          .selectFrom("claimRefusals")
+          .selectAll()
+          .where("membershipId", "in", clearIds)
+          .execute();
+  for (const { applicant, matched } of results) {
+    const clear = clearMatchOf(matched);
+    const refused = refusals.some(
+      ({ membershipId, userId }) =>
+        membershipId === clear?.membershipId && userId === applicant.userId,
+    );
+    // An admin has separated these two before, or the applicant would give up a number of their own.
+    if (clear && (refused || applicant.memberNo)) clear.kind = "doubtful";
+  }
   return new Map(
-    applicants.map((applicant) => {
-      const matched = match(applicant);
-      const [best] = matched.matches;
-      const refused = refusals.some(
-        ({ membershipId, userId }) =>
-          membershipId === best?.membershipId && userId === applicant.userId,
-      );
-      // An admin has parted these two before, or the applicant would give up a number of their own.
-      if (best?.kind === "clear" && (refused || applicant.memberNo))
-        best.kind = "doubtful";
-      return [applicant.id, matched];
-    }),
+    results.map(({ applicant, matched }) => [applicant.id, matched]),
   );
 }
 
