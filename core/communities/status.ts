@@ -1,4 +1,4 @@
-import { addDays, addMonths } from "../dates";
+import { addDays } from "../dates";
 
 export const STORED_STATUSES = [
   "pending",
@@ -63,20 +63,6 @@ export const isExpiringSoon = (membership: Dated, today: string): boolean =>
   effectiveStatus(membership, today) === "active" &&
   membership.validUntil !== null &&
   membership.validUntil <= expiringUntil(today);
-
-const LAST_DATE = "9999-12-31";
-
-/** The last day of a term that follows `current`, or that starts today if `current` has passed. Null is lifetime. */
-export function renewedUntil(
-  current: string | null,
-  months: number | null,
-  today: string,
-): string | null {
-  if (current === null || months === null) return null;
-  const end = addMonths(current < today ? today : current, months);
-  // Spreadsheets write "for ever" as 9999, and a year of five digits would sort as long past.
-  return end.length > LAST_DATE.length ? LAST_DATE : end;
-}
 
 export const isShorter = (next: string | null, current: string | null) =>
   next !== null && (current === null || next < current);
