@@ -52,14 +52,6 @@ export async function invalidatePaths(...prefixes: string[]): Promise<void> {
   if (session) await invalidate(session, ...prefixes);
 }
 
-/** @deprecated Use `useQueryClient()` or `currentSession().queries`. */
-export const queryClient = new Proxy({} as QueryClient, {
-  get(_, name) {
-    const { queries } = currentSession();
-    return Reflect.get(queries, name).bind(queries);
-  },
-});
-
 export const localKey = (key: readonly unknown[]) => ["local", ...key] as const;
 
 /** The options of a read of the device database, which stays fresh until a record of one of `reads` changes. */
