@@ -52,6 +52,20 @@ export const rows = [
     },
   }),
   callerRow({
+    route: routes.requestEmailChange,
+    allowed: SIGNED_IN,
+    request: () => ({ body: { email: newAddress() } }),
+  }),
+  callerRow({
+    route: routes.changeEmail,
+    // The cast keeps its addresses, which other rows sign in with.
+    when: "again after a lost answer",
+    allowed: SIGNED_IN,
+    request: (world, caller) => ({
+      body: { email: personOf(world, caller).user.email, code: "000000" },
+    }),
+  }),
+  callerRow({
     route: routes.refreshSession,
     allowed: ANYONE,
     request: async (world) => ({
