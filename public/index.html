@@ -171,7 +171,7 @@
         }
 
         // The newest features that the app uses: see docs/reference/browsers.md.
-        if (Object.hasOwn && AbortSignal.prototype.throwIfAborted) {
+        if ([].findLast && AbortSignal.prototype.throwIfAborted) {
           show("loading");
           addEventListener("error", onError, true);
         } else {

@@ -8,7 +8,11 @@ async function toJpeg(file: File): Promise<Uint8Array<ArrayBuffer>> {
     throw new Problem("notAPicture", {}, { cause });
   });
   const { width, height } = downsized(bitmap);
-  const canvas = new OffscreenCanvas(width, height);
+  // Not an OffscreenCanvas, which iOS lacks before 16.4.
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width,
+    height,
+  });
   const pen = canvas.getContext("2d");
   if (!pen) throw new Problem("unexpected");
   pen.fillStyle = "white";
@@ -16,10 +20,10 @@ async function toJpeg(file: File): Promise<Uint8Array<ArrayBuffer>> {
   pen.imageSmoothingQuality = "high";
   pen.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  const jpeg = await canvas.convertToBlob({
-    type: "image/jpeg",
-    quality: JPEG_QUALITY,
-  });
+  const jpeg = await new Promise<Blob | null>((resolve) =>
+    canvas.toBlob(resolve, "image/jpeg", JPEG_QUALITY),
+  );
+  if (!jpeg) throw new Problem("notAPicture");
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 

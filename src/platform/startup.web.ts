@@ -7,8 +7,13 @@ loadLaunchScreens();
 watchInstallation();
 loadFonts();
 
-// Asks the browser not to evict records that have not synced yet.
-void navigator.storage?.persist?.();
+// Asks the browser not to evict cards and unsynced records. Firefox asks the person in turn, so
+// this waits until there is something to keep.
+function keepStorage() {
+  if (useSession.getState().user) void navigator.storage?.persist?.();
+}
+keepStorage();
+useSession.subscribe((_, before) => before.user || keepStorage());
 
 // All tabs are one device: a sign-in or sign-out in one holds in the others.
 addEventListener("storage", ({ key }) => {
@@ -16,5 +21,11 @@ addEventListener("storage", ({ key }) => {
 });
 
 // The page's policy forbids the eval that zod would probe for. This is zod's way to be configured
-// before it loads, and the first screen needs no zod.
+// before it loads.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
+
+// Missing before Chrome 111 and iOS 16.4. The card's encoder checks for it, but the minifier
+// answers that check at build time.
+String.prototype.isWellFormed ??= function (this: string) {
+  return !/[\uD800-\uDFFF]/u.test(this);
+};
