@@ -10,13 +10,14 @@ import {
   dialogButton,
   expect,
   expectAccessible,
+  expectToast,
   field,
   tab,
   test,
   text,
 } from "./support/test";
 
-test("a new person signs in with a code, gives a name once, and opens the app offline", async ({
+test("a new person signs in with a code, is asked a name only when it is needed, and opens the app offline", async ({
   visitor,
   server,
 }) => {
@@ -43,13 +44,16 @@ test("a new person signs in with a code, gives a name once, and opens the app of
   await expectAccessible(page);
   await enterCode(page, code);
 
+  await expect(text(page, "No vehicles yet")).toBeVisible();
+
+  await page.goto("/community/new");
   await field(page, "Your name").fill("Ana");
   await expectAccessible(page);
   await button(page, "Continue").click();
-  await expect(tab(page, "Garage")).toBeVisible();
+  await expect(field(page, "City")).toBeVisible();
 
   await goOffline();
-  await page.reload();
+  await page.goto("/");
   await expect(tab(page, "Garage")).toBeVisible();
 });
 
@@ -76,6 +80,36 @@ test("profile and garage settings follow the person; language and theme stay wit
   await expect(choice(second.page, "30")).toBeChecked();
   await expect(choice(second.page, "Light")).not.toBeChecked();
   await expect(button(second.page, /^Ana Wijaya/).locator("img")).toBeVisible();
+});
+
+test("a person moves their account to a new address, and their other device follows", async ({
+  person,
+  server,
+}) => {
+  const { page, email: old } = await person({ path: "/settings" });
+  const laptop = await person({ email: old, path: "/settings" });
+  const taken = (await server.signIn()).email;
+  async function send(email: string) {
+    const code = server.nextCode(email);
+    await field(page, "New address").fill(email);
+    await button(page, "Send code").click();
+    await expect(field(page, "Code")).toBeVisible();
+    return code;
+  }
+  await button(page, "Change e-mail address").click();
+  await enterCode(page, await send(taken));
+  await expect(
+    text(page, /^This address already has an account/),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  const email = freshEmail();
+  await button(page, "Use another address").click();
+  const code = await send(email);
+  await page.reload();
+  await enterCode(page, code);
+  await expectToast(page, `You now sign in with ${email}`);
+  await expect(text(laptop.page, email)).toBeVisible();
 });
 
 test("signing out asks before losing a change, and leaves nothing on the device", async ({
@@ -133,6 +167,7 @@ test("a device that is signed out from another returns to Sign-in, and loses not
 
   await phone.goOnline();
   await expect(field(phone.page, "E-mail")).toHaveValue(phone.email);
+  await expect(text(phone.page, /signed out from another one/)).toBeVisible();
   await signIn(phone.page, server, phone.email);
   await expect(tab(phone.page, "Garage")).toBeVisible();
   expect((await laptop.call(listDevices)).items[1]?.name).toMatch(/^Chrome · /);

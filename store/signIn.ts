@@ -11,7 +11,7 @@ interface SignIn {
 }
 
 /** Kept on the device, since a phone may close the app while the person reads their mail. */
-const useSignIn = create<SignIn>()(
+export const useSignIn = create<SignIn>()(
   persist((): SignIn => ({ awaited: null }), {
     name: "signIn",
     storage: createJSONStorage(() => secureStorage),

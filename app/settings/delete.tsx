@@ -3,6 +3,7 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { listSoleAdminships } from "@/core/communities/routes";
+import { DownloadMyData } from "@/src/components/garage/DownloadMyData";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Row } from "@/src/components/ui/Row";
@@ -75,6 +76,7 @@ export default function DeleteAccount() {
       <Loaded query={query}>
         {({ items }) => (
           <>
+            <DownloadMyData />
             <SoleAdminships communities={items} />
             <Card className="gap-4">
               {EFFECTS.map((effect) => (

@@ -9,8 +9,10 @@ import { useTranslation } from "react-i18next";
 import { DeviceSettings } from "@/src/components/account/DeviceSettings";
 import { GarageSettings } from "@/src/components/account/GarageSettings";
 import { PrivacyLink } from "@/src/components/account/PrivacyLink";
+import { DownloadMyData } from "@/src/components/garage/DownloadMyData";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
 import { InstallOffer } from "@/src/components/install/InstallOffer";
+import { MailSettings } from "@/src/components/mail/MailSettings";
 import { Avatar } from "@/src/components/media/Avatar";
 import { Button } from "@/src/components/ui/Button";
 import { Row } from "@/src/components/ui/Row";
@@ -48,6 +50,7 @@ export default function Settings() {
         <InstallOffer always />
       </Section>
       <Section title={t("accounts.account")}>
+        <MailSettings />
         <Row
           icon={AtSign}
           title={t("accounts.changeEmail")}
@@ -65,6 +68,7 @@ export default function Settings() {
           meta={t("accounts.devicesHint")}
           onPress={() => router.push("/settings/devices")}
         />
+        <DownloadMyData />
         <Row
           icon={UserRoundX}
           tone="danger"

@@ -9,5 +9,3 @@ export const saveAppOffline = async (): Promise<OfflineState> => "builtIn";
 export async function whenNetworkIsIdle(): Promise<void> {}
 
 export async function watchForUpdates(): Promise<void> {}
-
-export function keepAppOffline(): void {}

@@ -75,7 +75,3 @@ export async function watchForUpdates(): Promise<void> {
   setInterval(check, HOUR_MS);
   await check();
 }
-
-export function keepAppOffline(): void {
-  saveAppOffline().catch(() => {});
-}

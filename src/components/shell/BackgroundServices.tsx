@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { keepAppOffline } from "@/src/platform/offlineApp";
 import {
   services,
   startService,
@@ -24,6 +23,5 @@ function Running({ service }: { service: Service }) {
 
 export function BackgroundServices() {
   useEffect(startCrashReports, []);
-  useEffect(() => void keepAppOffline(), []);
   return services.map((service, at) => <Running key={at} service={service} />);
 }
