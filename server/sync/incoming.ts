@@ -78,15 +78,20 @@ const compiled = Object.fromEntries(
 ) as unknown as { [E in Entity]: z.ZodType<RecordOf<E>> };
 
 const SLICE = 100;
+const listProbes = new Map<string, z.ZodType>();
 
 /** Checks long lists a slice at a time, since zod would describe each of a million faults. */
-function probeLists(shape: Record<string, z.ZodType>, row: Row): void {
+function probeLists(entity: Entity, row: Row): void {
+  const shape: Record<string, z.ZodType> = recordSchemas[entity].shape;
   for (const [field, schema] of Object.entries(shape)) {
     const list = row[field];
     if (!Array.isArray(list) || list.length <= SLICE) continue;
     if (list.length > MAX_TRIP_POINTS)
       throw new Problem("tooMany", { field, max: MAX_TRIP_POINTS });
-    const alone = z.object({ [field]: schema });
+    const alone =
+      listProbes.get(entity + field) ??
+      z.compile(z.object({ [field]: schema }));
+    listProbes.set(entity + field, alone);
     for (let start = 0; start < list.length; start += SLICE)
       parseOrRefuse(alone, { [field]: list.slice(start, start + SLICE) });
   }
@@ -98,7 +103,7 @@ export function parseRecord<E extends Entity>(
   row: Row,
   updatedAt: number,
 ): Version & Indexed {
-  probeLists(recordSchemas[entity].shape, row);
+  probeLists(entity, row);
   const schema: z.ZodType<RecordOf<E>> = compiled[entity];
   const record = parseOrRefuse(schema, row);
   return Object.assign(

@@ -224,7 +224,7 @@ const en = {
     blocked:
       "Notifications are off in your phone's settings, so reminders show only inside Garasi.",
     unsupported:
-      "In a browser, reminders show only inside Garasi. Notifications need the phone app.",
+      "Notifications need the phone app. For reminders by e-mail, see Settings.",
   },
 };
 
@@ -455,9 +455,9 @@ const id: typeof en = {
     turnOn: "Aktifkan notifikasi",
     granted: "Notifikasi aktif. Pengingat datang pukul 09.00.",
     blocked:
-      "Notifikasi dimatikan di pengaturan ponsel, jadi pengingat hanya tampil di dalam Garasi.",
+      "Notifikasi dimatikan di pengaturan HP, jadi pengingat hanya tampil di dalam Garasi.",
     unsupported:
-      "Di browser, pengingat hanya tampil di dalam Garasi. Notifikasi memerlukan aplikasi ponsel.",
+      "Notifikasi hanya ada di aplikasi HP. Untuk pengingat lewat e-mail, buka Pengaturan.",
   },
 };
 
