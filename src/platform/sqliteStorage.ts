@@ -10,3 +10,6 @@ export const withStorage = <Opened>(
 export const mayHaveDatabases = async (): Promise<boolean> => true;
 
 export const isStorageFree = async (): Promise<boolean> => true;
+
+/** A phone always needs its records, for reminders and an unfinished trip. */
+export const isNeededAtLaunch = (): boolean => true;

@@ -24,6 +24,9 @@ function refuseUntilTouched(code: NonNullable<typeof refusal>): void {
     });
 }
 
+/** A tab that a link opens leaves the database alone. */
+export const isNeededAtLaunch = (): boolean => location.pathname === "/";
+
 const sqliteFolder = async (options?: { create: boolean }) =>
   (await navigator.storage.getDirectory()).getDirectoryHandle(
     "expo-sqlite",

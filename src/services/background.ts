@@ -16,6 +16,7 @@ export const services: Service[] = [
   { load: () => import("./account/profile"), needsServer: true },
   { load: () => import("./media/uploads"), needsServer: true },
   { load: () => import("./attendance"), needsServer: true },
+  { load: () => import("./announcements/mailProfile"), needsServer: true },
   { load: () => import("./realtime"), needsServer: true },
   { load: () => import("./reminders") },
   { load: () => import("./sync"), needsServer: true, needsDatabase: true },

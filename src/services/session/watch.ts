@@ -1,5 +1,8 @@
 import { watchPresence } from "@/src/platform/presence";
-import { mayHaveDatabases } from "@/src/platform/sqliteStorage";
+import {
+  isNeededAtLaunch,
+  mayHaveDatabases,
+} from "@/src/platform/sqliteStorage";
 import { useOpenSession } from "@/store/currentSession";
 import { useSession } from "@/store/session";
 import { reportFault } from "../reportFault";
@@ -23,6 +26,12 @@ function open(userId: string | undefined, prepare?: typeof upgradeIfDue): void {
 export function watchSession(): void {
   watchPresence();
   open(useSession.getState().user?.id, upgradeIfDue);
+  // It opens while the first screen is still loading. That screen shows a failure.
+  if (isNeededAtLaunch())
+    useOpenSession
+      .getState()
+      .session?.database.open()
+      .catch(() => {});
   useSession.subscribe(({ user, revoked }, before) => {
     const { session } = useOpenSession.getState();
     if (user?.id !== session?.userId) {
