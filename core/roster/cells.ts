@@ -86,14 +86,19 @@ function readEmail(cell: string): Reading {
 /** The space between two plates, as in "F 1101 AS F 2101 AS". */
 const BEFORE_NEXT_PLATE = /(?<=\d ?[A-Z]{1,3}) (?=[A-Z]{1,2} ?\d)/gi;
 
+/** A word such as "proses" says that there is no plate yet. */
+const readPlates: CellReader = (cell) =>
+  /\d/.test(cell)
+    ? checkPlates(
+        cell.replace(/\([^()]*\)/g, ",").replace(BEFORE_NEXT_PLATE, ","),
+      )
+    : undefined;
+
 const DETAIL_READERS: Record<DetailKind, CellReader> = {
   photo: () => undefined,
   email: readEmail,
   phone: readPhone,
-  plates: (cell) =>
-    checkPlates(
-      cell.replace(/\([^()]*\)/g, ",").replace(BEFORE_NEXT_PLATE, ","),
-    ),
+  plates: readPlates,
   text: (cell) => checkDetail(oneLine(cell)),
 };
 

@@ -41,7 +41,7 @@ function holdsMemberNumbers({ lines }: Table, at: number): boolean {
   const values = lines
     .filter(({ place }) => place === "belowTitles")
     .map(({ cells }) => cells[at] ?? "")
-    .filter((cell) => /^\S*\d\S*$/.test(cell));
+    .filter((cell) => /\d/.test(cell) && !cell.includes(" "));
   const counts = most(values, (value) => /^[1-9]\d*\.?$/.test(value));
   return (
     values.length > 0 &&

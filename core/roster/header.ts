@@ -13,7 +13,7 @@ export interface Header {
 export const HEADER_SEARCH_ROWS = 50;
 
 /** Years are left out, since they are also the titles of columns of dues. */
-const DATA = /\S@\S+\.|\d{3}[ .-]?\d{3}|^(?!20\d\d$)\d+$|^\S+[-/.]\d{3}$/;
+const DATA = /\S@[^\s@]+\.|\d{3}[ .-]?\d{3}|^(?!20\d\d$)\d+$|^\S+[-/.]\d{3}$/;
 
 const holdsData = (cells: string[]) => cells.some((cell) => DATA.test(cell));
 
@@ -24,7 +24,8 @@ function headerOf(line: Line): Header {
 
 /** A line of titles further down a sheet, such as those that a printed list repeats. */
 export function laterHeader(line: Line): Header | undefined {
-  if (holdsData(line.cells)) return undefined;
+  const mayBeTitles = line.cells.some((cell) => /nam[ae]/i.test(cell));
+  if (!mayBeTitles || holdsData(line.cells)) return undefined;
   const header = headerOf(line);
   return countFilled(header.guesses) > 1 ? header : undefined;
 }

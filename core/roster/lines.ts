@@ -54,8 +54,14 @@ export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
     if (TOTAL.test(first) && !(hasNumber(line) && /^\D+$/.test(name)))
       return "total";
     if (hasNumber(line)) return "member";
+    if (
+      REGION.test(first) &&
+      (name || first) === first &&
+      !cellOf(line, "plate")
+    )
+      return "heading";
     const isHeading = name
-      ? REGION.test(name) || HEADING.test(plainWords(name))
+      ? HEADING.test(plainWords(name))
       : /\p{L}/u.test(first) && first !== cellOf(line, "plate");
     return filled === 1 && isHeading ? "heading" : undefined;
   }

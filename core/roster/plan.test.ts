@@ -78,6 +78,7 @@ describe("matching", () => {
     ["008,Sukarni,sukarni@example.com,", "sukarni: memberNo"],
     [",Sukarni,sukarni@example.com,081200000009", "sukarni: phone"],
     [",Her Husband,,081200000001", "added"],
+    [",Suami Sukarni,,081200000001", "added"],
     [",Her Husband,sukarni@example.com,", "added"],
     ["008,Sukarni Putri,,081200000001", "added"],
     ["007,Sukarni Putri,putri@example.com,081200000009", "rowNumberTaken"],
@@ -185,6 +186,9 @@ describe("statuses", () => {
     ["Mengundurkan diri (2023)", "", "left"],
     ["Non aktif", "Meninggal dunia", "left"],
     ["", "sudah keluar", "left"],
+    ["", "keluar krn pindah tugas", "left"],
+    ["", "mundur dari pengurus", null],
+    ["Aktif 2024", "", null],
     ["", "DIPECAT", "removed"],
     ["", "mantan ketua", undefined],
     ["", "sering keluar kota", null],
@@ -231,6 +235,18 @@ describe("columns", () => {
     expect(
       added(csv, [], { columns: "memberNo,name,-,field" })[0]?.answers,
     ).toEqual({ f0: "3201010101900001" });
+  });
+
+  test("a name's parts are joined in their order, not the columns'", () => {
+    expect(added("NRA,Last name,First name\n1,Salim,Agus")).toMatchObject([
+      { name: "Agus Salim" },
+    ]);
+  });
+
+  test("a date right after a licence's number is asked about", () => {
+    expect(
+      review("NRA,Nama,No SIM,Masa Berlaku\n1,Ana,x,1/2/2031").questions,
+    ).toMatchObject([{ code: "rosterEndDate" }]);
   });
 
   test("a bare No holds member numbers unless it counts the rows", () => {

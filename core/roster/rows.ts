@@ -7,6 +7,7 @@ import type { MemberLine } from "./lines";
 import type { ImportOptions, Meaning } from "./options";
 import { statusReader } from "./statuses";
 import { isBlank } from "./text";
+import { placeInValue } from "./titles";
 
 /** A field is left out where the row says nothing of it. A null validity is lifetime. */
 export type RowValues = Partial<
@@ -31,7 +32,9 @@ export function readRows(
 ) {
   const indexed = columns.map((column, at) => ({ ...column, at }));
   const known = ROSTER_FIELDS.flatMap((field) => {
-    const sources = indexed.filter(({ target }) => target === field);
+    const sources = indexed
+      .filter(({ target }) => target === field)
+      .sort((a, b) => placeInValue(a.title) - placeInValue(b.title));
     if (field === "status" || !sources[0]) return [];
     const values = sources.flatMap((source) => source.values);
     const read = rosterFieldReader(field, values);

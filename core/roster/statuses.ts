@@ -32,15 +32,20 @@ const GONE =
 const INACTIVE = /\b((non|tidak|tdk|in) ?(aktif|active)|vakum|(di)?skors)/;
 const LATE = /^\(?(almh?|almarhum(ah)?)\b/i;
 
-/** Words that differ only in case, punctuation or a date are one word. It holds no comma or colon. */
-export const statusKey = (text: string): string =>
-  excerpt(
-    plainWords(text.replace(/\d+/g, " ")) || text.replace(/[,:]/g, "").trim(),
-  );
+/** When or why someone went: "keluar Maret 2023", "mundur krn pindah". */
+const WHEN_OR_WHY =
+  / (\d|(jan|feb|mar|apr|mei|jun|jul|agu|agt|sep|okt|nov|des|karena|karna|krn|pindah|jual|sakit|pada|bulan|tanggal)\p{L}*\b).*/u;
 
 function meaningOf(key: string): Meaning | null {
   const bare = plainWords(key.replace(FILLER, " ")) || key;
   return PATTERNS.find(([, pattern]) => pattern.test(bare))?.[0] ?? null;
+}
+
+/** Words that differ only in case, punctuation, or when and why someone went, are one. It holds no comma or colon. */
+function statusKey(text: string): string {
+  const words = plainWords(excerpt(text)) || excerpt(text).replace(/[,:]/g, "");
+  const short = words.replace(WHEN_OR_WHY, "");
+  return isFormer(meaningOf(short)) ? short : words;
 }
 
 export const isFormer = (status: string | null | undefined): boolean =>

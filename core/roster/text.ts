@@ -1,3 +1,4 @@
+import { MAX_ANSWER } from "@/core/communities/clubFields";
 import { unescapeFormula } from "@/core/csv";
 
 const UNTIDY = /[^ -~]|^ | $| {2}/;
@@ -17,9 +18,12 @@ export const tidyText = (text: string): string =>
         .trim()
     : text;
 
+/** Twice what any field can hold, so a cell that is cut here is still refused as too long. */
+const MAX_CELL_LENGTH = 2 * MAX_ANSWER;
+
 /** Also takes off the guard that our own export puts on. */
 export const tidyCell = (cell: string): string =>
-  tidyText(unescapeFormula(cell));
+  tidyText(unescapeFormula(cell)).slice(0, MAX_CELL_LENGTH);
 
 export const oneLine = (text: string): string => text.replaceAll("\n", " ");
 
@@ -53,11 +57,16 @@ export function cached<Value>(read: (cell: string) => Value) {
   };
 }
 
+/** "Ny. Agus" is the wife of Agus. */
+const isRelativeWord = (word: string) =>
+  /^(ny|nyonya|ibu|bu|istri|suami|anak|jr|junior)$/.test(word);
+
 /** `alike`: one name is the other, with a title or a family name added. */
 export function compareNames(given: string | undefined, held: string) {
   if (given === undefined || given === held) return "same";
   const [a, b] = [wordsOf(given), wordsOf(held)];
   if (a.join("") === b.join("")) return "same";
+  if (a.some(isRelativeWord) !== b.some(isRelativeWord)) return "other";
   return a.every((word) => b.includes(word)) ||
     b.every((word) => a.includes(word))
     ? "alike"

@@ -70,6 +70,9 @@ const START = /\b(mulai|sejak|dari|awal|from|since|start)\b/;
 const END = /\b(sampai|hingga|s d|until)\b/;
 const ABOUT_THE_CARD = /berlaku|\bexp|cetak|jadi|terima|kirim|terbit/;
 
+/** A plain "Masa Berlaku" right after such a column is that document's. */
+const DOCUMENT = /^((no|nomor|jenis) )?(sim|stnk)( [abc])?$/;
+
 const MAX_TITLE_LENGTH = 80;
 
 function wordsToMatch(title: string): string {
@@ -90,6 +93,11 @@ export function guessColumns(
 ): (RosterField | null)[] {
   const readings = titles.map((title, at) => {
     const words = wordsToMatch(title);
+    const isDocumentDate =
+      /^(masa )?(berlaku|exp)/.test(words) &&
+      !/kta|anggota/.test(words) &&
+      DOCUMENT.test(plainWords(titles[at - 1] ?? ""));
+    if (isDocumentDate) return [];
     return words ? [words, wordsToMatch(subtitles[at] ?? "")] : [];
   });
   const columns = titles.map((): RosterField | null => null);
@@ -105,6 +113,11 @@ export function guessColumns(
     }
   return columns;
 }
+
+/** Orders the columns that make up one value: the given name before the family name, the make before the model. */
+export const placeInValue = (title: string): number =>
+  Number(/belakang|last|family|surname/i.test(title)) -
+  Number(/depan|first|given|mere?k|make/i.test(title));
 
 const IDENTITY =
   /\b(nik|n i k|e?ktp|kk|npwp|paspor|passport|kependudukan|identitas|national id|kartu keluarga)\b|^(no|nomor) sim\b/;

@@ -1,19 +1,31 @@
 import { randomUUID } from "node:crypto";
-import { updateMemberships } from "../communities/membershipWrites";
+import { numberKey } from "@/core/communities/numbers";
+import {
+  updateMemberships,
+  type MembershipChange,
+} from "../communities/membershipWrites";
 import { holdersOf } from "../communities/numbers";
 import type { MembershipRow } from "../communities/tables";
 import type { Database } from "../database/types";
 import type { Batch } from "./planTask";
 
 /** Whether anyone has taken one of the batch's numbers since it was planned. */
-async function isNumberTaken(trx: Database, communityId: string, batch: Batch) {
-  const renumbered = batch.updates.filter(({ values }) => values.memberNo);
+async function isNumberTaken(
+  trx: Database,
+  communityId: string,
+  { additions }: Batch,
+  updates: MembershipChange[],
+) {
+  const renumbered = updates.filter(
+    ({ before, changes: { memberNo } }) =>
+      memberNo && numberKey(memberNo) !== before.numberKey,
+  );
   const numbers = [
-    ...batch.additions,
-    ...renumbered.map(({ values }) => values),
+    ...additions,
+    ...renumbered.map(({ changes }) => changes),
   ].flatMap(({ memberNo }) => memberNo ?? []);
   if (numbers.length === 0) return false;
-  const moving = new Set(renumbered.map(({ id }) => id));
+  const moving = new Set(renumbered.map(({ before }) => before.id));
   const holders = await holdersOf(trx, communityId, numbers)
     .select("id")
     .execute();
@@ -53,7 +65,7 @@ export async function writeBatch(
   now: number,
 ): Promise<Pick<MembershipRow, "id" | "userId">[] | undefined> {
   const updates = await loadUpdates(trx, batch);
-  if (!updates || (await isNumberTaken(trx, communityId, batch)))
+  if (!updates || (await isNumberTaken(trx, communityId, batch, updates)))
     return undefined;
 
   const updated = await updateMemberships(trx, updates, now);

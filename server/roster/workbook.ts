@@ -89,10 +89,14 @@ type Cells = (CellObject | undefined)[];
 
 /** A cell that is merged over several rows holds for each of them. */
 function fillMergedRows(rows: Map<number, Cells>, sheet: WorkSheet): void {
+  let filled = 0;
   for (const { s: start, e: end } of sheet["!merges"] ?? []) {
     const cell = rows.get(start.r)?.[start.c];
     const last = Math.min(end.r, start.r + rows.size);
     for (let at = start.r + 1; cell && at <= last; at++) {
+      // Only ranges that overlap, which no spreadsheet writes, can cover more.
+      if (++filled > rows.size * MAX_ROSTER_COLUMNS)
+        throw new Problem("rosterUnreadable");
       const row = rows.get(at);
       if (row) row[start.c] = cell;
     }
