@@ -6,6 +6,7 @@ import * as routes from "@/core/announcements/routes";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import { seedMember } from "../communities/testing/fixtures";
 import { seedAccounts } from "../mail/testing/members";
+import { startOnReleasedData } from "../testing/released";
 import { createTestServer } from "../testing/server";
 import { seedClub } from "./testing/club";
 
@@ -228,4 +229,21 @@ test("devices learn that their copies are old when an author deletes their accou
   await admin.call(deleteMe);
   expect(await revision()).toBeGreaterThan(before);
   expect(await seenBy(member)).toMatchObject({ authorName: null });
+});
+
+test("an activity that 0.1.0 stored can be moved", async () => {
+  const { server: upgraded, facts } = await startOnReleasedData();
+  params = { id: facts.activityId };
+  const reader = await upgraded.signIn(facts.people.member.email);
+  const before = await seenBy(reader);
+  expect(before).toMatchObject({ endsAt: null, previous: null });
+  await change(
+    { place: "Another place" },
+    await upgraded.signIn(facts.people.admin.email),
+  );
+  expect(await seenBy(reader)).toMatchObject({
+    isNew: true,
+    going: before.going,
+    previous: { place: before.place },
+  });
 });

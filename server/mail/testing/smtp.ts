@@ -40,9 +40,9 @@ export async function startMailServer({ maxClients = Infinity } = {}) {
         done(refusal(behaviour.onRecipient(address), `No ${address}`)),
       async onData(stream, { envelope }, done) {
         const to = envelope.rcptTo.map(({ address }) => address).join();
-        const raw = await buffer(stream);
+        const raw = await buffer(stream).catch(() => undefined);
         if (behaviour.delayMs) await sleep(behaviour.delayMs);
-        if (!this.server.listening) return;
+        if (!raw || !this.server.listening) return;
         received.push({ to, raw, at: performance.now() });
         await behaviour.beforeReply(to);
         done();

@@ -11,6 +11,7 @@ vi.mock("../announcements/inbox", () => ({
   readInbox() {},
   refreshInbox: async () => {},
 }));
+vi.mock("../announcements/notifications", () => ({}));
 vi.mock("../queryClient", () => ({ invalidate: vi.fn(async () => {}) }));
 
 const POSTED = { type: "announcement.created", communityId: "1", id: "1" };
