@@ -6,6 +6,7 @@ const tasks = {
     (await import("../cards/print/sheets")).drawCardSheets,
   backUp: async () => (await import("../operations/backup")).backUp,
   planRoster: async () => (await import("../roster/planTask")).planRoster,
+  snapshotTrip: async () => (await import("../stories/snapshot")).snapshotTrip,
   preparePicture: async () =>
     (await import("../media/pictures")).preparePicture,
 };
