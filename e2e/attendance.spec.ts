@@ -157,9 +157,9 @@ test("two offline gates check in overlapping queues and end with one list", asyn
   // South sends its list from a screen that has nothing to do with it.
   await south.goOnline();
   await north.goOnline();
-  await expect(text(north.page, "Came 3")).toBeVisible();
+  await expect(text(north.page, "Came (3)")).toBeVisible();
   await putDown(south);
-  await expect(text(south.page, "Came 3")).toBeVisible();
+  await expect(text(south.page, "Came (3)")).toBeVisible();
   const csv = (await download(south.page, "Export as CSV")).toString();
   const rows = csv.trim().split("\r\n").slice(1);
   expect(rows.map((row) => row.split(",").slice(1, 3).join())).toEqual([

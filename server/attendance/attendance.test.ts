@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { deleteMe, updateMe } from "@/core/accounts/routes";
+import { deleteMe, signOut, updateMe } from "@/core/accounts/routes";
 import { createAnnouncement, setGoing } from "@/core/announcements/routes";
 import { itemsOf, syncParts } from "@/core/attendance/parts";
 import {
@@ -108,6 +108,14 @@ describe("check-ins", () => {
     );
     expect(answer).toEqual({ count: 1, ignored: 4 });
     expect(await list()).toMatchObject([{ membershipId }]);
+  });
+
+  test("by a card's holder count after that phone has signed out", async () => {
+    const { put, member, membershipId } = await meet();
+    await member.call(signOut);
+    expect(
+      await put({ holder: holderOf(membershipId), at: minute(1) }),
+    ).toEqual({ count: 1, ignored: 0 });
   });
 
   test("follow a merged entry, also from a gate that was offline during the merge", async () => {

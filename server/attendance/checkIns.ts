@@ -5,6 +5,7 @@ import { Problem } from "@/core/problems";
 import { requirePostRow } from "../announcements/reading";
 import { lockCommunity, requireAdmin } from "../communities/access";
 import type { Context } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
 
 /** An activity and its community, for an admin of it. */
@@ -19,6 +20,47 @@ export async function requireActivity(
   return { activity, community };
 }
 
+const cardFrom = prepared(
+  (db, { communityId, holder }: { communityId: string; holder: string }) =>
+    db
+      .selectFrom("cards")
+      .select("membershipId as id")
+      .where("communityId", "=", communityId)
+      .where("serial", ">", holder)
+      .orderBy("serial")
+      .limit(1),
+);
+
+/** How many of the last changed memberships are searched for a holder whose card is gone. */
+const RECENT_MEMBERS = 2000;
+
+/** A holder is a hash of the membership's id, so it is looked up by its card. */
+async function findHolders(
+  trx: Database,
+  communityId: string,
+  holders: Set<string>,
+) {
+  const found = new Map<string, string>();
+  const note = (ids: { id: string }[]) =>
+    ids.forEach(({ id }) => found.set(holderOf(id), id));
+  for (const holder of holders)
+    note(await cardFrom(trx, { communityId, holder }));
+  // Signing out removes a card, and may happen before the gate has a signal.
+  if ([...holders].some((holder) => !found.has(holder))) {
+    note(
+      await trx
+        .selectFrom("memberships")
+        .select("id")
+        .where("communityId", "=", communityId)
+        .where("memberNo", "is not", null)
+        .orderBy("updatedAt", "desc")
+        .limit(RECENT_MEMBERS)
+        .execute(),
+    );
+  }
+  return found;
+}
+
 /** Maps the ids and holders in these check-ins to present memberships of the community. */
 async function resolveMembers(
   trx: Database,
@@ -31,24 +73,9 @@ async function resolveMembers(
     .selectAll()
     .where("formerId", "in", ids)
     .execute();
-  const holders = new Set(
-    checkIns.flatMap((checkIn) =>
-      checkIn.membershipId ? [] : (checkIn.holder ?? []),
-    ),
+  const holders = checkIns.flatMap((checkIn) =>
+    checkIn.membershipId ? [] : (checkIn.holder ?? []),
   );
-  const byHolder = [];
-  for (const holder of holders) {
-    const card = await trx
-      .selectFrom("cards")
-      .select("membershipId")
-      .where("communityId", "=", communityId)
-      .where("serial", ">", holder)
-      .orderBy("serial")
-      .limit(1)
-      .executeTakeFirst();
-    if (card && holderOf(card.membershipId) === holder)
-      byHolder.push([holder, card.membershipId] as const);
-  }
   // Whoever has a number, since a member may have left between the scan and its arrival here.
   const rows = await trx
     .selectFrom("memberships")
@@ -59,7 +86,7 @@ async function resolveMembers(
     .execute();
   const present = new Set(rows.map(({ id }) => id));
   return new Map([
-    ...byHolder,
+    ...(await findHolders(trx, communityId, new Set(holders))),
     ...merged
       .filter((row) => present.has(row.membershipId))
       .map((row) => [row.formerId, row.membershipId] as const),

@@ -3,6 +3,7 @@ const en = {
   checkIn: "Check in",
   checkInAnyway: "Check in anyway",
   checkedIn: "Checked in",
+  validAsOf: "Valid as of {{time}}",
   count: "{{total}} came",
   already: "Already checked in",
   cameAt: "Came at {{time}}",
@@ -23,13 +24,14 @@ const en = {
     "People who said that they are going show here until they are checked in.",
   noMatch: "No member matches",
   noMatchHint: "Try a part of the name, the member number or the plate.",
-  unsent:
-    "{{total}} to send when the signal is back. They are saved on this phone.",
+  unsent: "Saved on this phone, to send when the signal is back: {{total}}",
   offline: "Offline. Check-ins from other phones show when the signal is back.",
   ofMember: "Activities attended: {{total}}",
   more: "Show more",
   roster: {
     ready: "Ready without signal. Members saved: {{total}}, as of {{time}}.",
+    appNotSaved:
+      "Members saved, but the browser has not saved the app itself. It needs a signal until then.",
     loading: "Saving the members on this phone…",
     portraits: "Members saved. Saving photos: {{saved}} of {{total}}.",
     noPortraits:
@@ -44,6 +46,7 @@ const id: typeof en = {
   checkIn: "Absensi",
   checkInAnyway: "Tetap catat hadir",
   checkedIn: "Tercatat hadir",
+  validAsOf: "Kartu berlaku · data {{time}}",
   count: "{{total}} hadir",
   already: "Sudah absen",
   cameAt: "Datang {{time}}",
@@ -72,6 +75,8 @@ const id: typeof en = {
   roster: {
     ready:
       "Siap dipakai tanpa sinyal. {{total}} anggota tersimpan, data per {{time}}.",
+    appNotSaved:
+      "Data anggota tersimpan, tapi aplikasinya belum tersimpan di browser, jadi masih perlu sinyal.",
     loading: "Menyimpan data anggota di HP ini…",
     portraits:
       "Data anggota tersimpan. Menyimpan foto: {{saved}} dari {{total}}.",

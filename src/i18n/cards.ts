@@ -171,8 +171,7 @@ const id: typeof en = {
     colorCode: "Atau kode warna",
     colorCodeHint: "Enam angka atau huruf, misalnya #1D4ED8.",
     details: "Data di kartu",
-    detailsHint:
-      "Maksimal dua. Ikut terlihat oleh siapa pun yang men-scan kartu.",
+    detailsHint: "Maksimal dua. Ikut terlihat setiap kali kartu di-scan.",
     printed: "Kartu cetak",
     printedHint:
       "Admin bisa mencetak kartu, termasuk untuk anggota tanpa smartphone. Selama dimatikan, kartu cetak ditolak.",
@@ -186,13 +185,13 @@ const id: typeof en = {
     nobody: "Kartu hanya bisa dicetak untuk yang masih anggota.",
     none: "Belum pernah dicetak.",
     printedAt: "Dicetak {{date}}. Tidak perlu cetak ulang saat perpanjangan.",
-    voidedAt: "Diblokir {{date}}. Cetak kartu baru sebagai gantinya.",
-    void: "Blokir kartu hilang",
-    voidQuestion: "Blokir kartu cetak?",
+    voidedAt: "Dibatalkan {{date}}. Cetak kartu baru sebagai gantinya.",
+    void: "Batalkan kartu hilang",
+    voidQuestion: "Batalkan kartu cetak?",
     voidMessage:
       "Semua kartu {{name}} yang sudah dicetak tidak berlaku lagi. Kartu di HP-nya tetap berlaku. Cetak penggantinya setelah ini.",
-    voidConfirm: "Blokir",
-    voided: "Kartu cetak diblokir",
+    voidConfirm: "Ya, batalkan",
+    voided: "Kartu cetak dibatalkan",
   },
   scan: {
     title: "Cek kartu",

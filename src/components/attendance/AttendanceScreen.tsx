@@ -150,7 +150,7 @@ export function AttendanceScreen({
                 onChange={setGroup}
                 options={GROUPS.map((value) => ({
                   value,
-                  label: `${t(`attendance.${value}`)} ${formatNumber(attendance[value].length)}`,
+                  label: `${t(`attendance.${value}`)} (${formatNumber(attendance[value].length)})`,
                 }))}
               />
               <SendingNotice attendance={attendance} />

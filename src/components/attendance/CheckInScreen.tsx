@@ -11,14 +11,14 @@ import { useAttendance } from "@/src/hooks/attendance/useAttendance";
 import { useOfflineRoster } from "@/src/hooks/attendance/useOfflineRoster";
 import { useScanner } from "@/src/hooks/cards/useScanner";
 import { useToday } from "@/src/hooks/useToday";
-import { dotted, formatNumber } from "@/src/lib/format";
+import { formatNumber } from "@/src/lib/format";
 import type { ScanResult } from "@/src/services/cards/scanner";
 import { announce, Scanner } from "../card/Scanner";
 import { headlineOf, type Headline } from "../card/VerdictPanel";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { ErrorState, isRefused } from "../ui/States";
-import { arrivalTime } from "./arrivalTime";
+import { shortTime } from "./shortTime";
 import { OfflineRosterStatus } from "./OfflineRosterStatus";
 import { attendancePath } from "./paths";
 import { SendingNotice } from "./SendingNotice";
@@ -38,7 +38,7 @@ export function CheckInScreen({ activity, title }: ActivityScreenProps) {
   function outcomeOf(verdict: Verdict, cameAt?: string | null): Headline {
     if (cameAt) {
       const subtitle = t("attendance.cameAt", {
-        time: arrivalTime(cameAt, today),
+        time: shortTime(cameAt, today),
       });
       return {
         tone: "doubt",
@@ -47,8 +47,10 @@ export function CheckInScreen({ activity, title }: ActivityScreenProps) {
         subtitle,
       };
     }
-    const card = headlineOf(verdict);
-    const subtitle = dotted(card.title, card.subtitle);
+    const subtitle =
+      verdict.kind === "validAsOf"
+        ? t("attendance.validAsOf", { time: shortTime(verdict.asOf, today) })
+        : headlineOf(verdict).title;
     return {
       tone: "good",
       icon: UserCheck,

@@ -4,45 +4,14 @@ import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOfflineRoster } from "@/src/hooks/attendance/useOfflineRoster";
+import { useOfflineApp } from "@/src/hooks/install/useOfflineApp";
 import { formatDateTime, formatNumber } from "@/src/lib/format";
 import { portraitsQuery } from "@/src/services/attendance/portraits";
 import { useCurrentSession } from "@/store/currentSession";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
-/** Says whether an admin's phone is ready to go without a signal. Draws nothing for others. */
-export function OfflineRosterStatus({ communityId }: { communityId: string }) {
-  const { t } = useTranslation();
-  const { keepsRoster, roster, error } = useOfflineRoster(communityId);
-  const portraits = useQuery({
-    ...portraitsQuery(useCurrentSession(), communityId),
-    enabled: false,
-  });
-  if (!keepsRoster) return null;
-
-  const progress = portraits.data;
-  const ready = roster && progress && progress.saved === progress.total;
-  let message = t(
-    error && !roster
-      ? "attendance.roster.missing"
-      : "attendance.roster.loading",
-  );
-  if (ready) {
-    message = t("attendance.roster.ready", {
-      total: formatNumber(roster.members.length),
-      time: formatDateTime(roster.asOf),
-    });
-  } else if (roster && progress) {
-    message = t(
-      portraits.error
-        ? "attendance.roster.noPortraits"
-        : "attendance.roster.portraits",
-      {
-        saved: formatNumber(progress.saved),
-        total: formatNumber(progress.total),
-      },
-    );
-  }
+function StatusLine({ message, ready }: { message: string; ready?: boolean }) {
   return (
     <View className="flex-row items-center gap-2 px-1">
       <Icon
@@ -55,4 +24,48 @@ export function OfflineRosterStatus({ communityId }: { communityId: string }) {
       </Text>
     </View>
   );
+}
+
+/** Says whether an admin's phone is ready to go without a signal. Draws nothing for others. */
+export function OfflineRosterStatus({ communityId }: { communityId: string }) {
+  const { t } = useTranslation();
+  const { keepsRoster, roster, error } = useOfflineRoster(communityId);
+  const portraits = useQuery({
+    ...portraitsQuery(useCurrentSession(), communityId),
+    enabled: false,
+  });
+  const app = useOfflineApp();
+  if (!keepsRoster) return null;
+
+  const progress = portraits.data;
+  if (!roster || !progress) {
+    return (
+      <StatusLine
+        message={t(
+          `attendance.roster.${error && !roster ? "missing" : "loading"}`,
+        )}
+      />
+    );
+  }
+  if (progress.saved < progress.total) {
+    const counts = {
+      saved: formatNumber(progress.saved),
+      total: formatNumber(progress.total),
+    };
+    return (
+      <StatusLine
+        message={t(
+          `attendance.roster.${portraits.error ? "noPortraits" : "portraits"}`,
+          counts,
+        )}
+      />
+    );
+  }
+  if (app !== "builtIn" && app !== "saved")
+    return <StatusLine message={t("attendance.roster.appNotSaved")} />;
+  const message = t("attendance.roster.ready", {
+    total: formatNumber(roster.members.length),
+    time: formatDateTime(roster.asOf),
+  });
+  return <StatusLine ready message={message} />;
 }

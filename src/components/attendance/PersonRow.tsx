@@ -9,7 +9,7 @@ import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { CheckMark } from "../ui/Choice";
 import { Text } from "../ui/Text";
-import { arrivalTime } from "./arrivalTime";
+import { shortTime } from "./shortTime";
 
 interface Props {
   person: Person;
@@ -46,7 +46,7 @@ export function PersonRow({
           {dotted(
             memberNo,
             cameAt
-              ? t("attendance.cameAt", { time: arrivalTime(cameAt, today) })
+              ? t("attendance.cameAt", { time: shortTime(cameAt, today) })
               : listed?.going && t("attendance.saidGoing"),
           )}
         </Text>

@@ -1,17 +1,36 @@
-import { MINUTE_MS } from "@/core/dates";
-import { keepFresh } from "../keepFresh";
+import { getHighlights } from "@/core/announcements/routes";
+import { DAY_MS, MINUTE_MS } from "@/core/dates";
+import { serverNow } from "../clock";
+import { jobQuery, keepFresh } from "../keepFresh";
 import { invalidate } from "../queryClient";
 import type { Session } from "../session/session";
-import { sendingJob } from "./checkIns";
+import { attendanceQuery, sendingJob } from "./checkIns";
 import { rosterQuery } from "./offlineRoster";
 import { portraitsQuery } from "./portraits";
 
 /** No event tells of a new picture on an account. */
 const REFRESH_MS = 15 * MINUTE_MS;
+const LISTS_AHEAD_MS = 3 * DAY_MS;
+
+/** So that a gate has the answers of those who are going, even if it never opened the activity online. */
+async function fetchListsDueSoon(session: Session, communityId: string) {
+  const { upcoming } = await session.api(getHighlights, {
+    params: { id: communityId },
+  });
+  const soon = new Date(serverNow() + LISTS_AHEAD_MS).toISOString();
+  for (const activity of upcoming) {
+    if (activity.eventAt && activity.eventAt < soon && !activity.cancelled)
+      await session.queries.prefetchQuery(attendanceQuery(session, activity));
+  }
+}
 
 /** Keeps one community's roster and portraits on the device, and sends its check-ins. Returns the way to stop. */
 export function syncAsAdmin(session: Session, communityId: string): () => void {
+  const lists = jobQuery(`listsDueSoon ${communityId}`, () =>
+    fetchListsDueSoon(session, communityId),
+  );
   const stops = [
+    keepFresh(session, lists, { everyMs: REFRESH_MS }),
     keepFresh(session, sendingJob(session, communityId)),
     keepFresh(session, portraitsQuery(session, communityId), {
       everyMs: REFRESH_MS,
