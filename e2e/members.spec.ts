@@ -79,7 +79,7 @@ test("a club's fields go from the editor through an application to the admin's f
   await button(admin, "Back").click();
   await tab(admin, "Members").click();
   await button(admin, "Filter").click();
-  await choice(admin, "Bogor · 1").click();
+  await choice(admin, "Bogor (1)").click();
   await expect(button(admin, /No\. \d/)).toHaveText([/Budi/]);
 });
 

@@ -154,7 +154,8 @@ test("members are found, filtered and counted by a field", async () => {
     "Beni",
     "Dewi",
   ]);
-  expect(await club.names({ q: "pindah" })).toEqual(["Citra"]);
+  await club.add("Yusuf Pindah", {});
+  expect(await club.names({ q: "pindah" })).toEqual(["Yusuf Pindah", "Citra"]);
   expect(await codeOf(club.list({ field: "none" }))).toBe("notFound");
   expect(await club.usage("chapter")).toEqual({
     filled: 4,

@@ -22,7 +22,11 @@ describe("the member list", () => {
         validUntil: "2027-01-09",
       },
       { name: "budi", phone: "+6281200070001", validUntil: "2027-02-10" },
-      { name: "Wenda", status: "suspended" as const },
+      {
+        name: "Wenda",
+        email: "papua.rider@gmail.example",
+        status: "suspended" as const,
+      },
       { name: "Yohanes", status: "left" as const },
     ])
       await seedMember(site.server, club.params.id, null, values);
@@ -40,6 +44,8 @@ describe("the member list", () => {
     ["0812-0007-0001", ["budi"]],
     ["+62 812 0007", ["budi"]],
     ["007", ["I Gusti Déwa", "budi"]],
+    ["Papua.Rider@gmail.example", ["Wenda"]],
+    ["mail", []],
     ["%", []],
     ["b_di", []],
   ])("finds %s", async (q, expected) => {

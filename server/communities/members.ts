@@ -19,7 +19,7 @@ import { fieldValue } from "./fields";
 import { filteredMembers, requireField } from "./memberFilters";
 import { holdersOf } from "./numbers";
 import { membershipView } from "./rows";
-import { matchesExactly, matchesSearch } from "./search";
+import { matchesSearch, searchRank } from "./search";
 import type { CommunityRow } from "./tables";
 
 const PAGE = 50;
@@ -62,7 +62,7 @@ function sortKeys(
   }
 }
 
-/** The ids of everyone who passes the filter, in order. A search puts exact matches first. */
+/** The ids of everyone who passes the filter, in order. */
 function orderedMembers(
   db: Database,
   community: CommunityRow,
@@ -77,10 +77,8 @@ function orderedMembers(
     members = members.where((eb) =>
       eb.or([matchesSearch(q), eb("numberKey", "=", numberKey(q))]),
     );
-  if (q && /\d/.test(q))
-    keys.unshift(
-      sql`case when ${matchesExactly(q)} then ${sql.lit(order === "asc" ? "0" : "2")} else '1' end`,
-    );
+  const rank = q && searchRank(q, order);
+  if (rank) keys.unshift(rank);
   for (const key of keys) members = members.orderBy(key, order);
   return { members, keys };
 }

@@ -17,9 +17,12 @@ export const sortNameOf = (name: string): string =>
 
 const compact = (text: string | null) => fold(text ?? "").replaceAll(" ", "");
 
+/** Nearly everyone's address ends alike, and "mail" should find Ismail alone. */
+const withoutDomains = (text: string) => text.replace(/@\S*/g, "");
+
 const SEARCH_WORDS: Record<DetailKind, (value: string) => string[]> = {
   photo: () => [],
-  email: (address) => [compact(address)],
+  email: (address) => [compact(withoutDomains(address))],
   phone: (phone) => [phone, phone.replace(/^\+62/, "0")].map(compact),
   plates: (plates) => platesIn(plates).map(compact),
   text: (text) => [fold(text)],
@@ -60,7 +63,8 @@ export function searchColumns(member: Searched) {
 const MAX_WORDS = 6;
 
 /** LIKE patterns that must all match, the longest first. A phone number is one word however it is spaced. */
-function searchPatterns(query: string): string[] {
+function searchPatterns(typed: string): string[] {
+  const query = withoutDomains(typed) || typed;
   const words = /\p{L}/u.test(query) ? fold(query) : compact(query);
   // Punctuation alone finds nobody, rather than everybody.
   if (!words) return ["-"];
@@ -71,20 +75,33 @@ function searchPatterns(query: string): string[] {
     .map((word) => `%${word}%`);
 }
 
-/** Whether the `search` column has every word of the query. */
-export const matchesSearch = (query: string) =>
+/** Whether a column has every word of the query. */
+export const matchesSearch = (query: string, column = "search") =>
   sql<SqlBool>`${sql.join(
-    searchPatterns(query).map((pattern) => sql`"search" like ${pattern}`),
+    searchPatterns(query).map(
+      (pattern) => sql`${sql.ref(column)} like ${pattern}`,
+    ),
     sql` and `,
   )}`;
 
 /** Whether the query is a member's very number or plate. "007" is also a part of many phone numbers. */
-export function matchesExactly(query: string) {
+function matchesExactly(query: string) {
   const byNumber = sql<SqlBool>`"numberKey" = ${numberKey(query)}`;
   const plate = compact(query);
   if (!/^[a-z]{1,2}\d{1,5}[a-z]{0,3}$/.test(plate)) return byNumber;
   // The second pattern is tried at every space, so the quicker one goes first.
   return sql<SqlBool>`(${byNumber} or "search" like ${`%${plate} %`} and "search" like ${`% ${plate} %`})`;
+}
+
+/** Shorter than this, a word is in nearly every row, and ranking them all gains nothing. */
+const RANKED_LENGTH = 3;
+
+/** A sort key that puts the very number or plate first, then names, then other details and fields. */
+export function searchRank(query: string, order: "asc" | "desc") {
+  if (query.length < RANKED_LENGTH && !/\d/.test(query)) return undefined;
+  const rank = (place: number) =>
+    sql.lit(String(order === "asc" ? place : 2 - place));
+  return sql<string>`case when ${matchesExactly(query)} then ${rank(0)} when ${matchesSearch(query, "sortName")} then ${rank(1)} else ${rank(2)} end`;
 }
 
 /** False only for members who have this value nowhere. One whose `search` may have been cut always passes. */

@@ -1,4 +1,5 @@
 import type { Announcement, Inbox } from "@/core/announcements/schemas";
+import { FIELD_KINDS } from "@/core/communities/clubFields";
 import { DEFAULT_SETTINGS, type Community } from "@/core/communities/community";
 import type { Membership } from "@/core/communities/membership";
 
@@ -50,6 +51,16 @@ const community: Community = {
   ...DEFAULT_SETTINGS,
   id: "club",
   name: "Vario Riders",
+  form: {
+    ...DEFAULT_SETTINGS.form,
+    questions: FIELD_KINDS.map((kind) => ({
+      id: kind,
+      label: `A ${kind}`,
+      kind,
+      required: false,
+      options: ["Bogor"],
+    })),
+  },
   createdAt,
   memberCount: 1,
   waitingCount: 1,
@@ -108,6 +119,7 @@ export const clubAnswers: Record<string, unknown> = {
     expiring: 0,
     expired: 0,
     suspended: 0,
+    unclaimed: 0,
   },
   "/communities/club/history": page(),
   "/communities/club/announcements": page(post),

@@ -42,10 +42,16 @@ export function useSelection(
       }),
     [],
   );
+  const [covered, setCovered] = useState<string>();
   const wholeFilter = useAction(
     (body: MemberFilter) =>
       api(selectMembers, { params: { id: communityId }, body }),
-    { onSuccess: add },
+    {
+      onSuccess(found, body) {
+        add(found);
+        setCovered(JSON.stringify(body));
+      },
+    },
   );
 
   const listed = byId(items);
@@ -60,7 +66,10 @@ export function useSelection(
     /** False while the list is loading, or still shows the last search. */
     offersAll:
       items.length > 0 && !query.isPlaceholderData && !wholeFilter.busy,
-    all: items.length > 0 && items.every(({ id }) => ticked.has(id)),
+    all:
+      items.length > 0 &&
+      (!query.hasNextPage || covered === JSON.stringify(filter)) &&
+      items.every(({ id }) => ticked.has(id)),
     add,
     toggle,
     clear: () => setTicked(new Map()),

@@ -20,7 +20,7 @@ export function AdminTabs({
   return (
     <View
       role="tablist"
-      className="mx-4 mb-1 flex-row flex-wrap border-b border-hairline"
+      className="mx-4 mb-1 flex-row flex-wrap justify-center border-b border-hairline"
     >
       {ADMIN_TABS.map((tab) => (
         <Pressable
@@ -29,7 +29,7 @@ export function AdminTabs({
           aria-selected={tab === current}
           onPress={() => onChange(tab)}
           className={cn(
-            "min-h-11 grow flex-row items-center justify-center gap-1 border-b-2 px-1 active:opacity-70",
+            "min-h-11 max-w-52 grow flex-row items-center justify-center gap-1 border-b-2 px-1 active:opacity-70",
             tab === current ? "border-success" : "border-transparent",
           )}
         >

@@ -122,8 +122,8 @@ export function MemberScreen({
         member={member}
         onApproved={goBack}
       />
-      <Answers community={community} member={member} />
       <Contact member={member} />
+      <Answers community={community} member={member} />
       <MemberClaim membership={member} />
       <MemberPrintedCard community={community} member={member} />
       <Section title={t("communities.member.actions")}>

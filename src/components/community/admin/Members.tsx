@@ -76,7 +76,12 @@ export function Members({
     [t, form.questions, today],
   );
   const { roster } = useOfflineRoster(id);
-  if (roster && isProblem(pages.query.error, "unreachable"))
+  // A moment without signal must not take away a selection and its open sheet.
+  if (
+    roster &&
+    selection.count === 0 &&
+    isProblem(pages.query.error, "unreachable")
+  )
     return (
       <OfflineMembers
         roster={roster}
@@ -118,6 +123,9 @@ export function Members({
       }
     />
   );
+  const activeFilter = byField && (
+    <ActiveFieldFilter filter={byField} onClear={() => setByField(undefined)} />
+  );
   const paste = <PasteNumbers communityId={id} selection={selection} />;
 
   return (
@@ -137,6 +145,7 @@ export function Members({
               onChangeText={setSearch}
             />
           </View>
+          {asTable && activeFilter}
           <FieldFilterButton
             shape={asTable ? "pill" : "round"}
             community={community}
@@ -159,12 +168,7 @@ export function Members({
           value={status}
           onChange={setStatus}
         />
-        {byField && (
-          <ActiveFieldFilter
-            filter={byField}
-            onClear={() => setByField(undefined)}
-          />
-        )}
+        {!asTable && activeFilter}
         {selecting && (
           <View className="flex-row items-center gap-2">
             <SelectAll selection={selection} />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { Selection } from "@/src/hooks/communities/useSelection";
 import { formatNumber } from "@/src/lib/format";
 import { Button } from "../../ui/Button";
@@ -26,8 +26,14 @@ export function SelectAll({ selection }: { selection: Selection }) {
 export function SelectionBar({
   count,
   onClear,
+  scroll,
   children,
-}: PropsWithChildren<{ count: number; onClear?: () => void }>) {
+}: PropsWithChildren<{
+  count: number;
+  onClear?: () => void;
+  /** One line that scrolls sideways, in place of wrapping. */
+  scroll?: boolean;
+}>) {
   const { t } = useTranslation();
   if (count === 0) return null;
   return (
@@ -46,9 +52,21 @@ export function SelectionBar({
           />
         )}
       </View>
-      <View className="max-w-full grow flex-row flex-wrap gap-2">
-        {children}
-      </View>
+      {scroll ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="-mx-4 basis-full"
+          contentContainerClassName="grow gap-2 px-4"
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="max-w-full grow flex-row flex-wrap gap-2">
+          {children}
+        </View>
+      )}
     </View>
   );
 }

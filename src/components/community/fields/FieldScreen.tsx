@@ -32,7 +32,6 @@ import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/States";
 import { counted } from "../words";
 import { ChoicesEditor } from "./ChoicesEditor";
-import { KIND_ICONS } from "./kindIcons";
 
 const UNUSED: FieldUsage = { filled: 0, values: [] };
 
@@ -130,7 +129,6 @@ function FieldForm({
         label={t("communities.clubFields.kind")}
         options={FIELD_KINDS.map((value) => ({
           value,
-          icon: KIND_ICONS[value],
           label: t(`communities.clubFields.kinds.${value}`),
         }))}
       />

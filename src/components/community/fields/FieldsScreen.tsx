@@ -1,8 +1,12 @@
 import { router } from "expo-router";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Calendar from "lucide-react-native/icons/calendar";
+import Image from "lucide-react-native/icons/image";
+import List from "lucide-react-native/icons/list";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
+import Type from "lucide-react-native/icons/type";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MAX_FIELDS, type ClubField } from "@/core/communities/clubFields";
@@ -25,7 +29,8 @@ import { Section } from "../../ui/Section";
 import { EmptyState, StaleNotice, type QueryLike } from "../../ui/States";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { KIND_ICONS } from "./kindIcons";
+
+const KIND_ICONS = { text: Type, choice: List, date: Calendar, photo: Image };
 
 interface FieldRowProps {
   communityId: string;

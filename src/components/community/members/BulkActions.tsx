@@ -9,6 +9,7 @@ import { PrintCardsButton } from "../../card/PrintCardsButton";
 import { Button } from "../../ui/Button";
 import { ActionSheet, type Intent } from "../admin/ActionSheet";
 import { SelectionBar } from "../admin/SelectionBar";
+import { useNarrow } from "./useNarrow";
 
 const ACTIONS = ["renew", "suspend", "restore", "remove"] as const;
 
@@ -24,6 +25,7 @@ export function BulkActions({
 }) {
   const { t } = useTranslation();
   const [intent, setIntent] = useState<Intent>();
+  const narrow = useNarrow();
   const deletion = useDeleteEntries(community.id, onDone);
 
   /** The selection less those who are known to fail the test. The server judges the rest. */
@@ -43,7 +45,11 @@ export function BulkActions({
 
   return (
     <>
-      <SelectionBar count={selection.count} onClear={selection.clear}>
+      <SelectionBar
+        count={selection.count}
+        onClear={selection.clear}
+        scroll={narrow}
+      >
         {ACTIONS.map((action) => {
           const { label, ...chosen } = narrowed(
             t(`approvals.actions.${action}`),

@@ -2,10 +2,13 @@ import ListFilter from "lucide-react-native/icons/list-filter";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import type { ClubField } from "@/core/communities/clubFields";
 import type { Community } from "@/core/communities/community";
-import { listFieldValues } from "@/core/communities/fieldRoutes";
+import {
+  listFieldValues,
+  type FieldUsage,
+} from "@/core/communities/fieldRoutes";
 import { countMembers } from "@/core/communities/routes";
 import { useServerQuery } from "@/src/hooks/useServerQuery";
 import { dotted, formatNumber } from "@/src/lib/format";
@@ -16,6 +19,7 @@ import { Sheet } from "../../ui/Sheet";
 import { Loaded } from "../../ui/States";
 import { SearchedChips } from "../form/ChoiceInput";
 import { answerText } from "./answerText";
+import { useNarrow } from "./useNarrow";
 
 const STATUS_CHIPS = [
   "current",
@@ -43,8 +47,7 @@ export function StatusChips({
   onChange: (status: StatusChip) => void;
 }) {
   const { t } = useTranslation();
-  // A mouse cannot swipe, so on a laptop the chips wrap.
-  const narrow = useWindowDimensions().width < 640;
+  const narrow = useNarrow();
   const { data } = useServerQuery(countMembers, { params: { id } });
   const counts: Partial<Record<StatusChip, number>> =
     data && counted
@@ -81,8 +84,19 @@ interface FilterProps {
   onChange: (filter: FieldFilter | undefined) => void;
 }
 
+/** Choices in the club's own order, then any other values with the commonest first. */
+function inListOrder(
+  { options = [] }: ClubField,
+  values: FieldUsage["values"],
+) {
+  const placeOf = (value: string) =>
+    options.includes(value) ? options.indexOf(value) : options.length;
+  return [...values].sort((a, b) => placeOf(a.value) - placeOf(b.value));
+}
+
 function FilterChoices({ community, filter, onChange }: FilterProps) {
   const { t } = useTranslation();
+  const narrow = useNarrow();
   const fields = community.form.questions;
   const [fieldId, setFieldId] = useState(filter?.field.id);
   const field =
@@ -101,6 +115,7 @@ function FilterChoices({ community, filter, onChange }: FilterProps) {
       {fields.length > 1 && (
         <Field label={which}>
           <Chips
+            scroll={narrow}
             label={which}
             options={fields.map(({ id, label }) => ({ value: id, label }))}
             value={field.id}
@@ -115,12 +130,9 @@ function FilterChoices({ community, filter, onChange }: FilterProps) {
               key={field.id}
               label={field.label}
               options={[
-                ...values.map(({ value, count }) => ({
+                ...inListOrder(field, values).map(({ value, count }) => ({
                   value,
-                  label: dotted(
-                    answerText({ kind: field.kind, value }),
-                    formatNumber(count),
-                  ),
+                  label: `${answerText({ kind: field.kind, value })} (${formatNumber(count)})`,
                 })),
                 { value: "", label: t("communities.list.noValue") },
               ]}
@@ -177,7 +189,7 @@ export function ActiveFieldFilter({
     answerText({ ...field, value }) || t("communities.list.noValue");
   const label = `${field.label}: ${shown}`;
   return (
-    <View className="flex-row">
+    <View className="max-w-sm flex-row">
       <Button
         variant="ghost"
         shape="pill"
