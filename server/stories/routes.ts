@@ -13,11 +13,7 @@ export function storyRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, routes.createStory, async ({ caller: { userId }, body }) => {
     const { id = randomUUID(), communityId } = body;
-    if (
-      await db
-        .transaction()
-        .execute((trx) => publishStory(trx, userId, { ...body, id }, now()))
-    ) {
+    if (await publishStory(context, userId, { ...body, id })) {
       bus.publish({
         audience: communityId ? { membersOf: communityId } : { everyone: true },
         event: { type: "story.created", id },

@@ -20,9 +20,9 @@ export interface GarageVehicle extends Vehicle {
   status: Status | null;
 }
 
-/** Every vehicle with what is due on it today. All garage screens share this one answer. */
+/** Every vehicle, sold ones too, with what is due on it today. All garage screens share this one answer. */
 export function useGarage() {
-  const vehicles = useVehicles();
+  const vehicles = useVehicles({ soldToo: true });
   const rules = useQuery({ ...garageQueries.rules, subscribed: useWatched() });
   const settings = useSettingsQuery();
   const today = useToday();
