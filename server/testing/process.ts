@@ -59,7 +59,7 @@ export async function spawnServer(
     env: { PORT: "0", RATE_LIMIT: "100000000", LOG_LEVEL: "error", ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
-  const lines = createInterface({ input: child.stdout });
+  const lines = createInterface({ input: child.stdout }).setMaxListeners(0);
   const nextLine = (part: string) =>
     new Promise<string>((resolve) => {
       lines.on("line", function check(line) {

@@ -2,8 +2,10 @@ import Tinypool from "tinypool";
 import { MEGABYTE } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
 import type { TaskRunner } from "./tasks";
+import type { WorkerAnswer } from "./worker";
 
 const HEAP_MB = 150;
+const REPLACE_OVER_MB = 140;
 const IDLE_MS = 60_000;
 
 /**
@@ -22,8 +24,6 @@ export function createWorkerProcess(
     maxThreads: 1,
     idleTimeout: IDLE_MS,
     execArgv: [`--max-old-space-size=${HEAP_MB}`, "--max-semi-space-size=8"],
-    // The heap that a workbook left behind must not add to the next picture's memory.
-    maxMemoryLimitBeforeRecycle: (HEAP_MB / 2) * MEGABYTE,
     // Otherwise glibc keeps what each of sharp's threads has freed.
     env: { MALLOC_ARENA_MAX: "1" },
   });
@@ -31,13 +31,19 @@ export function createWorkerProcess(
   pool.on("error", () => {});
 
   return {
-    run: (request, signal) =>
-      pool.run(request, { signal }).catch((cause: Error) => {
-        const outOfMemory = cause.message === "Worker exited unexpectedly";
-        throw signal?.aborted || outOfMemory
-          ? new Problem("tooMuchWork", {}, { cause })
-          : Object.assign(new Error(), cause);
-      }),
+    async run(request, signal) {
+      const { result, rss }: WorkerAnswer = await pool
+        .run(request, { signal })
+        .catch((cause: Error) => {
+          const outOfMemory = cause.message === "Worker exited unexpectedly";
+          throw signal?.aborted || outOfMemory
+            ? new Problem("tooMuchWork", {}, { cause })
+            : Object.assign(new Error(), cause);
+        });
+      // What a workbook left behind must not add to the next picture's memory.
+      if (rss > REPLACE_OVER_MB * MEGABYTE) await pool.recycleWorkers();
+      return result;
+    },
     close: () => pool.destroy(),
   };
 }
