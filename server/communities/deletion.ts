@@ -143,10 +143,10 @@ export async function eraseCommunity(
     async (trx) => (await deleteSome(trx, "announcements", 2)).length > 0,
   );
   await repeat(
-    async (trx) => (await deleteSome(trx, "communityHistory", 1000)).length > 0,
+    async (trx) => (await deleteSome(trx, "communityHistory", 200)).length > 0,
   );
   await repeat(async (trx) => {
-    const gone = await deleteSome(trx, "memberships", 200);
+    const gone = await deleteSome(trx, "memberships", 50);
     await deleteMemberPictures(
       trx,
       gone.map(({ id }) => String(id)),
