@@ -82,7 +82,9 @@ export default function Costs() {
         onChange={show}
       />
       {data && <Figures overview={data} plateOf={plateOf} onStep={step} />}
-      {error && <ErrorState error={error} onRetry={refetch} />}
+      {error && !expenses.query.error && (
+        <ErrorState error={error} onRetry={refetch} />
+      )}
     </>
   );
 

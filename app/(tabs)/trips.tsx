@@ -24,7 +24,7 @@ export default function TripsScreen() {
         renderItem={(trip) => <TripRow trip={trip} />}
         header={
           <>
-            <Recorder />
+            {!trips.query.error && <Recorder />}
             {!!trips.items?.length && <Section title={t("trips.saved")} />}
           </>
         }

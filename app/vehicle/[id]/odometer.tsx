@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Gauge from "lucide-react-native/icons/gauge";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { vehicleLabel } from "@/core/garage/vehicle";
 import { NewReading } from "@/src/components/garage/forms/ReadingForms";
@@ -12,39 +13,46 @@ import { Row } from "@/src/components/ui/Row";
 import { Screen } from "@/src/components/ui/Screen";
 import { Section } from "@/src/components/ui/Section";
 import { EmptyState } from "@/src/components/ui/States";
-import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
-import { useReadings, type ReadingRow } from "@/src/hooks/garage/useHistory";
+import { useGarage } from "@/src/hooks/garage/useGarage";
+import { useReadings } from "@/src/hooks/garage/useHistory";
 import { useDistance } from "@/src/hooks/garage/useSettings";
 import { dotted, formatDate } from "@/src/lib/format";
 
-function OdometerLog({ vehicle }: { vehicle: GarageVehicle }) {
+/** Reads the vehicle by itself, so that a new odometer does not draw the list a second time. */
+function LogHeader({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation();
   const distance = useDistance();
-  const readings = useReadings(vehicle.id);
+  const vehicle = useGarage().data?.find(({ id }) => id === vehicleId);
+  if (!vehicle) return null;
   const [next] = vehicle.reminders;
   return (
-    <Screen
-      layout="fill"
-      title={t("garage.log.title")}
-      subtitle={vehicleLabel(vehicle)}
-    >
+    <>
+      <NewReading vehicle={vehicle} />
+      {next && (
+        <Card onPress={() => router.push(`/vehicle/${vehicleId}/maintenance`)}>
+          <ReminderProgress reminder={next} distance={distance} />
+        </Card>
+      )}
+      <Section title={t("garage.log.readings")} />
+    </>
+  );
+}
+
+const OdometerLog = memo(function OdometerLog({
+  vehicleId,
+  label,
+}: {
+  vehicleId: string;
+  label: string;
+}) {
+  const { t } = useTranslation();
+  const distance = useDistance();
+  const readings = useReadings(vehicleId);
+  return (
+    <Screen layout="fill" title={t("garage.log.title")} subtitle={label}>
       <List
         {...readings}
-        header={
-          <>
-            <NewReading vehicle={vehicle} />
-            {next && (
-              <Card
-                onPress={() =>
-                  router.push(`/vehicle/${vehicle.id}/maintenance`)
-                }
-              >
-                <ReminderProgress reminder={next} distance={distance} />
-              </Card>
-            )}
-            <Section title={t("garage.log.readings")} />
-          </>
-        }
+        header={<LogHeader vehicleId={vehicleId} />}
         keyOf={({ id }) => id}
         renderItem={(reading) => (
           <Row
@@ -67,13 +75,15 @@ function OdometerLog({ vehicle }: { vehicle: GarageVehicle }) {
       />
     </Screen>
   );
-}
+});
 
 export default function OdometerScreen() {
   const { t } = useTranslation();
   return (
     <WithVehicle title={t("garage.log.title")}>
-      {(vehicle) => <OdometerLog vehicle={vehicle} />}
+      {(vehicle) => (
+        <OdometerLog vehicleId={vehicle.id} label={vehicleLabel(vehicle)} />
+      )}
     </WithVehicle>
   );
 }

@@ -79,6 +79,7 @@ async function openPhoto(
   const local =
     (await seen.open(name)) ??
     (await pinned.open(name)) ??
+    (await pinned.open(fileName(url))) ??
     (await own.open(fileName(url))) ??
     (await openPortrait(session, name));
   if (local) return local;
