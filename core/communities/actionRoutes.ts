@@ -35,8 +35,9 @@ export const membershipAction = (action: Action) =>
   });
 
 export const MAX_BULK = 2000;
-/** How many members a brief answer lists. */
-export const MAX_LISTED = 50;
+/** How many members of each outcome an answer lists. Its `counts` cover them all. */
+export const MAX_LISTED = 500;
+export const BRIEFLY_LISTED = 50;
 
 export const SKIP_REASONS = [
   /** The action does not apply, such as to one whom another admin has just rejected. */

@@ -1,4 +1,5 @@
 import {
+  BRIEFLY_LISTED,
   emptyResult,
   MAX_LISTED,
   type SkipReason,
@@ -67,7 +68,7 @@ export const mailOutcomes = (
 export function collectResult({ bus, now }: Context, brief: boolean) {
   const result = emptyResult();
   const { items, skipped, counts } = result;
-  const limit = brief ? MAX_LISTED : Infinity;
+  const limit = brief ? BRIEFLY_LISTED : MAX_LISTED;
   function add(community: CommunityRow, outcomes: Outcome[]) {
     const view = membershipView(community, now(), "admin");
     for (const { row, why, repeated } of outcomes) {

@@ -25,8 +25,6 @@ import { entryIdOf } from "./merge";
 import { membershipView } from "./rows";
 import { undoRecord } from "./undo";
 
-export { grantTerm } from "./applications";
-
 export async function actOnOne(
   context: Context,
   membershipId: string,

@@ -110,7 +110,7 @@ const en = {
     demote: "Remove as admin",
   },
   effects: {
-    approve: "The card is ready as soon as you approve.",
+    approve: "Their membership and card are valid until the date below.",
     reject: "They can ask again.",
     renew:
       "Counts from the end date, or from today once lapsed. Nobody's date is shortened.",
@@ -325,7 +325,7 @@ const id: typeof en = {
     demote: "Cabut admin",
   },
   effects: {
-    approve: "Kartunya langsung jadi begitu disetujui.",
+    approve: "Keanggotaan dan kartunya berlaku sampai tanggal di bawah.",
     reject: "Permintaan masih bisa diajukan lagi.",
     renew:
       "Dihitung dari akhir masa berlaku, atau dari hari ini jika sudah habis. Tidak ada yang jadi lebih pendek.",

@@ -43,16 +43,21 @@ export function Toast() {
       <View
         role="alert"
         pointerEvents={action ? "box-none" : "none"}
-        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-lg border border-line bg-pressed px-3 py-1.5"
+        className={cn(
+          "min-h-12 max-w-full flex-row items-center justify-between gap-2.5 rounded-lg border border-line bg-pressed px-3 py-1.5",
+          overTitle && "min-h-14 w-full max-w-column",
+        )}
       >
         <View
           pointerEvents="none"
           className="shrink flex-row items-center gap-2.5"
         >
-          <Icon
-            icon={tone === "success" ? CircleCheck : CircleAlert}
-            color={tone}
-          />
+          <View>
+            <Icon
+              icon={tone === "success" ? CircleCheck : CircleAlert}
+              color={tone}
+            />
+          </View>
           <View className="max-w-md shrink">
             <Text variant="smallLabel">{message}</Text>
             {detail ? (

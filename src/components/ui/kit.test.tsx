@@ -34,3 +34,33 @@ test("a question asked over a sheet shows once and gives its answer", async () =
   fireEvent.press(screen.getByRole("button", { name: "Remove" }));
   expect(await answer).toBe(true);
 });
+
+test("a second tap on the same spot is dropped, but not one elsewhere, later or on a stepper", () => {
+  jest.useFakeTimers();
+  const pressed = [];
+  renderScreen(
+    <>
+      {["First", "Next", "Step"].map((label) => (
+        <Button
+          key={label}
+          label={label}
+          repeatable={label === "Step"}
+          onPress={() => pressed.push(label)}
+        />
+      ))}
+    </>,
+  );
+  const tap = (name, pageY) =>
+    fireEvent.press(screen.getByRole("button", { name }), {
+      nativeEvent: { pageX: 100, pageY },
+    });
+  tap("First", 100);
+  act(() => jest.advanceTimersByTime(400));
+  tap("Next", 110);
+  tap("Step", 300);
+  tap("Step", 300);
+  act(() => jest.advanceTimersByTime(100));
+  tap("Next", 110);
+  expect(pressed).toEqual(["First", "Step", "Step", "Next"]);
+  jest.useRealTimers();
+});

@@ -1,9 +1,9 @@
 import type { ActionOptions } from "@/core/communities/actionOptions";
 import {
   actOnMembers,
+  BRIEFLY_LISTED,
   emptyResult,
   MAX_BULK,
-  MAX_LISTED,
   membershipAction,
   mergeMember,
   type BulkResult,
@@ -61,7 +61,7 @@ async function send(
         ...options,
         action,
         ids: ids.slice(start, start + MAX_BULK),
-        brief: ids.length > MAX_LISTED,
+        brief: ids.length > BRIEFLY_LISTED,
       },
     });
     total.items.push(...items);

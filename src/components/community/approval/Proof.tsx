@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Community } from "@/core/communities/community";
 import { duesAmount, proofAsked } from "@/core/communities/dues";
-import { clearMatchOf } from "@/core/communities/matching";
 import type { Membership } from "@/core/communities/membership";
 import { dotted, formatIdr } from "@/src/lib/format";
 import { Photo } from "../../media/Photo";
@@ -65,7 +64,11 @@ export function RequestProof({
       />
     );
   // Someone who is on the member list owes no joining fee.
-  if (proofAsked(dues, purpose) === "off" || clearMatchOf(member)) return null;
+  if (
+    proofAsked(dues, purpose) === "off" ||
+    member.matches?.some(({ available }) => available)
+  )
+    return null;
   return (
     <Text variant="smallLabel" tone="warning">
       {t("approvals.dues.noProof")}
