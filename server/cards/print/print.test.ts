@@ -16,11 +16,7 @@ import {
   editOwnDetails,
   updateCommunity,
 } from "@/core/communities/routes";
-import {
-  cardsAndCheckInsOf,
-  moveCardsAndCheckIns,
-  returnCardsAndCheckIns,
-} from "../../attendance/move";
+import { undoClaim } from "@/core/roster/routes";
 import { adminPhone } from "../../attendance/testing/gate";
 import { seedMember } from "../../communities/testing/fixtures";
 import { uploadPicture } from "../../media/testing/pictures";
@@ -186,27 +182,30 @@ test("the card of a deleted account names nobody", async () => {
   expect(await kindOf(link)).toBe("revoked");
 });
 
-test("an entry's card follows it into a merge, and back out", async () => {
-  const { print, online, sync, community, membership } = await printingClub({
-    name: "Applicant",
-  });
-  const { db, now } = server.context;
-  const entry = await seedMember(server, community.id, null, { name: "Entry" });
+test("the card of an unclaimed entry follows it into a merge, and back out", async () => {
+  const { print, online, sync, community, admin } = await printingClub();
+  const entry = await seedMember(server, community.id, null, { name: "Agus" });
   const link = await print(entry.id);
-  const held = await cardsAndCheckInsOf(db, entry.id, now() + 5000);
-  await moveCardsAndCheckIns(db, entry.id, membership.id);
-  await db.deleteFrom("memberships").where("id", "=", entry.id).execute();
-  expect((await online(link)).member.name).toBe("Applicant");
-  expect((await (await sync()).scan(link)).member.name).toBe("Applicant");
+  async function expectCardOfAgus() {
+    const member = { name: "Agus", memberNo: entry.memberNo };
+    expect(await online(link)).toMatchObject({ kind: "valid", member });
+    expect(await (await sync()).scan(link)).toMatchObject({
+      kind: "validAsOf",
+      member,
+    });
+  }
+  await expectCardOfAgus();
 
-  const restored = await seedMember(server, community.id, null, {
-    name: "Entry",
+  const { id } = await seedMember(server, community.id, await server.signIn(), {
+    status: "pending",
   });
-  await returnCardsAndCheckIns(db, membership.id, restored.id, held);
-  expect(await online(link)).toMatchObject({
-    kind: "valid",
-    member: { name: "Entry" },
+  const merged = await admin.call(membershipAction("approve"), {
+    params: { id },
+    body: { asMembershipId: entry.id },
   });
+  await expectCardOfAgus();
+  await admin.call(undoClaim, { params: { id: merged.id } });
+  await expectCardOfAgus();
 });
 
 test("the club's colour and details are on the card and on verdicts, but not on a revoked one", async () => {
