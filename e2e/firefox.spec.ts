@@ -31,6 +31,10 @@ for (const privateWindow of [false, true])
       expect(await qr().isDisplayed()).toBe(true);
       expect(await find("//body").getText()).toContain(memberNo);
 
+      if (privateWindow) {
+        await find('//*[starts-with(text(), "A private window forgets")]');
+        return;
+      }
       await find('//*[text()="Saved for offline use"]');
       link.drop();
       const before = await qr();

@@ -51,12 +51,12 @@ test("an invite link names its club before any script, through Sign-in, and on t
   await expectAccessible(page);
   await button(page, "Not now").click();
 
-  await context.setOffline(true);
   await page.goto("/");
   await expect(text(page, "No vehicles yet")).toBeVisible();
+  await context.setOffline(true);
+  await page.reload();
   await button(page, /^Vario Riders/).click();
   await expect(qrOn(page)).toBeVisible();
-  await expect(text(page, "Put Garasi on your home screen")).toBeHidden();
   await page.goto("/settings");
   await expect(text(page, "Put Garasi on your home screen")).toBeVisible();
 });
@@ -75,6 +75,23 @@ test("a newcomer is asked their name once, by the club", async ({
   await button(page, "Back").click();
   await button(page, "Settings").click();
   await expect(button(page, /^Citra/)).toBeVisible();
+});
+
+test("Android's own prompt installs the app", async ({ person, server }) => {
+  const { member, club } = await clubWithMember(server);
+  const { page } = await person({
+    email: member.email,
+    path: `/card/${club.id}`,
+    userAgent: devices["Pixel 5"].userAgent,
+  });
+  await expect(text(page, /^Open the browser’s menu/)).toBeVisible();
+  await page.evaluate(() => {
+    const prompt = async () => ({ outcome: (window.outcome = "accepted") });
+    dispatchEvent(Object.assign(new Event("beforeinstallprompt"), { prompt }));
+  });
+  await button(page, "Install").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  expect(await page.evaluate("outcome")).toBe("accepted");
 });
 
 test("a link that does not work says so before anyone signs in", async ({

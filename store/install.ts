@@ -5,7 +5,7 @@ import { secureStorage } from "@/src/platform/secureStorage";
 interface Install {
   /** How this browser puts the web app on the home screen. Null once it is there, or if it cannot. */
   method: "prompt" | "iphone" | "menu" | null;
-  /** The offer under the card was taken or declined. Settings still has it. */
+  /** The offer after the first card was taken or declined. Settings still has it. */
   offerClosed: boolean;
 }
 

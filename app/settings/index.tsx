@@ -11,7 +11,7 @@ import { GarageSettings } from "@/src/components/account/GarageSettings";
 import { PrivacyLink } from "@/src/components/account/PrivacyLink";
 import { DownloadMyData } from "@/src/components/garage/DownloadMyData";
 import { NotificationPrompt } from "@/src/components/garage/NotificationPrompt";
-import { InstallOffer } from "@/src/components/install/InstallOffer";
+import { InstallSettings } from "@/src/components/install/InstallOffer";
 import { MailSettings } from "@/src/components/mail/MailSettings";
 import { Avatar } from "@/src/components/media/Avatar";
 import { Button } from "@/src/components/ui/Button";
@@ -47,7 +47,7 @@ export default function Settings() {
       </Section>
       <Section title={t("accounts.thisDevice")}>
         <DeviceSettings />
-        <InstallOffer always />
+        <InstallSettings />
       </Section>
       <Section title={t("accounts.account")}>
         <MailSettings />

@@ -5,6 +5,8 @@ const en = {
     saving: "Saving for offline use. Keep this open.",
     interrupted:
       "Not saved for offline use yet. Keep this open until the signal is back.",
+    private:
+      "A private window forgets the card when it closes. Open Garasi in a normal window to keep it.",
     unsupported:
       "This browser cannot save the card for offline use. Open it in a normal window of Chrome, Safari or Firefox.",
   },
@@ -34,6 +36,8 @@ const id: typeof en = {
     saving: "Menyimpan untuk offline. Jangan ditutup dulu.",
     interrupted:
       "Belum bisa dibuka offline. Biarkan terbuka sampai sinyal kembali.",
+    private:
+      "Di tab pribadi, kartu hilang begitu tab ditutup. Buka Garasi di tab biasa supaya tersimpan.",
     unsupported:
       "Browser ini tidak bisa menyimpan kartu untuk offline. Buka di tab biasa Chrome, Safari, atau Firefox.",
   },

@@ -15,7 +15,10 @@ function manualMethod() {
 
 /** Call at start-up: the browser announces its prompt once. */
 export function watchInstallation(): void {
-  useInstall.setState({ method: manualMethod() });
+  const method = manualMethod();
+  // Nobody shows a card from a laptop, whose browser has its own button to install.
+  if (!method) return;
+  useInstall.setState({ method });
   addEventListener("beforeinstallprompt", (event) => {
     // Chrome would otherwise show its own offer over the Sign-in screen.
     event.preventDefault();
@@ -34,5 +37,6 @@ export async function promptToInstall(): Promise<void> {
   const answer = await event?.prompt();
   useInstall.setState({
     method: answer?.outcome === "accepted" ? null : manualMethod(),
+    offerClosed: true,
   });
 }

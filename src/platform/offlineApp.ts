@@ -9,3 +9,5 @@ export const saveAppOffline = async (): Promise<OfflineState> => "builtIn";
 export async function whenNetworkIsIdle(): Promise<void> {}
 
 export async function watchForUpdates(): Promise<void> {}
+
+export const isPrivateWindow = async (): Promise<boolean> => false;

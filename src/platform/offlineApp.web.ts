@@ -75,3 +75,13 @@ export async function watchForUpdates(): Promise<void> {
   setInterval(check, HOUR_MS);
   await check();
 }
+
+/** Firefox and Safari refuse file storage in a private window. Chrome's cannot be told apart. */
+export async function isPrivateWindow(): Promise<boolean> {
+  try {
+    await navigator.storage?.getDirectory?.();
+    return false;
+  } catch {
+    return true;
+  }
+}

@@ -17,8 +17,10 @@ export function OfflineApp() {
   }, []);
   useEffect(() => {
     if (!idle || state === "saving" || state === "interrupted") return;
-    loadOtherScreens().catch(ignore);
-    if (state === "saved") watchForUpdates().catch(ignore);
+    // In this order, since an update cannot take over while the old worker is serving scripts.
+    loadOtherScreens()
+      .finally(() => state === "saved" && watchForUpdates())
+      .catch(ignore);
   }, [idle, state]);
   return null;
 }

@@ -1,4 +1,5 @@
 import X from "lucide-react-native/icons/x";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppUpdate } from "@/store/offlineApp";
@@ -9,6 +10,7 @@ import { Text } from "../ui/Text";
 export function UpdateOffer() {
   const { t } = useTranslation();
   const { apply } = useAppUpdate();
+  const [busy, setBusy] = useState(false);
   if (!apply) return null;
   return (
     <View role="status" className="bg-card">
@@ -16,7 +18,15 @@ export function UpdateOffer() {
         <Text variant="smallLabel" className="flex-1">
           {t("install.updateReady")}
         </Text>
-        <Button shape="pill" label={t("install.update")} onPress={apply} />
+        <Button
+          shape="pill"
+          label={t("install.update")}
+          busy={busy}
+          onPress={() => {
+            setBusy(true);
+            apply();
+          }}
+        />
         <IconButton
           icon={X}
           label={t("install.updateLater")}
