@@ -43,13 +43,21 @@ export async function openClub(page: Page, name: string) {
   await button(page, new RegExp(`^${name}`)).click();
 }
 
-/** Resolves once the device has stored an active membership. For someone with no trips. */
+const STORED_VALUES = `new Promise((resolve) => {
+  indexedDB.open("keyval-store").onsuccess = ({ target: { result: db } }) => {
+    db.transaction("keyval").objectStore("keyval").getAll().onsuccess = ({ target }) =>
+      resolve(JSON.stringify(target.result.filter((saved) => saved?.data?.items)));
+    db.close();
+  };
+})`;
+
+/** Resolves once the device has stored an active membership. */
 export async function membershipKept(page: Page) {
   await page.goto("/community");
   await button(page, /^Membership card of /).waitFor();
-  // The database takes its work in order, so the trips are read only after that list is written.
-  await tab(page, "Trips").click();
-  await text(page, "No trips yet").waitFor();
+  await expect
+    .poll(() => page.evaluate(STORED_VALUES))
+    .toContain('"status":"active"');
 }
 
 /** From Community Detail. */

@@ -6,7 +6,9 @@ import { api } from "@/src/services/api/client";
 import { asOf } from "@/src/services/communities/mine";
 import { renderScreen } from "@/src/testing/renderScreen";
 import { ActionSheet } from "./admin/ActionSheet";
+import { Members } from "./admin/Members";
 import { ApplicationScreen } from "./ApplicationScreen";
+import { FieldScreen } from "./fields/FieldScreen";
 import { InviteScreen } from "./InviteScreen";
 import { OwnDetailsScreen } from "./OwnDetailsScreen";
 import { SettingsScreen } from "./settings/SettingsScreen";
@@ -26,11 +28,18 @@ jest.mock("@/src/services/media/uploads", () => ({
 jest.mock("@/src/hooks/garage/useNotificationAccess", () => ({
   useNotificationAccess: () => ({ access: "askable", request: { run() {} } }),
 }));
-jest.mock("@/src/hooks/garage/useVehicles", () => ({
-  useVehicles: () => ({
-    data: [
-      { make: "Honda", model: "Vario 125", plate: "B1234XYZ", vin: "MH1JM1" },
-    ],
+jest.mock("@/src/hooks/useLocalQuery", () => ({
+  useLocalQuery: (key, reads, read, { enabled }) => ({
+    data: enabled
+      ? [
+          {
+            make: "Honda",
+            model: "Vario 125",
+            plate: "B1234XYZ",
+            vin: "MH1JM1",
+          },
+        ]
+      : undefined,
   }),
 }));
 
@@ -111,6 +120,7 @@ test("an application takes only the plate and the model from the garage", async 
     <ApplicationScreen community={{ ...community, membership: null }} />,
   );
   fireEvent.changeText(screen.getByLabelText("Name on your card"), "Budi");
+  fireEvent.press(screen.getByText("Use a vehicle from my garage"));
   fireEvent.press(screen.getByRole("radio", { name: "Vario 125 · B1234XYZ" }));
   fireEvent.press(screen.getByRole("button", { name: "Send request" }));
   await screen.findByText("No connection to the server.");
@@ -120,6 +130,7 @@ test("an application takes only the plate and the model from the garage", async 
     vehicle: "Honda Vario 125",
     phone: "",
     photoUrl: null,
+    statedMemberNo: "",
     acceptsRules: false,
     answers: [],
   });
@@ -160,4 +171,43 @@ test("a community that a lost try had made takes the settings chosen since", asy
     updateCommunity,
     { params: { id: "club" }, body: { listed: false } },
   ]);
+});
+
+const chapter = {
+  id: "chapter",
+  label: "Chapter",
+  kind: "text",
+  required: false,
+  adminOnly: true,
+};
+const withChapter = {
+  ...community,
+  form: { ...community.form, questions: [chapter] },
+};
+
+test("the field editor warns before values are shown to members or set aside, and offers them as choices", async () => {
+  api
+    .mockReset()
+    .mockResolvedValue({ filled: 2, values: [{ value: "Bogor", count: 2 }] });
+  renderScreen(<FieldScreen community={withChapter} fieldId="chapter" />);
+  fireEvent.press(await screen.findByRole("radio", { name: "Optional" }));
+  expect(screen.getByText(/^2 members will see/)).toBeTruthy();
+  fireEvent.press(screen.getByRole("radio", { name: "Date" }));
+  expect(screen.getByText(/kept under Removed fields/)).toBeTruthy();
+  fireEvent.press(screen.getByRole("radio", { name: "Choice" }));
+  expect(screen.getByDisplayValue("Bogor")).toBeTruthy();
+});
+
+test("a tablet draws the member table, which sorts by a field", async () => {
+  const items = [{ ...membership, phone: "", answers: [] }];
+  api.mockReset().mockResolvedValue({ items, nextCursor: null });
+  renderScreen(<Members asTable community={withChapter} />);
+  await screen.findByText("Budi");
+  fireEvent.press(screen.getByRole("button", { name: "Chapter" }));
+  await waitFor(() =>
+    expect(api.mock.lastCall[1].query).toMatchObject({
+      sortField: "chapter",
+      order: "asc",
+    }),
+  );
 });
