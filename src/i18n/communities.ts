@@ -133,9 +133,6 @@ const en = {
     cardsOffMessage:
       "Every member's card stops working. They get new ones if you turn cards on again.",
     cardsOffConfirm: "Turn off",
-    fixedTerm: "Fixed term",
-    termMonths: "Months",
-    termHint: "Applies to approvals and renewals from now on.",
     numberPreview: "Next member number: {{memberNo}}",
     ownNumber: "Your member number (optional)",
     ownNumberHint:
@@ -335,9 +332,6 @@ const id: typeof en = {
     cardsOffMessage:
       "Kartu semua anggota tidak berlaku lagi. Mereka mendapat kartu baru jika Anda menyalakannya kembali.",
     cardsOffConfirm: "Matikan",
-    fixedTerm: "Berjangka",
-    termMonths: "Jumlah bulan",
-    termHint: "Berlaku untuk persetujuan dan perpanjangan mulai sekarang.",
     numberPreview: "Nomor anggota berikutnya: {{memberNo}}",
     ownNumber: "Nomor anggota Anda (opsional)",
     ownNumberHint:

@@ -78,7 +78,11 @@ test("pressing Renew again after a lost answer sends the same request", async ()
   api
     .mockReset()
     .mockRejectedValueOnce(new Problem("unreachable"))
-    .mockResolvedValue(membership);
+    .mockResolvedValue({
+      ...membership,
+      validUntil: "2090-01-31",
+      updatedAt: "later",
+    });
   const onClose = jest.fn();
   renderScreen(
     <ActionSheet

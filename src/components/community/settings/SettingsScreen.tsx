@@ -49,7 +49,7 @@ async function create(id: string, { memberNo, ...settings }: SettingsOutput) {
     nextNumber: made.nextNumber,
   });
   const edited = changesOf(made, wanted);
-  return Object.keys(edited).length > 0 ? change(id, edited) : made;
+  return Object.keys(edited).length > 0 ? change(made.id, edited) : made;
 }
 
 /** Edits a community, or starts one. */
