@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { addDays } from "../dates";
 import { calendarDate } from "../fields";
 import { isShorter } from "./status";
-import { grantedUntil, termEndAfter } from "./term";
+import { grantedUntil, isRenewalDue, termEndAfter } from "./term";
 
 const ROLLING = { termMonths: 12, termEnd: null, lateJoinMonths: 0 };
 const YEARLY = { termMonths: 12, termEnd: "12-31", lateJoinMonths: 2 };
@@ -58,6 +58,13 @@ test.each([
   ],
 ])("in a club's year, someone who %s", (_, current, today, rules, end) => {
   expect(termEndAfter(current, { ...YEARLY, ...rules }, today)).toBe(end);
+});
+
+test("in November, only a club with a year offers to renew what ends with December", () => {
+  const member = { status: "active" as const, validUntil: "2027-12-31" };
+  expect(
+    [YEARLY, ROLLING].map((rules) => isRenewalDue(member, rules, "2027-11-01")),
+  ).toEqual([true, false]);
 });
 
 const date = fc

@@ -1,5 +1,10 @@
 import { addDays, addMonths } from "../dates";
-import { isAdmitted, isShorter, type MembershipState } from "./status";
+import {
+  expiringUntil,
+  isAdmitted,
+  isShorter,
+  type MembershipState,
+} from "./status";
 
 /** A community's settings for how long a membership lasts. With neither months nor a day, it is for life. */
 export interface TermRules {
@@ -62,6 +67,15 @@ export function termEndAfter(
   // Spreadsheets write "for ever" as 9999, and a year of five digits would sort as long past.
   return yearOf(end) > LAST_YEAR ? `${LAST_YEAR}-12-31` : end;
 }
+
+/** Whether to offer a member renewal. A club with a year collects its dues well before the day. */
+export const isRenewalDue = (
+  { validUntil }: Held,
+  { termEnd }: TermRules,
+  today: string,
+): boolean =>
+  validUntil !== null &&
+  validUntil <= (termEnd ? addMonths(today, 3) : expiringUntil(today));
 
 export const longerOf = (a: string | null, b: string | null) =>
   isShorter(a, b) ? b : a;

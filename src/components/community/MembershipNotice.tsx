@@ -11,6 +11,7 @@ import { hasDues } from "@/core/communities/dues";
 import { can, isWaiting } from "@/core/communities/machine";
 import type { Membership } from "@/core/communities/membership";
 import { hasAccess, isAdmin, isExpiringSoon } from "@/core/communities/status";
+import { isRenewalDue } from "@/core/communities/term";
 import { useOwnActions } from "@/src/hooks/communities/useOwnActions";
 import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { formatDate } from "@/src/lib/format";
@@ -54,8 +55,7 @@ export function MembershipNotice({
   const [renewing, setRenewing] = useState(false);
   const { id, cardEnabled, waitingCount } = community;
   const today = todayIn(community);
-  const ending =
-    membership.status === "expired" || isExpiringSoon(membership, today);
+  const ending = isRenewalDue(membership, community, today);
   const facts = numberAndValidity(t, membership);
   return (
     <View className="gap-2.5">
