@@ -167,7 +167,7 @@ test("a club is imported, and its members claim their entries by e-mail and by c
 
   // The link outlasts signing up.
   const budi = (await visitor({ path: `/claim/${code}` })).page;
-  await signUp(budi, server, { name: "Budi" });
+  await signUp(budi, server);
   await expect(text(budi, "Budi Santoso, S.T.")).toBeVisible();
   await expectAccessible(budi);
   await button(budi, "Claim membership").click();

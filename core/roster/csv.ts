@@ -36,12 +36,14 @@ const SAMPLE_LENGTH = 100_000;
 export function parseCsv(content: string): Sheet {
   const text = content.replace(/\r\n?/g, "\n");
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const [best] = SEPARATORS.map((separator) => {
-    const { lines } = parse(sample, separator, HEADER_SEARCH_ROWS).sheet;
-    const known = countFilled(findHeader(lines).guesses);
-    const cells = lines.flatMap((line) => line.cells).length;
-    return { separator, known, cells };
-  }).sort((a, b) => b.known - a.known || b.cells - a.cells);
+  const [best] = SEPARATORS.filter((each) => sample.includes(each))
+    .map((separator) => {
+      const { lines } = parse(sample, separator, HEADER_SEARCH_ROWS).sheet;
+      const known = countFilled(findHeader(lines).guesses);
+      const cells = lines.flatMap((line) => line.cells).length;
+      return { separator, known, cells };
+    })
+    .sort((a, b) => b.known - a.known || b.cells - a.cells);
   const separator = best?.separator ?? ",";
 
   const { sheet, badQuoteRow } = parse(

@@ -17,6 +17,9 @@ const DATA = /\S@[^\s@]+\.|\d{3}[ .-]?\d{3}|^(?!20\d\d$)\d+$|^\S+[-/.]\d{3}$/;
 
 const holdsData = (cells: string[]) => cells.some((cell) => DATA.test(cell));
 
+const mentionsName = (cells: string[]) =>
+  cells.some((cell) => /nam[ae]/i.test(cell));
+
 function headerOf(line: Line): Header {
   const titles = line.cells.map(oneLine);
   return { lines: [line], titles, guesses: guessColumns(titles) };
@@ -24,8 +27,7 @@ function headerOf(line: Line): Header {
 
 /** A line of titles further down a sheet, such as those that a printed list repeats. */
 export function laterHeader(line: Line): Header | undefined {
-  const mayBeTitles = line.cells.some((cell) => /nam[ae]/i.test(cell));
-  if (!mayBeTitles || holdsData(line.cells)) return undefined;
+  if (!mentionsName(line.cells) || holdsData(line.cells)) return undefined;
   const header = headerOf(line);
   return countFilled(header.guesses) > 1 ? header : undefined;
 }
@@ -84,6 +86,7 @@ function withGroups(upper: Line | undefined, lower: Line): Header | undefined {
 export function findHeader(lines: Line[]): Header {
   const top = lines.slice(0, HEADER_SEARCH_ROWS);
   const scores = top.map(({ cells }) => {
+    if (holdsData(cells) && !mentionsName(cells)) return 0;
     const known = countFilled(guessColumns(cells));
     // One known word among data, such as a status of "Anggota", makes no header.
     return known > (holdsData(cells) ? 2 : 0) ? known : 0;

@@ -19,6 +19,7 @@ export interface Entry extends Details {
   id: string;
   userId: string | null;
   role: Role;
+  updatedAt: string;
   /** The address in the roster, where an account with another address has claimed the entry. */
   importedEmail: string | null;
   /** A founder's number and date, until someone sets them. */

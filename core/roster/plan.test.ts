@@ -9,6 +9,7 @@ const sukarni: Entry = {
   id: "sukarni",
   userId: null,
   role: "member",
+  updatedAt: "",
   status: "active",
   memberNo: "007",
   name: "Sukarni",

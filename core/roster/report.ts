@@ -86,6 +86,12 @@ function reportRow(step: Step, context: RowContext): ReportRow {
 const changesToTick = (step: Step) =>
   "changes" in step && needsTick(step) ? step.changes : undefined;
 
+/** Every row that needs a tick is listed, but thousands of them not with each of the club's fields. */
+const withoutAnswers = (step: Step & { changes?: Change[] }) => ({
+  ...step,
+  changes: step.changes?.filter(({ field }) => field !== "answers") ?? [],
+});
+
 /** Counts every row, and lists them with the changes to existing members first. */
 export function reportRows(
   steps: Step[],
@@ -96,6 +102,7 @@ export function reportRows(
   for (const { outcome } of steps) counts[outcome]++;
 
   const listed = { added: 0, updated: 0, ignored: 0 };
+  let ticks = 0;
   const rows = steps
     .filter(
       (step) =>
@@ -105,7 +112,14 @@ export function reportRows(
         (step.outcome === "ignored" && step.reason !== "unchanged") ||
         ++listed[step.outcome] <= MAX_LISTED_ROWS,
     )
-    .map((step) => reportRow(step, context));
+    .map((step) =>
+      reportRow(
+        "changes" in step && needsTick(step) && ++ticks > MAX_LISTED_ROWS
+          ? withoutAnswers(step)
+          : step,
+        context,
+      ),
+    );
   const passedOver = others.map(({ line, kind }): ReportRow => ({
     ...placeOf(line),
     outcome: "ignored",
@@ -114,7 +128,9 @@ export function reportRows(
   }));
 
   const agreedTo = steps.flatMap((step) => {
-    const changes = changesToTick(step)?.filter((each) => each.needsTick);
+    const changes = changesToTick(step)?.filter(
+      (each) => each.needsTick && each.field !== "answers",
+    );
     return changes || step.outcome === "bad" ? [[step.row.id, changes]] : [];
   });
   return {

@@ -50,7 +50,7 @@ export function readRows(
   const rows = members.map((line): Row => {
     const { id, number, sheet, cells } = line;
     const values: RowValues = {};
-    const answers: FieldValues = {};
+    const given = new Map<string, string>();
     const faults: Fault[] = [];
     if (line.extraCells) faults.push({ code: "rowExtraCells", params: {} });
 
@@ -66,10 +66,12 @@ export function readRows(
     }
     for (const { id, title, at, read } of own) {
       const reading = read(cells[at] ?? "");
-      if (typeof reading === "string") answers[id] ??= reading;
+      if (typeof reading === "string") given.set(id, given.get(id) ?? reading);
       else if (reading) faults.push({ ...reading, column: title });
     }
 
+    // Made in one go, it takes a fraction of the memory of one that is filled key by key.
+    const answers = Object.fromEntries(given);
     const exported = ownExport?.wrote(cells) ?? false;
     const said = statuses.read(line, exported);
     // In our export "expired" only repeats the date, which someone may have moved since.

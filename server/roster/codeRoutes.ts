@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import type { FastifyInstance } from "fastify";
 import { Problem } from "@/core/problems";
 import { canHaveCode, isClaimable } from "@/core/roster/claim";
@@ -12,7 +11,6 @@ import {
   voidClaimCode,
 } from "@/core/roster/routes";
 import {
-  lockAsAdmin,
   lockMembership,
   requireAdmin,
   requireMembershipAccess,
@@ -24,8 +22,8 @@ import { pageOfMembers } from "../communities/members";
 import { findClaim, splitEntry } from "../communities/merge";
 import { membershipView } from "../communities/rows";
 import type { Context } from "../context";
-import { batches } from "../database/batches";
-import { sendJson, serve } from "../http/serve";
+import { serve } from "../http/serve";
+import { issueAllCodes } from "./allCodes";
 import { claimable, codeExpiries, issueCodes } from "./codes";
 
 /** What an admin does with claims and their codes. */
@@ -118,47 +116,8 @@ export function codeRoutes(app: FastifyInstance, context: Context): void {
   });
 
   serve(app, issueClaimCodes, async ({ params, body, caller, reply }) => {
-    const [communityId, actorId] = [params.id, caller.userId];
-    const { replace, requestId } = body;
-    await requireAdmin(db, communityId, actorId);
-    const all = await claimable(db, communityId, now())
-      .select(["id", "codeHash", "requestId"])
-      .orderBy("sortName")
-      .execute();
-    const ids = all
-      .filter(
-        (each) => replace || !each.codeHash || each.requestId === requestId,
-      )
-      .map(({ id }) => id);
-
-    const items: string[] = [];
-    for (const batch of batches(ids, 500)) {
-      await nextTurn();
-      const issued = await db.transaction().execute(async (trx) => {
-        await lockAsAdmin(trx, communityId, actorId);
-        if (batch[0] === ids[0])
-          await writeHistory(
-            trx,
-            {
-              communityId,
-              actorId,
-              action: "claim-code",
-              details: { added: ids.length },
-            },
-            now(),
-          );
-        const rows = await trx
-          .selectFrom("memberships")
-          .selectAll()
-          .where("id", "in", batch)
-          .orderBy("sortName")
-          .execute();
-        const entries = rows.filter(isClaimable);
-        return issueCodes(trx, context, entries, actorId, requestId);
-      });
-      items.push(...issued.map((each) => JSON.stringify(each)));
-    }
-    await sendJson(reply, `{"items":[${items.join()}]}`);
+    const json = await issueAllCodes(context, params.id, caller.userId, body);
+    await reply.type("application/json; charset=utf-8").send(json);
   });
 
   serve(app, undoClaim, async ({ params, caller: { userId } }) => {

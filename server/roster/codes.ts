@@ -32,11 +32,11 @@ async function loadCodeHasher(db: Database): Promise<CodeHasher> {
  * In a query that has `claimCodes` and `memberships`: the code has not expired, the membership is
  * still with whom it was, and whoever made the code is still an admin.
  */
-const codeWorks = (now: number) =>
+const codeWorks = (now: number, communityId?: string) =>
   sql<SqlBool>`("claimCodes"."expiresAt" > ${now}
     and "claimCodes"."fromUserId" is not distinct from "memberships"."userId"
-    and exists (select 1 from "memberships" as "issuer" where "issuer"."userId" = "claimCodes"."issuedBy"
-      and "issuer"."communityId" = "memberships"."communityId" and "issuer"."role" = 'admin'))`;
+    and "claimCodes"."issuedBy" in (select "userId" from "memberships" as "issuer"
+      where "issuer"."communityId" = ${communityId ?? sql.ref("memberships.communityId")} and "issuer"."role" = 'admin'))`;
 
 const workingCodes = (db: Database, now: number) =>
   db
@@ -51,7 +51,7 @@ export const claimable = (db: Database, communityId: string, now: number) =>
     .leftJoin("claimCodes", (join) =>
       join
         .onRef("claimCodes.membershipId", "=", "memberships.id")
-        .on(codeWorks(now)),
+        .on(codeWorks(now, communityId)),
     )
     .where("communityId", "=", communityId)
     .where("status", "=", "active")
@@ -76,11 +76,20 @@ export async function codeExpiries(
   );
 }
 
+export const CODE_COLUMNS = [
+  "id",
+  "userId",
+  "name",
+  "memberNo",
+  "email",
+  "phone",
+] as const;
+
 /** Replaces each membership's code. This answer is the only place where the codes can be read. */
 export async function issueCodes(
   trx: Database,
   { config, now }: Context,
-  memberships: MembershipRow[],
+  memberships: Pick<MembershipRow, (typeof CODE_COLUMNS)[number]>[],
   issuedBy: string,
   requestId: string | null = null,
 ): Promise<IssuedCode[]> {

@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { ROSTER_FIELDS } from "@/core/roster/fields";
+import type { Entry } from "@/core/roster/match";
 import { isFormer } from "@/core/roster/statuses";
 import { fieldValuesOf } from "../communities/rows";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
-import type { StoredEntry } from "./planTask";
 
 const ENDINGS = ["leave", "suspend", "remove", "ban", "unban"] as const;
 
@@ -32,7 +32,7 @@ async function endedInApp(db: Database, ids: string[]) {
 export async function* pagesOfEntries(
   db: Database,
   communityId: string,
-): AsyncGenerator<StoredEntry[]> {
+): AsyncGenerator<Entry[]> {
   const all = await db
     .selectFrom("memberships")
     .select(["id", "numberKey"])
@@ -45,7 +45,7 @@ export async function* pagesOfEntries(
     ...all.filter(({ numberKey }) => !numberKey),
   ].map(({ id }) => id);
 
-  for (const page of batches(ids, 500)) {
+  for (const page of batches(ids, 250)) {
     await nextTurn();
     const rows = await db
       .selectFrom("memberships")

@@ -1,23 +1,15 @@
-import { Problem } from "@/core/problems";
-import { parseCsv } from "@/core/roster/csv";
 import type { Sheet } from "@/core/roster/sheet";
-import iconv from "iconv-lite";
-import { chardet } from "jschardet";
-import { isWorkbook, readWorkbook } from "./workbook";
 
-/** What spreadsheets in Indonesia save. */
-const ENCODINGS = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "cp1252"];
+const ZIP = "504b0304";
+const OLD_EXCEL = "d0cf11e0";
 
-function readCsv(bytes: Buffer): Sheet {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    // The only accent may be in the last row.
-    maxBytes: Number.MAX_SAFE_INTEGER,
-  });
-  if (!encoding) throw new Problem("rosterUnreadable");
-  return parseCsv(iconv.decode(bytes, encoding));
+/**
+ * Goes by the content, since files that came through a chat app often have the wrong name. Each
+ * reader is large, so only the one that is needed is loaded.
+ */
+export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  const signature = bytes.toString("hex", 0, 4);
+  if (signature !== ZIP && signature !== OLD_EXCEL)
+    return [(await import("./textFile")).readCsv(bytes)];
+  return (await import("./workbook")).readWorkbook(bytes, signature === ZIP);
 }
-
-/** Goes by the content, since files that came through a chat app often have the wrong name. */
-export const readSheets = (bytes: Buffer): Sheet[] =>
-  isWorkbook(bytes) ? readWorkbook(bytes) : [readCsv(bytes)];

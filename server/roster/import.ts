@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { termEndAfter } from "@/core/communities/term";
 import { Problem } from "@/core/problems";
+import type { Entry } from "@/core/roster/match";
 import type { ImportOptions } from "@/core/roster/options";
 import { lockUser } from "../accounts/users";
 import { lockAsAdmin, requireAdmin, todayIn } from "../communities/access";
@@ -19,7 +20,8 @@ import {
   type ImportRun,
 } from "./importLog";
 import { writeBatch } from "./importWrites";
-import type { Batch, PlannedImport } from "./planTask";
+import { pack, unpack, type Packed } from "./packing";
+import type { PlannedImport } from "./planTask";
 
 /** A plan is made again when members change under it. */
 const MAX_PLANS = 4;
@@ -33,9 +35,9 @@ async function plan(
   const { communityId, actorId } = run;
   const version = await importVersion(db, communityId);
   const { community } = await requireAdmin(db, communityId, actorId);
-  const entryPages: string[] = [];
+  const entryPages: Packed<Entry[]>[] = [];
   for await (const page of pagesOfEntries(db, communityId))
-    entryPages.push(JSON.stringify(page));
+    entryPages.push(pack(page));
   const today = todayIn(community, now());
   const { numberPrefix, numberDigits, nextNumber, form } = community;
   const club = {
@@ -81,9 +83,9 @@ async function carryOut(
 ): Promise<boolean> {
   const { communityId, actorId } = run;
   let { form } = planned;
-  for (const [index, json] of planned.batches.entries()) {
+  for (const [index, packed] of planned.batches.entries()) {
     await nextTurn();
-    const batch = JSON.parse(json) as Batch;
+    const batch = unpack(packed);
     const written = await db.transaction().execute(async (trx) => {
       // The account's lock keeps imports into two communities within one quota.
       await lockUser(trx, actorId);

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { numberKey } from "@/core/communities/numbers";
 import {
   updateMemberships,
@@ -7,7 +6,7 @@ import {
 import { holdersOf } from "../communities/numbers";
 import type { MembershipRow } from "../communities/tables";
 import type { Database } from "../database/types";
-import type { Batch } from "./planTask";
+import type { Batch } from "./importBatches";
 
 /** Whether anyone has taken one of the batch's numbers since it was planned. */
 async function isNumberTaken(
@@ -72,7 +71,6 @@ export async function writeBatch(
   const at = new Date(now).toISOString();
   const added = batch.additions.map((columns) => ({
     ...columns,
-    id: randomUUID(),
     communityId,
     userId: null,
     createdAt: at,

@@ -7,15 +7,6 @@ import { MAX_ROSTER_COLUMNS, MAX_UNPACKED_MB } from "@/core/roster/fields";
 import { requireRowLimit, type Sheet } from "@/core/roster/sheet";
 import { cached, tidyCell } from "@/core/roster/text";
 
-const ZIP = Buffer.from("PK\x03\x04");
-const OLD_EXCEL = Buffer.from("d0cf11e0", "hex");
-
-const startsWith = (bytes: Buffer, signature: Buffer) =>
-  signature.equals(bytes.subarray(0, signature.length));
-
-export const isWorkbook = (bytes: Buffer): boolean =>
-  startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL);
-
 /** Deflate packs at most about 1,000 to 1, so one step can't overshoot the limit by much. */
 const STEP_BYTES = 8192;
 
@@ -126,10 +117,10 @@ function readSheet(
   return read;
 }
 
-export function readWorkbook(bytes: Buffer): Sheet[] {
+export function readWorkbook(bytes: Buffer, zipped: boolean): Sheet[] {
   try {
     const { SheetNames, Sheets, Workbook } = read(
-      startsWith(bytes, ZIP) ? unpackWithinLimit(bytes) : bytes,
+      zipped ? unpackWithinLimit(bytes) : bytes,
       {
         dense: true,
         cellNF: true,

@@ -94,7 +94,6 @@ const en = {
   someListed: "{{listed}} of these {{n}} rows are listed.",
   reasons: {
     unchanged: "Nothing to change.",
-    notConfirmed: "The marked change applies only when ticked.",
     formerMember: "This membership has ended or is suspended, and stays so.",
     admin: "An import does not change an admin's status.",
     noMember: "Its status is not imported.",
@@ -107,9 +106,11 @@ const en = {
   },
   displaced:
     "The file gives number {{from}} to someone else, so {{name}} gets {{to}}. If {{name}} is in the file too, merge the two on their member page afterwards.",
-  tickAll_one: "Tick the {{n}} marked change",
-  tickAll_other: "Tick all {{n}} marked changes",
-  tickHint: "They shorten, rename or end a membership, or bring one back.",
+  tickAll: "Tick all ({{n}})",
+  tickHint:
+    "A shorter validity, a new name or another status applies only when ticked.",
+  unticked_one: "{{n}} change is not ticked, and will not be saved.",
+  unticked_other: "{{n}} changes are not ticked, and will not be saved.",
   skipBad_one: "Leave out the {{n}} bad row",
   skipBad_other: "Leave out the {{n}} bad rows",
   skipBadHint: "Or mend the file and choose it again.",
@@ -220,7 +221,6 @@ const id: typeof en = {
   someListed: "Ditampilkan {{listed}} dari {{n}} baris.",
   reasons: {
     unchanged: "Tidak ada perubahan.",
-    notConfirmed: "Perubahan yang ditandai hanya disimpan kalau dicentang.",
     formerMember:
       "Keanggotaan ini sudah berakhir atau ditangguhkan, dan statusnya tetap.",
     admin: "Status admin tidak diubah lewat impor.",
@@ -234,9 +234,11 @@ const id: typeof en = {
   },
   displaced:
     "Di file ini nomor {{from}} milik orang lain, jadi {{name}} mendapat nomor {{to}}. Kalau {{name}} juga ada di file, gabungkan keduanya nanti di halaman anggotanya.",
-  tickAll_one: "Centang {{n}} perubahan yang ditandai",
-  tickAll_other: "Centang semua {{n}} perubahan yang ditandai",
-  tickHint: "Masa berlaku jadi lebih pendek, atau nama atau statusnya berubah.",
+  tickAll: "Centang semua ({{n}})",
+  tickHint:
+    "Masa berlaku yang lebih pendek, nama baru, atau status lain hanya disimpan kalau dicentang.",
+  unticked_one: "{{n}} perubahan belum dicentang, jadi tidak disimpan.",
+  unticked_other: "{{n}} perubahan belum dicentang, jadi tidak disimpan.",
   skipBad_one: "Lewati {{n}} baris bermasalah",
   skipBad_other: "Lewati {{n}} baris bermasalah",
   skipBadHint: "Atau perbaiki filenya lalu pilih lagi.",

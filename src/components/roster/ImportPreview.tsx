@@ -26,7 +26,7 @@ import { PreviewRow } from "./PreviewRow";
 import { SheetChoices } from "./SheetChoices";
 import { StatusChoices } from "./StatusChoices";
 
-const MOST_PRESSING = ["updated", "bad", "added"] as const;
+const MOST_PRESSING = ["bad", "updated", "added"] as const;
 
 interface Consent {
   ticks: Ticks;
@@ -51,8 +51,13 @@ function Confirmation({
   flow,
   report: { counts, questions },
   count,
+  unticked,
   consent: { skipBad, ticks, agree },
-}: PreviewProps & { count: number; consent: ReturnType<typeof useConsent> }) {
+}: PreviewProps & {
+  count: number;
+  unticked: number;
+  consent: ReturnType<typeof useConsent>;
+}) {
   const { t } = useTranslation();
   const asking = questions.length > 0;
   const label = asking
@@ -62,6 +67,11 @@ function Confirmation({
       : t("roster.nothingToImport");
   return (
     <>
+      {unticked > 0 && !asking && (
+        <Text variant="meta" tone="warning">
+          {t("roster.unticked", counted(unticked))}
+        </Text>
+      )}
       {counts.bad > 0 && count > 0 && !asking && (
         <Toggle
           checkbox
@@ -99,8 +109,8 @@ export function ImportPreview({
     updated: updated + waiting.length,
     ignored: ignored - waiting.length,
   };
-  const tab =
-    chosenTab ?? MOST_PRESSING.find((each) => counts[each] > 0) ?? "ignored";
+  const pressing = MOST_PRESSING.find((each) => counts[each] > 0) ?? "ignored";
+  const tab = chosenTab ?? (toTick.length > 0 ? "updated" : pressing);
   const rows = report.rows.filter((row) => tabOf(row) === tab);
   const ticked = waiting.filter(({ id }) => isTicked(ticks, id));
 
@@ -128,7 +138,7 @@ export function ImportPreview({
             message={t("roster.displaced", founder)}
           />
         ))}
-        {tab === "updated" && toTick.length > 1 && (
+        {tab === "updated" && toTick.length > 0 && (
           <Toggle
             checkbox
             label={t("roster.tickAll", counted(toTick.length))}
@@ -166,6 +176,7 @@ export function ImportPreview({
         <Confirmation
           {...props}
           consent={consent}
+          unticked={toTick.filter(({ id }) => !isTicked(ticks, id)).length}
           count={added + updated + ticked.length}
         />
       }

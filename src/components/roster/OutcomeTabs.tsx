@@ -23,7 +23,7 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps) {
     <View
       role="radiogroup"
       aria-label={t("roster.rows")}
-      className="flex-row gap-2"
+      className="flex-row flex-wrap gap-2"
     >
       {OUTCOMES.map((outcome) => {
         const alarming = outcome === "bad" && counts.bad > 0;
@@ -43,7 +43,7 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps) {
               tint({
                 tone: !chosen ? "neutral" : alarming ? "danger" : "success",
               }),
-              "flex-1 items-center rounded-md px-1 py-2.5 active:opacity-70",
+              "min-w-16 grow items-center rounded-md px-2 py-2.5 active:opacity-70",
             )}
           >
             <Text figure variant="strong" tone={alarming ? "danger" : "ink"}>

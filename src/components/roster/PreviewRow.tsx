@@ -84,7 +84,9 @@ export function PreviewRow({ row, ticked, onTick }: PreviewRowProps) {
         </Touchable>
       )}
       {linesOf(false)}
-      {reason && <Text variant="meta">{t(`roster.reasons.${reason}`)}</Text>}
+      {reason && reason !== "notConfirmed" && (
+        <Text variant="meta">{t(`roster.reasons.${reason}`)}</Text>
+      )}
       {title && row.text ? (
         <Text variant="meta">{`${t("roster.unread")}: ${row.text}`}</Text>
       ) : null}
