@@ -7,6 +7,7 @@ import { isSamePlace } from "./changes";
 import { draftOf, draftSchema, resumeDraft } from "./draft";
 import { splitLinks, splitText } from "./text";
 import { clockInZone, readersClock } from "./times";
+import { factLines } from "./words";
 
 describe("times", () => {
   const instant = "2031-02-28T16:30:00.000Z";
@@ -202,4 +203,23 @@ test.each([
   [null, "Monas", false],
 ])("%j and %j are one place: %j", (before, after, same) => {
   expect(isSamePlace(before, after)).toBe(same);
+});
+
+test("a tour of several days shows old and new only for what has moved", () => {
+  const time = {
+    eventAt: "2031-03-01T00:00:00Z",
+    endsAt: "2031-03-02T10:00:00Z",
+  };
+  const tour = {
+    ...time,
+    eventAt: "2031-02-28T23:00:00Z",
+    place: "Dieng",
+    timeZone: "Asia/Jakarta",
+    previous: { time },
+  };
+  expect(factLines(tour, "id")).toEqual([
+    "Mulai: Sab, 1 Mar 2031, 07:00 WIB → Sab, 1 Mar 2031, 06:00 WIB",
+    "Selesai: Min, 2 Mar 2031, 17:00 WIB",
+    "Tempat: Dieng",
+  ]);
 });

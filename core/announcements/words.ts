@@ -9,6 +9,8 @@ import { clockInZone } from "./times";
 const WORDS = {
   en: {
     time: "Time",
+    start: "Starts",
+    end: "Ends",
     place: "Place",
     unset: "to be announced",
     changed: "Changed",
@@ -17,6 +19,8 @@ const WORDS = {
   },
   id: {
     time: "Waktu",
+    start: "Mulai",
+    end: "Selesai",
     place: "Tempat",
     unset: "menyusul",
     changed: "Ada perubahan",
@@ -36,40 +40,44 @@ export const dayInWords = (
 
 type Timed = Pick<Announcement, "eventAt" | "endsAt" | "timeZone">;
 
+const spansDays = ({ eventAt, endsAt, timeZone }: Timed): boolean =>
+  !!eventAt &&
+  !!endsAt &&
+  clockInZone(eventAt, timeZone).date !== clockInZone(endsAt, timeZone).date;
+
 /** "Sun, 2 Mar 2031, 07:00–12:00 WITA", in the community's zone. */
-export function timeInWords(
+function timeInWords(
   { eventAt, endsAt, timeZone }: Timed,
   language: Language,
 ): string {
   if (!eventAt) return WORDS[language].unset;
-  const start = clockInZone(eventAt, timeZone);
-  const whole = ({ date, time }: typeof start) =>
-    `${dayInWords(date, language, "ddd, D MMM YYYY")}, ${time}`;
-  if (!endsAt) return `${whole(start)} ${start.zone}`;
-  const end = clockInZone(endsAt, timeZone);
-  const until = end.date === start.date ? `–${end.time}` : ` – ${whole(end)}`;
-  return `${whole(start)}${until} ${start.zone}`;
+  const { date, time, zone } = clockInZone(eventAt, timeZone);
+  const until = endsAt ? `–${clockInZone(endsAt, timeZone).time}` : "";
+  return `${dayInWords(date, language, "ddd, D MMM YYYY")}, ${time}${until} ${zone}`;
 }
 
-export type Described = Timed &
+type Described = Timed &
   Pick<Announcement, "title" | "place" | "cancelled" | "previous">;
 
 /** An activity's time and place, each with what it was if it has changed. */
 export function factsOf(post: Described, language: Language) {
-  const words = WORDS[language];
-  const { time, place } = post.previous ?? {};
-  return [
-    {
-      kind: "time" as const,
-      now: timeInWords(post, language),
-      was: time && timeInWords({ ...post, ...time }, language),
-    },
-    {
-      kind: "place" as const,
-      now: post.place ?? words.unset,
-      was: place === null ? words.unset : place,
-    },
-  ];
+  const { time, place = post.place } = post.previous ?? {};
+  const before = { ...post, ...time, place };
+  const describe = {
+    time: (of: Described) => timeInWords(of, language),
+    start: (of: Described) => timeInWords({ ...of, endsAt: null }, language),
+    end: (of: Described) =>
+      timeInWords({ ...of, eventAt: of.endsAt, endsAt: null }, language),
+    place: (of: Described) => of.place ?? WORDS[language].unset,
+  };
+  const kinds: (keyof typeof describe)[] =
+    spansDays(post) || spansDays(before)
+      ? ["start", "end", "place"]
+      : ["time", "place"];
+  return kinds.map((kind) => {
+    const [was, now] = [describe[kind](before), describe[kind](post)];
+    return { kind, now, was: was === now ? undefined : was };
+  });
 }
 
 export const factLines = (post: Described, language: Language): string[] =>

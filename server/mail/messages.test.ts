@@ -8,6 +8,7 @@ import {
   setGoing,
   setMuted,
 } from "@/core/announcements/routes";
+import { membershipAction } from "@/core/communities/actionRoutes";
 import { DAY_MS } from "@/core/dates";
 import {
   describeDevice,
@@ -74,6 +75,21 @@ describe("a decision", () => {
       `https://garasi.example.org/community/${club.id}`,
     );
     expect(suspended.text).toContain("Alasan: Iuran belum dibayar");
+  });
+
+  test("is queued by an admin's action, and a banned applicant is told only that they were not accepted", async () => {
+    const { club, pass, mailTo, member } = await applicantSite();
+    await club.admin.call(membershipAction("ban"), {
+      params: { id: club.membership.id },
+      body: { reason: "Spam" },
+    });
+    await pass();
+    expect(await mailTo(member)).toMatchObject([
+      {
+        subject: "[Vario Riders] Your application was not accepted",
+        text: expect.stringContaining("Reason: Spam"),
+      },
+    ]);
   });
 
   test("that is undone at once is never mailed", async () => {

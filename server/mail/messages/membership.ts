@@ -17,8 +17,7 @@ const en = {
   renewalDeclined: "Your request to renew was declined",
   reopened: "Correction: your request is still waiting",
   shortened: "Correction: your membership's end date",
-  correction:
-    "An admin has taken back the last decision. Please disregard any earlier mail about it.",
+  correction: "This replaces any earlier mail about your membership.",
   number: "Member no.",
   validUntil: "Valid until",
   lifetime: "Lifetime",
@@ -41,8 +40,7 @@ const id: typeof en = {
   renewalDeclined: "Permintaan perpanjangan Anda ditolak",
   reopened: "Ralat: permintaan Anda masih menunggu",
   shortened: "Ralat: masa berlaku keanggotaan Anda",
-  correction:
-    "Admin membatalkan keputusan terakhir. Mohon abaikan email sebelumnya tentang hal itu.",
+  correction: "Mohon abaikan email sebelumnya tentang keanggotaan Anda.",
   number: "No. anggota",
   validUntil: "Berlaku sampai",
   lifetime: "Seumur hidup",
@@ -58,9 +56,14 @@ const WORDS = { en, id } satisfies Record<Language, object>;
 
 function decisionSince(known: KnownMembership, now: KnownMembership) {
   if (now.status === "pending")
-    return known.status === "active" || known.status === "rejected"
-      ? "reopened"
-      : null;
+    return known.status === "pending" ? null : "reopened";
+  // Someone who was no member is not told that they were removed.
+  if (
+    now.status === "banned" &&
+    known.status !== "active" &&
+    known.status !== "suspended"
+  )
+    return known.status === "pending" ? "rejected" : null;
   if (now.status === "active") {
     if (known.status === "removed" || known.status === "banned")
       return "restored";

@@ -1,19 +1,17 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { isSamePlace } from "@/core/announcements/changes";
 import type { Draft } from "@/core/announcements/draft";
 import { ZONES, type TimeZone } from "@/core/dates";
 import { Toggle } from "@/src/components/ui/Choice";
-import { FieldPair } from "@/src/components/ui/Field";
+import { DateField, FieldPair } from "@/src/components/ui/Field";
 import {
   FormDate,
   FormText,
   useField,
   type Bound,
 } from "@/src/components/ui/Form";
-import { Text } from "@/src/components/ui/Text";
 
 export type DraftControl = Bound<Draft>["control"];
 
@@ -35,6 +33,51 @@ function NewPlaceToggle(props: { control: DraftControl; savedPlace: string }) {
   );
 }
 
+function EndFields({ control }: { control: DraftControl }) {
+  const { t } = useTranslation();
+  const firstDay = useWatch({ control, name: "date" }) ?? undefined;
+  const date = useField({ control, name: "endDate" });
+  const time = useField({ control, name: "endTime" });
+  const hasEnd = Boolean(date.value ?? time.value);
+  const [wanted, setWanted] = useState(hasEnd);
+  const shown = wanted || hasEnd;
+  function toggle(on: boolean) {
+    setWanted(on);
+    if (!on) for (const field of [date, time]) field.onChange(null);
+  }
+  return (
+    <>
+      <Toggle
+        label={t("announcements.form.hasEnd")}
+        hint={t("announcements.form.hasEndHint")}
+        value={shown}
+        onChange={toggle}
+      />
+      {shown && (
+        <FieldPair>
+          <DateField
+            className="flex-1"
+            label={t("announcements.form.endDate")}
+            min={firstDay}
+            value={String(date.value ?? firstDay ?? "")}
+            error={date.error}
+            onChange={(day) =>
+              date.onChange(day && day !== firstDay ? day : null)
+            }
+          />
+          <FormDate
+            control={control}
+            className="flex-1"
+            name="endTime"
+            mode="time"
+            label={t("announcements.form.endTime")}
+          />
+        </FieldPair>
+      )}
+    </>
+  );
+}
+
 interface ActivityFieldsProps {
   control: DraftControl;
   timeZone: TimeZone;
@@ -49,7 +92,6 @@ export function ActivityFields({
 }: ActivityFieldsProps) {
   const { t } = useTranslation();
   const half = { control, className: "flex-1" };
-  const firstDay = useWatch({ control, name: "date" }) ?? undefined;
   return (
     <>
       <FieldPair>
@@ -61,27 +103,7 @@ export function ActivityFields({
           label={t("announcements.form.time", { zone: ZONES[timeZone].label })}
         />
       </FieldPair>
-      <View className="gap-1.5">
-        <FieldPair>
-          <FormDate
-            {...half}
-            clearable
-            name="endDate"
-            min={firstDay}
-            label={t("announcements.form.endDate")}
-          />
-          <FormDate
-            {...half}
-            clearable
-            name="endTime"
-            mode="time"
-            label={t("announcements.form.endTime")}
-          />
-        </FieldPair>
-        <Text variant="meta" tone="muted">
-          {t("announcements.form.endHint")}
-        </Text>
-      </View>
+      <EndFields control={control} />
       <FormText
         control={control}
         name="place"

@@ -25,19 +25,12 @@ export function PostBadges({ post, isNew }: PostProps & { isNew?: boolean }) {
   const { pinned, cancelled } = post;
   const over = useIsOver(post) && !cancelled;
   const going = post.going && !cancelled && !over;
-  const changed = !!post.previous && !cancelled && !over;
-  if (!(isNew || changed || pinned || cancelled || over || going)) return null;
+  const backOn = !!post.previous?.cancelled && !cancelled && !over;
+  if (!(isNew || backOn || pinned || cancelled || over || going)) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {isNew && <Badge tone="success" label={t("announcements.new")} />}
-      {changed && (
-        <Badge
-          tone="warning"
-          label={t(
-            `announcements.${post.previous?.cancelled ? "backOn" : "changed"}`,
-          )}
-        />
-      )}
+      {backOn && <Badge tone="warning" label={t("announcements.backOn")} />}
       {pinned && <Badge icon={Pin} label={t("announcements.pinned")} />}
       {cancelled && (
         <Badge tone="danger" label={t("announcements.cancelled")} />

@@ -82,10 +82,10 @@ export function PostView({ post, notice }: PostProps & { notice: ReactNode }) {
       </View>
       <ScheduleChanges post={post} />
       {post.kind === "activity" && <ActivityDetails post={post} />}
+      {post.body ? <PostText text={post.body} /> : null}
       {post.kind === "activity" && post.readCount !== null && (
         <ActivityAttendance activity={post} />
       )}
-      {post.body ? <PostText text={post.body} /> : null}
       {post.posterUrl && <Poster url={post.posterUrl} />}
       {post.readCount !== null && <PostReach post={post} />}
     </Screen>
