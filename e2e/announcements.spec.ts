@@ -335,7 +335,10 @@ test("a portrait poster shows whole from its thumbnail, and loads in full only w
   let fullLoads = 0;
   context.on(
     "request",
-    (request) => (fullLoads += Number(request.url().endsWith(posterUrl))),
+    (request) =>
+      (fullLoads += Number(
+        request.url().includes(posterUrl) && !request.url().includes("thumb"),
+      )),
   );
   await post({ title: "Anniversary", posterUrl });
   const image = card(page, "Anniversary").locator("img");

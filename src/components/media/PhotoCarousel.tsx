@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { cn } from "@/src/lib/cn";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { Photo } from "./Photo";
 import { PhotoViewer } from "./PhotoViewer";
 
@@ -49,7 +50,7 @@ export function PhotoCarousel({
         }
       >
         {urls.map((url, index) => (
-          <Pressable
+          <Touchable
             key={url}
             role="button"
             aria-label={t("media.numbered", { number: index + 1, total })}
@@ -61,7 +62,7 @@ export function PhotoCarousel({
               url={Math.abs(index - current) <= 1 ? url : null}
               style={size}
             />
-          </Pressable>
+          </Touchable>
         ))}
       </ScrollView>
       {total > 1 && (

@@ -92,6 +92,7 @@ function OpenViewer({
         {total > 1 && (
           <View className="flex-row items-center justify-center gap-6 px-4 py-3">
             <IconButton
+              repeatable
               icon={ChevronLeft}
               label={t("media.previous")}
               disabled={index === 0}
@@ -101,6 +102,7 @@ function OpenViewer({
               {t("media.count", place)}
             </Text>
             <IconButton
+              repeatable
               icon={ChevronRight}
               label={t("media.next")}
               disabled={index === total - 1}
