@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { HOUR_MS } from "../dates";
 import { activityReminders } from "./activities";
-import { sectionsOf } from "./board";
+import { sectionsOf } from "./feed";
 import { isSamePlace } from "./changes";
 import { draftOf, draftSchema, resumeDraft } from "./draft";
 import { splitLinks, splitText } from "./text";

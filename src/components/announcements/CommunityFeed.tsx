@@ -3,7 +3,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { postsIn, sectionsOf, type FeedPage } from "@/core/announcements/board";
+import { postsIn, sectionsOf, type FeedPage } from "@/core/announcements/feed";
 import type { Announcement } from "@/core/announcements/schemas";
 import { Button } from "@/src/components/ui/Button";
 import { List } from "@/src/components/ui/List";

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { postsIn } from "@/core/announcements/board";
+import { postsIn } from "@/core/announcements/feed";
 import { getAnnouncement } from "@/core/announcements/routes";
 import {
   feedQuery,

@@ -9,7 +9,7 @@ import {
   placePost,
   postsIn,
   type FeedPage,
-} from "@/core/announcements/board";
+} from "@/core/announcements/feed";
 import {
   getAnnouncement,
   getHighlights,
