@@ -59,6 +59,17 @@ test.each([
   expect(await locator.readAccess()).toBe(access);
 });
 
+test.each([
+  { android: { accuracy: "coarse" } },
+  { ios: { accuracy: "reduced" } },
+])("%j reads as approximate", async (details) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    granted: true,
+    ...details,
+  });
+  expect(await locator.readAccess()).toBe("approximate");
+});
+
 test("with the background permission, fixes come through the task", async () => {
   grant("granted", "granted");
   await locator.start(NOTICE);

@@ -3,7 +3,6 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { vehicleLabel } from "@/core/garage/vehicle";
 import { WithVehicle } from "@/src/components/garage/RecordLoader";
 import { ReminderCard } from "@/src/components/garage/maintenance/ReminderCard";
 import {
@@ -28,10 +27,7 @@ function MaintenanceSummary({ vehicle }: { vehicle: GarageVehicle }) {
   return (
     <Screen
       title={t("garage.maintenance")}
-      subtitle={dotted(
-        distance.format(vehicle.currentOdometer),
-        vehicleLabel(vehicle),
-      )}
+      subtitle={dotted(vehicle.plate, distance.format(vehicle.currentOdometer))}
       footer={
         choice.ticked.length > 0 && (
           <TakeSuggestions vehicle={vehicle} choice={choice} />

@@ -14,6 +14,7 @@ export function Stepper({ labels, onStep, children }: StepperProps) {
   return (
     <View className="flex-row items-center gap-1">
       <IconButton
+        repeatable
         icon={ChevronLeft}
         label={labels[0]}
         onPress={() => onStep(-1)}
@@ -22,6 +23,7 @@ export function Stepper({ labels, onStep, children }: StepperProps) {
         {children}
       </View>
       <IconButton
+        repeatable
         icon={ChevronRight}
         label={labels[1]}
         onPress={() => onStep(1)}

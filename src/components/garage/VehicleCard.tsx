@@ -3,7 +3,7 @@ import Gauge from "lucide-react-native/icons/gauge";
 import Wrench from "lucide-react-native/icons/wrench";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { vehicleName } from "@/core/garage/vehicle";
 import { Photo } from "@/src/components/media/Photo";
 import { Badge } from "@/src/components/ui/Badge";
@@ -11,6 +11,7 @@ import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { IconTile } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
 import type { GarageVehicle } from "@/src/hooks/garage/useGarage";
 import type { Distance } from "@/src/hooks/garage/useSettings";
 import { dotted } from "@/src/lib/format";
@@ -78,7 +79,7 @@ export const VehicleCard = memo(function VehicleCard({
   ];
   return (
     <Card className="gap-0 p-0">
-      <Pressable
+      <Touchable
         role="button"
         className="active:bg-pressed"
         onPress={() => router.push(`/vehicle/${id}`)}
@@ -114,7 +115,7 @@ export const VehicleCard = memo(function VehicleCard({
           <Badges documents={vehicle.documents} status={vehicle.status} />
           {next && <ReminderProgress reminder={next} distance={distance} />}
         </View>
-      </Pressable>
+      </Touchable>
       <View className="flex-row border-t border-hairline">
         {shortcuts.map(({ path, ...shortcut }) => (
           <Button

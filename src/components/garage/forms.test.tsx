@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { saveService, saveVehicle } from "@/src/database/queries/garage/writes";
+import { Problem } from "@/core/problems";
+import { aVehicle } from "@/core/sync/testing/samples";
+import {
+  editVehicle,
+  saveService,
+  saveVehicle,
+} from "@/src/database/queries/garage/writes";
 import { notifier } from "@/src/platform/notifier";
+import { photoPicker } from "@/src/platform/photoPicker";
 import { loadCatalogue } from "@/src/registry/catalogue";
 import { reconcileReminders } from "@/src/services/reminders/reconcile";
 import { renderScreen } from "@/src/testing/renderScreen";
@@ -9,6 +16,7 @@ import { VehicleForm } from "./forms/VehicleForm";
 import { NotificationPrompt } from "./NotificationPrompt";
 
 jest.mock("@/src/database/queries/garage/writes", () => ({
+  editVehicle: jest.fn(),
   saveService: jest.fn(),
   saveVehicle: jest.fn(),
 }));
@@ -22,6 +30,10 @@ jest.mock("@/src/database/queries/settings", () => ({
 jest.mock("@/src/database/queries/costs", () => ({
   listBudgets: async () => [],
 }));
+jest.mock("@/src/database/queries/media", () => ({
+  listRecordPhotos: async () => [],
+}));
+jest.mock("@/src/services/media/uploads", () => ({ abandonUpload: jest.fn() }));
 jest.mock("@/src/registry/catalogue", () => ({
   ...jest.requireActual("@/src/registry/catalogue"),
   loadCatalogue: jest.fn(),
@@ -67,6 +79,24 @@ test("without the catalogue, a vehicle is typed freely", async () => {
       expect.objectContaining({ km: 12_600 }),
     ),
   );
+});
+
+test("a save waits for a photo that was just picked, and stops if it is unreadable", async () => {
+  jest.mocked(loadCatalogue).mockResolvedValue([]);
+  let fail;
+  const convert = () => new Promise((_, reject) => (fail = reject));
+  jest.spyOn(photoPicker, "choose").mockResolvedValue([convert]);
+  renderScreen(<VehicleForm vehicle={aVehicle()} />);
+  await press("Gallery");
+  await press("Save");
+  await act(async () => fail(new Problem("notAPicture")));
+  await screen.findByText(/could not be read as a picture/);
+  expect(editVehicle).not.toHaveBeenCalled();
+
+  await screen.findByRole("button", { name: "Save", busy: false });
+  await press("Save");
+  await waitFor(() => expect(editVehicle).toHaveBeenCalled());
+  expect(jest.mocked(editVehicle).mock.lastCall[1].photoUrls).toEqual([]);
 });
 
 test("a service takes a suggested component with its usual action and interval", async () => {

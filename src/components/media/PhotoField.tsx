@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { MAX_PHOTOS } from "@/core/fields";
 import { usePhotoPicker } from "@/src/hooks/media/usePhotoPicker";
 import { photoPicker } from "@/src/platform/photoPicker";
@@ -12,6 +12,7 @@ import { Field, type FieldProps } from "../ui/Field";
 import { useField, type Bound } from "../ui/Form";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { Photo } from "./Photo";
 import { PhotoViewer } from "./PhotoViewer";
 
@@ -46,7 +47,7 @@ export function PhotoField({
       >
         {urls.map((url, index) => (
           <View key={url}>
-            <Pressable
+            <Touchable
               role="button"
               aria-label={t("media.numbered", { number: index + 1, total })}
               className="active:opacity-70"
@@ -57,8 +58,8 @@ export function PhotoField({
                 thumb
                 className="h-24 w-24 rounded-md border border-hairline"
               />
-            </Pressable>
-            <Pressable
+            </Touchable>
+            <Touchable
               role="button"
               aria-label={t("media.remove", { number: index + 1 })}
               className="absolute right-0 top-0 h-11 w-11 items-end p-1 active:opacity-70"
@@ -67,11 +68,11 @@ export function PhotoField({
               <View className="rounded-full bg-print/70 p-1">
                 <Icon icon={X} size={16} color="paper" />
               </View>
-            </Pressable>
+            </Touchable>
           </View>
         ))}
         {sources.map((source) => (
-          <Pressable
+          <Touchable
             key={source}
             role="button"
             className="min-h-24 w-24 items-center justify-center gap-1.5 rounded-md border border-dashed border-line bg-input p-1 active:opacity-70"
@@ -81,7 +82,7 @@ export function PhotoField({
             <Text variant="smallLabel" tone="secondary" className="text-center">
               {sources.length > 1 ? t(`media.${source}`) : onlySource}
             </Text>
-          </Pressable>
+          </Touchable>
         ))}
       </View>
       <PhotoViewer

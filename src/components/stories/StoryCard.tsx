@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Heart from "lucide-react-native/icons/heart";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { Story } from "@/core/stories/routes";
 import { useLike } from "@/src/hooks/stories/useStories";
 import { useTripFigures } from "@/src/hooks/trips/useTripFigures";
@@ -12,6 +12,7 @@ import { RouteSketch } from "../trips/RouteSketch";
 import { IconButton } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 /** In the feed it opens the Story. In `full` it is the Story, whose photos follow it. */
 export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
@@ -51,13 +52,13 @@ export function StoryCard({ story, full }: { story: Story; full?: boolean }) {
       {full ? (
         content
       ) : (
-        <Pressable
+        <Touchable
           role="button"
           className="active:bg-pressed"
           onPress={() => router.push(`/story/${id}`)}
         >
           {content}
-        </Pressable>
+        </Touchable>
       )}
       <View className="flex-row items-center gap-2 py-2 pl-4 pr-3">
         <Text figure variant="smallLabel" tone="secondary" className="flex-1">

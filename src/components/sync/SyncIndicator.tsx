@@ -13,7 +13,7 @@ import { Icon } from "../ui/Icon";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 
-/** What is waiting, arriving or stuck. Draws nothing while device and server are level. */
+/** What is waiting, arriving or stuck. Draws nothing while device and server are in sync. */
 export function SyncIndicator() {
   const { t } = useTranslation();
   const { progress, failure, ...records } = useSyncStatus();

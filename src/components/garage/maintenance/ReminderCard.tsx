@@ -31,6 +31,12 @@ export function ReminderCard({ reminder, distance, today }: ReminderCardProps) {
   const tone = STATUS_TONES[status];
   const km = (value: number | null) => value !== null && distance.format(value);
   const date = (value: string | null) => value && formatDate(value);
+  const known = dotted(km(lastDoneKm), date(lastDoneDate));
+  const missing = dotted(
+    lastDoneKm === null &&
+      t("garage.summary.kmUnknown", { unit: distance.unit }),
+    lastDoneDate === null && t("garage.summary.dateUnknown"),
+  );
   return (
     <Card>
       <View className="flex-row items-start gap-3">
@@ -54,14 +60,7 @@ export function ReminderCard({ reminder, distance, today }: ReminderCardProps) {
       <View className="gap-1.5">
         <Fact
           label={t("garage.summary.lastDone")}
-          value={
-            lastDoneKm === null && lastDoneDate === null
-              ? null
-              : dotted(
-                  km(lastDoneKm) || t("garage.summary.kmUnknown"),
-                  date(lastDoneDate) ?? t("garage.summary.dateUnknown"),
-                )
-          }
+          value={known && dotted(known, missing)}
         />
         <Fact
           label={t("garage.summary.countingFrom")}
