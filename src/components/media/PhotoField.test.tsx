@@ -68,6 +68,9 @@ beforeEach(() => {
   jest.mocked(ImageManipulator.manipulate).mockImplementation(manipulate);
 });
 
+// The conversion queue moves on in a microtask, which the router's fake timers hold back.
+afterEach(() => jest.runAllTicks());
+
 test("says why before the system asks for the camera, then keeps a downsized JPEG", async () => {
   picker.getCameraPermissionsAsync.mockResolvedValue({
     granted: false,
