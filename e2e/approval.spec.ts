@@ -134,7 +134,7 @@ test("a club goes through its year's end", async ({ browser }) => {
       await expect(text(admin, /until 31 Dec 2041/)).toHaveCount(4);
 
       await member.goto(`${home}/about`);
-      await expect(text(member, "Each year until 31 December")).toBeVisible();
+      await expect(text(member, "Yearly, to 31 Dec")).toBeVisible();
       await expect(button(member, "WhatsApp Rina")).toBeVisible();
     });
   } finally {

@@ -19,7 +19,7 @@ export function termOf(
 ): string {
   if (termEnd)
     return t("approvals.term.everyYear", {
-      day: formatAs(`2000-${termEnd}`, "D MMMM"),
+      day: formatAs(`2000-${termEnd}`, "D MMM"),
     });
   return termMonths
     ? t("communities.months", { count: termMonths })
