@@ -5,7 +5,7 @@ import { MAX_FOUNDED } from "@/core/communities/community";
 import { listHistory } from "@/core/communities/actionRoutes";
 import * as routes from "@/core/communities/routes";
 import { adminIds } from "./access";
-import { act, clubServer, codeOf } from "./testing/club";
+import { clubServer, codeOf } from "./testing/club";
 import { viewOwnCommunities } from "./views";
 
 const site = clubServer();
