@@ -112,16 +112,19 @@ export async function compose(
         }
       : undefined,
   };
-  const text = asText(content);
   // The same for a message that is repeated after a crash, so that mailboxes can drop the copy.
   const id = createHash("sha256")
-    .update(`${userId} ${row.queuedAt} ${text}`)
+    .update(
+      [userId, row.topic, row.queuedAt, title, ...content.paragraphs].join(
+        "\n",
+      ),
+    )
     .digest("base64url");
   return {
     to: optional ? person.email : row.topic,
     messageId: `<${id}@${new URL(publicUrl).hostname}>`,
     subject: asSubject(content),
-    text,
+    text: asText(content),
     html: asHtml(content),
     headers: content.stop && {
       "List-Unsubscribe": { prepared: true, value: `<${content.stop.url}>` },
