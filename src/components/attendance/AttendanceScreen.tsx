@@ -131,7 +131,6 @@ export function AttendanceScreen({
         <SearchField
           label={t("attendance.find")}
           autoFocus={!!find}
-          selectTextOnFocus
           value={search}
           onChangeText={setSearch}
         />

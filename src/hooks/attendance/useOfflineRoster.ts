@@ -19,7 +19,10 @@ export function useOfflineRoster(
 ) {
   const session = useCurrentSession();
   const subscribed = useIsFocused();
-  const mine = useQuery({ ...myCommunitiesQuery(session), enabled: false });
+  const mine = useQuery({
+    ...myCommunitiesQuery(session),
+    staleTime: Infinity,
+  });
   const keepsRoster = isAdmin(
     mine.data?.items.find(({ id }) => id === communityId)?.membership,
   );
