@@ -1,11 +1,11 @@
 import * as Brightness from "expo-brightness";
+import PQueue from "p-queue";
 import { Platform } from "react-native";
 
 // One after another, or a quick return would take our own full brightness for the person's.
-let turn: Promise<unknown> = Promise.resolve();
-const inTurn = (step: () => Promise<unknown>) => {
-  turn = turn.then(step).catch(console.warn);
-};
+const steps = new PQueue({ concurrency: 1 });
+const inTurn = (step: () => Promise<unknown>) =>
+  void steps.add(step).catch(console.warn);
 
 /** Turns the screen up to full. Returns the function that puts it back. */
 export function brighten(): () => void {

@@ -37,7 +37,7 @@ export const rows = [
     allowed: ADMINS,
     request: async (world) => ({
       ...(await ofActivity(world)),
-      body: { versions: { "0a": "old" } },
+      body: { versions: {} },
     }),
   }),
   callerRow({
@@ -55,7 +55,7 @@ export const rows = [
     allowed: ADMINS,
     request: ({ community }) => ({
       params: { id: community.id },
-      body: { versions: { "0a": "old" } },
+      body: { versions: {} },
     }),
   }),
   callerRow({
