@@ -1,5 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
-import { Problem } from "@/core/problems";
+import { isProblem, Problem } from "@/core/problems";
 import { onRecordsChanged } from "@/src/database/changes";
 import { userDatabase, type UserDatabase } from "@/src/database/userDatabase";
 import { openKeyValueStore } from "@/src/platform/keyValue";
@@ -105,5 +105,12 @@ export function openSession(
     invalidateEntities(entities, session),
   );
   persistQueries(session);
+  // Drizzle wraps every error, also the problem that says why the database would not open.
+  queries.setQueryDefaults(localKey([]), {
+    persister: (read, context) =>
+      Promise.resolve(read(context)).catch((error: Error) => {
+        throw !isProblem(error) && isProblem(error.cause) ? error.cause : error;
+      }),
+  });
   return session;
 }

@@ -1,4 +1,6 @@
 import { inArray, like, or } from "drizzle-orm";
+import { mapPosts } from "@/core/announcements/board";
+import { DEFAULT_SETTINGS } from "@/core/communities/community";
 import { cache, mediaUploads } from "@/src/database/schema";
 import { unsentDraft } from "../announcements/drafts";
 import { feedQuery } from "../announcements/feeds";
@@ -13,6 +15,13 @@ import type { Session } from "./session";
 
 const OLD_KEYS = ["query-%", "inbox", "posts/%", "cardTrust:%"];
 
+const NEW_POST_FIELDS = {
+  endsAt: null,
+  changedAt: null,
+  previous: null,
+  mailed: null,
+};
+
 async function moveValue(session: Session, key: string, text: string) {
   const value = JSON.parse(text);
   if (value === null) return;
@@ -23,12 +32,17 @@ async function moveValue(session: Session, key: string, text: string) {
 
   if (key === 'query-["/me/communities",{}]') {
     const { data, dataUpdatedAt } = value.state;
-    await keep(myCommunitiesQuery(session), data, dataUpdatedAt);
+    const items = data.items.map((old: object) => ({
+      ...DEFAULT_SETTINGS,
+      ...old,
+    }));
+    await keep(myCommunitiesQuery(session), { ...data, items }, dataUpdatedAt);
   } else if (family === "inbox") await keep(inboxQuery(session), value);
   else if (family === "cardTrust")
     await keep(verificationQuery(session, id), value);
   else if (kind === "board") {
-    const { fetchedAt, ...page } = value;
+    const { fetchedAt, ...old } = value;
+    const page = mapPosts(old, (post) => ({ ...NEW_POST_FIELDS, ...post }));
     const pages = { pages: [page], pageParams: [null] };
     await keep(feedQuery(session, id), pages, fetchedAt);
   } else if (kind === "reads")
