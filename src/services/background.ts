@@ -1,4 +1,6 @@
+import { notifyManager } from "@tanstack/react-query";
 import { backoffMs } from "./backoff";
+import { localKey } from "./queryClient";
 import type { Session } from "./session/session";
 
 export interface Service {
@@ -25,6 +27,17 @@ export const services: Service[] = [
   { load: () => import("./session/upgrade"), needsDatabase: true },
 ];
 
+/** The screen's records, or the card's code, go first: a service's first fetch builds its routes' schemas. */
+async function afterLocalReads({ queries }: Session): Promise<void> {
+  const reads = queries
+    .getQueryCache()
+    .findAll({ queryKey: localKey([]), fetchStatus: "fetching" });
+  if (reads.length === 0) return;
+  await Promise.allSettled(reads.map((read) => read.promise));
+  // Behind the notifications that draw them.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
+}
+
 /** Loads and starts a service. Returns the way to stop it. */
 export function startService(session: Session, { load }: Service): () => void {
   let stop: void | (() => void);
@@ -32,7 +45,10 @@ export function startService(session: Session, { load }: Service): () => void {
   function attempt(failures: number): void {
     if (stopped) return;
     void session.restored.then(load).then(
-      ({ start }) => stopped || (stop = start(session)),
+      async ({ start }) => {
+        await afterLocalReads(session);
+        if (!stopped) stop = start(session);
+      },
       // In a browser its script may not have arrived.
       () => setTimeout(attempt, backoffMs(failures + 1), failures + 1),
     );
