@@ -2,12 +2,12 @@ export const deviceProblems = {
   noFileStorage: {
     status: 409,
     en: "This browser window cannot store your garage. Open Garasi in a normal window, not a private one, of an up-to-date Chrome, Safari or Firefox. Communities and your card work here.",
-    id: "Jendela browser ini tidak bisa menyimpan data garasi. Buka Garasi di jendela biasa (bukan mode samaran) di Chrome, Safari, atau Firefox terbaru. Komunitas dan kartu anggota tetap bisa dipakai di sini.",
+    id: "Jendela browser ini tidak bisa menyimpan data kendaraan. Buka Garasi di jendela biasa (bukan mode samaran) di Chrome, Safari, atau Firefox terbaru. Komunitas dan kartu anggota tetap bisa dipakai di sini.",
   },
   needsHttps: {
     status: 409,
     en: "A browser stores your garage only at an address that begins with https. Ask whoever runs this server for one. Communities and your card work here.",
-    id: "Browser hanya bisa menyimpan data garasi di alamat yang diawali https. Minta alamatnya ke pengelola server. Komunitas dan kartu anggota tetap bisa dipakai di sini.",
+    id: "Browser hanya bisa menyimpan data kendaraan di alamat yang diawali https. Minta alamatnya ke pengelola server. Komunitas dan kartu anggota tetap bisa dipakai di sini.",
   },
   otherTabAsleep: {
     status: 409,

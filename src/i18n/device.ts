@@ -4,7 +4,7 @@ const en = {
 };
 
 const id: typeof en = {
-  noGarage: "Garasi tidak bisa dibuka di sini",
+  noGarage: "Data kendaraan tidak bisa dibuka di sini",
   slowUpdated: "Koneksi lambat. Terakhir diperbarui {{time}}.",
 };
 

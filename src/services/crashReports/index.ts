@@ -1,3 +1,4 @@
+import PQueue from "p-queue";
 import { getServerInfo } from "@/core/accounts/routes";
 import { isProblem } from "@/core/problems";
 import { usePreferences } from "@/store/preferences";
@@ -5,29 +6,27 @@ import { api, serverUrl } from "../api/client";
 
 const AFTER_FIRST_SCREEN_MS = 1500;
 
-let sentry: Promise<typeof import("./sentry") | undefined> =
-  Promise.resolve(undefined);
+let sentry: typeof import("./sentry") | undefined;
+// A report waits for the connection before it.
+const steps = new PQueue({ concurrency: 1 });
 
 /** Sentry is large, so it loads only if the server names a DSN. Any failure here is silent. */
 function connect(): void {
-  sentry = sentry
-    .then(async (loaded) => {
-      if (loaded || !serverUrl()) return loaded;
+  steps
+    .add(async () => {
+      if (sentry || !serverUrl()) return;
       const { sentryDsn } = await api(getServerInfo);
-      if (!sentryDsn) return undefined;
+      if (!sentryDsn) return;
       const module = await import("./sentry");
       module.startSentry(sentryDsn);
-      return module;
+      sentry = module;
     })
-    .catch(() => undefined);
+    .catch(() => {});
 }
 
 export function start(): () => void {
-  sentry = sentry.then(
-    (loaded) =>
-      new Promise((resolve) =>
-        setTimeout(resolve, AFTER_FIRST_SCREEN_MS, loaded),
-      ),
+  void steps.add(
+    () => new Promise((resolve) => setTimeout(resolve, AFTER_FIRST_SCREEN_MS)),
   );
   connect();
   return usePreferences.subscribe((now, before) => {
@@ -38,5 +37,5 @@ export function start(): () => void {
 /** For a fault that the app caught itself. A `Problem` is a known refusal, not a crash. */
 export function reportCrash(error: unknown): void {
   if (!isProblem(error))
-    void sentry.then((loaded) => loaded?.captureException(error));
+    void steps.add(async () => sentry?.captureException(error));
 }

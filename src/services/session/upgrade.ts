@@ -1,5 +1,5 @@
 import { inArray, like, or } from "drizzle-orm";
-import { mapPosts } from "@/core/announcements/board";
+import { mapPosts } from "@/core/announcements/feed";
 import { DEFAULT_SETTINGS } from "@/core/communities/community";
 import { cache, mediaUploads } from "@/src/database/schema";
 import { unsentDraft } from "../announcements/drafts";

@@ -1,3 +1,4 @@
+import type { FetchQueryOptions } from "@tanstack/react-query";
 import { watchPresence } from "@/src/platform/presence";
 import {
   isNeededAtLaunch,
@@ -14,6 +15,16 @@ async function upgradeIfDue(session: Session): Promise<void> {
     await (await import("./upgrade")).moveOutOfDatabase(session);
 }
 
+/** While the first screen is still loading. That screen shows a failure. */
+async function readGarage({ database, queries }: Session): Promise<void> {
+  const [{ garageQueries }] = await Promise.all([
+    import("../garageQueries"),
+    database.open(),
+  ]);
+  for (const query of Object.values<FetchQueryOptions>(garageQueries))
+    void queries.prefetchQuery(query);
+}
+
 function open(userId: string | undefined, prepare?: typeof upgradeIfDue): void {
   const onDatabaseOpen = () => useOpenSession.setState({ databaseOpen: true });
   useOpenSession.setState({
@@ -26,12 +37,8 @@ function open(userId: string | undefined, prepare?: typeof upgradeIfDue): void {
 export function watchSession(): void {
   watchPresence();
   open(useSession.getState().user?.id, upgradeIfDue);
-  // It opens while the first screen is still loading. That screen shows a failure.
-  if (isNeededAtLaunch())
-    useOpenSession
-      .getState()
-      .session?.database.open()
-      .catch(() => {});
+  const { session: atLaunch } = useOpenSession.getState();
+  if (atLaunch && isNeededAtLaunch()) readGarage(atLaunch).catch(() => {});
   useSession.subscribe(({ user, revoked }, before) => {
     const { session } = useOpenSession.getState();
     if (user?.id !== session?.userId) {
