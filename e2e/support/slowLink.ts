@@ -65,7 +65,7 @@ export async function slowLink(
     carry(client, server, upload).catch(hangUp);
     carry(server, client, download).catch(hangUp);
   });
-  await once(proxy.listen(0, "127.0.0.1"), "listening");
+  await once(proxy.listen(0, "127.0.0.1").unref(), "listening");
 
   return {
     url: `http://localhost:${(proxy.address() as AddressInfo).port}`,
