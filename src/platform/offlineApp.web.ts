@@ -2,9 +2,11 @@ import { HOUR_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import { useAppUpdate } from "@/store/offlineApp";
 import type { OfflineState } from "./offlineApp";
+import { loadAllScreensAtOnce } from "./scripts.web";
 
 const WORKER_URL = "/sw.js";
-const IDLE_MS = 1500;
+/** Longer for someone on the way from a link to their card, whose pauses are not the end of it. */
+const IDLE_MS = document.querySelector("meta[name=link-preview]") ? 5000 : 1500;
 
 export function knownOfflineState(): OfflineState | undefined {
   if (__DEV__ || !navigator.serviceWorker) return "unsupported";
@@ -18,6 +20,8 @@ export function knownOfflineState(): OfflineState | undefined {
 export async function saveAppOffline(): Promise<OfflineState> {
   const known = knownOfflineState();
   if (known) return known;
+  // The worker fetches one file at a time, so these small ones are put in the browser's cache for it.
+  void loadAllScreensAtOnce();
   try {
     const { installing } = await navigator.serviceWorker.register(WORKER_URL);
     await new Promise((resolve, reject) => {

@@ -36,6 +36,9 @@ export async function loadOtherScreens(): Promise<void> {
   for (const file of screens.keys()) await loadFile(file);
 }
 
+export const loadAllScreensAtOnce = () =>
+  Promise.allSettled(screens.keys().map(loadFile));
+
 /** The service worker's page has these from the start, so they are spared a loading state. */
 export function loadLaunchScreens(): void {
   if (!navigator.serviceWorker?.controller) return;
