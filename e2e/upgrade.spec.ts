@@ -72,6 +72,7 @@ test("all that 0.1.0 kept on a device opens offline, and its unsent work reaches
     expect(await keptOnDevice(page)).toContain(
       `["verificationData","${ids.own}"]`,
     );
+    expect(await keptOnDevice(page)).toContain(`"value":["${ids.notice}"]`);
 
     await page.goto("/community");
     await button(page, /^Vario Riders/).click();

@@ -4,7 +4,7 @@ import { watchPresence } from "@/src/platform/presence";
 import { usePreferences } from "@/store/preferences";
 import { start } from "./index";
 
-jest.mock("../announcements/feeds", () => ({}));
+jest.mock("../announcements/feeds", () => ({ POST_PATHS: [] }));
 jest.mock("../announcements/inbox", () => ({}));
 jest.mock("../announcements/task", () => ({
   scheduleNewsChecks: async () => {},
