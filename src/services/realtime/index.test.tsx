@@ -5,6 +5,7 @@ import { usePreferences } from "@/store/preferences";
 import { start } from "./index";
 
 jest.mock("../announcements/feeds", () => ({ POST_PATHS: [] }));
+jest.mock("../announcements/live", () => ({}));
 jest.mock("../announcements/inbox", () => ({}));
 jest.mock("../announcements/task", () => ({
   scheduleNewsChecks: async () => {},

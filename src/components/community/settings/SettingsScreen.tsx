@@ -99,7 +99,6 @@ export function SettingsScreen({ community }: { community?: Community }) {
       )}
       {showMore ? (
         <>
-          {" "}
           <Section title={t("communities.form.application")}>
             <ApplicationFields control={form.control} />
             {community && <FieldsLink community={community} />}
