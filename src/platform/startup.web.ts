@@ -26,6 +26,7 @@ Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 
 // Missing before Chrome 111 and iOS 16.4. The card's encoder checks for it, but the minifier
 // answers that check at build time.
+// eslint-disable-next-line no-extend-native
 String.prototype.isWellFormed ??= function (this: string) {
   return !/[\uD800-\uDFFF]/u.test(this);
 };
