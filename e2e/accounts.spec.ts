@@ -1,4 +1,4 @@
-import { getMe, listDevices } from "@/core/accounts/routes";
+import { deleteMe, getMe, listDevices, signOut } from "@/core/accounts/routes";
 import { askForCode, enterCode, signIn, signUp } from "./steps/accounts";
 import { admit, foundClub } from "./steps/communities";
 import { addPhotos, jpegFile } from "./steps/media";
@@ -173,6 +173,24 @@ test("a device that is signed out from another returns to Sign-in, and loses not
   expect((await laptop.call(listDevices)).items[1]?.name).toMatch(/^Chrome · /);
   await laptop.page.goto("/settings");
   await expect(choice(laptop.page, "Miles")).toBeChecked();
+});
+
+test("whoever signs in next starts in their own Garage, and a deleted account's device says why it is empty", async ({
+  person,
+  server,
+}) => {
+  const { page, call } = await person({ path: "/community/new" });
+  await expect(field(page, "City")).toBeVisible();
+  await call(signOut);
+  const budi = await server.signIn({ name: "Budi" });
+  await signIn(page, server, budi.email);
+  await expect(text(page, "No vehicles yet")).toBeVisible();
+
+  await button(page, "Add vehicle").last().click();
+  await budi.call(deleteMe);
+  await expect(text(page, /^Your account was deleted, and/)).toBeVisible();
+  await signUp(page, server);
+  await expect(text(page, "No vehicles yet")).toBeVisible();
 });
 
 test("a sole admin names a successor, then deletes the account", async ({

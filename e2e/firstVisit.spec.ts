@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, rmSync, appendFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { devices, type Page } from "@playwright/test";
+import { importRoster } from "@/core/roster/routes";
 import { askForCode, signIn } from "./steps/accounts";
 import { qrOn } from "./steps/cards";
 import { clubWithMember } from "./steps/links";
@@ -75,6 +76,30 @@ test("a newcomer is asked their name once, by the club", async ({
   await button(page, "Back").click();
   await button(page, "Settings").click();
   await expect(button(page, /^Citra/)).toBeVisible();
+});
+
+test("someone on the roster is not asked their name at all", async ({
+  visitor,
+  server,
+}) => {
+  const { admin, club, invite } = await clubWithMember(server);
+  const email = freshEmail();
+  const body = new FormData();
+  body.set(
+    "file",
+    new File(
+      [`name,email,validUntil\nDewi Lestari,${email},2099-12-31`],
+      "roster.csv",
+    ),
+  );
+  await admin.call(importRoster, { params: { id: club.id }, body });
+  const { page } = await visitor({ path: invite });
+  await signIn(page, server, email);
+  await button(page, /^Claim/).click();
+  await button(page, "Card").click();
+  await expect(text(page, "Dewi Lestari")).toBeVisible();
+  await page.goto("/settings");
+  await expect(button(page, /^Dewi Lestari/)).toBeVisible();
 });
 
 test("Android's own prompt installs the app", async ({ person, server }) => {
