@@ -4,7 +4,7 @@ import { Problem } from "@/core/problems";
 import type { TaskRunner } from "./tasks";
 import type { WorkerAnswer } from "./worker";
 
-const HEAP_MB = 150;
+const HEAP_MB = 140;
 const REPLACE_OVER_MB = 140;
 const IDLE_MS = 60_000;
 
