@@ -116,7 +116,7 @@
           </div>
           <div lang="id">
             <h2>Garasi gagal dimuat</h2>
-            <p>Periksa koneksi Anda.</p>
+            <p>Cek koneksi internet Anda.</p>
             <a href="">Coba lagi</a>
           </div>
         </section>

@@ -34,7 +34,7 @@ const details = {
     label: { en: "Photo", id: "Foto" },
     askedBy: "photo",
   },
-  email: { kind: "email", label: { en: "E-mail", id: "E-mail" } },
+  email: { kind: "email", label: { en: "E-mail", id: "Email" } },
   phone: {
     kind: "phone",
     label: { en: "Phone number", id: "Nomor HP" },

@@ -2,32 +2,32 @@ export const accountsProblems = {
   badCode: {
     status: 400,
     en: "Enter the six digits of the code.",
-    id: "Masukkan enam angka kodenya.",
+    id: "Masukkan kode 6 angka.",
   },
   wrongCode: {
     status: 400,
     en: "This code is wrong or has expired.",
-    id: "Kode ini salah atau sudah kedaluwarsa.",
+    id: "Kode ini salah atau sudah tidak berlaku.",
   },
   tooManyTries: {
     status: 429,
     en: "Too many wrong codes. Try again in {{minutes}} min.",
-    id: "Terlalu banyak kode yang salah. Coba lagi dalam {{minutes}} menit.",
+    id: "Terlalu sering salah kode. Coba lagi dalam {{minutes}} menit.",
   },
   tooManyCodes: {
     status: 429,
     en: "Too many codes were asked for. Use the last one, or try again in {{minutes}} min.",
-    id: "Terlalu banyak kode diminta. Pakai yang terakhir, atau coba lagi dalam {{minutes}} menit.",
+    id: "Terlalu sering minta kode. Pakai kode terakhir, atau coba lagi dalam {{minutes}} menit.",
   },
   mailFailed: {
     status: 502,
     en: "The code could not be sent. Try again in a moment.",
-    id: "Kode tidak dapat dikirim. Coba sebentar lagi.",
+    id: "Kode gagal dikirim. Coba sebentar lagi.",
   },
   addressRefused: {
     status: 400,
     en: "Mail cannot be delivered to this address. Check its spelling.",
-    id: "E-mail tidak dapat dikirim ke alamat ini. Periksa ejaannya.",
+    id: "Email tidak bisa dikirim ke alamat ini. Cek lagi penulisannya.",
   },
   deviceSignedOut: {
     status: 401,
@@ -42,12 +42,12 @@ export const accountsProblems = {
   emailUnchanged: {
     status: 400,
     en: "This is already your address.",
-    id: "Alamat ini sudah Anda pakai sekarang.",
+    id: "Email ini sudah Anda pakai sekarang.",
   },
   emailTaken: {
     status: 409,
     en: "This address already has an account. Use another address, or sign in with this one and delete that account first.",
-    id: "Alamat ini sudah punya akun. Pakai alamat lain, atau masuk dengan alamat ini dan hapus dulu akun tersebut.",
+    id: "Email ini sudah dipakai akun lain. Pakai email lain, atau masuk dengan email ini lalu hapus dulu akunnya.",
   },
   passkeysUnavailable: {
     status: 409,
@@ -77,7 +77,7 @@ export const accountsProblems = {
   noServerThere: {
     status: 400,
     en: "No Garasi server answers at this address.",
-    id: "Tidak ada server Garasi yang menjawab di alamat ini.",
+    id: "Server Garasi tidak ditemukan di alamat ini.",
   },
   tooDeep: {
     status: 400,

@@ -7,7 +7,7 @@ export const communitiesProblems = {
   adminsOnly: {
     status: 403,
     en: "Only this community's admins can do this.",
-    id: "Hanya admin komunitas ini yang dapat melakukannya.",
+    id: "Hanya admin komunitas ini yang bisa melakukannya.",
   },
   banned: {
     status: 403,
@@ -22,17 +22,17 @@ export const communitiesProblems = {
   membershipChanged: {
     status: 409,
     en: "This no longer applies to {{name}}. Someone may have acted first.",
-    id: "Ini tidak lagi berlaku untuk {{name}}. Mungkin orang lain sudah lebih dulu bertindak.",
+    id: "Status {{name}} sudah berubah. Mungkin sudah diproses admin lain.",
   },
   lastAdmin: {
     status: 409,
     en: "{{community}} would have no admin. Make another member an admin first, or delete the community.",
-    id: "{{community}} tidak akan punya admin. Jadikan anggota lain admin dahulu, atau hapus komunitasnya.",
+    id: "{{community}} tidak akan punya admin. Jadikan anggota lain admin dulu, atau hapus komunitasnya.",
   },
   tooManyCommunities: {
     status: 409,
     en: "One person can start at most {{max}} communities.",
-    id: "Satu orang dapat membuat paling banyak {{max}} komunitas.",
+    id: "Satu orang maksimal membuat {{max}} komunitas.",
   },
   memberNoTaken: {
     status: 409,
@@ -42,7 +42,7 @@ export const communitiesProblems = {
   badMemberNo: {
     status: 400,
     en: "Use only plain letters, digits and punctuation.",
-    id: "Gunakan hanya huruf biasa, angka, dan tanda baca.",
+    id: "Hanya boleh huruf biasa, angka, dan tanda baca.",
   },
   badTerm: {
     status: 400,
@@ -52,7 +52,7 @@ export const communitiesProblems = {
   badPhone: {
     status: 400,
     en: "Enter a phone number like 0812 3456 7890.",
-    id: "Masukkan nomor telepon seperti 0812 3456 7890.",
+    id: "Masukkan nomor HP seperti 0812 3456 7890.",
   },
   badMemberPlate: {
     status: 400,
@@ -107,11 +107,11 @@ export const communitiesProblems = {
   inviteNotValid: {
     status: 404,
     en: "This invite link is not valid any more. Ask an admin for a new one.",
-    id: "Tautan undangan ini tidak berlaku lagi. Minta yang baru kepada admin.",
+    id: "Link undangan ini tidak berlaku lagi. Minta yang baru kepada admin.",
   },
   confirmationMismatch: {
     status: 400,
     en: "Type the community's name to confirm.",
-    id: "Ketik nama komunitas untuk mengonfirmasi.",
+    id: "Ketik nama komunitas untuk konfirmasi.",
   },
 } as const;

@@ -2,7 +2,7 @@ export const deviceProblems = {
   noFileStorage: {
     status: 409,
     en: "This browser window cannot store your garage. Open Garasi in a normal window, not a private one, of an up-to-date Chrome, Safari or Firefox. Communities and your card work here.",
-    id: "Jendela browser ini tidak bisa menyimpan data kendaraan. Buka Garasi di jendela biasa (bukan mode samaran) di Chrome, Safari, atau Firefox terbaru. Komunitas dan kartu anggota tetap bisa dipakai di sini.",
+    id: "Tab ini tidak bisa menyimpan data kendaraan. Buka Garasi di tab biasa (bukan tab samaran) di Chrome, Safari, atau Firefox terbaru. Komunitas dan kartu anggota tetap bisa dipakai di sini.",
   },
   needsHttps: {
     status: 409,

@@ -7,12 +7,12 @@ export const garageProblems = {
   amountTooHigh: {
     status: 400,
     en: "The amount may be at most Rp1,000,000,000.",
-    id: "Jumlah paling banyak Rp1.000.000.000.",
+    id: "Jumlah maksimal Rp1.000.000.000.",
   },
   plateTaken: {
     status: 409,
     en: "You already have a vehicle with plate {{plate}}.",
-    id: "Anda sudah punya kendaraan berpelat {{plate}}.",
+    id: "Anda sudah punya kendaraan dengan nopol {{plate}}.",
   },
   amountTooLow: {
     status: 400,
@@ -22,7 +22,7 @@ export const garageProblems = {
   amountNotWhole: {
     status: 400,
     en: "Enter whole rupiah, without cents.",
-    id: "Masukkan rupiah bulat, tanpa sen.",
+    id: "Masukkan jumlah tanpa angka di belakang koma.",
   },
   amountUnreadable: {
     status: 400,
@@ -32,7 +32,7 @@ export const garageProblems = {
   numberAmbiguous: {
     status: 400,
     en: "This can be read in two ways. Write it out in digits only.",
-    id: "Angka ini bisa dibaca dua cara. Tulis lengkap dengan angka saja.",
+    id: "Angka ini bisa salah dibaca. Tulis lengkap, tanpa titik atau koma.",
   },
   kmNotWhole: {
     status: 400,
@@ -67,7 +67,7 @@ export const garageProblems = {
   unlikelyYear: {
     status: 400,
     en: "Check the year of this date.",
-    id: "Periksa lagi tahunnya.",
+    id: "Cek lagi tahunnya.",
   },
   intervalMissing: {
     status: 400,
@@ -82,12 +82,12 @@ export const garageProblems = {
   badMonths: {
     status: 400,
     en: "Enter whole months, from 1 to 240.",
-    id: "Masukkan bulan bulat, dari 1 sampai 240.",
+    id: "Masukkan jumlah bulan dari 1 sampai 240.",
   },
   lastDoneAhead: {
     status: 400,
     en: "This is more than the odometer shows. Log a reading first.",
-    id: "Ini melebihi angka odometer. Catat odometer dahulu.",
+    id: "Ini melebihi angka odometer. Catat odometer dulu.",
   },
   ruleExists: {
     status: 400,

@@ -3,32 +3,32 @@ export const generalProblems = {
   invalid: {
     status: 400,
     en: "This value is not valid.",
-    id: "Nilai ini tidak valid.",
+    id: "Isian ini tidak valid.",
   },
   tooLong: {
     status: 400,
     en: "Use at most {{max}} characters.",
-    id: "Gunakan paling banyak {{max}} karakter.",
+    id: "Maksimal {{max}} karakter.",
   },
   tooMany: {
     status: 400,
     en: "At most {{max}} are allowed.",
-    id: "Paling banyak {{max}}.",
+    id: "Maksimal {{max}}.",
   },
   tooHigh: {
     status: 400,
     en: "This may be at most {{max}}.",
-    id: "Paling tinggi {{max}}.",
+    id: "Maksimal {{max}}.",
   },
   tooLow: {
     status: 400,
     en: "This must be at least {{min}}.",
-    id: "Paling rendah {{min}}.",
+    id: "Minimal {{min}}.",
   },
   controlCharacters: {
     status: 400,
     en: "This contains characters that cannot be saved.",
-    id: "Ada karakter yang tidak dapat disimpan.",
+    id: "Ada karakter yang tidak bisa disimpan.",
   },
   badDate: {
     status: 400,
@@ -38,12 +38,12 @@ export const generalProblems = {
   badEmail: {
     status: 400,
     en: "Enter an e-mail address like name@example.com.",
-    id: "Masukkan alamat e-mail seperti nama@contoh.com.",
+    id: "Masukkan alamat email seperti nama@contoh.com.",
   },
   badRequest: {
     status: 400,
     en: "The request could not be read.",
-    id: "Permintaan tidak dapat dibaca.",
+    id: "Permintaan tidak bisa dibaca.",
   },
   unauthorized: {
     status: 401,
@@ -78,12 +78,12 @@ export const generalProblems = {
   rateLimited: {
     status: 429,
     en: "Too many requests. Wait a minute and try again.",
-    id: "Terlalu banyak permintaan. Tunggu semenit lalu coba lagi.",
+    id: "Terlalu sering mencoba. Tunggu semenit lalu coba lagi.",
   },
   serverBusy: {
     status: 429,
     en: "The server is busy with other files. Try again in a minute.",
-    id: "Server sedang sibuk memproses file lain. Coba lagi sebentar lagi.",
+    id: "Server sedang sibuk memproses file lain. Coba sebentar lagi.",
   },
   tooMuchWork: {
     status: 413,

@@ -12,7 +12,7 @@ export const mediaProblems = {
   notAPicture: {
     status: 415,
     en: "This could not be read as a picture. Use a JPEG, PNG or WebP file.",
-    id: "File ini tidak bisa dibaca sebagai gambar. Gunakan JPEG, PNG atau WebP.",
+    id: "File ini tidak bisa dibaca sebagai gambar. Pakai JPEG, PNG, atau WebP.",
   },
   tooManyPixels: {
     status: 413,
@@ -27,7 +27,7 @@ export const mediaProblems = {
   storageFull: {
     status: 413,
     en: "Your photos fill the {{megabytes}} MB that this server allows. Those that you remove free their room after 30 days.",
-    id: "Foto Anda sudah memenuhi batas {{megabytes}} MB di server ini. Foto yang Anda hapus membebaskan ruang setelah 30 hari.",
+    id: "Foto Anda sudah memenuhi batas {{megabytes}} MB di server ini. Foto yang dihapus masih dihitung selama 30 hari.",
   },
   foreignMedia: {
     status: 403,

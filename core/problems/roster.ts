@@ -52,7 +52,7 @@ export const rosterProblems = {
   rosterNoKeyColumn: {
     status: 400,
     en: "No column was recognised as the member number, e-mail or phone. Choose what each column holds.",
-    id: "Tidak ada kolom yang dikenali sebagai nomor anggota, e-mail, atau nomor HP. Pilih isi tiap kolom.",
+    id: "Tidak ada kolom yang dikenali sebagai nomor anggota, email, atau nomor HP. Pilih isi tiap kolom.",
   },
   rosterUnknownStatus: {
     status: 400,
@@ -72,7 +72,7 @@ export const rosterProblems = {
   rosterTooManyFields: {
     status: 400,
     en: "Nothing was imported. A club may have {{max}} fields, which leaves no room for {{titles}}. Say with columns= which to leave out.",
-    id: "Belum ada yang diimpor. Kolom klub maksimal {{max}}, jadi {{titles}} tidak muat. Tentukan dengan columns= kolom mana yang tidak diimpor.",
+    id: "Belum ada yang diimpor. Kolom tambahan maksimal {{max}}, jadi {{titles}} tidak muat. Tentukan dengan columns= kolom mana yang tidak diimpor.",
   },
   rosterHasBadRows: {
     status: 400,
@@ -82,7 +82,7 @@ export const rosterProblems = {
   rosterChanged: {
     status: 409,
     en: "Members were changed in the meantime. Check the new preview, then import again.",
-    id: "Data anggota baru saja berubah. Periksa pratinjau yang baru, lalu impor lagi.",
+    id: "Data anggota baru saja berubah. Cek pratinjau yang baru, lalu impor lagi.",
   },
   rowNoName: {
     status: 400,
@@ -92,7 +92,7 @@ export const rosterProblems = {
   rowNoKey: {
     status: 400,
     en: "A row needs a member number, an e-mail address or a phone number.",
-    id: "Setiap baris perlu nomor anggota, alamat e-mail, atau nomor HP.",
+    id: "Setiap baris perlu nomor anggota, alamat email, atau nomor HP.",
   },
   rowSheetError: {
     status: 400,
@@ -117,7 +117,7 @@ export const rosterProblems = {
   rowBadEmail: {
     status: 400,
     en: "“{{value}}” is not an e-mail address.",
-    id: "“{{value}}” bukan alamat e-mail.",
+    id: "“{{value}}” bukan alamat email.",
   },
   rowBadDate: {
     status: 400,
@@ -127,7 +127,7 @@ export const rosterProblems = {
   rowMonthFirst: {
     status: 400,
     en: "“{{value}}” seems to put the month first. Write the day first, like 31/03/2030.",
-    id: "“{{value}}” tampaknya mendahulukan bulan. Tulis tanggal lebih dulu, seperti 31/03/2030.",
+    id: "“{{value}}” sepertinya ditulis bulan dulu. Tulis tanggalnya dulu, seperti 31/03/2030.",
   },
   rowExtraCells: {
     status: 400,
@@ -162,12 +162,12 @@ export const rosterProblems = {
   claimCodeWrong: {
     status: 400,
     en: "This code is wrong, used or expired. Check it, or ask your admin for a new one.",
-    id: "Kode ini salah, sudah dipakai, atau kedaluwarsa. Periksa lagi, atau minta kode baru kepada admin.",
+    id: "Kode ini salah, sudah dipakai, atau tidak berlaku lagi. Cek lagi, atau minta kode baru kepada admin.",
   },
   claimTooManyTries: {
     status: 429,
     en: "Too many wrong codes. Try again in an hour.",
-    id: "Terlalu banyak kode yang salah. Coba lagi satu jam lagi.",
+    id: "Terlalu sering salah kode. Coba lagi dalam satu jam.",
   },
   claimBarred: {
     status: 403,
@@ -187,7 +187,7 @@ export const rosterProblems = {
   claimChooseEntry: {
     status: 409,
     en: "Several members have your e-mail address. Choose your own name under Communities.",
-    id: "E-mail Anda dipakai beberapa anggota. Pilih nama Anda di menu Komunitas.",
+    id: "Email Anda dipakai beberapa anggota. Pilih nama Anda di menu Komunitas.",
   },
   notClaimable: {
     status: 409,

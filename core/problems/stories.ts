@@ -17,6 +17,6 @@ export const storiesProblems = {
   tooManyStories: {
     status: 409,
     en: "You can share {{max}} Stories a day.",
-    id: "Anda dapat membagikan {{max}} Cerita per hari.",
+    id: "Anda bisa membagikan {{max}} Cerita per hari.",
   },
 } as const;

@@ -12,7 +12,7 @@ export const syncProblems = {
   plateConflict: {
     status: 409,
     en: "Another of your vehicles already has the plate {{plate}}.",
-    id: "Kendaraan Anda yang lain sudah memakai pelat {{plate}}.",
+    id: "Kendaraan Anda yang lain sudah memakai nopol {{plate}}.",
   },
   vehicleMissing: {
     status: 409,

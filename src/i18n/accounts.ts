@@ -114,8 +114,8 @@ const en = {
 };
 
 const id: typeof en = {
-  tagline: "Kendaraan, perawatan, dan klub Anda di satu tempat.",
-  email: "E-mail",
+  tagline: "Kendaraan, perawatan, dan komunitas Anda di satu tempat.",
+  email: "Email",
   emailHint: "Belum punya akun? Otomatis dibuat saat Anda masuk.",
   sendCode: "Kirim kode",
   code: "Kode",
@@ -123,11 +123,11 @@ const id: typeof en = {
   codeSent:
     "Kode 6 angka sudah dikirim ke {{email}}, berlaku {{minutes}} menit. Cek juga folder spam.",
   codePrinted: "Kode 6 angka untuk {{email}} berlaku {{minutes}} menit.",
-  terminal: "Server ini tidak mengirim e-mail. Kode muncul di terminalnya.",
+  terminal: "Server ini tidak mengirim email. Kode muncul di terminalnya.",
   signIn: "Masuk",
   resend: "Kirim kode baru",
   resent: "Kode baru sedang dikirim",
-  otherEmail: "Pakai alamat lain",
+  otherEmail: "Pakai email lain",
   withPasskey: "Masuk dengan passkey",
   lapsed:
     "Masuk lagi untuk melanjutkan. Catatan Anda masih ada di perangkat ini.",
@@ -142,25 +142,26 @@ const id: typeof en = {
   forget: "Hapus catatan saya dari perangkat ini",
   serverIs: "Server: {{host}}",
   serverAddress: "Alamat server",
-  serverHint: "Tanyakan alamat ini kepada klub atau pengelola Garasi Anda.",
+  serverHint: "Tanyakan alamatnya ke admin komunitas atau pengelola server.",
   nameTitle: "Siapa nama Anda?",
   nameHint:
-    "Nama ini tampil di Cerita Anda dan disarankan saat Anda bergabung dengan klub.",
+    "Nama ini tampil di Cerita Anda dan otomatis terisi saat Anda gabung komunitas.",
   name: "Nama Anda",
   continue: "Lanjut",
 
   profile: "Profil",
   addName: "Isi nama Anda",
-  changeEmail: "Ganti alamat e-mail",
-  newEmail: "Alamat baru",
+  changeEmail: "Ganti alamat email",
+  newEmail: "Email baru",
   changeEmailHint:
-    "Kode dikirim ke alamat baru, dan alamat lama mendapat pemberitahuan. Catatan, klub, dan kartu Anda tidak berubah.",
-  confirmEmail: "Ganti alamat",
+    "Kode dikirim ke email baru, dan email lama mendapat pemberitahuan. Catatan, komunitas, dan kartu Anda tidak berubah.",
+  confirmEmail: "Ganti email",
   emailChanged: "Sekarang Anda masuk dengan {{email}}",
   photo: "Foto",
   garage: "Garasi",
   leadDays: "Pengingat servis (hari sebelumnya)",
-  leadDaysHint: "Servis ditandai segera jatuh tempo {{days}} hari sebelumnya.",
+  leadDaysHint:
+    "Servis ditandai “Segera” mulai {{days}} hari sebelum jadwalnya.",
   units: "Satuan",
   km: "Kilometer",
   mi: "Mil",
@@ -187,7 +188,7 @@ const id: typeof en = {
   removeNamed: "Hapus {{name}}",
   removePasskeyTitle: "Hapus passkey ini?",
   removePasskeyMessage:
-    "Passkey ini tidak bisa lagi dipakai untuk masuk. Kode lewat e-mail tetap bisa.",
+    "Passkey ini tidak bisa lagi dipakai untuk masuk. Kode lewat email tetap bisa.",
 
   devices: "Perangkat",
   devicesHint: "Perangkat yang memakai akun Anda",
@@ -205,26 +206,26 @@ const id: typeof en = {
   unsyncedTitle_one: "{{count}} perubahan belum tersinkron",
   unsyncedTitle_other: "{{count}} perubahan belum tersinkron",
   unsyncedMessage:
-    "Yang belum tersinkron hanya ada di perangkat ini, dan akan hilang jika Anda keluar sekarang.",
+    "Yang belum tersinkron hanya ada di perangkat ini, dan akan hilang kalau Anda keluar sekarang.",
   signOutAnyway: "Tetap keluar",
 
   deleteAccount: "Hapus akun",
   deleteWarning: "Tidak bisa dibatalkan.",
   deleteNow: "Saat itu juga",
   deleteNowHint:
-    "Anda keluar dari semua perangkat dan klub, lalu kartu dan Cerita Anda ditarik.",
+    "Anda keluar dari semua perangkat dan komunitas, lalu kartu dan Cerita Anda ditarik.",
   deleteSoon: "Dalam 30 hari",
   deleteSoonHint:
-    "Kendaraan, servis, biaya, perjalanan, dan foto Anda dihapus dari server.",
+    "Kendaraan, servis, pengeluaran, perjalanan, dan foto Anda dihapus dari server.",
   deleteKept: "Yang tetap ada",
   deleteKeptHint:
-    "Pengumuman yang Anda tulis sebagai admin tetap milik klub, tanpa nama Anda.",
-  soleAdmin: "Urus klub Anda dulu",
+    "Pengumuman yang Anda tulis sebagai admin tetap ada di komunitas, tanpa nama Anda.",
+  soleAdmin: "Urus komunitas Anda dulu",
   soleAdminHint:
     "Anda satu-satunya admin. Jadikan anggota lain admin, atau hapus komunitasnya.",
   deleteTitle: "Hapus akun Anda?",
   deleteMessage: "Semua yang tersimpan untuk {{email}} akan dihapus.",
-  deleted: "Akun Anda telah dihapus",
+  deleted: "Akun Anda sudah dihapus",
 };
 
 export const accounts = { en, id };

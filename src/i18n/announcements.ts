@@ -249,10 +249,10 @@ const id: typeof en = {
     soon: "Dua jam lagi: {{title}}",
   },
   decision: {
-    approved: "Keanggotaan Anda disetujui.",
-    rejected: "Pendaftaran Anda tidak diterima.",
+    approved: "Pendaftaran Anda disetujui.",
+    rejected: "Pendaftaran Anda tidak disetujui.",
     suspended: "Keanggotaan Anda ditangguhkan.",
-    restored: "Keanggotaan Anda dipulihkan.",
+    restored: "Keanggotaan Anda aktif kembali.",
     removed: "Anda dikeluarkan dari komunitas ini.",
     renewed: "Keanggotaan Anda diperpanjang.",
     renewalDeclined: "Permintaan perpanjangan Anda ditolak.",

@@ -121,8 +121,8 @@ const id: typeof en = {
   unavailable: "Kartu tidak tersedia di komunitas ini",
   reasons: {
     notMember:
-      "Anda bukan anggota. Ajukan permintaan bergabung; kartu muncul setelah Anda diterima.",
-    pending: "Permintaan Anda menunggu admin. Kartu muncul setelah disetujui.",
+      "Anda belum jadi anggota. Daftar dulu, dan kartu muncul setelah Anda diterima.",
+    pending: "Pendaftaran Anda menunggu admin. Kartu muncul setelah disetujui.",
     suspended: "Keanggotaan Anda ditangguhkan. Minta admin memulihkannya.",
     expired:
       "Masa berlaku keanggotaan Anda sudah habis. Ajukan perpanjangan di halaman komunitas.",
@@ -142,7 +142,7 @@ const id: typeof en = {
     ownMessage:
       "Perangkat ini mendapat kartu baru. Di semua perangkat Anda yang lain, kartu tidak berlaku sampai Anda masuk lagi di sana.",
     message:
-      "Kartu di semua perangkat {{name}} tidak berlaku lagi. Ia mendapat kartu baru dengan masuk lagi.",
+      "Kartu di semua perangkat {{name}} tidak berlaku lagi. Kartu barunya muncul setelah ia masuk lagi.",
     confirm: "Terbitkan",
     done: "Kartu diterbitkan ulang",
   },
@@ -151,7 +151,7 @@ const id: typeof en = {
       "Saat terakhir online, jam HP ini selisih {{minutes}} menit dan Garasi menyesuaikannya. Jamnya sudah Anda betulkan?",
     own: "Garasi memakai jam HP ini.",
     useOwn: "Jam sudah benar",
-    undo: "Batalkan",
+    undo: "Urungkan",
   },
   design: {
     title: "Desain kartu anggota",

@@ -96,7 +96,7 @@ const id: typeof en = {
   claims: "Aktivasi",
   claimedOf: "{{claimed}} dari {{n}} anggota hasil impor sudah aktivasi",
   claimsHint:
-    "Anggota membuka link undangan, lalu Anda setujui sesuai datanya. Yang masuk dengan e-mail terdaftar bisa langsung aktivasi. Dengan kode aktivasi, satu anggota bisa masuk tanpa persetujuan.",
+    "Anggota membuka link undangan, lalu Anda setujui sesuai datanya. Yang masuk dengan email terdaftar atau punya kode aktivasi tidak perlu menunggu persetujuan.",
   codes: "Kode aktivasi",
   handOut: "Bagikan kode aktivasi",
   search: "Cari nama, nomor, atau HP",
@@ -120,11 +120,11 @@ const id: typeof en = {
     "Hanya untuk {{name}}. Sekali pakai, berlaku sampai {{date}}, dan tidak ditampilkan lagi.",
   whatsapp: "Kirim lewat WhatsApp",
   copy: "Salin pesan",
-  copied: "Tersalin",
+  copied: "Disalin",
   message:
     "Halo {{name}}, keanggotaan Anda di {{community}} sekarang ada di Garasi. Aktifkan di sini paling lambat {{date}}:\n{{link}}\nAtau masukkan kode ini di menu Komunitas: {{code}}",
   moveCodeMessage:
-    "Halo {{name}}, untuk memindahkan keanggotaan Anda di {{community}}, buka link ini paling lambat {{date}} lalu masuk dengan e-mail baru Anda:\n{{link}}\nAtau masukkan kode ini di menu Komunitas: {{code}}",
+    "Halo {{name}}, untuk memindahkan keanggotaan Anda di {{community}}, buka link ini paling lambat {{date}} lalu masuk dengan email baru Anda:\n{{link}}\nAtau masukkan kode ini di menu Komunitas: {{code}}",
   unclaimed: "Belum aktivasi.",
   unclaimedByEmail:
     "Bisa diaktifkan dengan masuk sebagai {{email}}, atau dengan kode.",
@@ -134,12 +134,12 @@ const id: typeof en = {
   voidCode: "Batalkan kode",
   codeVoided: "Kode sudah tidak berlaku",
   claimedBy: {
-    email: "Aktivasi lewat e-mail pada {{date}}.",
+    email: "Aktivasi lewat email pada {{date}}.",
     code: "Aktivasi dengan kode pada {{date}}.",
     admin: "Dicocokkan admin dengan akun ini pada {{date}}.",
   },
   moveHint:
-    "Kalau e-mailnya tidak bisa dibuka lagi, keanggotaan ini bisa dipindah ke akun baru dengan kode.",
+    "Kalau emailnya tidak bisa dibuka lagi, keanggotaan ini bisa dipindah ke akun baru dengan kode.",
   move: "Pindahkan ke akun baru",
   moveTitle: "Pindahkan keanggotaan ini?",
   moveMessage:
@@ -159,8 +159,8 @@ const id: typeof en = {
   joinedCount_one: "{{n}} orang sudah gabung",
   joinedCount_other: "{{n}} orang sudah gabung",
   since: "di Garasi sejak {{date}}",
-  whichIsYou: "E-mail Anda dipakai beberapa anggota. Anda yang mana?",
-  offerHint: "Setelah aktivasi, admin bisa melihat alamat e-mail Anda.",
+  whichIsYou: "Email Anda dipakai beberapa anggota. Anda yang mana?",
+  offerHint: "Setelah aktivasi, admin bisa melihat alamat email Anda.",
   offerGone: "Keanggotaan ini sudah tidak ditawarkan kepada Anda.",
   moveOfferHint:
     "Nomor, masa berlaku, dan riwayat Anda tetap. Kartu di akun lama tidak berlaku lagi.",
@@ -180,7 +180,7 @@ const id: typeof en = {
   welcomeExpired: "Aktivasi berhasil. Keanggotaan ini perlu diperpanjang",
   yourStatus: "Status Anda: {{status}}",
   haveCode: "Saya punya kode aktivasi",
-  codeFieldHint: "Kodenya dikirim oleh admin klub Anda.",
+  codeFieldHint: "Kodenya dikirim oleh admin komunitas Anda.",
   continue: "Lanjut",
   otherCode: "Masukkan kode lain",
 };

@@ -1,5 +1,4 @@
 const en = {
-  add: "Add",
   back: "Back",
   cancel: "Cancel",
   choose: "Choose",
@@ -45,7 +44,6 @@ const en = {
 };
 
 const id: typeof en = {
-  add: "Tambah",
   back: "Kembali",
   cancel: "Batal",
   choose: "Pilih",
@@ -58,28 +56,27 @@ const id: typeof en = {
   optional: "Opsional",
   openSettings: "Buka Pengaturan",
   retry: "Coba lagi",
-  useHere: "Gunakan di sini",
+  useHere: "Pakai di sini",
   save: "Simpan",
   saved: "Tersimpan",
   seeAll: "Lihat semua",
   settings: "Pengaturan",
   share: "Bagikan",
   offline: "Anda sedang offline",
-  offlineHint:
-    "Bagian ini perlu koneksi dan akan dimuat saat Anda kembali online.",
+  offlineHint: "Bagian ini perlu internet dan dimuat begitu Anda online lagi.",
   offlineUpdated: "Offline, terakhir diperbarui {{time}}",
   lastUpdated: "terakhir diperbarui {{time}}",
   failed: "Gagal dimuat",
-  fixFields: "Periksa kolom yang ditandai.",
+  fixFields: "Cek lagi isian yang ditandai.",
   leaveTitle: "Buang perubahan?",
   leaveMessage: "Isian Anda belum disimpan.",
   discard: "Buang",
   keepEditing: "Lanjut mengisi",
-  missingTitle: "Tidak ada apa-apa di sini",
-  missingHint: "Tautannya mungkin sudah lama atau salah ketik.",
+  missingTitle: "Halaman tidak ditemukan",
+  missingHint: "Mungkin linknya sudah tidak berlaku atau salah ketik.",
   toGarage: "Ke Garasi",
   restored:
-    "Server dipulihkan dari backup {{when}}. Persetujuan, pengeluaran anggota, dan pengumuman setelah itu hilang. Mohon diulang.",
+    "Server dipulihkan dari backup {{when}}. Perubahan status anggota dan pengumuman setelah itu hilang. Mohon diulang.",
   understood: "Mengerti",
   tabs: {
     index: "Garasi",

@@ -258,7 +258,7 @@ const id: typeof en = {
     cardEnabled: "Kartu anggota",
     numberPrefix: "Awalan",
     numberDigits: "Digit",
-    nextNumber: "Nomor berikut",
+    nextNumber: "No. berikutnya",
     termMonths: "Masa keanggotaan",
     form: "Formulir pendaftaran",
     memberNo: "Nomor anggota",
@@ -283,15 +283,15 @@ const id: typeof en = {
     scan: "Scan",
     join: "Gabung",
     applyAgain: "Daftar lagi",
-    requestRenewal: "Minta perpanjangan",
+    requestRenewal: "Ajukan perpanjangan",
     withdraw: "Batalkan permintaan",
     withdrawTitle: "Batalkan permintaan Anda?",
-    withdrawMessage: "Anda dapat mengajukannya lagi nanti.",
+    withdrawMessage: "Anda bisa mengajukannya lagi nanti.",
     withdrawConfirm: "Ya, batalkan",
     leave: "Keluar dari komunitas",
     leaveTitle: "Keluar dari {{name}}?",
     leaveMessage:
-      "Kartu Anda tidak berlaku lagi. Jika kembali, nomor anggota Anda tetap sama.",
+      "Kartu Anda tidak berlaku lagi. Kalau kembali, nomor anggota Anda tetap sama.",
     leaveConfirm: "Keluar",
     myDetails: "Data saya",
     myMembership: "Keanggotaan saya",
@@ -312,7 +312,7 @@ const id: typeof en = {
     platesHint: "Lebih dari satu? Pisahkan dengan koma.",
     accept: "Saya menyetujui peraturan",
     privacy:
-      "Hanya admin yang melihat alamat e-mail, kontak, dan jawaban Anda. Garasi Anda tetap pribadi.",
+      "Hanya admin yang melihat alamat email, kontak, dan jawaban Anda. Garasi Anda tetap pribadi.",
     send: "Kirim permintaan",
     sent: "Permintaan terkirim",
     joined: "Selamat datang di {{name}}",
@@ -322,15 +322,15 @@ const id: typeof en = {
     newTitle: "Komunitas baru",
     editTitle: "Pengaturan komunitas",
     create: "Buat komunitas",
-    joining: "Bergabung",
-    joinMode: "Siapa yang dapat bergabung",
-    listedHint: "Jika nonaktif, hanya bisa dibuka lewat link undangan Anda.",
+    joining: "Pendaftaran",
+    joinMode: "Siapa yang bisa bergabung",
+    listedHint: "Kalau nonaktif, hanya bisa dibuka lewat link undangan Anda.",
     membership: "Keanggotaan",
     cardHint:
       "Anggota aktif mendapat kartu berkode QR yang bisa dipakai offline.",
     cardsOffTitle: "Matikan kartu anggota?",
     cardsOffMessage:
-      "Kartu semua anggota tidak berlaku lagi. Mereka mendapat kartu baru jika Anda menyalakannya kembali.",
+      "Kartu semua anggota tidak berlaku lagi. Mereka mendapat kartu baru kalau Anda menyalakannya kembali.",
     cardsOffConfirm: "Matikan",
     numberPreview: "Nomor anggota berikutnya: {{memberNo}}",
     ownNumber: "Nomor anggota Anda (opsional)",
@@ -346,7 +346,7 @@ const id: typeof en = {
   },
   invite: {
     title: "Undangan",
-    hint: "Kirim link-nya ke grup chat, atau minta orang scan kode QR-nya.",
+    hint: "Kirim linknya ke grup WhatsApp, atau tunjukkan kode QR ini untuk di-scan.",
     qr: "Kode QR link undangan",
     message: "Gabung dengan {{name}} di Garasi: {{url}}",
     share: "Bagikan link",
@@ -376,12 +376,12 @@ const id: typeof en = {
     deleteMessage:
       "Semua data anggota, pengumuman, dan foto {{name}} akan dihapus, dan kartunya tidak berlaku lagi. Kalau sudah ada anggota lain, pengelola server masih bisa memulihkannya dalam 14 hari.",
     deleteField: "Ketik nama komunitas",
-    deleteConfirm: "Hapus selamanya",
+    deleteConfirm: "Hapus permanen",
     deleted: "Komunitas sudah dihapus",
   },
   member: {
     title: "Anggota",
-    edit: "Ubah anggota",
+    edit: "Ubah data anggota",
     contact: "Kontak",
     application: "Pendaftaran",
     groups: {
@@ -397,13 +397,14 @@ const id: typeof en = {
     approveUntil: "Atur tanggal",
     lifetimeHint: "Kosong berarti seumur hidup.",
     revokeHint:
-      "Nama atau nomor baru, atau masa berlaku yang lebih pendek, mengganti kartu anggota ini.",
-    nextNumberHint: "Jika kosong, dipakai nomor berikutnya atau nomor lamanya.",
+      "Kalau nama atau nomor diganti, atau masa berlaku diperpendek, kartunya diterbitkan ulang.",
+    nextNumberHint:
+      "Kalau kosong, dipakai nomor berikutnya atau nomor lamanya.",
     expiredAdminHint: "Admin tetap berwenang setelah masa berlakunya habis.",
   },
   reminder: {
     title: "{{name}}: keanggotaan berakhir dalam {{days}} hari",
-    body: "Berlaku sampai {{date}}. Ketuk untuk meminta perpanjangan.",
+    body: "Berlaku sampai {{date}}. Ketuk untuk mengajukan perpanjangan.",
   },
 };
 

@@ -260,8 +260,8 @@ const id: typeof en = {
   perWeek: "sekitar {{distance}} seminggu",
   readAs: "= {{amount}}",
   startingOdometerHint: "Angka di odometer hari ini.",
-  taxHint: "Tiap tahun. Tertera di lembar pajak yang menyertai STNK.",
-  stnkHint: "Tiap lima tahun, bersama pelat nomor.",
+  taxHint: "Tiap tahun. Lihat lembar pajak di balik STNK.",
+  stnkHint: "Tiap lima tahun, sekalian ganti pelat.",
   or: " atau ",
   today: "Hari ini",
   expired: "Sudah lewat",
@@ -306,7 +306,7 @@ const id: typeof en = {
     make: "Merek",
     model: "Model",
     year: "Tahun",
-    plate: "Pelat nomor",
+    plate: "Nopol",
     odometer: "Odometer awal",
     fuel: "Bahan bakar",
     photoUrls: "Foto",
@@ -380,7 +380,7 @@ const id: typeof en = {
     all: "Semua servis",
     empty: "Belum ada servis",
     emptyHint:
-      "Tiap servis yang dicatat mengulang pengingatnya dan masuk ke pengeluaran Anda.",
+      "Setelah servis dicatat, pengingatnya dihitung ulang dan biayanya masuk ke pengeluaran.",
   },
   item: {
     title: "Item {{number}}",
@@ -390,7 +390,7 @@ const id: typeof en = {
     remind: "Ingatkan servis berikutnya",
     changeReminder: "Ubah pengingat",
     restarts: "{{interval}}. Dihitung ulang dari servis ini.",
-    keeps: "{{interval}}. Pemeriksaan tidak mengulang hitungannya.",
+    keeps: "{{interval}}. Kalau hanya diperiksa, tidak dihitung ulang.",
   },
   summary: {
     emptyHint: "Tambahkan pengingat agar tahu kapan harus servis.",
@@ -405,7 +405,7 @@ const id: typeof en = {
     suggested: "Saran",
     suggestedHint:
       "Centang yang Anda perlukan. Intervalnya yang umum dipakai, dan bisa diubah nanti.",
-    scooter: "Matik",
+    scooter: "Matic",
     geared: "Bebek atau sport",
     take_one: "Tambah {{count}} pengingat",
     take_other: "Tambah {{count}} pengingat",
@@ -417,14 +417,14 @@ const id: typeof en = {
     edit: "Ubah pengingat",
     inspection: "Cukup diperiksa",
     inspectionHint:
-      "Jika tidak, hanya servis atau penggantian yang mengulang hitungannya.",
+      "Kalau mati, pengingat baru dihitung ulang setelah diservis atau diganti.",
     lastDoneHint:
       "Kosongkan kalau tidak tahu. Pengingat akan dihitung dari servis terakhir yang tercatat, atau sejak hari ditambahkan.",
   },
   delete: {
     expense: {
       label: "Hapus pengeluaran",
-      message: "Ini tidak dapat dibatalkan.",
+      message: "Ini tidak bisa dibatalkan.",
     },
     budget: {
       label: "Hapus anggaran",
@@ -433,7 +433,7 @@ const id: typeof en = {
     vehicle: {
       label: "Hapus kendaraan",
       message:
-        "Catatan odometer, servis, pengingat, pengeluaran, anggaran, dan perjalanannya ikut terhapus di semua perangkat Anda. Ini tidak dapat dibatalkan.",
+        "Catatan odometer, servis, pengingat, pengeluaran, anggaran, dan perjalanannya ikut terhapus di semua perangkat Anda. Ini tidak bisa dibatalkan.",
     },
     odometerReading: {
       label: "Hapus catatan",
@@ -457,7 +457,7 @@ const id: typeof en = {
     blocked:
       "Notifikasi dimatikan di pengaturan HP, jadi pengingat hanya tampil di dalam Garasi.",
     unsupported:
-      "Notifikasi hanya ada di aplikasi HP. Untuk pengingat lewat e-mail, buka Pengaturan.",
+      "Notifikasi hanya ada di aplikasi HP. Untuk pengingat lewat email, buka Pengaturan.",
   },
 };
 

@@ -37,7 +37,7 @@ const id: typeof en = {
     interrupted:
       "Belum bisa dibuka offline. Biarkan terbuka sampai sinyal kembali.",
     private:
-      "Di tab pribadi, kartu hilang begitu tab ditutup. Buka Garasi di tab biasa supaya tersimpan.",
+      "Di tab samaran, kartu hilang begitu tab ditutup. Buka Garasi di tab biasa supaya tersimpan.",
     unsupported:
       "Browser ini tidak bisa menyimpan kartu untuk offline. Buka di tab biasa Chrome, Safari, atau Firefox.",
   },

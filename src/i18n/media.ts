@@ -40,9 +40,9 @@ const id: typeof en = {
   makeFirst: "Jadikan foto pertama",
   tooMany: "Hanya muat {{max}} foto, jadi sisanya tidak dimasukkan.",
   unavailable: "Foto ini belum ada di perangkat ini.",
-  cameraTitle: "Gunakan kamera?",
+  cameraTitle: "Pakai kamera?",
   cameraReason:
-    "Garasi membuka kamera hanya saat Anda memotret. Setelah ini ponsel akan meminta izin.",
+    "Garasi membuka kamera hanya saat Anda memotret. Setelah ini HP akan meminta izin.",
   cameraContinue: "Lanjut",
   cameraBlockedTitle: "Kamera dimatikan untuk Garasi",
   cameraBlockedHint: "Izinkan di Pengaturan, atau pilih foto dari galeri.",

@@ -133,15 +133,15 @@ const id: typeof en = {
   export: "Ekspor anggota",
   exportHint: "Semua kolom dan status, dalam file CSV yang bisa diimpor lagi",
   exportName: "anggota",
-  chooseTitle: "Pindahkan spreadsheet klub",
+  chooseTitle: "Pakai spreadsheet yang sudah ada",
   chooseHint:
-    "Excel atau CSV apa adanya, maksimal {{rows}} baris. Setiap anggota perlu nama, ditambah nomor anggota, e-mail, atau nomor HP.",
+    "Excel atau CSV apa adanya, maksimal {{rows}} baris. Setiap anggota perlu nama, ditambah nomor anggota, email, atau nomor HP.",
   choose: "Pilih file",
   chooseAnother: "Pilih file lain",
   promises: {
     preview:
       "Belum ada yang disimpan sebelum Anda cek pratinjaunya. Yang belum jelas akan ditanyakan.",
-    kept: "Nomor anggota, status, dan kolom khas klub tetap terbawa.",
+    kept: "Nomor anggota, status, dan kolom tambahan Anda tetap terbawa.",
     consent:
       "Tidak ada yang otomatis masuk komunitas: anggota gabung atau aktivasi sendiri.",
   },
@@ -167,7 +167,7 @@ const id: typeof en = {
     skip: "Jangan diimpor",
   },
   meaningsHint:
-    "Yang masa berlakunya habis masih bisa aktivasi lalu perpanjang. Yang keluar, dikeluarkan, atau diblokir tetap memegang nomornya, tetapi tidak dapat kartu.",
+    "Yang masa berlakunya habis masih bisa aktivasi lalu perpanjang. Yang keluar, dikeluarkan, atau diblokir tetap memegang nomornya, tetapi tidak mendapat kartu.",
   endDateQuestion: "Kolom mana yang berisi masa berlaku keanggotaan?",
   endDateHint:
     "Belum ada yang dikenali, tetapi kolom ini berisi tanggal yang akan datang.",
@@ -181,7 +181,7 @@ const id: typeof en = {
     lifetime: "Seumur hidup",
   },
   otherDate: "Atau tanggal lain",
-  noRoomQuestion: "Kolom klub maksimal {{max}}",
+  noRoomQuestion: "Kolom tambahan maksimal {{max}}",
   noRoomHint:
     "Yang tidak muat: {{titles}}. Di bagian Kolom, Anda bisa menukarnya dengan kolom lain.",
   leaveOut: "Jangan impor kolom ini",
@@ -202,11 +202,11 @@ const id: typeof en = {
     identity: "Nomor identitas",
     pictures: "Foto tidak bisa diimpor",
     account: "Tidak bisa diatur lewat impor",
-    noRoom: "Kolom klub sudah penuh",
+    noRoom: "Kolom tambahan sudah penuh",
   },
   identityHint:
-    "Nomor identitas berbahaya kalau bocor. Impor hanya kalau klub benar-benar perlu.",
-  needsKey: "Pilih kolom yang berisi nomor anggota, e-mail, atau nomor HP.",
+    "Nomor identitas berbahaya kalau bocor. Impor hanya kalau benar-benar perlu.",
+  needsKey: "Pilih kolom yang berisi nomor anggota, email, atau nomor HP.",
   noNumbers:
     "Tidak ada kolom nomor anggota, jadi anggota baru akan diberi nomor baru.",
   rows: "Baris",

@@ -43,11 +43,11 @@ const id: typeof en = {
   toTrips: "Ke Perjalanan",
   compose: "Cerita baru",
   caption: "Keterangan",
-  audience: "Siapa yang dapat melihat",
+  audience: "Siapa yang bisa melihat",
   public: "Umum",
   publish: "Terbitkan",
   privacy:
-    "Inilah rute yang dilihat orang lain: sedikitnya {{metres}} m di sekitar titik awal, titik akhir, dan setiap jeda disembunyikan.",
+    "Ini rute yang dilihat orang lain: minimal {{metres}} m di sekitar titik awal, titik akhir, dan setiap jeda disembunyikan.",
   like: "Suka",
   unlike: "Batal suka",
   likes_one: "{{count}} suka",
@@ -56,7 +56,7 @@ const id: typeof en = {
   deleteMessage: "Fotonya ikut terhapus. Perjalanan Anda tidak berubah.",
   hide: "Sembunyikan {{name}}",
   hideMessage:
-    "Ceritanya tidak akan tampil lagi di linimasa Anda. Ini dapat dibatalkan di bagian atas linimasa.",
+    "Ceritanya tidak akan tampil lagi untuk Anda. Bisa ditampilkan lagi dari bagian atas halaman Cerita.",
   hideConfirm: "Sembunyikan",
   hidden: "Penulis yang disembunyikan",
   unhide: "Tampilkan lagi",

@@ -79,7 +79,7 @@ const id: typeof en = {
   why: "Garasi memakai lokasi Anda untuk menggambar rute dan mengukur jarak, hanya selama merekam.",
   allow: "Izinkan lokasi",
   denied:
-    "Lokasi dimatikan untuk Garasi, jadi perjalanan tidak dapat direkam. Izinkan di Pengaturan.",
+    "Lokasi dimatikan untuk Garasi, jadi perjalanan tidak bisa direkam. Izinkan di Pengaturan.",
   approximate:
     "Garasi hanya diizinkan melihat perkiraan lokasi, jadi rute tidak bisa direkam. Aktifkan lokasi akurat di Pengaturan.",
   coarse:
@@ -109,11 +109,11 @@ const id: typeof en = {
   startOdometer: "Odometer awal",
   endOdometer: "Odometer akhir",
   span: { minutes: "{{minutes}} mnt", hours: "{{hours}} jam {{minutes}} mnt" },
-  speed: { km: "{{value}} km/j", mi: "{{value}} mph" },
+  speed: { km: "{{value}} km/jam", mi: "{{value}} mph" },
   shareAsStory: "Bagikan sebagai Cerita",
   shareText:
     "{{title}}: {{distance}} dalam {{duration}}, direkam dengan Garasi",
-  copied: "Disalin ke papan klip",
+  copied: "Teks disalin",
   delete: "Hapus perjalanan",
   deleteMessage:
     "Rute, foto, dan catatan odometernya ikut terhapus. Cerita yang sudah dibagikan tetap ada.",

@@ -24,18 +24,18 @@ export const PAGE = `<!doctype html>
 <link rel="stylesheet" href="${CHECK_PAGE_PATH}.css">
 <script defer src="${CHECK_PAGE_PATH}.js"></script>
 <header>
-<p><b>Garasi</b><small>${both("Membership card check", "Pemeriksaan kartu anggota")}</small></p>
+<p><b>Garasi</b><small>${both("Membership card check", "Cek kartu anggota")}</small></p>
 <button id="language">${both("Indonesia", "English")}</button>
 </header>
 <main aria-live="polite">
-<article id="checking" class="verdict" hidden><h1>${both("Checking…", "Memeriksa…")}</h1></article>
+<article id="checking" class="verdict" hidden><h1>${both("Checking…", "Mengecek…")}</h1></article>
 <article id="failed" class="verdict" hidden>
-<h1>${both("Could not check", "Gagal memeriksa")}</h1>
-<p>${both("The server did not answer. Check your connection.", "Server tidak menjawab. Periksa koneksi Anda.")}</p>
+<h1>${both("Could not check", "Gagal mengecek")}</h1>
+<p>${both("The server did not answer. Check your connection.", "Server tidak menjawab. Cek koneksi internet Anda.")}</p>
 <button id="retry">${both("Try again", "Coba lagi")}</button>
 </article>
 <div id="result" hidden></div>
-<noscript>Turn on JavaScript to check this card. Aktifkan JavaScript untuk memeriksa kartu ini.</noscript>
+<noscript>Turn on JavaScript to check this card. Aktifkan JavaScript untuk mengecek kartu ini.</noscript>
 </main>
 </html>`;
 
@@ -94,5 +94,5 @@ export function verdictMarkup(verdict: Verdict, now: number): string {
 </div>
 ${memberMarkup(verdict)}
 </article>
-<footer><small>${both(`Checked ${time}`, `Diperiksa ${time}`)}</small></footer>`;
+<footer><small>${both(`Checked ${time}`, `Dicek ${time}`)}</small></footer>`;
 }

@@ -32,7 +32,7 @@ const en = {
 
 const id: typeof en = {
   approved: "Pendaftaran Anda disetujui",
-  rejected: "Pendaftaran Anda belum bisa diterima",
+  rejected: "Pendaftaran Anda tidak disetujui",
   suspended: "Keanggotaan Anda ditangguhkan",
   restored: "Keanggotaan Anda aktif kembali",
   removed: "Anda dikeluarkan dari komunitas",
