@@ -5,13 +5,13 @@ import type { VehicleReading } from "../sync/derived";
 import { componentKey } from "./components";
 import { kmThreshold, vehicleNotices, type DueNotice } from "./notices";
 import { USAGE_WINDOW_DAYS, usageBetween, type Reading } from "./odometer";
-import { remindersOf, type TrackedRule } from "./reminders";
+import { remindersOf, type DatedService, type TrackedRule } from "./reminders";
 
 export interface OwnerRecords {
   settings: Settings;
   vehicles: RecordOf<"vehicle">[];
   rules: Omit<TrackedRule, "lastService" | "startKm">[];
-  services: RecordOf<"service">[];
+  services: (RecordOf<"service"> & { updatedAt: number })[];
   /** Those that follow from services, expenses and trips too. */
   readings: VehicleReading[];
 }
@@ -20,8 +20,8 @@ const byDate = (a: Reading, b: Reading) =>
   a.date === b.date ? a.km - b.km : a.date < b.date ? -1 : 1;
 
 /** The newest service of each component, under `KEY`, and counting inspections, under `KEY?`. */
-function lastServices(services: RecordOf<"service">[]): Map<string, Reading> {
-  const last = new Map<string, Reading>();
+function lastServices(services: OwnerRecords["services"]) {
+  const last = new Map<string, DatedService>();
   const done = services.map((each) => ({ ...each, km: each.odometer }));
   for (const service of done.sort(byDate))
     for (const { component, action } of service.items) {

@@ -14,14 +14,20 @@ export type Status = (typeof STATUSES)[number];
 
 export type Rule = RecordOf<"reminderRule">;
 
+/** A service's day and odometer, and when its record was saved. */
+export type DatedService = Reading & { updatedAt: number };
+
 /** A rule with what the vehicle's history says about it. */
 export interface TrackedRule extends Rule {
   addedOn: string;
+  /** The record does not say when it was added, so `addedOn` is the day of `updatedAt`. */
+  undated: boolean;
+  updatedAt: number;
   /**
    * The newest service item of its component that resets it: one that was serviced or
    * replaced, or also inspected if the rule is for an inspection.
    */
-  lastService: Reading | null;
+  lastService: DatedService | null;
   /**
    * The odometer on `lastDoneDate`, or else on `addedOn`: that day's lowest reading, or the
    * last one before it, or the vehicle's first.
@@ -69,6 +75,39 @@ export function estimateDate(usage: Usage | null, km: number): string | null {
   return days >= 0 && days <= MAX_ESTIMATE_DAYS
     ? addDays(usage.latest.date, days)
     : null;
+}
+
+/**
+ * Release 0.1.0, whose rules are undated, filled in the day and the odometer of saving as the
+ * last-done of a rule with no service yet. Values that look so only start the count: they are not
+ * shown as a service, and the real one takes over once it is logged.
+ */
+function withoutFilledIn(rule: TrackedRule, currentKm: number): TrackedRule {
+  const { lastDoneDate: date, lastDoneKm: km, lastService, startKm } = rule;
+  const { intervalKm, intervalMonths } = rule;
+  if (
+    !rule.undated ||
+    (lastService && lastService.updatedAt <= rule.updatedAt) ||
+    (intervalMonths && date == null) ||
+    (intervalKm && km == null)
+  )
+    return rule;
+  const isDayOfSaving =
+    date && intervalMonths && [0, 1].includes(daysBetween(rule.addedOn, date));
+  const isKmOfSaving =
+    intervalKm &&
+    km != null &&
+    km >= (startKm ?? Infinity) &&
+    (!date || isDayOfSaving || (lastService && lastService.date >= date));
+  return {
+    ...rule,
+    ...(isDayOfSaving && { lastDoneDate: null, addedOn: date }),
+    // It is above the odometer where that reading has been corrected since.
+    ...(isKmOfSaving && {
+      lastDoneKm: null,
+      startKm: km > currentKm ? startKm : km,
+    }),
+  };
 }
 
 /** The later of what the owner entered and the last service. Halves of the two are never mixed. */
@@ -143,7 +182,7 @@ export const remindersOf = (
   rules
     .filter(({ vehicleId }) => vehicleId === vehicle.id && !vehicle.soldOn)
     .map((rule) =>
-      reminderOf(rule, {
+      reminderOf(withoutFilledIn(rule, vehicle.currentOdometer), {
         ...settings,
         today,
         currentKm: vehicle.currentOdometer,

@@ -75,5 +75,6 @@ export const withAddedOn = (
   rule: RecordOf<"reminderRule"> & { updatedAt: number },
 ) => ({
   ...rule,
+  undated: !rule.addedOn,
   addedOn: rule.addedOn ?? dateInZone(rule.updatedAt, "Asia/Jakarta"),
 });

@@ -5,7 +5,7 @@ import {
   type Reading,
   type Usage,
 } from "@/core/garage/odometer";
-import type { TrackedRule } from "@/core/garage/reminders";
+import type { DatedService, TrackedRule } from "@/core/garage/reminders";
 import { database } from "../../client";
 import { reminderRules, vehicles } from "../../schema";
 
@@ -22,8 +22,8 @@ export interface Vehicle extends VehicleRow {
 // Each subquery is one step along an index, so the cost does not grow with the history.
 // Their columns are spelled out because Drizzle drops table names in a one-table select.
 
-const asReading = (query: SQL) =>
-  query.mapWith((json: string): Reading | null => JSON.parse(json));
+const asReading = <Value extends Reading = Reading>(query: SQL) =>
+  query.mapWith((json: string): Value | null => JSON.parse(json));
 
 const readingWhere = (rest: SQL) => sql`(
   select json_object('date', date, 'km', km) from odometerReadings
@@ -65,8 +65,13 @@ export const readRules = (db = database()): Promise<TrackedRule[]> =>
   db
     .select({
       ...getTableColumns(reminderRules),
-      lastService: asReading(sql`(
-        select json_object('date', item.date, 'km', item.odometer) from serviceItems item
+      undated: sql`(
+        select content ->> 'addedOn' is null from records
+        where records.id = reminderRules.id)`.mapWith(Boolean),
+      lastService: asReading<DatedService>(sql`(
+        select json_object('date', item.date, 'km', item.odometer,
+          'updatedAt', (select updatedAt from services where services.id = item.serviceId))
+        from serviceItems item
         where item.vehicleId = reminderRules.vehicleId
           and item.componentKey = reminderRules.componentKey
           and (item.action <> 'inspect' or reminderRules.inspection)

@@ -40,12 +40,18 @@ export const saveRule = (rule: RuleInput, today: string, shown?: Rule) =>
     const id = ruleId(vehicleId, component);
     const edited = shown && (await readRecord("reminderRule", shown.id, tx));
     const addedOn = edited?.addedOn ?? shown?.addedOn ?? today;
+    // The form of an undated rule leaves out the last-done that was filled in, and saving clears it.
+    const hidden = edited &&
+      !edited.addedOn && {
+        lastDoneDate: edited.lastDoneDate,
+        lastDoneKm: edited.lastDoneKm,
+      };
     if (id === shown?.id)
       return [
         {
           entity: "reminderRule",
           row: { ...rule, id, addedOn },
-          shown: { ...shown, component, addedOn: edited?.addedOn },
+          shown: { ...shown, ...hidden, component, addedOn: edited?.addedOn },
         },
       ];
     if (await readRecord("reminderRule", id, tx))

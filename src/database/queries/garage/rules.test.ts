@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { beforeEach, expect, test } from "vitest";
-import { deleteRecord } from "../../records";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { ruleId } from "@/core/sync/ids";
+import { deleteRecord, saveRecord } from "../../records";
 import { openTestDatabase } from "../../testing/database";
 import {
   addOilRule,
@@ -16,7 +17,9 @@ import { readRules } from "./overview";
 import { saveRule, takeSuggestions } from "./ruleWrites";
 import { saveVehicle } from "./writes";
 
+afterEach(() => vi.useRealTimers());
 beforeEach(async () => {
+  vi.useFakeTimers({ toFake: ["Date"], now: new Date(`${TODAY}T03:00Z`) });
   await openTestDatabase();
   await saveVehicle(vehicle);
 });
@@ -105,5 +108,76 @@ test("a reminder whose only service is deleted counts from when it was added", a
     lastDoneKm: null,
     dueKm: 15_000,
     dueDate: "2027-06-10",
+  });
+});
+
+describe("a reminder as release 0.1.0 saved it", () => {
+  const pause = () => vi.advanceTimersByTime(1000);
+  async function saveReleased(fields) {
+    pause();
+    await saveRecord("reminderRule", {
+      ...oil,
+      id: ruleId(vehicleId, oil.component),
+      intervalMonths: 6,
+      lastDoneDate: TODAY,
+      lastDoneKm: 20_000,
+      ...fields,
+    });
+    pause();
+  }
+
+  test.each([
+    ["both halves", {}],
+    [
+      "the km of a rule with no months",
+      { intervalMonths: null, lastDoneDate: null },
+    ],
+    ["only the date", { lastDoneKm: 16_500 }],
+    ["only the km", { lastDoneDate: "2026-12-01" }],
+  ])("yields to the real service, with %s filled in", async (_, fields) => {
+    await log(TODAY, 20_000);
+    await saveReleased(fields);
+    await logService(oilChange("2026-12-01", 16_500));
+    expect(await reminder()).toMatchObject({
+      status: "overdue",
+      lastDoneDate: "2026-12-01",
+      dueKm: 19_500,
+    });
+  });
+
+  test("counts from what was filled in, and editing it makes no service of that", async () => {
+    await log(TODAY, 20_000);
+    await saveReleased({});
+    const counting = {
+      lastDoneKm: null,
+      lastDoneDate: null,
+      fromKm: 20_000,
+      fromDate: TODAY,
+    };
+    const { rule, ...before } = await reminder();
+    expect(before).toMatchObject({ ...counting, dueKm: 23_000 });
+    await saveRule({ ...rule, intervalKm: 2000 }, "2027-06-01", rule);
+    expect(await reminder()).toMatchObject({ ...counting, dueKm: 22_000 });
+  });
+
+  test("follows the correction of the reading that was filled in", async () => {
+    await log(TODAY, 12_000);
+    await saveReleased({ lastDoneKm: 120_000 });
+    expect(await reminder()).toMatchObject({ dueKm: 15_000 });
+  });
+
+  test("keeps a last-done of an earlier day when older history is written up", async () => {
+    await log(TODAY, 20_000);
+    const entered = { lastDoneDate: "2027-02-01", lastDoneKm: 19_000 };
+    await saveReleased(entered);
+    await logService(oilChange("2026-12-01", 16_500));
+    expect(await reminder()).toMatchObject(entered);
+  });
+
+  test("keeps a last-done that was entered over a service", async () => {
+    await log(TODAY, 20_000);
+    await logService(oilChange("2026-12-01", 16_500));
+    await saveReleased({});
+    expect(await reminder()).toMatchObject({ lastDoneKm: 20_000 });
   });
 });
