@@ -4,7 +4,7 @@ import { mediaUrl } from "@/core/fields";
 import type { Database } from "../database/types";
 import type { MediaReader } from "../feature";
 import { deleteMedia, holdClaimedMedia, setHeldMedia } from "../media/holders";
-import { findMembership, findVisible, isMember } from "./access";
+import { findMembership, findVisible, isMember, notDeleted } from "./access";
 import { PROOF_KINDS } from "./approvalPictures";
 import { fieldValuesOf, storedFieldsOf } from "./rows";
 import type { CommunityRow, MembershipRow } from "./tables";
@@ -125,8 +125,10 @@ const memberPictureReader =
   async ({ db, now }, userId, membershipId) => {
     const membership = await db
       .selectFrom("memberships")
+      .innerJoin("communities", "communities.id", "memberships.communityId")
       .select(["communityId", "userId", "status"])
-      .where("id", "=", membershipId)
+      .where("memberships.id", "=", membershipId)
+      .where(notDeleted)
       .executeTakeFirst();
     if (!membership) return false;
     if (besidesAdmins !== "nobody" && membership.userId === userId) return true;
