@@ -1,6 +1,8 @@
 import { afterAll, expect, test } from "vitest";
 import { refreshSession } from "@/core/accounts/routes";
 import { createAnnouncement } from "@/core/announcements/routes";
+import * as gateRoutes from "@/core/attendance/routes";
+import { CHECK_PAGE_PATH } from "@/core/cards/routes";
 import { membershipAction } from "@/core/communities/actionRoutes";
 import { joinCommunity } from "@/core/communities/routes";
 import { MEGABYTE } from "@/core/media/limits";
@@ -10,7 +12,7 @@ import { pushChanges } from "@/core/sync/routes";
 import { phoneOf, seedClub } from "../cards/testing/holder";
 import { sendPicture } from "../media/testing/pictures";
 import { createTestServer } from "../testing/server";
-import { freeBytes } from "./disk";
+import { freeBytes, requireDiskRoom } from "./disk";
 
 const server = await createTestServer({ LOG_LEVEL: "silent" });
 afterAll(() => server.close());
@@ -55,3 +57,13 @@ test.each([
     expect(await online(card.show())).toMatchObject({ kind: "valid" });
   },
 );
+
+test("a full disk refuses nothing that a gate or the check page asks", () => {
+  const config = { ...server.context.config, diskReserveMb: Infinity };
+  const paths = Object.values(gateRoutes).flatMap(({ method, path }) =>
+    path && method !== "GET" ? path : [],
+  );
+  expect(paths).toContain("/communities/:id/offline-roster");
+  for (const path of [...paths, CHECK_PAGE_PATH])
+    expect(() => requireDiskRoom(config, "POST", path), path).not.toThrow();
+});

@@ -5,9 +5,16 @@ import type { Config } from "../config";
 
 /** The writes that can add megabytes at a time. */
 const BULK = /^\/(media|sync\/push|stories|communities(\/:id\/roster)?)$/;
-/** Signing in, joining, approval, cards and check-ins. */
-const ESSENTIAL =
-  /^\/(auth|me$|invites|claims|memberships|cards)|\/(memberships|member-actions|claim-offer|check-ins)$/;
+const ESSENTIAL = [
+  // Signing in and joining.
+  /^\/(auth|me$|invites|claims)|\/(memberships|claim-offer)$/,
+  // Approval.
+  /^\/memberships|\/(member-actions|member-selection|undo)$/,
+  // Cards, and what a gate sends and fetches.
+  /^\/(cards|c$)|\/(check-ins|check-ins\/changes|offline-roster|portraits)$/,
+  // Deleting, and stopping mail.
+  /\/delete$|^\/mail\/unsubscribe/,
+];
 
 export function freeBytes(folder: string): number {
   const { bavail, bsize } = statfsSync(folder);
@@ -28,7 +35,8 @@ export function requireDiskRoom(
   method: string,
   path: string,
 ): void {
-  if (method === "DELETE" || ESSENTIAL.test(path)) return;
+  if (method === "DELETE" || ESSENTIAL.some((paths) => paths.test(path)))
+    return;
   const state = diskState(config);
   if (state === "full" || (state === "low" && BULK.test(path)))
     throw new Problem("serverDiskFull");
