@@ -1,11 +1,25 @@
+import { askedFields, toAnswers } from "@/core/communities/clubFields";
 import { TEXT_DETAIL_KEYS } from "@/core/communities/details";
 import { effectiveStatus } from "@/core/communities/status";
 import { dateInZone } from "@/core/dates";
 import { mediaUrlOf } from "@/core/media/urls";
+import { notDeleted } from "../communities/access";
+import { fieldsOf, fieldValuesOf } from "../communities/rows";
 import type { Context } from "../context";
+import type { Database } from "../database/types";
 import { storeKeys } from "../media/stores/store";
 import { isCommunal, isHeld } from "../media/trash";
 import { picturePath, pictures, sheet, type ExportFile } from "./sheet";
+
+const membershipsOf = (db: Database, userId: string) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("communities", "communities.id", "communityId")
+    .selectAll("memberships")
+    .select(["communities.name as community", "timeZone", "form"])
+    .where("userId", "=", userId)
+    .where(notDeleted)
+    .execute();
 
 export const accountSheets = (
   { db, now }: Context,
@@ -19,19 +33,23 @@ export const accountSheets = (
   ),
   sheet(
     "memberships",
-    () =>
-      db
-        .selectFrom("memberships")
-        .innerJoin("communities", "communities.id", "communityId")
-        .selectAll("memberships")
-        .select(["communities.name as community", "timeZone"])
-        .where("userId", "=", userId)
-        .where("communities.deletedAt", "is", null)
-        .execute(),
+    () => membershipsOf(db, userId),
     (member) => ({
       status: effectiveStatus(member, dateInZone(now(), member.timeZone)),
     }),
     `community,name,memberNo,role,status,validUntil,${TEXT_DETAIL_KEYS.join()}`,
+  ),
+  sheet(
+    "answers",
+    () => membershipsOf(db, userId),
+    (member) =>
+      toAnswers(askedFields(fieldsOf(member)), fieldValuesOf(member)).map(
+        ({ label, kind, value }) => ({
+          question: label,
+          answer: kind === "photo" ? pictures(value) : value,
+        }),
+      ),
+    "community,question,answer",
   ),
   sheet(
     "stories",

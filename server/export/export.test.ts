@@ -9,7 +9,7 @@ import {
   aTrip,
   aVehicle,
 } from "@/core/sync/testing/samples";
-import { seedCommunity } from "../communities/testing/fixtures";
+import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { uploadPicture } from "../media/testing/pictures";
 import { createTestServer } from "../testing/server";
 
@@ -88,6 +88,27 @@ test("the sheets name each route's GPX file and each picture", async () => {
   expect(Buffer.from(files[rows("vehicles")[0].photos])).toEqual(
     (await request(ana, photo)).rawPayload,
   );
+});
+
+test("a member gets their answers to a community's questions, and none of the admins' notes", async () => {
+  const field = { kind: "text", required: false };
+  const { id } = await seedCommunity(server, await server.signIn());
+  const questions = [
+    { ...field, id: "chapter", label: "Chapter" },
+    { ...field, id: "note", label: "Note", adminOnly: true },
+  ];
+  await server.context.db
+    .updateTable("communities")
+    .set({ form: JSON.stringify({ questions }) })
+    .where("id", "=", id)
+    .execute();
+  const budi = await server.signIn();
+  await seedMember(server, id, budi, {
+    answers: JSON.stringify({ chapter: "Bogor", note: "Pays late" }),
+  });
+  expect((await download(budi)).rows("answers")).toMatchObject([
+    { question: "Chapter", answer: "Bogor" },
+  ]);
 });
 
 test("nobody gets another's records or pictures", async () => {
