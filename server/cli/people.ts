@@ -47,25 +47,31 @@ export async function withMissingAdmins(
   return [outcome, ...lines].join("\n");
 }
 
+async function describeHidden(db: Database, id: string): Promise<string> {
+  const { name } = await communityOf(db, id);
+  return `${printable(name)} is hidden, and is erased after ${KEPT_DAYS} days. Until then, \`garasi restore-community ${id}\` brings it back, and \`garasi erase-community\` frees its space.`;
+}
+
 export async function removeAccountOf(
   context: Context,
   address: string,
 ): Promise<string> {
   const { id, email } = await accountOf(context.db, address);
-  await removeAccount(context, id);
-  return withMissingAdmins(
-    context.db,
+  const lines = [
     `${email} is signed out and hidden. The server erases its data within the hour.`,
-  );
+  ];
+  for (const communityId of await removeAccount(context, id))
+    lines.push(await describeHidden(context.db, communityId));
+  return withMissingAdmins(context.db, lines.join("\n"));
 }
 
 export async function removeCommunityOf(
   context: Context,
   id: string,
 ): Promise<string> {
-  const { name } = await communityOf(context.db, id);
+  const outcome = await describeHidden(context.db, id);
   await removeCommunity(context, id);
-  return `${printable(name)} is hidden, and is erased after ${KEPT_DAYS} days. Until then, \`garasi restore-community\` brings it back, and \`garasi erase-community\` frees its space.`;
+  return outcome;
 }
 
 export async function eraseCommunityOf(

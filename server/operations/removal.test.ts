@@ -124,7 +124,9 @@ test("the operator sees who takes the space, and removes them with the community
     /Largest accounts:\n {2}stranger@example.com/,
   );
 
-  await runCommand(["remove-account", "stranger@example.com"], place);
+  expect(
+    await runCommand(["remove-account", "stranger@example.com"], place),
+  ).toContain(`restore-community ${id}`);
   expect((await stranger.send(getMe)).statusCode).toBe(401);
   expect((await ana.send(getCommunity, { params: { id } })).statusCode).toBe(
     404,

@@ -4,11 +4,14 @@ import { removeCommunity } from "../communities/deletion";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 
-/** Deletes an account as its owner could, even that of a community's only admin. */
+/**
+ * Deletes an account as its owner could, even that of a community's only admin. Answers with
+ * the ids of the communities that it hides because nobody else had joined them.
+ */
 export async function removeAccount(
   context: Context,
   userId: string,
-): Promise<void> {
+): Promise<string[]> {
   const { db } = context;
   const led = await db
     .updateTable("memberships")
@@ -18,6 +21,7 @@ export async function removeAccount(
     .returning("communityId")
     .execute();
   await closeEverywhere(context, userId);
+  const hidden: string[] = [];
   for (const { communityId } of led) {
     const anyone = await db
       .selectFrom("memberships")
@@ -26,8 +30,11 @@ export async function removeAccount(
       .where("userId", "is not", null)
       .limit(1)
       .executeTakeFirst();
-    if (!anyone) await removeCommunity(context, communityId);
+    if (anyone) continue;
+    await removeCommunity(context, communityId);
+    hidden.push(communityId);
   }
+  return hidden;
 }
 
 export const communitiesWithoutAdmin = (db: Database) =>
