@@ -47,6 +47,7 @@ const KEPT_WHEN_LEFT_OUT: Partial<Record<Entity, string[]>> = {
   vehicle: ["soldOn"],
   reminderRule: ["addedOn", "serviceId"],
   expense: ["addsReading"],
+  trip: ["carriedM"],
 };
 
 function withKeptFields(change: Candidate, current: Version): Candidate {

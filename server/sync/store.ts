@@ -60,7 +60,7 @@ const selectPair = prepared(
     selectWhere(db, key.ownerId, "id", [key.first, key.second]),
 );
 
-/** Fills in the trips that a change ties with or is merged into. */
+/** Fills in the trips that a change ties with, is merged into, or would give another reading. */
 async function loadTrips(
   trx: Database,
   records: Account["records"],
@@ -72,7 +72,8 @@ async function loadTrips(
     if (stored?.content !== "" || !change.content) continue;
     const compared = change.byField
       ? needsMerging(stored, change)
-      : stored.updatedAt === change.updatedAt;
+      : stored.updatedAt === change.updatedAt ||
+        stored.tripReading !== change.tripReading;
     if (!compared) continue;
     if (loaded > MAX_PUSH_BYTES) throw new Problem("tooLarge");
     loaded += stored.size;

@@ -366,6 +366,16 @@ test("a sale frees the plate, and outlasts a whole row that does not mention it"
   );
 });
 
+test("a whole row that renames a trip leaves its reading as it is", async () => {
+  const trip = aTrip(vehicle.id, { distanceM: 2100 });
+  await push([put("trip", { ...trip, carriedM: 450 })]);
+  await push([put("trip", { ...trip, title: "Puncak" }, 3)]);
+  expect((await everything()).get(trip.id)).toMatchObject({
+    title: "Puncak",
+    carriedM: 450,
+  });
+});
+
 test("deleting a vehicle reaches more records than are handled at once", async () => {
   await push(
     Array.from({ length: 600 }, () => put("expense", anExpense(vehicle.id))),
