@@ -4,6 +4,7 @@ import { Problem } from "@/core/problems";
 import { revokeCards } from "../cards/revoke";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
+import { giveWay } from "../work/giveWay";
 import { lockAsAdmin } from "./access";
 import { deleteLogo, deleteMemberPictures } from "./pictures";
 
@@ -110,7 +111,7 @@ export async function eraseCommunity(
         .executeTakeFirst();
       return community !== undefined && step(trx);
     };
-    while (await db.transaction().execute(locked));
+    while (await db.transaction().execute(locked)) await giveWay();
   }
   const deleteSome = (
     trx: Database,
