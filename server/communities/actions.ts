@@ -10,6 +10,7 @@ import type { Membership } from "@/core/communities/membership";
 import { isAdmitted } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
+import { giveWay } from "../work/giveWay";
 import { lockAsAdmin, lockMembership } from "./access";
 import {
   collectResult,
@@ -116,6 +117,7 @@ export async function actOnMany(
         return { community, outcomes };
       });
     add(community, outcomes);
+    if (remaining.length > 0) await giveWay();
   }
   return result;
 }

@@ -5,6 +5,7 @@ import { DAY_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import type { Database, Tables } from "../database/types";
+import { giveWay } from "../work/giveWay";
 import { lockAsAdmin, requireAdmin } from "./access";
 import {
   collectResult,
@@ -238,6 +239,7 @@ export async function undo(
         return { community, outcomes };
       });
     add(community, outcomes);
+    if (remaining.length > 0) await giveWay();
   }
   if (result.counts.done === 0)
     throw new Problem("tooLateToUndo", { days: UNDO_DAYS });

@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import type { issueClaimCodes } from "@/core/roster/routes";
 import type { RouteValues } from "@/core/route";
 import { lockAsAdmin } from "../communities/access";
 import { writeHistory } from "../communities/history";
 import type { Context } from "../context";
+import { giveWay } from "../work/giveWay";
 import { claimable, CODE_COLUMNS, issueCodes } from "./codes";
 
 const PAGE = 200;
@@ -19,7 +19,7 @@ export async function issueAllCodes(
   const parts: Buffer[] = [];
   let after = { sortName: "", id: "" };
   let added = 0;
-  for (let more = true; more; await nextTurn())
+  for (let more = true; more; await giveWay())
     more = await db.transaction().execute(async (trx) => {
       await lockAsAdmin(trx, communityId, actorId);
       const page = await claimable(trx, communityId, now())

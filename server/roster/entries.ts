@@ -1,10 +1,10 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { ROSTER_FIELDS } from "@/core/roster/fields";
 import type { Entry } from "@/core/roster/match";
 import { isFormer } from "@/core/roster/statuses";
 import { fieldValuesOf } from "../communities/rows";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
+import { giveWay } from "../work/giveWay";
 
 const ENDINGS = ["leave", "suspend", "remove", "ban", "unban"] as const;
 
@@ -46,7 +46,7 @@ export async function* pagesOfEntries(
   ].map(({ id }) => id);
 
   for (const page of batches(ids, 250)) {
-    await nextTurn();
+    await giveWay();
     const rows = await db
       .selectFrom("memberships")
       .leftJoin("claims", "claims.membershipId", "memberships.id")

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { termEndAfter } from "@/core/communities/term";
 import { Problem } from "@/core/problems";
 import type { Entry } from "@/core/roster/match";
@@ -11,6 +10,7 @@ import { fieldsOf, toSettings } from "../communities/rows";
 import type { CommunityRow } from "../communities/tables";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
+import { giveWay } from "../work/giveWay";
 import { pagesOfEntries } from "./entries";
 import {
   importVersion,
@@ -84,7 +84,7 @@ async function carryOut(
   const { communityId, actorId } = run;
   let { form } = planned;
   for (const [index, packed] of planned.batches.entries()) {
-    await nextTurn();
+    await giveWay();
     const batch = unpack(packed);
     const written = await db.transaction().execute(async (trx) => {
       // The account's lock keeps imports into two communities within one quota.
