@@ -33,6 +33,17 @@ export const takeSuggestions = (
     ),
   );
 
+/** How an undated rule is shown depends on when it was saved, so that is stored before any edit. */
+export async function storeAsShown(
+  tx: Database,
+  { id, addedOn, lastDoneDate, lastDoneKm }: Partial<Rule> = {},
+): Promise<Write[]> {
+  const stored = id && (await readRecord("reminderRule", id, tx));
+  if (!stored || stored.addedOn) return [];
+  const fields = { addedOn, lastDoneDate, lastDoneKm };
+  return [{ entity: "reminderRule", editId: id, fields }];
+}
+
 /** A rule's id comes from its component, so renaming one replaces the rule that was `shown`. */
 export const saveRule = (rule: RuleInput, today: string, shown?: Rule) =>
   writeRecords(async (tx) => {
@@ -40,18 +51,13 @@ export const saveRule = (rule: RuleInput, today: string, shown?: Rule) =>
     const id = ruleId(vehicleId, component);
     const edited = shown && (await readRecord("reminderRule", shown.id, tx));
     const addedOn = edited?.addedOn ?? shown?.addedOn ?? today;
-    // The form of an undated rule leaves out the last-done that was filled in, and saving clears it.
-    const hidden = edited &&
-      !edited.addedOn && {
-        lastDoneDate: edited.lastDoneDate,
-        lastDoneKm: edited.lastDoneKm,
-      };
     if (id === shown?.id)
       return [
+        ...(await storeAsShown(tx, shown)),
         {
           entity: "reminderRule",
           row: { ...rule, id, addedOn },
-          shown: { ...shown, ...hidden, component, addedOn: edited?.addedOn },
+          shown: { ...shown, component, addedOn: edited?.addedOn },
         },
       ];
     if (await readRecord("reminderRule", id, tx))
@@ -67,8 +73,8 @@ export interface ItemReminder extends Pick<
   "component" | "inspection"
 > {
   intervals: Intervals;
-  /** What the form had filled in. */
-  offered?: Intervals;
+  /** The rule or the suggestion whose intervals the form had filled in. */
+  offered?: Partial<Rule>;
 }
 
 /** These get no last-done of their own, so they follow the service when it is moved or deleted. */

@@ -15,7 +15,7 @@ import {
 } from "../../testing/garage";
 import { readRules } from "./overview";
 import { saveRule, takeSuggestions } from "./ruleWrites";
-import { saveVehicle } from "./writes";
+import { saveService, saveVehicle } from "./writes";
 
 afterEach(() => vi.useRealTimers());
 beforeEach(async () => {
@@ -158,6 +158,19 @@ describe("a reminder as release 0.1.0 saved it", () => {
     expect(before).toMatchObject({ ...counting, dueKm: 23_000 });
     await saveRule({ ...rule, intervalKm: 2000 }, "2027-06-01", rule);
     expect(await reminder()).toMatchObject({ ...counting, dueKm: 22_000 });
+  });
+
+  test("yields to a service that also changes its interval", async () => {
+    await log(TODAY, 20_000);
+    await saveReleased({});
+    const { rule: offered } = await reminder();
+    await saveService(oilChange("2026-12-01", 16_500), {
+      today: TODAY,
+      reminders: [
+        { component: oil.component, offered, intervals: { intervalKm: 2000 } },
+      ],
+    });
+    expect(await reminder()).toMatchObject({ dueKm: 18_500 });
   });
 
   test("follows the correction of the reading that was filled in", async () => {

@@ -12,7 +12,12 @@ import type { Database } from "../../client";
 import { editRecord, writeRecords, type Write } from "../../records";
 import { vehicles } from "../../schema";
 import { readSettings } from "../settings";
-import { rulesRenamedIn, rulesSetIn, type ItemReminder } from "./ruleWrites";
+import {
+  rulesRenamedIn,
+  rulesSetIn,
+  storeAsShown,
+  type ItemReminder,
+} from "./ruleWrites";
 
 type Vehicle = RecordInput<"vehicle">;
 type Service = RecordInput<"service">;
@@ -76,11 +81,17 @@ export const saveService = (
     shown?: Pick<Service, "items">;
   },
 ) =>
-  writeRecords(async (tx) => [
-    { entity: "service", row, shown: options.shown },
-    ...(await rulesRenamedIn(tx, row, options.shown?.items ?? [])),
-    ...rulesSetIn(row, options.reminders ?? [], options.today),
-  ]);
+  writeRecords(async (tx) => {
+    const { today, reminders = [], shown } = options;
+    const writes: Write[] = [{ entity: "service", row, shown }];
+    for (const { offered } of reminders)
+      writes.push(...(await storeAsShown(tx, offered)));
+    return [
+      ...writes,
+      ...(await rulesRenamedIn(tx, row, shown?.items ?? [])),
+      ...rulesSetIn(row, reminders, today),
+    ];
+  });
 
 export const saveSettings = (changes: Partial<Settings>) =>
   writeRecords(async (tx) => {
