@@ -14,6 +14,11 @@ export const rosterProblems = {
     en: "A sheet may have at most {{max}} columns. Delete the columns to the right of the list.",
     id: "Satu sheet maksimal {{max}} kolom. Hapus kolom di sebelah kanan daftar.",
   },
+  rosterSideBySide: {
+    status: 400,
+    en: "This sheet has two lists side by side. Move the right one under the left one. If those columns are about someone else, give them other titles.",
+    id: "Sheet ini berisi dua daftar bersebelahan. Pindahkan daftar kanan ke bawah daftar kiri. Jika kolom itu berisi data orang lain, ganti judulnya.",
+  },
   rosterTooManyStatuses: {
     status: 413,
     en: "The statuses use more than {{max}} different words. Keep to a few, such as Active and Left, or rename that column.",

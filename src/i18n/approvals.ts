@@ -35,7 +35,13 @@ const en = {
     duplicateHint:
       "If it is the same person with a new account, open this member and move the membership.",
     same: "Same {{reasons}}",
-    reasons: { number: "number", phone: "phone", plate: "plate", name: "name" },
+    reasons: {
+      number: "number",
+      email: "e-mail",
+      phone: "phone",
+      plate: "plate",
+      name: "name",
+    },
     approveAs: "Approve as this member",
     asNew: "Approve as new",
     asNewTitle: "Approve {{name}} as a new member?",
@@ -250,7 +256,13 @@ const id: typeof en = {
     duplicateHint:
       "Kalau orangnya sama tetapi ganti akun, buka anggota ini lalu pindahkan keanggotaannya.",
     same: "Sama: {{reasons}}",
-    reasons: { number: "nomor", phone: "HP", plate: "nopol", name: "nama" },
+    reasons: {
+      number: "nomor",
+      email: "email",
+      phone: "HP",
+      plate: "nopol",
+      name: "nama",
+    },
     approveAs: "Setujui sebagai anggota ini",
     asNew: "Anggota baru",
     asNewTitle: "Setujui {{name}} sebagai anggota baru?",
