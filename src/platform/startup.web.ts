@@ -1,3 +1,4 @@
+import { useSavedCardsStore } from "@/store/savedCards";
 import { useSession } from "@/store/session";
 import { loadFonts } from "./fonts.web";
 import { watchInstallation } from "./install.web";
@@ -15,9 +16,10 @@ function keepStorage() {
 keepStorage();
 useSession.subscribe((_, before) => before.user || keepStorage());
 
-// All tabs are one device: a sign-in or sign-out in one holds in the others.
+// All tabs are one device: a sign-in, a sign-out or a new card in one holds in the others.
 addEventListener("storage", ({ key }) => {
   if (key === "session") void useSession.persist.rehydrate();
+  if (key === "wallet") void useSavedCardsStore.persist.rehydrate();
 });
 
 // The page's policy forbids the eval that zod would probe for. This is zod's way to be configured
