@@ -1,7 +1,13 @@
 import { z } from "zod";
 import { STATUSES } from "./status";
 
-export const MATCH_REASONS = ["number", "phone", "plate", "name"] as const;
+export const MATCH_REASONS = [
+  "number",
+  "email",
+  "phone",
+  "plate",
+  "name",
+] as const;
 export type MatchReason = (typeof MATCH_REASONS)[number];
 
 export const MATCH_KINDS = [

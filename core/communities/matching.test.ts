@@ -11,6 +11,7 @@ const agus: Entry = {
   name: "Agus Salim",
   memberNo: "VR-007",
   validUntil: null,
+  email: null,
   phone: PHONE,
   plate: "F1101AS, F2101AS",
 };
@@ -18,6 +19,7 @@ const rina = { ...agus, id: "rina", name: "Rina Salim", memberNo: "VR-008" };
 const applicant = (details: Partial<Applicant>): Applicant => ({
   id: "applicant",
   name: "Someone Else",
+  email: null,
   phone: null,
   plate: null,
   ...details,

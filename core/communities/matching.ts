@@ -9,7 +9,7 @@ export const MAX_MATCHES = 3;
 
 export type Applicant = Pick<
   Membership,
-  "id" | "name" | "phone" | "plate" | "statedMemberNo"
+  "id" | "name" | "email" | "phone" | "plate" | "statedMemberNo"
 >;
 export type Entry = Pick<
   Membership,
@@ -19,6 +19,7 @@ export type Entry = Pick<
   | "name"
   | "memberNo"
   | "validUntil"
+  | "email"
   | "phone"
   | "plate"
 >;
@@ -46,11 +47,12 @@ export const spellingsOf = (format: NumberFormat, stated: string): string[] => [
 ];
 
 /** What is compared, worked out once for each person. */
-function keysOf({ name, phone, plate }: Applicant | Entry) {
+function keysOf({ name, email, phone, plate }: Applicant | Entry) {
   const folded = fold(name);
   return {
     name: folded,
     words: folded.split(" "),
+    email,
     phone,
     plates: platesIn(plate),
   };
@@ -81,6 +83,7 @@ type Terms = (string | null | undefined)[];
 // Two people who match in any way share at least one of these.
 const applicantTerms = (keys: ApplicantKeys): Terms => [
   keys.name,
+  keys.email,
   keys.phone,
   keys.bareDigits,
   ...keys.numbers,
@@ -88,6 +91,7 @@ const applicantTerms = (keys: ApplicantKeys): Terms => [
 ];
 const entryTerms = (keys: EntryKeys): Terms => [
   keys.name,
+  keys.email,
   keys.phone,
   keys.digits,
   keys.number,
@@ -111,8 +115,9 @@ function indexBy<Item>(items: Item[], termsOf: (item: Item) => Terms) {
 const within = (words: string[], others: string[]) =>
   words.every((word) => word !== "" && others.includes(word));
 
-/** Only the phone number is not on show at a meet. */
+/** Only the address and the phone number are not on show at a meet. */
 const WEIGHTS: Record<MatchReason, number> = {
+  email: 6,
   phone: 5,
   number: 4,
   plate: 3,
@@ -123,24 +128,26 @@ function compare(applicant: ApplicantKeys, keys: EntryKeys) {
   const number =
     applicant.numbers.includes(keys.number) ||
     (!!applicant.bareDigits && applicant.bareDigits === keys.digits);
+  const email = !!applicant.email && applicant.email === keys.email;
   const phone = !!applicant.phone && applicant.phone === keys.phone;
   const plate = applicant.plates.some((each) => keys.plates.includes(each));
   const wholeName = applicant.name !== "" && applicant.name === keys.name;
-  const nameOnly = !number && !phone && !plate;
+  const nameOnly = !number && !email && !phone && !plate;
   if (nameOnly && !wholeName) return undefined;
 
   const name =
     within(applicant.words, keys.words) || within(keys.words, applicant.words);
-  const shared = { number, phone, plate, name };
+  const shared = { number, email, phone, plate, name };
   const reasons = MATCH_REASONS.filter((reason) => shared[reason]);
   const otherNumber = applicant.numbers.length > 0 && !number;
   const otherPhone = !!applicant.phone && !!keys.phone && !phone;
-  // A family shares a phone and a vehicle, so those two alone prove nothing.
-  const enough = phone
-    ? number || name
-    : otherPhone
-      ? number && plate && name
-      : (number && wholeName) || (plate && (number || wholeName));
+  // A family shares an address, a phone and a vehicle, so those alone prove nothing.
+  const enough =
+    email || phone
+      ? number || name
+      : otherPhone
+        ? number && plate && name
+        : (number && wholeName) || (plate && (number || wholeName));
   return {
     keys,
     reasons,
@@ -195,7 +202,8 @@ export function matcher(
       entry.userId === null ? true : isBarred(entry) && !nameOnly,
     );
     const duplicate = found.find(
-      (each) => !listed.includes(each) && (each.number || each.twin),
+      (each) =>
+        !listed.includes(each) && (each.number || each.twin || each.strong),
     );
     const [best, ...others] = listed;
     // Beside a strong match, a namesake is only noise.
@@ -240,6 +248,12 @@ export const clearMatchOf = ({
   matches?.find(({ kind }) => kind === "clear");
 
 /** Whether approving without a look might put one person on the roster twice. */
-export const isUnclear = (matched: Partial<Matched>): boolean =>
+export const isUnclear = (
+  { statedMemberNo, memberNo }: Pick<Membership, "statedMemberNo" | "memberNo">,
+  matched: Matched,
+): boolean =>
   !clearMatchOf(matched) &&
-  (!!matched.matches?.length || !!matched.duplicateOf);
+  (matched.matches.length > 0 ||
+    !!matched.duplicateOf ||
+    // A stated number that matches nothing was probably mistyped.
+    (!!statedMemberNo && !memberNo));

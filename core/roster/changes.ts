@@ -5,6 +5,7 @@ import type { RosterField } from "./fields";
 import type { Details, Entry, Match } from "./match";
 import type { Meaning } from "./options";
 import type { Row } from "./rows";
+import { isFormer } from "./statusWords";
 import { tidyText } from "./text";
 
 export type Change = {
@@ -34,6 +35,11 @@ export function statedEnd(
   return past ?? yesterday;
 }
 
+/** Whether a row ends a membership without saying when, so that the import has to choose the day. */
+export const endsUndated = ({ values, meaning }: Row): boolean =>
+  values.validUntil === undefined &&
+  (meaning === "expired" || isFormer(meaning));
+
 function isNewNumber(given: string, { memberNo, automaticNumber }: Entry) {
   if (!memberNo || automaticNumber) return true;
   // A spreadsheet turns 007 into 7, but never 7 into 007.
@@ -49,11 +55,12 @@ export function statusLock(entry: Entry): "admin" | "formerMember" | undefined {
   return applying || entry.endedInApp ? "formerMember" : undefined;
 }
 
-/** What a row would change in its entry. An empty cell changes nothing. */
+/** What a row would change in its entry. An empty cell changes nothing, nor does one that the member has since replaced. */
 export function changesOf(
   row: Row,
   { entry, sure }: Match,
   yesterday: string,
+  termUntil: string | null,
 ): Change[] {
   const changes: Change[] = [];
   const differs = (from: string | null, to: string | null) =>
@@ -72,13 +79,20 @@ export function changesOf(
   const end = statedEnd(row, yesterday, entry.validUntil);
   const shortens = isShorter(end ?? null, entry.validUntil);
   change("validUntil", end, shortens && !entry.automaticDate);
+  const endedByImport =
+    entry.automaticDate &&
+    !statusLock(entry) &&
+    !isShorter(yesterday, entry.validUntil);
+  if (end === undefined && meaning === "active" && endedByImport)
+    change("validUntil", termUntil, true);
   for (const key of TEXT_DETAIL_KEYS)
     // A claimed entry shows the address that its person has proved.
-    if (key !== "email" || !entry.userId) change(key, values[key]);
+    if (key === "email" ? !entry.userId : values[key] !== entry.listed?.[key])
+      change(key, values[key]);
 
   for (const [questionId, to] of Object.entries(row.answers)) {
     const from = entry.answers[questionId] ?? null;
-    if (differs(from, to))
+    if (differs(from, to) && to !== entry.listed?.answers[questionId])
       changes.push({
         field: "answers",
         questionId,

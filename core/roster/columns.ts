@@ -36,6 +36,18 @@ const UNTITLED = { en: "Column", id: "Kolom" };
 const most = (values: string[], test: (value: string) => unknown) =>
   values.filter(test).length > values.length / 2;
 
+/** An NIK has sixteen digits, whatever its column is called. */
+const areIdentityNumbers = (values: string[]) =>
+  most(values, (value) => /^'?\d{16}$/.test(value));
+
+/** "No. ID" or "No. Induk" may be either a member's number or their NIK. */
+function isIdentityColumn({ columns, lines }: Table, at: number): boolean {
+  return (
+    !/anggota|member|nra|kta/i.test(columns[at]?.title ?? "") &&
+    areIdentityNumbers(lines.flatMap(({ cells }) => cells[at] || []))
+  );
+}
+
 /** Whether a column titled "No" has numbers such as 007 or NR-101, which count no rows. */
 function holdsMemberNumbers({ lines }: Table, at: number): boolean {
   const values = lines
@@ -56,7 +68,8 @@ function knownTargets(table: Table, options: ImportOptions): ColumnTarget[] {
   const targets = table.columns.map(({ guess }, at) =>
     options.columns
       ? (options.columns[at] ?? null)
-      : at < firstField
+      : at < firstField &&
+          !(guess === "memberNo" && isIdentityColumn(table, at))
         ? guess
         : null,
   );
@@ -75,13 +88,13 @@ function knownTargets(table: Table, options: ImportOptions): ColumnTarget[] {
 
 /** Where headings such as "CHAPTER BOGOR", or the sheets, divide the members, that is a column too. */
 function groupColumn(members: MemberLine[], titles: string[]) {
+  const regionOf = ({ headings }: MemberLine) =>
+    headings.find((heading) => REGION.test(heading)) ?? "";
   const word = members
-    .map(({ heading }) => REGION.exec(heading)?.[0])
+    .map((line) => REGION.exec(regionOf(line))?.[0])
     .find(Boolean);
-  const valueOf = ({ heading, sheet }: MemberLine) => {
-    if (!word) return sheet ?? "";
-    return REGION.test(heading) ? heading.replace(/^\p{L}+[\s:.-]*/u, "") : "";
-  };
+  const valueOf = (line: MemberLine) =>
+    word ? regionOf(line).replace(/^\p{L}+[\s:.-]*/u, "") : (line.sheet ?? "");
   if (titles.some((title) => REGION.test(title))) return undefined;
   if (new Set(members.map(valueOf)).size < 2) return undefined;
   const title = (word ?? "sheet").toLowerCase();
@@ -94,9 +107,7 @@ function reasonToLeaveOut({
 }: Column): LeftOutReason | undefined {
   if (isRowCountTitle(title)) return "rowCount";
   if (most(values, (value) => value.startsWith("/media/"))) return "pictures";
-  // An NIK has sixteen digits, whatever its column is called.
-  if (isIdentityTitle(title) || most(values, (v) => /^'?\d{16}$/.test(v)))
-    return "identity";
+  if (isIdentityTitle(title) || areIdentityNumbers(values)) return "identity";
   return undefined;
 }
 

@@ -1,11 +1,12 @@
 import { hasKeyColumn, type ColumnTarget, type RosterField } from "./fields";
 import { countFilled, requireRowLimit } from "./sheet";
+import { toWord } from "./statusWords";
 import type { TableLine } from "./table";
 import { plainWords } from "./text";
 
 export interface MemberLine extends TableLine {
-  /** The nearest heading above it, such as "CHAPTER BOGOR", or else the sheet's own. */
-  heading: string;
+  /** The headings that it stands under, such as "CHAPTER BOGOR", from the nearest to the sheet's own. */
+  headings: string[];
 }
 
 export interface OtherLine {
@@ -21,6 +22,33 @@ const HEADING =
 const NUMBER_LIKE = /^(?=.*\d)[^\s,:]+( [^\s,:]+){0,2}$/;
 const PHONE_LIKE = /(\d[ .,()-]{0,2}){8}|E\+\d/;
 const KEYS = ["memberNo", "name", "email", "phone"] as const;
+
+const OUTLINE_MARK = /^([A-Z]|[IVX]+)[.)]?$/;
+const LIST_TITLE = /^(daftar|data|list)\b/i;
+
+/** A line's filled cells, without the "B." or "II" before a heading. */
+const textsOf = ({ cells }: TableLine) =>
+  cells
+    .filter(Boolean)
+    .filter((cell, at) => at > 0 || !OUTLINE_MARK.test(cell));
+
+/** Such as "KELUAR 2023", which in the first column could pass for a number. */
+function isStatusHeading(line: TableLine): boolean {
+  const [text, more] = textsOf(line);
+  return !!text && !more && !!toWord(text).meaning;
+}
+
+/** A region and another heading nest where one directly follows the other. Each lasts until the next of its kind. */
+function headingsAfter(
+  [inner, outer]: string[],
+  text: string,
+  followsHeading: boolean,
+): string[] {
+  const parent = outer ?? (followsHeading ? inner : undefined);
+  return parent && REGION.test(parent) !== REGION.test(text)
+    ? [text, parent]
+    : [text];
+}
 
 /** Tells members from what else a sheet holds: headings, totals, signatures and repeated titles. */
 export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
@@ -53,6 +81,7 @@ export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
     const first = line.cells.find(Boolean) ?? "";
     if (TOTAL.test(first) && !(hasNumber(line) && /^\D+$/.test(name)))
       return "total";
+    if (isStatusHeading(line)) return "heading";
     if (hasNumber(line)) return "member";
     if (
       REGION.test(first) &&
@@ -75,9 +104,10 @@ export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
 
   const members: MemberLine[] = [];
   const others: OtherLine[] = [];
-  let heading = "";
+  let headings: string[] = [];
+  let sheetTitles: string[] = [];
   for (const [at, line] of lines.entries()) {
-    if (line.sheet !== lines[at - 1]?.sheet) heading = "";
+    if (line.sheet !== lines[at - 1]?.sheet) [headings, sheetTitles] = [[], []];
     const kind = kinds[at];
     const above = members.at(-1);
     const follows =
@@ -86,19 +116,29 @@ export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
     const isNamed = KEYS.some((key) => cellOf(line, key));
 
     if (kind === "member" || (!kind && isNamed && (follows || !belowList)))
-      members.push({ ...line, heading });
+      members.push({ ...line, headings: [...headings, ...sheetTitles] });
     else if (!kind && follows && cellOf(line, "plate")) {
       // A second vehicle of the member above.
       const cells = targets.map(
         (target, n) =>
           (KEYS.some((key) => key === target) ? above : line).cells[n] ?? "",
       );
-      members.push({ ...line, cells, heading });
+      members.push({ ...line, cells, headings: above.headings });
     } else if (line.place === "aboveTitles") {
       const text = line.cells.find(Boolean) ?? "";
-      if (!heading || REGION.test(text)) heading = text;
+      // Other lines up there may be a legend or a count, such as "Keluar: 30".
+      if (
+        sheetTitles.length === 0 ||
+        REGION.test(text) ||
+        LIST_TITLE.test(text)
+      )
+        sheetTitles.unshift(text);
     } else if (kind === "heading" && !belowList) {
-      heading = line.cells.find(Boolean) ?? "";
+      headings = headingsAfter(
+        headings,
+        textsOf(line)[0] ?? "",
+        kinds[at - 1] === "heading",
+      );
       others.push({ line, kind });
     } else
       others.push({ line, kind: !kind || kind === "heading" ? "note" : kind });

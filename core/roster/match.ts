@@ -22,8 +22,11 @@ export interface Entry extends Details {
   updatedAt: string;
   /** The address in the roster, where an account with another address has claimed the entry. */
   importedEmail: string | null;
-  /** A founder's number and date, until someone sets them. */
+  /** What the roster had for a claimed entry. The member may have given newer values since. */
+  listed?: Pick<Details, TextDetailKey | "answers">;
+  /** A founder's number, until someone sets it. */
   automaticNumber: boolean;
+  /** A founder's date, or one that an import took from a status, until someone sets it. */
   automaticDate: boolean;
   /** They left, or were suspended, removed or banned, in the app and not by an import. */
   endedInApp: boolean;
@@ -42,7 +45,7 @@ function compareContacts({ email, phone, plate }: RowValues, entry: Entry) {
   const held = platesIn(entry.plate);
   const results = [
     email && entry.email && [entry.email, entry.importedEmail].includes(email),
-    phone && entry.phone && phone === entry.phone,
+    phone && entry.phone && [entry.phone, entry.listed?.phone].includes(phone),
     plate && entry.plate && platesIn(plate).some((p) => held.includes(p)),
   ];
   if (results.includes(true)) return "shared";
@@ -96,6 +99,7 @@ export function matchRows(rows: Row[], entries: Entry[]): Map<Row, Match> {
     each.email,
     each.importedEmail,
     each.phone,
+    each.listed?.phone,
   ];
   const named = (name = "", contact?: string | null) =>
     contact && `${contact} ${plainWords(name)}`;
@@ -103,6 +107,9 @@ export function matchRows(rows: Row[], entries: Entry[]): Map<Row, Match> {
   const byContact = indexBy(entries, contactsOf);
   const byPerson = indexBy(entries, (each) =>
     contactsOf(each).map((contact) => named(each.name, contact)),
+  );
+  const byOwner = indexBy(entries, (each) =>
+    platesIn(each.plate).map((plate) => named(each.name, plate)),
   );
   const rowsByEmail = indexBy(rows, ({ values }) => [values.email]);
 
@@ -119,7 +126,7 @@ export function matchRows(rows: Row[], entries: Entry[]): Map<Row, Match> {
   const free = (...lists: Entry[][]) =>
     [...new Set(lists.flat())].filter((entry) => !taken.has(entry));
   const isFounder = (entry: Entry) =>
-    entry.automaticNumber || entry.automaticDate;
+    entry.automaticNumber || (entry.automaticDate && entry.role === "admin");
 
   pass((values) => {
     const holders = byNumber(keyOfNumber(values));
@@ -159,6 +166,15 @@ export function matchRows(rows: Row[], entries: Entry[]): Map<Row, Match> {
     return entry && !another
       ? { entry, sure: !name || isFounder(entry) }
       : undefined;
+  });
+
+  // In a sheet without numbers, someone who has a new phone still has their vehicle.
+  pass(({ name, plate = null, memberNo }) => {
+    if (memberNo) return undefined;
+    const [entry] = free(
+      ...platesIn(plate).map((each) => byOwner(named(name, each))),
+    );
+    return entry && { entry, sure: true };
   });
 
   // A sheet often has no address for the founder, who has given no phone number yet.

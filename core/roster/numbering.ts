@@ -6,7 +6,7 @@ import {
 } from "@/core/communities/numbers";
 import { indexBy, keyOfNumber, type Entry } from "./match";
 import type { Step, Terms } from "./plan";
-import { isFormer } from "./statuses";
+import { isFormer } from "./statusWords";
 
 /** The keys of numbers that two entries have, such as 7 and 007. */
 export function twinNumbers(entries: Entry[]): Set<string> {

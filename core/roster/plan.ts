@@ -17,7 +17,7 @@ import { isTicked, type ImportOptions } from "./options";
 import { mergeRepeats, placeOf } from "./repeats";
 import type { IgnoreReason } from "./reportSchema";
 import type { Row } from "./rows";
-import { isFormer } from "./statuses";
+import { isFormer } from "./statusWords";
 
 export type Step = { row: Row } & (
   | { outcome: "added"; details: Details; emptyDate: boolean }
@@ -107,7 +107,7 @@ export function planImport(
     if (lock === "formerMember" && entry.status !== "suspended")
       return { row, outcome: "ignored", entry, reason: note ?? "unchanged" };
 
-    const changes = changesOf(row, match, yesterday);
+    const changes = changesOf(row, match, yesterday, termUntil);
     const ticked = confirm && isTicked(confirm, row.id);
     const applied = changes.filter(({ needsTick }) => ticked || !needsTick);
     const values = valuesAfter(entry, applied);

@@ -2,6 +2,7 @@ import { MAX_ANSWER, type ClubField } from "@/core/communities/clubFields";
 import { DETAIL_SCHEMAS, TEXT_DETAIL_KEYS } from "@/core/communities/details";
 import { numberKey } from "@/core/communities/numbers";
 import type { Row } from "./rows";
+import { isFormer } from "./statusWords";
 import { plainWords } from "./text";
 
 export interface Repeat {
@@ -37,11 +38,14 @@ function merge(first: Row, row: Row, fields: ClubField[]): Repeat | undefined {
       ? (held.vehicle ?? "")
       : listOf(held.vehicle, given.vehicle),
   );
+  // A row for a second vehicle, or in the list of those who left, has values of its own.
+  const mayDiffer =
+    clash(held.plate, given.plate) || isFormer(first.meaning ?? row.meaning);
   if (
     clash(nameOf(first), nameOf(row)) ||
     clash(first.meaning, row.meaning) ||
     PERSONAL.some((key) => clash(held[key], given[key])) ||
-    (clashing.length > 0 && !clash(held.plate, given.plate)) ||
+    (clashing.length > 0 && !mayDiffer) ||
     !plate.success ||
     !vehicle.success
   )
@@ -65,6 +69,14 @@ function merge(first: Row, row: Row, fields: ClubField[]): Repeat | undefined {
     else notKept.push(`${label}: ${row.answers[id]}`);
   }
   return { reason: same ? "repeated" : "merged", notKept };
+}
+
+function contradict(row: Row, other: Row): void {
+  const { memberNo = "" } = row.values;
+  row.faults.push({
+    code: memberNo ? "rowNumberTwice" : "rowRepeats",
+    params: { row: placeOf(other, row), memberNo },
+  });
 }
 
 /**
@@ -100,12 +112,19 @@ export function mergeRepeats(
     }
     if (row.faults.length > 0) continue;
     const repeat = merge(first, row, fields);
-    if (repeat) repeats.set(row, repeat);
-    else
-      row.faults.push({
-        code: memberNo ? "rowNumberTwice" : "rowRepeats",
-        params: { row: placeOf(first, row), memberNo: memberNo ?? "" },
-      });
+    if (repeat) {
+      repeats.set(row, repeat);
+      continue;
+    }
+    contradict(row, first);
+    // Leaving out only the later row would make a former member active.
+    if (
+      isFormer(row.meaning) &&
+      !isFormer(first.meaning) &&
+      nameOf(row) === nameOf(first) &&
+      first.faults.length === 0
+    )
+      contradict(first, row);
   }
   return repeats;
 }

@@ -8,7 +8,9 @@ import {
   type Line,
   type Sheet,
 } from "./sheet";
+import { remark } from "./statusWords";
 import { plainWords } from "./text";
+import { isRowCountTitle } from "./titles";
 
 /** Its cells are in the order of the table's columns. */
 export interface TableLine extends Line {
@@ -36,11 +38,13 @@ export function chooseSheets(sheets: Sheet[], names: string[] | undefined) {
       const { guesses } = findHeader(sheet.lines);
       const isRoster =
         !sheet.hidden && hasKeyColumn(guesses) && guesses.includes("name");
-      return { sheet, isRoster, known: countFilled(guesses) };
+      const isCurrent = isRoster && !remark(sheet.name ?? "");
+      return { sheet, isRoster, isCurrent, known: countFilled(guesses) };
     })
     .sort(
       (a, b) =>
         Number(b.isRoster) - Number(a.isRoster) ||
+        Number(b.isCurrent) - Number(a.isCurrent) ||
         b.known - a.known ||
         Math.sign(b.sheet.lines.length) - Math.sign(a.sheet.lines.length),
     );
@@ -58,6 +62,16 @@ const movesColumns = (later: Header, { guesses }: Header) =>
   later.guesses.some(
     (guess, at) => guess && guesses[at] && guess !== guesses[at],
   );
+
+/** Whether the titles of the number and the name both come twice, as on a list printed in two halves. */
+function isSideBySide({ titles, guesses }: Header): boolean {
+  const repeats = (title?: string) =>
+    !!title && titles.indexOf(title) !== titles.lastIndexOf(title);
+  return (
+    repeats(titles[guesses.indexOf("name")]) &&
+    repeats(titles[guesses.indexOf("memberNo")] ?? titles.find(isRowCountTitle))
+  );
+}
 
 export function readTable(sheets: Sheet[]): Table {
   const table: Table = { columns: [], lines: [] };
@@ -82,6 +96,7 @@ export function readTable(sheets: Sheet[]): Table {
   for (const [index, { name, lines, tooWide }] of sheets.entries()) {
     if (tooWide) throw tooManyColumns();
     const first = findHeader(lines);
+    if (isSideBySide(first)) throw new Problem("rosterSideBySide");
     const top = first.lines[0]?.number ?? 0;
     const width = lines.reduce((w, { cells }) => Math.max(w, cells.length), 0);
     let header = first;

@@ -50,7 +50,10 @@ const TITLES: [RosterField, string, "several"?][] = [
     `^(${VEHICLE} )?${MAKE}( (dan )?${MAKE})?( ${VEHICLE})?$|^(jenis )?${VEHICLE}$`,
     "several",
   ],
-  ["status", "^(status|status (ke)?aktif(an)?|keaktifan|aktif( tidak)?)$"],
+  [
+    "status",
+    "^(status|status (ke)?aktif(an)?|keaktifan|aktif( tidak| (tidak |non ?)aktif| pasif| keluar)?)$",
+  ],
   // Our own names and labels, so that a new member detail needs no pattern.
   ...ROSTER_FIELDS.map((field): [RosterField, string] => [
     field,
@@ -75,7 +78,17 @@ const DOCUMENT = /^((no|nomor|jenis) )?(sim|stnk)( [abc])?$/;
 
 const MAX_TITLE_LENGTH = 80;
 
-function wordsToMatch(title: string): string {
+/** What a form's question adds to help the person who fills it in. */
+const HINTS = [
+  /\((contoh|cth|misal|format|e\.?g)\b[^)]*\)/i,
+  /\((untuk|utk)\b[^)]*\bgro?up\b[^)]*\)/i,
+  /(?<=^nama\b.*)sesuai sim/i,
+  /(?<=(pol|plat|motor|mobil|kendaraan)\w* \(?)sesuai stnk/i,
+  /\byang berlaku/i,
+];
+
+function wordsToMatch(question: string): string {
+  const title = HINTS.reduce((rest, hint) => rest.replace(hint, ""), question);
   // An address is data: "hp@gmail.com" is no title.
   if (title.length > MAX_TITLE_LENGTH || title.includes("@")) return "";
   const words = plainWords(title);

@@ -172,6 +172,19 @@ export async function lockAsAdmin(
   return requireAdmin(trx, communityId, userId);
 }
 
+export async function membershipsById(
+  db: Database,
+  ids: string[],
+): Promise<Map<string, MembershipRow>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .selectFrom("memberships")
+    .selectAll()
+    .where("id", "in", ids)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
 async function requireMembership(db: Database, membershipId: string) {
   const membership = await db
     .selectFrom("memberships")

@@ -39,19 +39,6 @@ export function nextBatch<Item>(
   return end < 0 ? batch : batch.slice(0, end);
 }
 
-export async function membershipsById(
-  db: Database,
-  ids: string[],
-): Promise<Map<string, MembershipRow>> {
-  if (ids.length === 0) return new Map();
-  const rows = await db
-    .selectFrom("memberships")
-    .selectAll()
-    .where("id", "in", ids)
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
 /** Call it in the transaction of an admin's decision, or of its undoing. */
 export const mailOutcomes = (
   trx: Database,

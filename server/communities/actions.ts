@@ -10,12 +10,10 @@ import type { Membership } from "@/core/communities/membership";
 import { isAdmitted } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
-import { giveWay } from "../work/giveWay";
-import { lockAsAdmin, lockMembership } from "./access";
+import { lockAsAdmin, lockMembership, membershipsById } from "./access";
 import {
   collectResult,
   mailOutcomes,
-  membershipsById,
   nextBatch,
   ROWS_AT_ONCE,
 } from "./actionResults";

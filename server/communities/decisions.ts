@@ -19,8 +19,8 @@ import { grantedUntil } from "@/core/communities/term";
 import { MINUTE_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Database } from "../database/types";
-import { requireOtherAdmin, todayIn } from "./access";
-import { membershipsById, type Outcome } from "./actionResults";
+import { requireOtherAdmin, todayIn, membershipsById } from "./access";
+import { type Outcome } from "./actionResults";
 import { eraseApplication, takeProof } from "./applications";
 import { keepProofs } from "./approvalPictures";
 import { lastChanges, reachedBy, writeHistoryEntries } from "./history";
@@ -135,7 +135,10 @@ async function planTerm(
     entryId = options.memberNo
       ? undefined
       : clearMatchOf(matched)?.membershipId;
-    if (!entryId && (many ? isUnclear(matched) : matched.matches.length > 0))
+    if (
+      !entryId &&
+      (many ? isUnclear(original, matched) : matched.matches.length > 0)
+    )
       return { row: original, why: "unclearMatch" };
   }
   const before = entryId
@@ -286,10 +289,21 @@ export async function decide(
 
   const outcomes: Outcome[] = [];
   const plans: Plan[] = [];
+  // Matching sees only those who were admitted before this transaction.
+  const appliedTwice = (row: MembershipRow) =>
+    decision.many &&
+    matches.has(row.id) &&
+    !!row.phone &&
+    plans.some(
+      ({ original }) =>
+        original.phone === row.phone && original.sortName === row.sortName,
+    );
   for (const row of rows) {
-    const step = retried.has(row.id)
-      ? ({ row, repeated: true } as const)
-      : await plan(decision, row, matches.get(row.id));
+    const step: Plan | Outcome = retried.has(row.id)
+      ? { row, repeated: true }
+      : appliedTwice(row)
+        ? { row, why: "unclearMatch" }
+        : await plan(decision, row, matches.get(row.id));
     if ("row" in step) outcomes.push(step);
     else plans.push(step);
   }

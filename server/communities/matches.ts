@@ -10,12 +10,17 @@ import {
   type Matched,
 } from "@/core/communities/matching";
 import type { Membership } from "@/core/communities/membership";
-import { numberKey, serialOf } from "@/core/communities/numbers";
+import {
+  numberKey,
+  serialOf,
+  type NumberFormat,
+} from "@/core/communities/numbers";
 import { platesIn } from "@/core/communities/plates";
 import { effectiveStatus } from "@/core/communities/status";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
 import { todayIn } from "./access";
+import { formatInUse } from "./numbers";
 import { sortNameOf } from "./search";
 import type { CommunityRow } from "./tables";
 
@@ -26,6 +31,7 @@ const ENTRY = [
   "name",
   "memberNo",
   "validUntil",
+  "email",
   "phone",
   "plate",
 ] as const;
@@ -61,10 +67,11 @@ async function plateValues(
   ];
 }
 
-/** Every entry that shares a number, phone or plate with one of the applicants, and a few namesakes of each. */
+/** Every entry that shares a number, address, phone or plate with one of the applicants, and a few namesakes of each. */
 async function findEntries(
   db: Database,
   community: CommunityRow,
+  format: NumberFormat,
   applicants: Applicant[],
 ) {
   const plates = new Set(applicants.flatMap(({ plate }) => platesIn(plate)));
@@ -72,9 +79,10 @@ async function findEntries(
     [
       "numberKey",
       applicants.flatMap(({ statedMemberNo: stated }) =>
-        stated ? spellingsOf(community, stated).map(numberKey) : [],
+        stated ? spellingsOf(format, stated).map(numberKey) : [],
       ),
     ],
+    ["email", applicants.flatMap(({ email }) => email ?? [])],
     ["phone", applicants.flatMap(({ phone }) => phone ?? [])],
     ["plate", await plateValues(db, community.id, plates)],
   ] as const;
@@ -109,7 +117,7 @@ async function findEntries(
   return [...byId.values()].filter(({ status }) => status !== "pending");
 }
 
-/** The applicants who share a number, phone or plate with any of these entries. */
+/** The applicants who share a number, address, phone or plate with any of these entries. */
 async function findRivals(
   db: Database,
   community: CommunityRow,
@@ -123,15 +131,17 @@ async function findRivals(
       String(serialOf(community, memberNo ?? "")),
     ]),
   );
+  const emails = new Set(unclaimed.map(({ email }) => email));
   const phones = new Set(unclaimed.map(({ phone }) => phone));
   const plates = new Set(unclaimed.flatMap(({ plate }) => platesIn(plate)));
   const waiting = await membersOf(db, community.id)
-    .select(["id", "name", "phone", "plate", "statedMemberNo"])
+    .select(["id", "name", "email", "phone", "plate", "statedMemberNo"])
     .where("status", "=", "pending")
     .execute();
   return waiting.filter(
-    ({ statedMemberNo, phone, plate }) =>
+    ({ statedMemberNo, email, phone, plate }) =>
       (statedMemberNo !== null && serials.has(serialDigits(statedMemberNo))) ||
+      (email !== null && emails.has(email)) ||
       (phone !== null && phones.has(phone)) ||
       hasPlate(plate, plates),
   );
@@ -146,7 +156,8 @@ export async function findMatches(
 ): Promise<Map<string, Matched>> {
   if (applicants.length === 0) return new Map();
   const today = todayIn(community, now);
-  const entries = (await findEntries(db, community, applicants)).map(
+  const format = await formatInUse(db, community);
+  const entries = (await findEntries(db, community, format, applicants)).map(
     (entry) => ({
       ...entry,
       status: effectiveStatus(entry, today),
@@ -156,7 +167,7 @@ export async function findMatches(
     return new Map(applicants.map(({ id }) => [id, { matches: [] }]));
 
   const match = matcher(
-    community,
+    format,
     entries,
     await findRivals(db, community, entries),
   );

@@ -14,10 +14,10 @@ import type { Page } from "@/core/route";
 import { batches } from "../database/batches";
 import { readCursor, toPage } from "../database/paging";
 import type { Database } from "../database/types";
-import { todayIn } from "./access";
+import { membershipsById, todayIn } from "./access";
 import { fieldValue } from "./fields";
 import { filteredMembers, requireField } from "./memberFilters";
-import { holdersOf } from "./numbers";
+import { formatInUse, holdersOf } from "./numbers";
 import { membershipView } from "./rows";
 import { matchesSearch, searchRank } from "./search";
 import type { CommunityRow } from "./tables";
@@ -84,13 +84,7 @@ function orderedMembers(
 }
 
 async function rowsInOrder(db: Database, ids: string[]) {
-  if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom("memberships")
-    .selectAll()
-    .where("id", "in", ids)
-    .execute();
-  const byId = new Map(rows.map((row) => [row.id, row]));
+  const byId = await membershipsById(db, ids);
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
@@ -136,8 +130,9 @@ async function findByNumbers(
   const typed = new Set([...items, ...items.flatMap(numbersWithin)]);
   if (typed.size > MAX_PASTED_NUMBERS)
     throw new Problem("tooMany", { max: MAX_PASTED_NUMBERS, field: "numbers" });
+  const format = await formatInUse(db, community);
   const spellings = new Set(
-    [...typed].flatMap((number) => [number, inClubFormat(community, number)]),
+    [...typed].flatMap((number) => [number, inClubFormat(format, number)]),
   );
   const byKey = new Map<string | null, string>();
   const byNumber = new Map<string | null, string>();
@@ -151,7 +146,7 @@ async function findByNumbers(
   const holderOf = (number: string) =>
     byNumber.get(number) ??
     byKey.get(numberKey(number)) ??
-    byKey.get(numberKey(inClubFormat(community, number)));
+    byKey.get(numberKey(inClubFormat(format, number)));
 
   const ids = new Set<string>();
   const notFound: string[] = [];

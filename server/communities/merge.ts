@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@/core/accounts/user";
+import { changesOf } from "@/core/communities/changes";
 import { DETAIL_KEYS, pickDetails } from "@/core/communities/details";
 import type { HistoryDetails } from "@/core/communities/history";
 import { joinPlates, MAX_PLATES, platesIn } from "@/core/communities/plates";
+import { isShorter } from "@/core/communities/status";
 import { longerOf } from "@/core/communities/term";
 import { Problem } from "@/core/problems";
 import {
@@ -15,7 +17,7 @@ import type { Database } from "../database/types";
 import { findMembership, requireOtherAdmin } from "./access";
 import { movePictures, pictureIds } from "./approvalPictures";
 import { requireNotBanned } from "./bans";
-import { updateMembership } from "./membershipWrites";
+import { updateMembership, type MembershipChange } from "./membershipWrites";
 import { allocateNumber, holdersOf } from "./numbers";
 import { fieldValuesOf } from "./rows";
 import { searchColumns } from "./search";
@@ -40,7 +42,7 @@ type Values = Pick<
 > &
   Partial<Pick<MembershipRow, (typeof KEPT)[number]>>;
 
-/** The entry and the person's own membership as they were, and what belonged to the entry. */
+/** The person's own membership as it was, the entry as the roster last had it, and what belonged to the entry. */
 interface Snapshot {
   entry: Values;
   own: Values;
@@ -48,6 +50,18 @@ interface Snapshot {
   historyIds?: number[];
   pictures?: string[];
   attendance?: HeldCardsAndCheckIns;
+}
+
+const snapshotOf = (claim: { snapshot: string }) =>
+  JSON.parse(claim.snapshot) as Snapshot;
+
+const answersOf = ({ answers = "{}" }: { answers?: string }) =>
+  fieldValuesOf({ answers });
+
+/** A claimed entry without what its person has added or changed. */
+export function listedValues(claim: { snapshot: string }) {
+  const { entry } = snapshotOf(claim);
+  return { ...pickDetails(entry), answers: answersOf(entry) };
 }
 
 const valuesOf = (row: MembershipRow) =>
@@ -66,7 +80,7 @@ export async function entryIdOf(
   membershipId: string,
 ): Promise<string | null> {
   const claim = await findClaim(db, membershipId);
-  return (claim && (JSON.parse(claim.snapshot) as Snapshot).entryId) ?? null;
+  return (claim && snapshotOf(claim).entryId) ?? null;
 }
 
 /** Name and number are the roster's. The person's own details are the newer ones. No time that was paid for is lost. */
@@ -172,6 +186,68 @@ export async function giveEntry(
   return membership;
 }
 
+/** Notes an import's changes on the entries that these members hold, so that a split leaves them with the entry. */
+export async function updateClaimedEntries(
+  trx: Database,
+  updates: MembershipChange[],
+): Promise<void> {
+  const held = updates.filter(({ before }) => before.userId);
+  if (held.length === 0) return;
+  const claims = await trx
+    .selectFrom("claims")
+    .selectAll()
+    .where(
+      "membershipId",
+      "in",
+      held.map(({ before }) => before.id),
+    )
+    .execute();
+  const updated = held.flatMap(({ before, changes }) => {
+    const claim = claims.find(({ membershipId }) => membershipId === before.id);
+    if (!claim) return [];
+    const snapshot = snapshotOf(claim);
+    const answers = JSON.stringify({
+      ...answersOf(snapshot.entry),
+      ...changesOf(answersOf(before), answersOf(changes)),
+    });
+    const entry = { ...snapshot.entry, ...changes, answers };
+    return { ...claim, snapshot: JSON.stringify({ ...snapshot, entry }) };
+  });
+  if (updated.length === 0) return;
+  await trx
+    .insertInto("claims")
+    .values(updated)
+    .onConflict((conflict) =>
+      conflict
+        .column("membershipId")
+        .doUpdateSet((eb) => ({ snapshot: eb.ref("excluded.snapshot") })),
+    )
+    .execute();
+}
+
+/** What someone had before they were given an entry, with the edits and renewals that did not come from it. */
+function ownValues(holder: MembershipRow, { own, entry }: Snapshot): Values {
+  if (own.status !== "active" && own.status !== "pending") return own;
+  const plates = platesIn(holder.plate).filter(
+    (plate) =>
+      platesIn(own.plate ?? null).includes(plate) ||
+      !platesIn(entry.plate ?? null).includes(plate),
+  );
+  const renewed =
+    own.status === "active" &&
+    isShorter(longerOf(own.validUntil, entry.validUntil), holder.validUntil);
+  return {
+    ...own,
+    ...changesOf(pickDetails(entry), pickDetails(holder)),
+    plate: joinPlates(plates) || null,
+    answers: JSON.stringify({
+      ...answersOf(own),
+      ...changesOf(answersOf(entry), answersOf(holder)),
+    }),
+    ...(renewed && { validUntil: holder.validUntil }),
+  };
+}
+
 /** The number that someone had, or the next one if it has passed to another since. */
 async function numberAgain(
   trx: Database,
@@ -210,7 +286,7 @@ export async function splitEntry(
 ): Promise<{ entry: MembershipRow; own: MembershipRow }> {
   const claim = await findClaim(trx, holder.id);
   if (!claim || !holder.userId) throw new Problem("notClaimed");
-  const snapshot = JSON.parse(claim.snapshot) as Snapshot;
+  const snapshot = snapshotOf(claim);
   const { entryId = holder.id, historyIds = [], pictures = [] } = snapshot;
 
   const status = statusAfterSplit(holder, snapshot.own);
@@ -220,7 +296,7 @@ export async function splitEntry(
     holder,
     {
       endedAt: null,
-      ...snapshot.own,
+      ...ownValues(holder, snapshot),
       status,
       email: holder.email,
       memberNo: await numberAgain(

@@ -1,4 +1,8 @@
-import { formatMemberNo, numberKey } from "@/core/communities/numbers";
+import {
+  formatMemberNo,
+  numberKey,
+  type NumberFormat,
+} from "@/core/communities/numbers";
 import { Problem } from "@/core/problems";
 import type { Database } from "../database/types";
 
@@ -12,6 +16,27 @@ export const holdersOf = (
     .selectFrom("memberships")
     .where("communityId", "=", communityId)
     .where("numberKey", "in", numbers.map(numberKey));
+
+/** The format in which to look for bare digits. Where the settings have no prefix, imported numbers may. */
+export async function formatInUse(
+  db: Database,
+  community: NumberFormat & { id: string },
+): Promise<NumberFormat> {
+  if (community.numberPrefix) return community;
+  // Letters sort after digits.
+  const last = await db
+    .selectFrom("memberships")
+    .select("memberNo")
+    .where("communityId", "=", community.id)
+    .where("numberKey", "is not", null)
+    .orderBy("numberKey", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return {
+    numberPrefix: last?.memberNo?.replace(/\d+$/, "") ?? "",
+    numberDigits: community.numberDigits,
+  };
+}
 
 /** Takes the next free numbers of the community's series. Needs the lock. */
 export async function allocateNumbers(

@@ -59,7 +59,7 @@ export interface CommunitiesTables {
     statedMemberNo: string | null;
     /** 1 while a founder has the number that founding gave them, which an import may replace. */
     automaticNumber: Generated<number>;
-    /** The same for their last valid day. */
+    /** The same for their last valid day, and for one that an import took from a status. */
     automaticDate: Generated<number>;
     /** JSON of `FieldValues`: read it with `fieldValuesOf`. */
     answers: Generated<string>;

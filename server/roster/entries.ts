@@ -1,6 +1,7 @@
 import { ROSTER_FIELDS } from "@/core/roster/fields";
 import type { Entry } from "@/core/roster/match";
-import { isFormer } from "@/core/roster/statuses";
+import { isFormer } from "@/core/roster/statusWords";
+import { listedValues } from "../communities/merge";
 import { fieldValuesOf } from "../communities/rows";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
@@ -53,6 +54,7 @@ export async function* pagesOfEntries(
       .select([...ROSTER_FIELDS, "id", "userId", "role", "answers"])
       .select([
         "importedEmail",
+        "snapshot",
         "automaticNumber",
         "automaticDate",
         "updatedAt",
@@ -69,8 +71,9 @@ export async function* pagesOfEntries(
         .flatMap((id) => byId.get(id) ?? [])
         // Applicants are not on the roster: nobody has checked what they typed.
         .filter(({ memberNo, status }) => memberNo || isFormer(status))
-        .map((row) => ({
+        .map(({ snapshot, ...row }) => ({
           ...row,
+          listed: snapshot ? listedValues({ snapshot }) : undefined,
           answers: fieldValuesOf(row),
           automaticNumber: row.automaticNumber === 1,
           automaticDate: row.automaticDate === 1,

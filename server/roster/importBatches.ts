@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { Problem } from "@/core/problems";
 import { MAX_MOVED_NUMBERS } from "@/core/roster/fields";
+import { endsUndated } from "@/core/roster/changes";
 import { keyOfNumber, type Details, type Entry } from "@/core/roster/match";
 import { wantedNumber } from "@/core/roster/numbering";
 import type { Plan } from "@/core/roster/plan";
+import type { Row } from "@/core/roster/rows";
 import { searchColumns } from "../communities/search";
 import { packJson, type Packed } from "./packing";
 
@@ -59,6 +61,17 @@ function* writesOf(changed: Changed[], added: Details[]): Generator<Write> {
   }
 }
 
+/** Marks an end date that the import chose, so that a later one can take it back. */
+const withDateOrigin = <Values extends Partial<Details>>(
+  row: Row,
+  values: Values,
+) => ({
+  ...values,
+  ...(values.validUntil !== undefined && {
+    automaticDate: Number(values.validUntil !== null && endsUndated(row)),
+  }),
+});
+
 /** Each batch is packed as soon as it is full, so that a large import is never in memory twice. */
 export function toBatches({ steps, displaced }: Plan) {
   const wanted = new Set(steps.map(wantedNumber));
@@ -69,7 +82,11 @@ export function toBatches({ steps, displaced }: Plan) {
       entry,
       values: { memberNo, automaticNumber: 1 },
     })),
-    ...steps.flatMap((step) => (step.outcome === "updated" ? step : [])),
+    ...steps.flatMap((step) =>
+      step.outcome === "updated"
+        ? { entry: step.entry, values: withDateOrigin(step.row, step.values) }
+        : [],
+    ),
   ];
   // Those who give up a number go first and together, so that no two members ever share one.
   const freeing = changed.filter(freesNumber);
@@ -77,7 +94,9 @@ export function toBatches({ steps, displaced }: Plan) {
     throw new Problem("rosterTooManyMoves", { max: MAX_MOVED_NUMBERS });
   const writes = writesOf(
     [...freeing, ...changed.filter((each) => !freesNumber(each))],
-    steps.flatMap((step) => (step.outcome === "added" ? step.details : [])),
+    steps.flatMap((step) =>
+      step.outcome === "added" ? withDateOrigin(step.row, step.details) : [],
+    ),
   );
 
   const batches: Packed<Batch>[] = [];

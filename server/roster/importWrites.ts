@@ -1,8 +1,10 @@
 import { numberKey } from "@/core/communities/numbers";
+import { membershipsById } from "../communities/access";
 import {
   updateMemberships,
   type MembershipChange,
 } from "../communities/membershipWrites";
+import { updateClaimedEntries } from "../communities/merge";
 import { holdersOf } from "../communities/numbers";
 import type { MembershipRow } from "../communities/tables";
 import type { Database } from "../database/types";
@@ -33,27 +35,21 @@ async function isNumberTaken(
 
 /** Each update with its row, or nothing if a member has changed since the batch was planned. */
 async function loadUpdates(trx: Database, { updates }: Batch) {
-  if (updates.length === 0) return [];
-  const rows = await trx
-    .selectFrom("memberships")
-    .selectAll()
-    .where(
-      "id",
-      "in",
-      updates.map(({ id }) => id),
-    )
-    .execute();
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  const changes = new Map<MembershipRow, Partial<MembershipRow>>();
+  const byId = await membershipsById(
+    trx,
+    updates.map(({ id }) => id),
+  );
+  const loaded: MembershipChange[] = [];
   for (const { id, updatedAt, values } of updates) {
     const before = byId.get(id);
     if (before?.updatedAt !== updatedAt) return undefined;
-    changes.set(before, {
+    const changes = {
       ...values,
       ...(values.status && { renewal: null, reason: null }),
-    });
+    };
+    loaded.push({ before, changes });
   }
-  return [...changes].map(([before, values]) => ({ before, changes: values }));
+  return loaded;
 }
 
 /** Answers with the memberships that it wrote, or with nothing if the plan is out of date. Needs the lock. */
@@ -68,6 +64,7 @@ export async function writeBatch(
     return undefined;
 
   const updated = await updateMemberships(trx, updates, now);
+  await updateClaimedEntries(trx, updates);
   const at = new Date(now).toISOString();
   const added = batch.additions.map((columns) => ({
     ...columns,
