@@ -55,7 +55,7 @@ const detailsSchema = z.object({
   added: z.number().optional(),
   updated: z.number().optional(),
   count: z.number().optional(),
-  /** Of a post. */
+  /** Of a post, or the labels of the club's fields that were edited or erased. */
   title: z.string().optional(),
   /** The picture of the transfer that came with the request. */
   proofUrl: z.string().optional(),

@@ -15,7 +15,7 @@ import { writeHistory } from "./history";
 import { changedFields, updateMembership } from "./membershipWrites";
 import { requireFreeNumber } from "./numbers";
 import { holdAnswers, holdPhoto } from "./pictures";
-import { fieldValuesOf, membershipView, toSettings } from "./rows";
+import { fieldsOf, fieldValuesOf, membershipView, toSettings } from "./rows";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 interface Editor {
@@ -89,8 +89,13 @@ export async function changeMembership(
       edit,
       now(),
     );
+    const [was, is] = [fieldValuesOf(membership), fieldValuesOf(after)];
+    const labels = fieldsOf(community)
+      .filter(({ id }) => was[id] !== is[id])
+      .map(({ label }) => label);
     const details = {
       fields,
+      ...(labels.length > 0 && { title: labels.join(", ") }),
       ...(fields.includes("memberNo") && { memberNo: edit.memberNo }),
       ...(fields.includes("validUntil") && { validUntil: edit.validUntil }),
     };

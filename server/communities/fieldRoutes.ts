@@ -5,7 +5,7 @@ import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import { serve } from "../http/serve";
 import { lockAsAdmin, requireAdmin } from "./access";
-import { countValues, eraseValues } from "./fields";
+import { countValues, eraseAhead, eraseValues, renameAhead } from "./fields";
 import { writeHistory } from "./history";
 import { fieldsOf, removedFieldsOf } from "./rows";
 import { changeSettings, publishSettings } from "./settings";
@@ -16,6 +16,7 @@ export function fieldRoutes(app: FastifyInstance, context: Context): void {
 
   serve(app, routes.saveField, async ({ caller: { userId }, params, body }) => {
     const { field, position, renames = [] } = body;
+    await renameAhead(context, params.id, userId, field, renames);
     await changeSettings(
       context,
       params.id,
@@ -50,6 +51,7 @@ export function fieldRoutes(app: FastifyInstance, context: Context): void {
   serve(app, routes.eraseFieldValues, async ({ caller, params }) => {
     const { id: communityId, fieldId } = params;
     const actorId = caller.userId;
+    await eraseAhead(context, communityId, actorId, fieldId);
     await db.transaction().execute(async (trx) => {
       const { community } = await lockAsAdmin(trx, communityId, actorId);
       // Another admin may have brought it back.

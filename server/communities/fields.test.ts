@@ -5,6 +5,7 @@ import type { Membership } from "@/core/communities/membership";
 import * as routes from "@/core/communities/routes";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
 import { act, clubServer, codeOf } from "./testing/club";
+import { seedCrowd } from "./testing/fixtures";
 
 const site = clubServer();
 
@@ -180,7 +181,39 @@ test.each(["1", "$a", "a.b", 'say "hi"', "[0]", "__proto__", "constructor"])(
   },
 );
 
+test("History names the fields that an edit changed", async () => {
+  const club = await clubWith(chapter, born);
+  const agus = await club.add("Agus", { chapter: "Bogor", born: "1990-02-28" });
+  await club.edit(agus, { chapter: "Depok", born: "1990-02-28" });
+  expect((await club.history())[0]?.details.title).toBe("chapter");
+});
+
 describe("changing a field", () => {
+  test("lets two choices swap names", async () => {
+    const club = await clubWith(chapter);
+    const agus = await club.add("Agus", { chapter: "Bogor" });
+    const renames = [
+      { from: "Bogor", to: "Depok" },
+      { from: "Depok", to: "Bogor" },
+    ];
+    await club.save({ ...chapter, options: ["Depok", "Bogor"] }, { renames });
+    expect(await club.read(agus)).toEqual({ chapter: "Depok" });
+  });
+
+  test("renames and erases the values of more members than one transaction takes", async () => {
+    const field = { ...chapter, options: ["Bogor"] };
+    const club = await clubWith(field);
+    await seedCrowd(site.server, club.params.id, 250, [field]);
+    const renames = [{ from: "Bogor", to: "Depok" }];
+    await club.save({ ...field, options: ["Depok"] }, { renames });
+    expect((await club.usage(field.id)).values).toEqual([
+      { value: "Depok", count: 250 },
+    ]);
+    await club.remove(field.id);
+    await club.erase(field.id);
+    expect(await club.list({ q: "depok" })).toEqual([]);
+  });
+
   test("carries members along to a renamed or merged choice, and leaves them one that is gone", async () => {
     const club = await clubWith(chapter);
     const members = [];

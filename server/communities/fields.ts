@@ -10,15 +10,22 @@ import {
 } from "@/core/communities/clubFields";
 import type { Rename } from "@/core/communities/fieldRoutes";
 import { Problem } from "@/core/problems";
+import type { Context } from "../context";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
+import { lockAsAdmin, membershipsById, requireAdmin } from "./access";
 import { updateMemberships } from "./membershipWrites";
 import { reholdPictures } from "./pictures";
-import { fieldValuesOf, removedFieldsOf, storedFieldsOf } from "./rows";
+import {
+  fieldsOf,
+  fieldValuesOf,
+  removedFieldsOf,
+  storedFieldsOf,
+} from "./rows";
 import type { CommunityRow } from "./tables";
 
 const MAX_REMOVED_FIELDS = 60;
-const ROWS_A_TURN = 200;
+const ROWS_A_TURN = 100;
 
 /** Longer than any field's id. */
 const PLAIN_KEY = "k".repeat(41);
@@ -69,47 +76,124 @@ export async function countValues(
 /** What one value of a field turns into: the same, another, one in another field, or nothing. */
 type Conversion = (value: string) => FieldValues;
 
-/** Converts every member's value in a field, letting other requests in between. */
-async function convertValues(
+/** The members whose value in a field would change, in batches. */
+async function findAffected(
+  db: Database,
+  communityId: string,
+  { id: fieldId, kind }: ClubField,
+  convert: Conversion,
+) {
+  const holders = await havingValue(db, communityId, fieldId)
+    .select(["id", fieldValue(fieldId).$notNull().as("value")])
+    .execute();
+  // Who may see a picture follows from its field, so those are all held anew.
+  const changing = new Set(
+    [...new Set(holders.map(({ value }) => value))].filter(
+      (value) => kind === "photo" || convert(value)[fieldId] !== value,
+    ),
+  );
+  return batches(
+    holders.filter(({ value }) => changing.has(value)).map(({ id }) => id),
+    ROWS_A_TURN,
+  );
+}
+
+async function convertMembers(
   trx: Database,
   community: CommunityRow,
+  ids: string[],
   { id: fieldId, kind }: ClubField,
   convert: Conversion,
   now: number,
 ): Promise<void> {
-  const holders = await havingValue(trx, community.id, fieldId)
-    .select(["id", fieldValue(fieldId).$notNull().as("value")])
-    .execute();
-  const converted = new Map(
-    [...new Set(holders.map(({ value }) => value))].map((value) => [
-      value,
-      convert(value),
-    ]),
-  );
-  // Who may see a picture follows from its field, so those are all held anew.
-  const affected = holders.filter(
-    ({ value }) =>
-      kind === "photo" || converted.get(value)?.[fieldId] !== value,
-  );
-  for (const batch of batches(affected, ROWS_A_TURN)) {
-    const rows = await trx
-      .selectFrom("memberships")
-      .selectAll()
-      .where(
-        "id",
-        "in",
-        batch.map(({ id }) => id),
-      )
-      .execute();
-    const changes = rows.map((before) => {
-      const { [fieldId]: value = "", ...others } = fieldValuesOf(before);
-      const answers = JSON.stringify({ ...others, ...converted.get(value) });
-      return { before, changes: { answers } };
-    });
-    const after = await updateMemberships(trx, changes, now);
-    if (kind === "photo") await reholdPictures(trx, community, after);
+  const rows = await membershipsById(trx, ids);
+  const changes = [...rows.values()].flatMap((before) => {
+    const { [fieldId]: value, ...others } = fieldValuesOf(before);
+    if (value === undefined) return [];
+    const answers = JSON.stringify({ ...others, ...convert(value) });
+    return { before, changes: { answers } };
+  });
+  const after = await updateMemberships(trx, changes, now);
+  if (kind === "photo") await reholdPictures(trx, community, after);
+}
+
+/** Converts every member's value in a field, in one transaction. */
+async function convertValues(
+  trx: Database,
+  community: CommunityRow,
+  field: ClubField,
+  convert: Conversion,
+  now: number,
+): Promise<void> {
+  for (const ids of await findAffected(trx, community.id, field, convert)) {
+    await convertMembers(trx, community, ids, field, convert, now);
     await nextTurn();
   }
+}
+
+/**
+ * Converts values in many short transactions, so that the one which changes the field finds little
+ * left to do. It is for conversions that can be repeated, and stops if another admin changes the fields.
+ */
+async function convertAhead(
+  { db, now }: Context,
+  community: CommunityRow,
+  actorId: string,
+  field: ClubField,
+  convert: Conversion,
+): Promise<void> {
+  for (const ids of await findAffected(db, community.id, field, convert)) {
+    await nextTurn();
+    const converted = await db.transaction().execute(async (trx) => {
+      const { form, removedFields } = (
+        await lockAsAdmin(trx, community.id, actorId)
+      ).community;
+      if (form !== community.form || removedFields !== community.removedFields)
+        return false;
+      await convertMembers(trx, community, ids, field, convert, now());
+      return true;
+    });
+    if (!converted) return;
+  }
+}
+
+/** Call before `eraseValues`. */
+export async function eraseAhead(
+  context: Context,
+  communityId: string,
+  actorId: string,
+  fieldId: string,
+): Promise<void> {
+  const { community } = await requireAdmin(context.db, communityId, actorId);
+  const field = removedFieldsOf(community).find(({ id }) => id === fieldId);
+  if (field) await convertAhead(context, community, actorId, field, () => ({}));
+}
+
+/** Call before a field is saved. Choices that swap names are left to `followFieldChanges`. */
+export async function renameAhead(
+  context: Context,
+  communityId: string,
+  actorId: string,
+  after: ClubField,
+  renames: Rename[],
+): Promise<void> {
+  const { community } = await requireAdmin(context.db, communityId, actorId);
+  const before = fieldsOf(community).find(({ id }) => id === after.id);
+  if (!before || before.kind === "photo" || after.kind !== "choice") return;
+  const choiceOf = choiceAfter(after, renames);
+  const repeatable = renames.every(
+    ({ from }) => choiceOf(choiceOf(from)) === choiceOf(from),
+  );
+  if (repeatable && touchesValues(before, after))
+    await convertAhead(context, community, actorId, before, (value) => ({
+      [after.id]: choiceOf(value),
+    }));
+}
+
+function choiceAfter(field: ClubField, renames: Rename[]) {
+  const renamed = new Map(renames.map(({ from, to }) => [from, to]));
+  return (value: string) =>
+    findOption(field, renamed.get(value) ?? value) ?? value;
 }
 
 /** A value that the changed field cannot hold goes to `spareId`. One whose choice is gone stays as it is. */
@@ -119,15 +203,13 @@ function conversionOf(
   spareId: string,
   renames: Rename[],
 ): Conversion {
-  const renamed = new Map(renames.map(({ from, to }) => [from, to]));
+  const choiceOf = choiceAfter(after, renames);
   return (value) => {
     if ((before.kind === "photo") !== (after.kind === "photo"))
       return { [spareId]: value };
     if (after.kind !== "choice")
       return { [valueFault(after, value) ? spareId : after.id]: value };
-    return {
-      [after.id]: findOption(after, renamed.get(value) ?? value) ?? value,
-    };
+    return { [after.id]: choiceOf(value) };
   };
 }
 
