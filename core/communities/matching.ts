@@ -80,9 +80,8 @@ type EntryKeys = ReturnType<typeof entryKeys>;
 
 type Terms = (string | null | undefined)[];
 
-// Two people who match in any way share at least one of these.
+// Two people who match by more than their name share at least one of these.
 const applicantTerms = (keys: ApplicantKeys): Terms => [
-  keys.name,
   keys.email,
   keys.phone,
   keys.bareDigits,
@@ -195,7 +194,7 @@ export function matcher(
 
   return (applicant) => {
     const own = applicantKeys(applicant, format);
-    const found = entriesWith(applicantTerms(own))
+    const found = entriesWith([own.name, ...applicantTerms(own)])
       .flatMap((keys) => (keys.entry.id !== own.id && compare(own, keys)) || [])
       .sort((a, b) => Number(b.strong) - Number(a.strong) || b.score - a.score);
     const listed = found.filter(({ keys: { entry }, nameOnly }) =>

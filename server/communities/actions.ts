@@ -10,6 +10,7 @@ import type { Membership } from "@/core/communities/membership";
 import { isAdmitted } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
+import { giveWay } from "../work/giveWay";
 import { lockAsAdmin, lockMembership, membershipsById } from "./access";
 import {
   collectResult,

@@ -13,6 +13,7 @@ import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
+import { giveWay } from "../work/giveWay";
 import { lockAsAdmin, membershipsById, requireAdmin } from "./access";
 import { updateMemberships } from "./membershipWrites";
 import { reholdPictures } from "./pictures";
@@ -143,7 +144,7 @@ async function convertAhead(
   convert: Conversion,
 ): Promise<void> {
   for (const ids of await findAffected(db, community.id, field, convert)) {
-    await nextTurn();
+    await giveWay();
     const converted = await db.transaction().execute(async (trx) => {
       const { form, removedFields } = (
         await lockAsAdmin(trx, community.id, actorId)

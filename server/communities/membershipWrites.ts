@@ -16,26 +16,18 @@ export const changedFields = <Values extends object>(
   changes: Partial<Values>,
 ): string[] => Object.keys(changesOf(before, changes));
 
-/** A person's first entry in a community. It counts as withdrawn until `updateMembership` gives it a status. */
-export function insertMembership(
+/** A new row. It counts as withdrawn until `updateMembership` gives it a status. */
+export function insertBlank(
   trx: Database,
-  communityId: string,
-  {
-    id: userId,
-    email,
-    displayName,
-  }: Pick<User, "id" | "email" | "displayName">,
+  values: Pick<MembershipRow, "id" | "communityId" | "name"> &
+    Partial<Pick<MembershipRow, "userId" | "email">>,
   now: number,
 ): Promise<MembershipRow> {
   const at = new Date(now).toISOString();
   return trx
     .insertInto("memberships")
     .values({
-      id: randomUUID(),
-      communityId,
-      userId,
-      email,
-      name: displayName || "Admin",
+      ...values,
       status: "withdrawn",
       sortName: "",
       search: "",
@@ -45,6 +37,29 @@ export function insertMembership(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** A person's first membership of a community. */
+export const insertMembership = (
+  trx: Database,
+  communityId: string,
+  {
+    id: userId,
+    email,
+    displayName,
+  }: Pick<User, "id" | "email" | "displayName">,
+  now: number,
+) =>
+  insertBlank(
+    trx,
+    {
+      id: randomUUID(),
+      communityId,
+      userId,
+      email,
+      name: displayName || "Admin",
+    },
+    now,
+  );
 
 export interface MembershipChange {
   before: MembershipRow;

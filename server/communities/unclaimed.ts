@@ -12,7 +12,7 @@ import { grantTerm } from "./applications";
 import { applyEdit } from "./edits";
 import { publishMemberships } from "./events";
 import { writeHistory } from "./history";
-import { updateMembership } from "./membershipWrites";
+import { insertBlank, updateMembership } from "./membershipWrites";
 import { deleteMemberPictures } from "./pictures";
 import { membershipView } from "./rows";
 import type { CommunityRow, MembershipRow } from "./tables";
@@ -24,22 +24,8 @@ async function insertEntry(
   { id = randomUUID(), name, memberNo, validUntil }: NewMember,
   now: number,
 ): Promise<MembershipRow> {
-  const at = new Date(now).toISOString();
   const communityId = community.id;
-  const blank = await trx
-    .insertInto("memberships")
-    .values({
-      id,
-      communityId,
-      name,
-      status: "withdrawn",
-      sortName: "",
-      search: "",
-      createdAt: at,
-      updatedAt: at,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const blank = await insertBlank(trx, { id, communityId, name }, now);
   const given = { memberNo, validUntil };
   const term = await grantTerm(trx, community, blank, given, now);
   await writeHistory(

@@ -5,6 +5,7 @@ import { DAY_MS } from "@/core/dates";
 import { Problem } from "@/core/problems";
 import type { Context } from "../context";
 import type { Database, Tables } from "../database/types";
+import { giveWay } from "../work/giveWay";
 import { lockAsAdmin, requireAdmin, membershipsById } from "./access";
 import {
   collectResult,
