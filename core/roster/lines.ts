@@ -32,10 +32,11 @@ const textsOf = ({ cells }: TableLine) =>
     .filter(Boolean)
     .filter((cell, at) => at > 0 || !OUTLINE_MARK.test(cell));
 
-/** Such as "KELUAR 2023", which in the first column could pass for a number. */
-function isStatusHeading(line: TableLine): boolean {
+/** "KELUAR 2023" is a heading, and "Keluar: 3" a total. In the first column, either could pass for a number. */
+function kindOfStatusLine(line: TableLine) {
   const [text, more] = textsOf(line);
-  return !!text && !more && !!toWord(text).meaning;
+  if (!text || more || !toWord(text).meaning) return undefined;
+  return /^\D+\d{1,3}( orang)?$/i.test(text) ? "total" : "heading";
 }
 
 /** A region and another heading nest where one directly follows the other. Each lasts until the next of its kind. */
@@ -81,7 +82,8 @@ export function sortLines(lines: TableLine[], targets: ColumnTarget[]) {
     const first = line.cells.find(Boolean) ?? "";
     if (TOTAL.test(first) && !(hasNumber(line) && /^\D+$/.test(name)))
       return "total";
-    if (isStatusHeading(line)) return "heading";
+    const statusLine = kindOfStatusLine(line);
+    if (statusLine) return statusLine;
     if (hasNumber(line)) return "member";
     if (
       REGION.test(first) &&

@@ -134,6 +134,17 @@ test("a heading over chapters holds for each, and one within a chapter ends with
   });
 });
 
+test("a count of those who left is no heading", async () => {
+  const report = await preview([
+    "NRA;Nama",
+    "101;Wahyu",
+    "Keluar: 3 orang",
+    "Chapter Depok",
+    "102;Yanti",
+  ]);
+  expect(outcomes(report)).toBe("active active");
+});
+
 test("a list of those who left says so only in its second title line", async () => {
   const report = await preview([
     "NMAX RIDERS INDONESIA",

@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { isUnclear } from "@/core/communities/matching";
 import type { Membership } from "@/core/communities/membership";
 import { useMemberAction } from "@/src/hooks/communities/useMemberAction";
 import { newId } from "@/src/platform/random";
@@ -72,7 +73,7 @@ export function ApplicantMatches({
   );
 }
 
-/** Reject and Approve. Beside a match, approving means as a new member, and says so. */
+/** Reject and Approve. Beside a match or a stated number, approving means as a new member, and says so. */
 export function DecisionButtons({
   onReject,
   shape,
@@ -81,7 +82,8 @@ export function DecisionButtons({
   const { t } = useTranslation();
   const approve = useApprove(props);
   const { name, matches = [], duplicateOf } = props.member;
-  const asNew = matches.length > 0 || !!duplicateOf;
+  const asNew =
+    matches.length > 0 || isUnclear(props.member, { matches, duplicateOf });
   const likely = matches.find(
     ({ kind }) => kind === "clear" || kind === "warning",
   );
