@@ -200,11 +200,14 @@ export function matcher(
     const listed = found.filter(({ keys: { entry }, nameOnly }) =>
       entry.userId === null ? true : isBarred(entry) && !nameOnly,
     );
+    const [best, ...others] = listed;
+    // "1" also fits a founder's 0001, which means nothing once it is known to be NR-0001.
+    const numberExplained = best?.strong && best.number;
     const duplicate = found.find(
       (each) =>
-        !listed.includes(each) && (each.number || each.twin || each.strong),
+        !listed.includes(each) &&
+        (each.twin || each.strong || (each.number && !numberExplained)),
     );
-    const [best, ...others] = listed;
     // Beside a strong match, a namesake is only noise.
     const shown = best?.strong
       ? listed.filter(({ nameOnly }) => !nameOnly)

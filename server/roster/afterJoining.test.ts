@@ -203,6 +203,17 @@ test("bare digits find an imported number whose prefix is not in the settings", 
   ).toMatchObject({ ids: [id] });
 });
 
+test("a clear match is not joined by a member who merely has the same digits", async () => {
+  const club = await foundClub();
+  await club.import("NRA,Nama\nNR-0001,Wahyu Hidayat");
+  const applicant = await club.apply({
+    name: "Wahyu Hidayat",
+    statedMemberNo: "1",
+  });
+  const { matches, duplicateOf } = await club.read(applicant);
+  expect([matches?.[0]?.kind, duplicateOf]).toEqual(["clear", undefined]);
+});
+
 test("approving many gives no second number to someone who mistyped theirs", async () => {
   const club = await foundClub();
   await club.import("NRA,Nama\n157,H. Wahyu Hidayat");
