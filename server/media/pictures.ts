@@ -72,7 +72,8 @@ export async function preparePicture(upload: Uint8Array): Promise<Picture> {
       .toBuffer();
     const thumb = await sharp(full)
       .resize(fitting(THUMBNAIL_SIDE))
-      .jpeg({ quality: 76 })
+      // Every member fetches a poster's thumbnail. This table gives smaller files at no cost in time.
+      .jpeg({ quality: 72, quantisationTable: 3 })
       .toBuffer();
     return { full, thumb };
   } catch (cause) {
