@@ -2,10 +2,12 @@ import { router, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SyncIndicator } from "@/src/components/sync/SyncIndicator";
 import { Screen } from "@/src/components/ui/Screen";
 import { EmptyState, Loaded, type QueryLike } from "@/src/components/ui/States";
 import { useGarage, type GarageVehicle } from "@/src/hooks/garage/useGarage";
 import { formatError } from "@/src/lib/format";
+import { useSyncStatus } from "@/store/syncStatus";
 
 interface RecordLoaderProps<Data> {
   /** Of the screen while it has nothing to show. */
@@ -22,22 +24,28 @@ export function RecordLoader<Data>({
 }: RecordLoaderProps<Data>) {
   const { t } = useTranslation();
   const [fresh, setFresh] = useState(false);
+  // A mail's link can open on a device whose first sync has not brought the record yet.
+  const arriving = useSyncStatus(({ progress }) => progress !== undefined);
   if (!fresh && query.data !== undefined && !query.isStale) setFresh(true);
   if (fresh && query.data) return children(query.data);
   return (
     <Screen title={title}>
       <Loaded query={{ ...query, data: fresh ? query.data : undefined }}>
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title={t("common.missingTitle")}
-            hint={formatError("notFound")}
-            action={{
-              label: t("common.toGarage"),
-              onPress: () => router.dismissTo("/"),
-            }}
-          />
-        )}
+        {() =>
+          arriving ? (
+            <SyncIndicator />
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={t("common.missingTitle")}
+              hint={formatError("notFound")}
+              action={{
+                label: t("common.toGarage"),
+                onPress: () => router.dismissTo("/"),
+              }}
+            />
+          )
+        }
       </Loaded>
     </Screen>
   );
