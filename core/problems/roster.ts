@@ -17,7 +17,7 @@ export const rosterProblems = {
   rosterSideBySide: {
     status: 400,
     en: "This sheet has two lists side by side. Move the right one under the left one. If those columns are about someone else, give them other titles.",
-    id: "Sheet ini berisi dua daftar bersebelahan. Pindahkan daftar kanan ke bawah daftar kiri. Jika kolom itu berisi data orang lain, ganti judulnya.",
+    id: "Sheet ini berisi dua daftar bersebelahan. Pindahkan daftar kanan ke bawah daftar kiri. Kalau kolom itu berisi data orang lain, ganti judulnya.",
   },
   rosterTooManyStatuses: {
     status: 413,

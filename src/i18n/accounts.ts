@@ -116,7 +116,7 @@ const en = {
 const id: typeof en = {
   tagline: "Kendaraan, perawatan, dan komunitas Anda di satu tempat.",
   email: "Email",
-  emailHint: "Belum punya akun? Otomatis dibuat saat Anda masuk.",
+  emailHint: "Belum punya akun? Nanti dibuatkan otomatis.",
   sendCode: "Kirim kode",
   code: "Kode",
   codeTitle: "Masukkan kode Anda",
@@ -183,7 +183,7 @@ const id: typeof en = {
   passkey: "Passkey",
   passkeyAdded: "Passkey ditambahkan",
   added: "Ditambahkan {{date}}",
-  lastUsed: "Terakhir dipakai {{date}}",
+  lastUsed: "Dipakai {{date}}",
   remove: "Hapus",
   removeNamed: "Hapus {{name}}",
   removePasskeyTitle: "Hapus passkey ini?",
@@ -191,7 +191,7 @@ const id: typeof en = {
     "Passkey ini tidak bisa lagi dipakai untuk masuk. Kode lewat email tetap bisa.",
 
   devices: "Perangkat",
-  devicesHint: "Perangkat yang memakai akun Anda",
+  devicesHint: "Yang memakai akun Anda",
   unknownDevice: "Perangkat tanpa nama",
   signedInOn: "Masuk {{date}}",
   signOutNamed: "Keluarkan {{name}}",

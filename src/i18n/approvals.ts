@@ -303,7 +303,7 @@ const id: typeof en = {
     endDay: "Akhir periode tiap tahun",
     endDayHint:
       "Semua keanggotaan habis pada tanggal ini tiap tahun, kapan pun diperpanjang.",
-    late: "Gabung di akhir periode, dapat periode berikutnya",
+    late: "Gratis periode depan kalau gabung di",
     lateOff: "Tidak",
     lateMonths_one: "{{count}} bulan terakhir",
     lateMonths_other: "{{count}} bulan terakhir",

@@ -117,7 +117,7 @@ const id: typeof en = {
   lifetime: "Seumur hidup",
   qr: "Kode QR keanggotaan",
   live: "Aktif",
-  renewsIn: "Kode baru {{seconds}} dtk",
+  renewsIn: "Kode baru {{seconds}} dtk lagi",
   unavailable: "Kartu tidak tersedia di komunitas ini",
   reasons: {
     notMember:

@@ -72,7 +72,7 @@ const id: typeof en = {
   leaveMessage: "Isian Anda belum disimpan.",
   discard: "Buang",
   keepEditing: "Lanjut mengisi",
-  missingTitle: "Halaman tidak ditemukan",
+  missingTitle: "Halaman tidak tersedia",
   missingHint: "Mungkin linknya sudah tidak berlaku atau salah ketik.",
   toGarage: "Ke Garasi",
   restored:

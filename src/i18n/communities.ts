@@ -258,7 +258,7 @@ const id: typeof en = {
     cardEnabled: "Kartu anggota",
     numberPrefix: "Awalan",
     numberDigits: "Digit",
-    nextNumber: "No. berikutnya",
+    nextNumber: "Nomor berikutnya",
     termMonths: "Masa keanggotaan",
     form: "Formulir pendaftaran",
     memberNo: "Nomor anggota",
@@ -370,7 +370,7 @@ const id: typeof en = {
     },
     invite: "Link undangan dan kode QR",
     inviteHint: "Bagikan atau ganti",
-    rosterHint: "Impor, ekspor, dan kode aktivasi",
+    rosterHint: "Daftar anggota dan kode aktivasi",
     settingsHint: "Profil, pendaftaran, nomor, iuran, dan kartu",
     delete: "Hapus komunitas",
     deleteMessage:
@@ -382,7 +382,7 @@ const id: typeof en = {
   member: {
     title: "Anggota",
     edit: "Ubah data anggota",
-    contact: "Kontak",
+    contact: "Kontak dan kendaraan",
     application: "Pendaftaran",
     groups: {
       asked: "Data anggota",

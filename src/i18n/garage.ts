@@ -223,8 +223,9 @@ const en = {
     granted: "Notifications are on. Reminders arrive at 09:00.",
     blocked:
       "Notifications are off in your phone's settings, so reminders show only inside Garasi.",
-    unsupported:
-      "Notifications need the phone app. For reminders by e-mail, see Settings.",
+    unsupported: "Notifications need the phone app.",
+    mailed:
+      "Notifications need the phone app, so your reminders come by e-mail.",
   },
 };
 
@@ -417,7 +418,7 @@ const id: typeof en = {
     edit: "Ubah pengingat",
     inspection: "Cukup diperiksa",
     inspectionHint:
-      "Kalau mati, pengingat baru dihitung ulang setelah diservis atau diganti.",
+      "Kalau tidak, dihitung ulang hanya setelah diservis atau diganti.",
     lastDoneHint:
       "Kosongkan kalau tidak tahu. Pengingat akan dihitung dari servis terakhir yang tercatat, atau sejak hari ditambahkan.",
   },
@@ -456,8 +457,9 @@ const id: typeof en = {
     granted: "Notifikasi aktif. Pengingat datang pukul 09.00.",
     blocked:
       "Notifikasi dimatikan di pengaturan HP, jadi pengingat hanya tampil di dalam Garasi.",
-    unsupported:
-      "Notifikasi hanya ada di aplikasi HP. Untuk pengingat lewat email, buka Pengaturan.",
+    unsupported: "Versi web tidak bisa memberi notifikasi.",
+    mailed:
+      "Versi web tidak bisa memberi notifikasi, jadi pengingat dikirim lewat email.",
   },
 };
 

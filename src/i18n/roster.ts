@@ -127,13 +127,13 @@ const en = {
 };
 
 const id: typeof en = {
-  title: "Data anggota",
+  title: "Impor dan ekspor",
   import: "Impor anggota",
-  importHint: "Dari file Excel atau CSV, bisa dicek dulu",
+  importHint: "Dari Excel atau CSV, bisa dicek dulu",
   export: "Ekspor anggota",
   exportHint: "Semua kolom dan status, dalam file CSV yang bisa diimpor lagi",
   exportName: "anggota",
-  chooseTitle: "Pakai spreadsheet yang sudah ada",
+  chooseTitle: "Pakai spreadsheet Anda",
   chooseHint:
     "Excel atau CSV apa adanya, maksimal {{rows}} baris. Setiap anggota perlu nama, ditambah nomor anggota, email, atau nomor HP.",
   choose: "Pilih file",

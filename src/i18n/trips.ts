@@ -105,11 +105,11 @@ const id: typeof en = {
   photos: "Foto",
   duration: "Durasi",
   moving: "Bergerak",
-  average: "Kecepatan rata-rata",
+  average: "Rata-rata",
   startOdometer: "Odometer awal",
   endOdometer: "Odometer akhir",
   span: { minutes: "{{minutes}} mnt", hours: "{{hours}} jam {{minutes}} mnt" },
-  speed: { km: "{{value}} km/jam", mi: "{{value}} mph" },
+  speed: { km: "{{value}} km/j", mi: "{{value}} mph" },
   shareAsStory: "Bagikan sebagai Cerita",
   shareText:
     "{{title}}: {{distance}} dalam {{duration}}, direkam dengan Garasi",

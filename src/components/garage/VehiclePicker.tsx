@@ -22,9 +22,9 @@ export function VehiclePicker({
   ...choice
 }: VehiclePickerProps) {
   const { t } = useTranslation();
-  const vehicles = useVehicles({ soldToo: true }).data?.filter(
-    ({ id, soldOn }) => soldToo || !soldOn || id === choice.value,
-  );
+  const vehicles = useVehicles({ soldToo: true })
+    .data?.filter(({ id, soldOn }) => soldToo || !soldOn || id === choice.value)
+    .sort((a, b) => Number(!!a.soldOn) - Number(!!b.soldOn));
   const options: Option<string | null>[] = [
     ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
     ...(vehicles ?? []).map(({ id, model, plate, type, soldOn }) => ({

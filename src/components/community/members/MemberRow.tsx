@@ -26,11 +26,15 @@ export const MemberRow = memo(function MemberRow({
   const row = {
     title: member.name,
     badge: <StatusBadge quiet membership={member} today={today} />,
-    meta: dotted(
+    meta: [
       numberAndValidity(t, member),
-      member.plate,
-      member.userId === null && t("communities.list.filters.unclaimed"),
-    ),
+      dotted(
+        member.plate,
+        member.userId === null && t("communities.list.filters.unclaimed"),
+      ),
+    ]
+      .filter(Boolean)
+      .join("\n"),
   };
   if (ticked === undefined)
     return (
