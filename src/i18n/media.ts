@@ -16,6 +16,11 @@ const en = {
   cameraReason:
     "Garasi opens the camera only when you take a photo. Your phone will ask next.",
   cameraContinue: "Continue",
+  recoveredTitle: "Use the photo from before?",
+  recoveredHint:
+    "The phone closed Garasi while you were adding a photo. The photo is still here.",
+  recoveredUse: "Use it",
+  recoveredSkip: "New photo",
   cameraBlockedTitle: "The camera is turned off for Garasi",
   cameraBlockedHint:
     "Allow it in Settings, or choose a photo from your gallery.",
@@ -44,6 +49,11 @@ const id: typeof en = {
   cameraReason:
     "Garasi membuka kamera hanya saat Anda memotret. Setelah ini HP akan meminta izin.",
   cameraContinue: "Lanjut",
+  recoveredTitle: "Pakai foto yang tadi?",
+  recoveredHint:
+    "Garasi sempat tertutup saat Anda menambah foto. Fotonya masih ada.",
+  recoveredUse: "Pakai",
+  recoveredSkip: "Foto baru",
   cameraBlockedTitle: "Kamera dimatikan untuk Garasi",
   cameraBlockedHint: "Izinkan di Pengaturan, atau pilih foto dari galeri.",
   refused: "Foto belum terkirim",
