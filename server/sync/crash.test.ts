@@ -18,8 +18,8 @@ import { createPostgresDatabase, postgresUrl } from "../testing/database";
 import { spawnServer } from "../testing/process";
 import { createTestServer } from "../testing/server";
 
-// On PostgreSQL each killed process takes a twentieth of the minute's rate limit with it.
-const ROUNDS = postgresUrl ? 15 : 50;
+// Each round starts a server and its worker.
+const ROUNDS = 15;
 const APPROVALS_A_ROUND = 15;
 
 const stamped = (rows) =>

@@ -12,7 +12,7 @@ import { createWorkerProcess } from "./workerProcess";
 const MISBEHAVING = `export default ({ input }) => {
   if (input === "spin") for (;;);
   if (input === "grow") for (const kept = []; ; ) kept.push(new Array(1e5).fill(1));
-  return { output: process.pid };
+  return { result: { output: process.pid }, rss: 0 };
 };`;
 
 function realQueue(taskMs?) {

@@ -90,6 +90,9 @@ const asUrlText = (values: unknown[]) =>
     )
     .filter(Boolean);
 
+/** JSON leaves out a key whose value is undefined. */
+const asSent = (value) => JSON.parse(JSON.stringify({ value })).value;
+
 /** The row's good request with one place changed: first what the schema refuses, then what it lets through. */
 function* changesOf({ route }: CallerRow, good: object) {
   for (const part of ["params", "query", "body"] as const) {
@@ -105,7 +108,7 @@ function* changesOf({ route }: CallerRow, good: object) {
               ...(inner[0] === "cursor" ? HOSTILE_CURSORS : []),
             ]);
       const passes = (value) =>
-        schema.safeParse(withValueAt(good[part], inner, value)).success;
+        schema.safeParse(asSent(withValueAt(good[part], inner, value))).success;
       // Refused values all take one way through the server, so a few stand for the rest.
       const refused = values.filter((value) => !passes(value));
       for (const value of [refused[0], refused.at(-1)].slice(0, refused.length))
