@@ -1,7 +1,7 @@
 import { ROSTER_FIELDS } from "@/core/roster/fields";
 import type { Entry } from "@/core/roster/match";
 import { isFormer } from "@/core/roster/statusWords";
-import { listedValues } from "../communities/merge";
+import { listedValues } from "../communities/claimSnapshot";
 import { fieldValuesOf } from "../communities/rows";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";

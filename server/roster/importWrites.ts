@@ -4,7 +4,7 @@ import {
   updateMemberships,
   type MembershipChange,
 } from "../communities/membershipWrites";
-import { updateClaimedEntries } from "../communities/merge";
+import { updateClaimedEntries } from "../communities/claimSnapshot";
 import { holdersOf } from "../communities/numbers";
 import type { MembershipRow } from "../communities/tables";
 import type { Database } from "../database/types";
