@@ -8,7 +8,8 @@ import {
   clubFieldsSchema,
   fieldId,
 } from "./clubFields";
-import { MEMBER_DETAILS, optionalEmail, TEXT_DETAIL_KEYS } from "./details";
+import { MEMBER_DETAILS, TEXT_DETAIL_KEYS } from "./details";
+import { optionalEmail } from "./detailSchemas";
 import { membershipSchema } from "./membership";
 import { MAX_NEXT_NUMBER, memberNo, numberPrefix } from "./numbers";
 

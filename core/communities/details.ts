@@ -1,22 +1,7 @@
-import { z } from "zod";
-import { email, mediaUrl, text } from "../fields";
+// The app's texts read this file at launch, so its schemas are apart, in detailSchemas.ts.
 import type { Language } from "../problems";
-import { typedPlates } from "./plates";
 
-/** An address, or empty text. */
-export const optionalEmail = text(254)
-  .toLowerCase()
-  .refine((typed) => !typed || email.safeParse(typed).success, "badEmail");
-
-/** How each kind of detail is typed. The server also makes a phone number international. */
-export const DETAIL_SCHEMAS = {
-  photo: mediaUrl,
-  email: optionalEmail,
-  phone: text(30),
-  plates: typedPlates,
-  text: text(160),
-};
-export type DetailKind = keyof typeof DETAIL_SCHEMAS;
+export type DetailKind = "photo" | "email" | "phone" | "plates" | "text";
 
 export interface Detail {
   kind: DetailKind;
@@ -97,12 +82,4 @@ export const pickDetails = (
   mapDetails(
     DETAIL_KEYS,
     (key) => members.find((member) => member[key])?.[key] ?? null,
-  );
-
-/** These details as a caller sends them. Null or empty text clears one. */
-export const detailInputs = <Key extends DetailKey>(keys: readonly Key[]) =>
-  z.object(
-    mapDetails(keys, (key) =>
-      DETAIL_SCHEMAS[MEMBER_DETAILS[key].kind].nullable().optional(),
-    ),
   );

@@ -15,13 +15,13 @@ import {
 import type { ApplicationForm, Ask, Settings } from "./community";
 import {
   DETAIL_KEYS,
-  detailInputs,
   mapDetails,
   MEMBER_DETAILS,
   OWN_DETAIL_KEYS,
   type DetailKey,
   type OwnDetailKey,
 } from "./details";
+import { detailInputs } from "./detailSchemas";
 import { memberName } from "./membership";
 import { memberNo, statedMemberNo } from "./numbers";
 

@@ -6,11 +6,8 @@ import {
   optionKey,
   type ClubField,
 } from "@/core/communities/clubFields";
-import {
-  DETAIL_SCHEMAS,
-  MEMBER_DETAILS,
-  type DetailKind,
-} from "@/core/communities/details";
+import { DETAIL_SCHEMAS } from "@/core/communities/detailSchemas";
+import { MEMBER_DETAILS, type DetailKind } from "@/core/communities/details";
 import { memberName } from "@/core/communities/membership";
 import { memberNo } from "@/core/communities/numbers";
 import { normalisePhone } from "@/core/communities/phone";

@@ -1,5 +1,6 @@
 import { MAX_ANSWER, type ClubField } from "@/core/communities/clubFields";
-import { DETAIL_SCHEMAS, TEXT_DETAIL_KEYS } from "@/core/communities/details";
+import { TEXT_DETAIL_KEYS } from "@/core/communities/details";
+import { DETAIL_SCHEMAS } from "@/core/communities/detailSchemas";
 import { numberKey } from "@/core/communities/numbers";
 import type { Row } from "./rows";
 import { isFormer } from "./statusWords";

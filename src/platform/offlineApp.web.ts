@@ -20,10 +20,10 @@ export function knownOfflineState(): OfflineState | undefined {
 export async function saveAppOffline(): Promise<OfflineState> {
   const known = knownOfflineState();
   if (known) return known;
-  // The worker fetches one file at a time, so these small ones are put in the browser's cache for it.
-  void loadAllScreensAtOnce();
   try {
     const { installing } = await navigator.serviceWorker.register(WORKER_URL);
+    // The worker fetches one file at a time, so these small ones are put in the browser's cache for it.
+    void loadAllScreensAtOnce();
     await new Promise((resolve, reject) => {
       void navigator.serviceWorker.ready.then(resolve);
       installing?.addEventListener("statechange", () => {
