@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { DEFAULT_SETTINGS } from "./defaultSettings";
 import {
   calendarDate,
   id,
@@ -8,8 +9,6 @@ import {
   requiredText,
   text,
 } from "./fields";
-
-export const DEFAULT_LEAD_DAYS = 14;
 
 export const VEHICLE_TYPES = ["car", "motorcycle"] as const;
 export const FUELS = ["petrol", "diesel", "electric", "hybrid"] as const;
@@ -167,8 +166,8 @@ const trip = z.object({
 
 const settings = z.object({
   id: requiredText(36),
-  leadDays: z.int().min(0).max(365).default(DEFAULT_LEAD_DAYS),
-  units: z.enum(["km", "mi"]).default("km"),
+  leadDays: z.int().min(0).max(365).default(DEFAULT_SETTINGS.leadDays),
+  units: z.enum(["km", "mi"]).default(DEFAULT_SETTINGS.units),
 });
 
 /** An owner's records as they sync, without their stamps. */
@@ -193,8 +192,3 @@ export type ServiceItem = z.output<typeof serviceItem>;
 export type TripPoint = z.output<typeof tripPoint>;
 export type Units = RecordOf<"settings">["units"];
 export type Settings = Omit<RecordOf<"settings">, "id">;
-
-export const DEFAULT_SETTINGS: Settings = {
-  leadDays: DEFAULT_LEAD_DAYS,
-  units: "km",
-};

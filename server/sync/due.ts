@@ -1,7 +1,8 @@
 import { dueNotices } from "@/core/garage/due";
 import type { DueNotice } from "@/core/garage/notices";
 import type { Language } from "@/core/problems";
-import { DEFAULT_SETTINGS, type Entity } from "@/core/records";
+import { DEFAULT_SETTINGS } from "@/core/defaultSettings";
+import type { Entity } from "@/core/records";
 import { withAddedOn } from "@/core/sync/derived";
 import type { Database } from "../database/types";
 import { collect, readReadings, readRecords } from "./read";

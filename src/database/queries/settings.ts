@@ -1,5 +1,6 @@
 import { desc } from "drizzle-orm";
-import { DEFAULT_SETTINGS, type Settings } from "@/core/records";
+import { DEFAULT_SETTINGS } from "@/core/defaultSettings";
+import type { Settings } from "@/core/records";
 import { database } from "../client";
 import { settings } from "../schema";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { remindersOf } from "@/core/garage/reminders";
-import { DEFAULT_SETTINGS } from "@/core/records";
+import { DEFAULT_SETTINGS } from "@/core/defaultSettings";
 import { readingOfService } from "@/core/sync/derived";
 import { aService, aVehicle } from "@/core/sync/testing/samples";
 import { checkOdometer } from "../queries/garage/odometerCheck";

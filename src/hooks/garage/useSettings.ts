@@ -1,7 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { DEFAULT_SETTINGS, type Settings, type Units } from "@/core/records";
+import { DEFAULT_SETTINGS } from "@/core/defaultSettings";
+import type { Settings, Units } from "@/core/records";
 import { toUnits } from "@/core/units";
 import { formatNumber } from "@/src/lib/format";
 import { garageQueries } from "@/src/services/garageQueries";

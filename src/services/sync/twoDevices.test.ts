@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
-import { DEFAULT_SETTINGS } from "@/core/records";
+import { DEFAULT_SETTINGS } from "@/core/defaultSettings";
 import { ruleId, SETTINGS_ID } from "@/core/sync/ids";
 import { pushChanges } from "@/core/sync/routes";
 import {

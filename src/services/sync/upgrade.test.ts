@@ -3,7 +3,7 @@ import { brotliDecompressSync } from "node:zlib";
 import Sqlite from "better-sqlite3";
 import { expect, onTestFinished, test } from "vitest";
 import { remindersOf } from "@/core/garage/reminders";
-import { DEFAULT_SETTINGS } from "@/core/records";
+import { DEFAULT_SETTINGS } from "@/core/defaultSettings";
 import { pushChanges } from "@/core/sync/routes";
 import { createTestServer } from "@/server/testing/server";
 import {
