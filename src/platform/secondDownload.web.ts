@@ -7,3 +7,10 @@ export const screens = require.context(
   true,
   /^\.\/(\(tabs\)\/.*|(card|invite|claim)\/.*|community\/\[id\]\/(index|join))\.tsx$/,
 );
+
+/** What starts at every sign-in and launch. On its own, each would cost a request. */
+export const services = require.context(
+  "../services",
+  true,
+  /^\.\/((attendance|cards|communities|realtime|reminders)\/index|account\/profile|announcements\/mailProfile)\.ts$/,
+);
