@@ -32,7 +32,6 @@ async function afterLocalReads({ queries }: Session): Promise<void> {
   const reads = queries
     .getQueryCache()
     .findAll({ queryKey: localKey([]), fetchStatus: "fetching" });
-  if (reads.length === 0) return;
   await Promise.allSettled(reads.map((read) => read.promise));
   // Behind the notifications that draw them.
   await new Promise<void>((resolve) => notifyManager.schedule(resolve));

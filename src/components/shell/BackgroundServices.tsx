@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import {
   services,
   startService,
@@ -23,5 +23,8 @@ function Running({ service }: { service: Service }) {
 
 export function BackgroundServices() {
   useEffect(startCrashReports, []);
+  // The database opens while the first screen renders. Had that render read the change, React would repeat all of it.
+  const firstScreenDrawn = useDeferredValue(true, false);
+  if (!firstScreenDrawn) return null;
   return services.map((service, at) => <Running key={at} service={service} />);
 }
