@@ -1,7 +1,10 @@
 import {
+  createContext,
   memo,
+  use,
   useEffect,
   useState,
+  type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -58,6 +61,24 @@ function Drawn<Item>({
 // The lists redraw every row whenever their header or their data changes.
 const Cell = memo(Drawn) as typeof Drawn;
 
+// A query is a new object at each render, fetch and change of focus. Only these parts follow it.
+const QueryContext = createContext<PagedQuery | null>(null);
+
+function Header({ children }: PropsWithChildren) {
+  const query = use(QueryContext);
+  return (
+    <View className={children || query?.error ? "gap-4 pb-3" : undefined}>
+      {query && <StaleNotice query={query} />}
+      {children}
+    </View>
+  );
+}
+
+function Empty({ children }: PropsWithChildren) {
+  const query = use(QueryContext);
+  return query && <Loaded query={query}>{() => children}</Loaded>;
+}
+
 /** A list reports its end only once, maybe during a refresh, so that is remembered until more rows come. */
 function useNextPage(query: PagedQuery, length: number | undefined) {
   const [endedAt, setEndedAt] = useState(-1);
@@ -108,49 +129,52 @@ export function List<Item>({
   refreshable,
   flush,
   live,
-  ...props
+  getItemType,
+  onViewableItemsChanged,
+  viewabilityConfig,
 }: ListProps<Item>) {
   // Its own state, so that fetches in the background show no spinner.
   const [pulled, setPulled] = useState(false);
   const onEndReached = useNextPage(query, items?.length);
   const moved = useMovedRows(live ? items?.map(keyOf).join("\n") : undefined);
+  const { refetch, isFetchingNextPage } = query;
+  const rows = isRefused(query) ? undefined : items;
   async function pull() {
     setPulled(true);
-    await query.refetch();
+    await refetch();
     setPulled(false);
   }
   return (
-    <VirtualList
-      data={isRefused(query) ? undefined : items}
-      keyExtractor={keyOf}
-      renderItem={({ item }) =>
-        live ? (
-          <View>
+    <QueryContext value={query}>
+      <VirtualList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item }) =>
+          live ? (
+            <View>
+              <Cell item={item} draw={renderItem} />
+              {moved?.has(keyOf(item)) && (
+                <TapBlocker style={StyleSheet.absoluteFill} />
+              )}
+            </View>
+          ) : (
             <Cell item={item} draw={renderItem} />
-            {moved?.has(keyOf(item)) && (
-              <TapBlocker style={StyleSheet.absoluteFill} />
-            )}
-          </View>
-        ) : (
-          <Cell item={item} draw={renderItem} />
-        )
-      }
-      ItemSeparatorComponent={flush ? undefined : Gap}
-      ListHeaderComponent={
-        <View className={header || query.error ? "gap-4 pb-3" : undefined}>
-          <StaleNotice query={query} />
-          {header}
-        </View>
-      }
-      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
-      onEndReached={onEndReached}
-      onRefresh={refreshable ? pull : undefined}
-      refreshing={pulled}
-      onEndReachedThreshold={1.5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={flush ? undefined : PADDING}
-      {...props}
-    />
+          )
+        }
+        ItemSeparatorComponent={flush ? undefined : Gap}
+        ListHeaderComponent={<Header>{header}</Header>}
+        ListEmptyComponent={<Empty>{empty}</Empty>}
+        ListFooterComponent={isFetchingNextPage ? <LoadingState /> : null}
+        onEndReached={onEndReached}
+        onRefresh={refreshable ? pull : undefined}
+        refreshing={pulled}
+        onEndReachedThreshold={1.5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={flush ? undefined : PADDING}
+        getItemType={getItemType}
+        onViewableItemsChanged={onViewableItemsChanged}
+        viewabilityConfig={viewabilityConfig}
+      />
+    </QueryContext>
   );
 }
