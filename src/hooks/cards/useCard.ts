@@ -1,20 +1,25 @@
 import { useQuery } from "@tanstack/react-query";
+import { useDeferredValue } from "react";
 import type { Card, NoCardReason } from "@/core/cards/schemas";
 import { cardIn } from "@/core/cards/validity";
 import { dropIfRevoked } from "@/src/services/cards/savedCards";
 import { useCurrentSession } from "@/store/currentSession";
 import { statusOf, useSession } from "@/store/session";
 import { useFromClock } from "../useFromClock";
+import { useLiveCode } from "./useLiveCode";
 import { useSavedCards, useSavedCardsRefresh } from "./useSavedCards";
 
 /** A community's card, or the reason for none. Neither, while the device has yet to find out. */
 export function useCard(communityId: string) {
   const saved = useSavedCards();
-  const refresh = useSavedCardsRefresh();
   const session = useCurrentSession();
   const lapsed = useSession(statusOf) === "lapsed";
   const found = useFromClock((now) => saved && cardIn(saved, communityId, now));
   const card: Card | null = typeof found === "string" ? null : found;
+  // A saved card's QR is drawn first, since a launch's first request builds its route's schemas.
+  const { isPending } = useLiveCode(card);
+  const drawing = useDeferredValue(isPending) && card !== null;
+  const refresh = useSavedCardsRefresh(undefined, drawing);
 
   useQuery({
     queryKey: ["cardRevoked", card?.credential],

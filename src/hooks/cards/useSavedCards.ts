@@ -15,12 +15,12 @@ export function useSavedCards(): SavedCards | null {
   return mayShow ? wallet : null;
 }
 
-/** Asks the server for changes when the screen comes into view. */
-export function useSavedCardsRefresh(refetchInterval?: number) {
-  const enabled = useSession(statusOf) === "active";
+/** Asks the server for changes when the screen comes into view, or once `wait` turns false. */
+export function useSavedCardsRefresh(refetchInterval?: number, wait = false) {
+  const active = useSession(statusOf) === "active";
   return useQuery({
     ...savedCardsQuery(useCurrentSession()),
-    enabled,
+    enabled: active && !wait,
     refetchInterval,
     subscribed: useIsFocused(),
   });
