@@ -22,7 +22,8 @@ import { dotted, formatDate } from "@/src/lib/format";
 function LogHeader({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation();
   const distance = useDistance();
-  const vehicle = useGarage().data?.find(({ id }) => id === vehicleId);
+  const { data: garage } = useGarage();
+  const vehicle = garage?.find(({ id }) => id === vehicleId);
   if (!vehicle) return null;
   const [next] = vehicle.reminders;
   return (

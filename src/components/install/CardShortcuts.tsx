@@ -11,9 +11,8 @@ import { Row } from "../ui/Row";
 export function CardShortcuts({ className = "" }: { className?: string }) {
   const { t } = useTranslation();
   const minute = useMinute();
-  const cards = useSavedCards()?.cards.filter(
-    (card) => !hasExpired(card, minute),
-  );
+  const saved = useSavedCards();
+  const cards = saved?.cards.filter((card) => !hasExpired(card, minute));
   if (!cards?.length) return null;
   return (
     <View className={`gap-2.5 ${className}`}>
