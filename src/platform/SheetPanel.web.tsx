@@ -6,7 +6,7 @@ export function SheetPanel({ tall, children }: SheetPanelProps) {
   return (
     <View
       className={cn(
-        "mt-auto max-h-[92%] w-full max-w-column self-center rounded-t-xl border border-b-0 border-hairline bg-card",
+        "mt-auto max-h-[92%] w-full max-w-column self-center rounded-t-xl border border-b-0 border-divider bg-card",
         tall && "h-[92%]",
       )}
     >

@@ -116,7 +116,7 @@ export const VehicleCard = memo(function VehicleCard({
           {next && <ReminderProgress reminder={next} distance={distance} />}
         </View>
       </Touchable>
-      <View className="flex-row border-t border-hairline">
+      <View className="flex-row border-t border-divider">
         {shortcuts.map(({ path, ...shortcut }) => (
           <Button
             key={path}

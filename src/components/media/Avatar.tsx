@@ -36,7 +36,7 @@ export function Avatar({
     <View
       aria-hidden
       className={cn(
-        "items-center justify-center overflow-hidden border border-hairline bg-pressed",
+        "items-center justify-center overflow-hidden border border-divider bg-pressed",
         className,
       )}
       style={{

@@ -56,7 +56,7 @@ export function PhotoField({
               <Photo
                 url={url}
                 thumb
-                className="h-24 w-24 rounded-md border border-hairline"
+                className="h-24 w-24 rounded-md border border-divider"
               />
             </Touchable>
             <Touchable

@@ -50,7 +50,7 @@ export function OfferCard({
         </Text>
       </View>
       {open && (
-        <View className="gap-0.5 border-b border-hairline pb-3">
+        <View className="gap-0.5 border-b border-divider pb-3">
           <Text variant="meta" tone="ink">
             {t("roster.runBy", { names: admins.join(", ") })}
           </Text>

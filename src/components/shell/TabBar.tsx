@@ -89,7 +89,7 @@ export function TabBar({
   const waiting = useCommunitiesBadge();
   return (
     <View
-      className="border-t border-hairline bg-canvas"
+      className="border-t border-divider bg-canvas"
       style={{ paddingBottom: bottom }}
     >
       <View role="tablist" className={cn(COLUMN, "flex-row px-1")}>

@@ -9,7 +9,7 @@ export function Card({
   ...props
 }: ViewProps & { onPress?: () => unknown }) {
   const classes = cn(
-    "gap-3 overflow-hidden rounded-lg border border-hairline bg-card p-4",
+    "gap-3 overflow-hidden rounded-lg border border-divider bg-card p-4",
     className,
   );
   if (!onPress) return <View className={classes} {...props} />;
@@ -26,7 +26,7 @@ export function Card({
 /** One figure with its caption. Put two or three side by side. */
 export function Stat({ label, value }: { label: string; value: string }) {
   return (
-    <View className="min-w-[5.5rem] flex-1 items-center justify-center gap-0.5 rounded-md border border-hairline bg-input px-1.5 py-3">
+    <View className="min-w-[5.5rem] flex-1 items-center justify-center gap-0.5 rounded-md border border-divider bg-input px-1.5 py-3">
       <Text figure variant="strong" className="text-center">
         {value}
       </Text>

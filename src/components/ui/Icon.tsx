@@ -10,7 +10,7 @@ export type Tone = "neutral" | "success" | "warning" | "danger";
 export const tint = cva("border", {
   variants: {
     tone: {
-      neutral: "border-hairline bg-input",
+      neutral: "border-divider bg-input",
       success: "border-success/25 bg-success/[0.12]",
       warning: "border-warning/25 bg-warning/[0.12]",
       danger: "border-danger/25 bg-danger/[0.12]",

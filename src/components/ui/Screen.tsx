@@ -106,7 +106,7 @@ export function Screen({
       )}
       {footer ? (
         <AboveKeyboard>
-          <View className="border-t border-hairline bg-canvas">
+          <View className="border-t border-divider bg-canvas">
             <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>
           </View>
         </AboveKeyboard>

@@ -20,7 +20,7 @@ export function AdminTabs({
   return (
     <View
       role="tablist"
-      className="mx-4 mb-1 flex-row flex-wrap justify-center border-b border-hairline"
+      className="mx-4 mb-1 flex-row flex-wrap justify-center border-b border-divider"
     >
       {ADMIN_TABS.map((tab) => (
         <Pressable

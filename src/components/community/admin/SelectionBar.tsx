@@ -37,7 +37,7 @@ export function SelectionBar({
   const { t } = useTranslation();
   if (count === 0) return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-2 border-t border-hairline px-4 py-3">
+    <View className="flex-row flex-wrap items-center gap-2 border-t border-divider px-4 py-3">
       <View className="grow-[20] basis-64 flex-row items-center">
         <Text role="status" variant="smallLabel">
           {t("communities.list.selected", { n: formatNumber(count) })}

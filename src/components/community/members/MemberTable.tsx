@@ -133,7 +133,7 @@ export const TableRow = memo(function TableRow({
       tabIndex={-1}
       onPress={() => openMember(member)}
       className={cn(
-        "flex-row items-center border-b border-hairline hover:bg-card active:bg-pressed",
+        "flex-row items-center border-b border-divider hover:bg-card active:bg-pressed",
         ticked && "bg-card",
       )}
     >
@@ -228,7 +228,7 @@ export function MemberTable({
   return (
     <ScrollView
       horizontal
-      className="mx-4 mb-3 mt-2 flex-1 rounded-lg border border-hairline"
+      className="mx-4 mb-3 mt-2 flex-1 rounded-lg border border-divider"
       contentContainerClassName="grow"
     >
       <View
@@ -238,7 +238,7 @@ export function MemberTable({
       >
         <View
           role="row"
-          className="flex-row items-center border-b border-hairline bg-card"
+          className="flex-row items-center border-b border-divider bg-card"
         >
           <View role="columnheader">
             <Tick
