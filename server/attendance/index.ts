@@ -1,4 +1,5 @@
 import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import {
   exportAttendance,
   getAttendanceChanges,
@@ -38,7 +39,12 @@ export const attendance: Feature = {
         .type("text/csv; charset=utf-8")
         .header("content-disposition", 'attachment; filename="attendance.csv"')
         .header("cache-control", "no-store")
-        .send(Readable.from(attendanceCsv(attendees, community.timeZone)));
+        // Whole, so that it states its length and a phone can tell when it is cut off.
+        .send(
+          await buffer(
+            Readable.from(attendanceCsv(attendees, community.timeZone)),
+          ),
+        );
     });
 
     serve(app, listMemberAttendance, async ({ params, query, caller }) => {

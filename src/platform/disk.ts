@@ -11,6 +11,12 @@ export function discard(entry: File | Directory): void {
 export const filesIn = (folder: Directory): File[] =>
   (folder.exists ? folder.list() : []).filter((entry) => entry instanceof File);
 
+/** Names a full disk as the reason why a write failed. */
+export const writeError = (cause: unknown, bytes = 0): unknown =>
+  Paths.availableDiskSpace < bytes + SPARE_BYTES
+    ? new Problem("deviceDiskFull", {}, { cause })
+    : cause;
+
 /** Writes under another name first, so that a crash leaves the old file or the new one. */
 export function writeWhole(
   folder: Directory,
@@ -24,8 +30,6 @@ export function writeWhole(
     partial().moveSync(new File(folder, name), { overwrite: true });
   } catch (cause) {
     discard(partial());
-    throw Paths.availableDiskSpace < content.length + SPARE_BYTES
-      ? new Problem("deviceDiskFull", {}, { cause })
-      : cause;
+    throw writeError(cause, content.length);
   }
 }

@@ -2,9 +2,11 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
+import "expo/virtual/streams";
+import { Share } from "react-native";
 import { formFile } from "./formFile";
 import { pickDocument } from "./pickDocument";
-import { clearSharedFiles, shareFile } from "./share";
+import { clearSharedFiles, shareFile, shareText } from "./share";
 import { openPhotoStore } from "./photoStore";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -15,7 +17,7 @@ const text = (content) => Buffer.from(content).toString();
 
 afterEach(() => jest.restoreAllMocks());
 
-test("a kept shelf lies where the system does not clean, and replaces, lists and clears its files", async () => {
+test("a kept photo store lies where the system does not clean, and replaces, lists and clears its files", async () => {
   const photoStore = openPhotoStore("kept", "photos");
   expect(await photoStore.list()).toEqual([]);
   await photoStore.write("a.jpg", bytes("old"));
@@ -86,4 +88,42 @@ test("a shared file gets a safe name, and goes at sign-out", async () => {
   ]);
   clearSharedFiles();
   expect(new File(uri).exists).toBe(false);
+});
+
+const shareStream = (end) =>
+  shareFile({
+    name: "data.zip",
+    type: "application/zip",
+    content: new ReadableStream({
+      start(stream) {
+        // Expo's fetch begins with whatever it has queued, which may be nothing.
+        for (const chunk of ["", "one ", "two"]) stream.enqueue(bytes(chunk));
+      },
+      pull: end,
+    }),
+  });
+
+test("a streamed file is whole before the sheet opens", async () => {
+  let seen;
+  shareAsync.mockImplementationOnce(
+    async (uri) => (seen = new File(uri).textSync()),
+  );
+  await shareStream((stream) => stream.close());
+  expect(seen).toBe("one two");
+});
+
+test("a stream that fails opens no sheet and leaves no file", async () => {
+  shareAsync.mockClear();
+  await expect(
+    shareStream((stream) => stream.error(new Error("Lost"))),
+  ).rejects.toThrow("Lost");
+  expect(shareAsync).not.toHaveBeenCalled();
+  expect(new File(Paths.cache, "shared", "data.zip").exists).toBe(false);
+});
+
+test("backing out of the share sheet or the document picker is no error", async () => {
+  jest.spyOn(Share, "share").mockResolvedValue({ action: "dismissedAction" });
+  expect(await shareText("Sunmori")).toBe("cancelled");
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickDocument({ types: ["text/csv"], maxBytes: 1 })).toBeNull();
 });

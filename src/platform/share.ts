@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { discard, writeError } from "./disk";
 import {
   safeFileName,
   type ShareOutcome,
@@ -23,13 +24,19 @@ export async function shareFile({
   // The receiving app may read the file after the sheet has closed, so it stays until sign-out.
   folder().create({ idempotent: true });
   const file = new File(folder(), safeFileName(name));
-  file.create({ overwrite: true });
-  if (typeof content === "string" || content instanceof Uint8Array)
-    file.write(content);
-  else await content.pipeTo(file.writableStream());
+  try {
+    file.create({ overwrite: true });
+    if (typeof content === "string" || content instanceof Uint8Array)
+      file.write(content);
+    else await content.pipeTo(file.writableStream());
+  } catch (cause) {
+    const error = writeError(cause);
+    discard(file);
+    throw error;
+  }
   await shareAsync(file.uri, { mimeType: type });
 }
 
 export function clearSharedFiles(): void {
-  if (folder().exists) folder().delete();
+  discard(folder());
 }

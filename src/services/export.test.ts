@@ -25,8 +25,10 @@ test("what has not synced yet is sent first, so that it is in the download", asy
 test("a download that was cut off is an error", async () => {
   const session = await signInOnDevice(await server.signIn());
   const { fetch } = session;
-  session.fetch = async (path) =>
-    new Response((await (await fetch(path)).arrayBuffer()).slice(0, -30));
+  session.fetch = (path, init, read) =>
+    fetch(path, init, async (whole, allow) =>
+      read(new Response((await whole.arrayBuffer()).slice(0, -30)), allow),
+    );
   await expect(downloadMyData(session)).rejects.toMatchObject({
     code: "unreachable",
   });

@@ -16,7 +16,7 @@ import { useTodayIn } from "@/src/hooks/communities/useTodayIn";
 import { useAction } from "@/src/hooks/useAction";
 import { formatNumber } from "@/src/lib/format";
 import { shareFile } from "@/src/platform/share";
-import { apiFetch } from "@/src/services/api/client";
+import { download } from "@/src/services/api/download";
 import {
   sendCheckIns,
   type Activity,
@@ -50,13 +50,11 @@ const ORDERS: Record<(typeof GROUPS)[number], Order> = {
 
 async function shareList({ id, communityId }: Activity, name: string) {
   await sendCheckIns(currentSession(), communityId);
-  const response = await apiFetch(
-    routeUrl(exportAttendance, { params: { id } }),
-  );
+  const path = routeUrl(exportAttendance, { params: { id } });
   await shareFile({
     name: `${name}.csv`,
     type: "text/csv",
-    content: new Uint8Array(await response.arrayBuffer()),
+    content: await download(currentSession(), path, "text/csv"),
   });
 }
 

@@ -9,7 +9,8 @@ import { routeUrl } from "@/core/route";
 import { useAction } from "@/src/hooks/useAction";
 import { currentLanguage } from "@/src/i18n";
 import { shareFile } from "@/src/platform/share";
-import { apiFetch } from "@/src/services/api/client";
+import { download } from "@/src/services/api/download";
+import { currentSession } from "@/store/currentSession";
 import { showToast } from "@/store/feedback";
 import { Button, type ButtonProps } from "../ui/Button";
 
@@ -20,9 +21,11 @@ export const PRINTING_PATHS = [
 
 /** A selection that is too large for one request makes several files. */
 async function sharePdfs(id: string, ids: string[], title: string) {
+  const path = routeUrl(printCards, { params: { id } });
+  const type = "application/pdf";
   for (let start = 0; start < ids.length; start += MAX_PRINTED_CARDS) {
     const membershipIds = ids.slice(start, start + MAX_PRINTED_CARDS);
-    const response = await apiFetch(routeUrl(printCards, { params: { id } }), {
+    const content = await download(currentSession(), path, type, {
       method: printCards.method,
       headers: { "content-type": "application/json" },
       body: JSON.stringify({ membershipIds, language: currentLanguage() }),
@@ -32,11 +35,7 @@ async function sharePdfs(id: string, ids: string[], title: string) {
       ids.length > MAX_PRINTED_CARDS
         ? ` ${start + 1}-${start + membershipIds.length}`
         : "";
-    await shareFile({
-      name: `${title}${range}.pdf`,
-      type: "application/pdf",
-      content: new Uint8Array(await response.arrayBuffer()),
-    });
+    await shareFile({ name: `${title}${range}.pdf`, type, content });
   }
 }
 

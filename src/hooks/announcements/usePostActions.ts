@@ -16,7 +16,8 @@ import {
   refreshInbox,
 } from "@/src/services/announcements/inbox";
 import { offerToShare } from "@/src/services/announcements/share";
-import { api, apiFetch } from "@/src/services/api/client";
+import { api } from "@/src/services/api/client";
+import { download } from "@/src/services/api/download";
 import { currentSession } from "@/store/currentSession";
 import { showToast } from "@/store/feedback";
 import { useAction } from "../useAction";
@@ -72,11 +73,11 @@ export function useDeletePost(
 
 export const useAddToCalendar = ({ id, title }: Announcement) =>
   useAction(async () => {
-    const file = await apiFetch(routeUrl(getCalendarFile, { params: { id } }));
+    const path = routeUrl(getCalendarFile, { params: { id } });
     await shareFile({
       name: `${title}.ics`,
       type: "text/calendar",
-      content: await file.text(),
+      content: await download(currentSession(), path, "text/calendar"),
     });
   });
 

@@ -1,5 +1,5 @@
 import { currentSession } from "@/store/currentSession";
-import { callPublic, type Api, type ApiClient } from "./request";
+import { callPublic, type Api } from "./request";
 
 export { isTransient, serverUrl } from "./request";
 
@@ -8,7 +8,3 @@ export { isTransient, serverUrl } from "./request";
 /** Calls a route. Throws a `Problem`, whose code is `unreachable` when there is no answer. */
 export const api: Api = async (route, input, options) =>
   (route.public ? callPublic : currentSession().api)(route, input, options);
-
-/** An authenticated request for what is not JSON. Anything but success throws a `Problem`. */
-export const apiFetch: ApiClient["fetch"] = async (path, init) =>
-  currentSession().fetch(path, init);

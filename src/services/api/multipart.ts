@@ -6,9 +6,9 @@ import {
 } from "@/core/route";
 import type { NamedFile } from "@/src/platform/files.types";
 import { formFile } from "@/src/platform/formFile";
-import { Problem } from "@/core/problems";
 import { currentSession } from "@/store/currentSession";
 import type { Session } from "../session/session";
+import { readJson } from "./request";
 
 const TIMEOUT_MS = 3 * 60 * 1000;
 
@@ -27,13 +27,9 @@ export async function apiUpload<R extends Route>(
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
   body.append("file", formFile(file));
-  const response = await session.fetch(routeUrl(route, input), {
-    method: route.method,
-    body,
-    timeoutMs: TIMEOUT_MS,
-  });
-  // A Wi-Fi login page answers 200 too, and must not pass for the server.
-  return response.json().catch((cause: unknown) => {
-    throw new Problem("unreachable", {}, { cause });
-  });
+  return session.fetch(
+    routeUrl(route, input),
+    { method: route.method, body, timeoutMs: TIMEOUT_MS },
+    readJson<RouteAnswer<R>>,
+  );
 }

@@ -22,8 +22,14 @@ export interface RequestOptions {
   timeoutMs?: number;
 }
 
-type Init = Omit<RequestInit, "headers" | "signal"> &
+export type Init = Omit<RequestInit, "headers" | "signal"> &
   RequestOptions & { headers?: Record<string, string> };
+
+/** Reads the body, within the request's time-out. `allow` sets that anew, from now. */
+type Read<Answer> = (
+  response: Response,
+  allow: (timeoutMs: number) => void,
+) => Promise<Answer>;
 
 export const serverUrl = (): string =>
   usePreferences.getState().serverUrl ?? defaultServerUrl;
@@ -44,13 +50,17 @@ async function problemOf(response: Response): Promise<Problem> {
 async function send<Answer>(
   path: string,
   init: Init,
-  read: (response: Response) => Promise<Answer>,
+  read: Read<Answer>,
   { token, signal }: { token?: string; signal?: AbortSignal } = {},
 ): Promise<Answer> {
   const { timeoutMs = DEFAULT_TIMEOUT_MS, headers, ...rest } = init;
   const abort = new AbortController();
   const giveUp = () => abort.abort();
-  const timer = setTimeout(giveUp, timeoutMs);
+  let timer = setTimeout(giveUp, timeoutMs);
+  function allow(moreMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(giveUp, moreMs);
+  }
   signal?.addEventListener("abort", giveUp);
   try {
     const response = await fetch(serverUrl() + path, {
@@ -62,7 +72,7 @@ async function send<Answer>(
       signal: abort.signal,
     });
     if (!response.ok) throw await problemOf(response);
-    const answer = await read(response);
+    const answer = await read(response, allow);
     if (!signal?.aborted) return answer;
   } catch (cause) {
     if (!signal?.aborted)
@@ -85,7 +95,7 @@ const withJson = (body: unknown): Init =>
         headers: { "content-type": "application/json" },
       };
 
-const readJson = async <Answer>(response: Response): Promise<Answer> =>
+export const readJson = async <Answer>(response: Response): Promise<Answer> =>
   (response.status === 204 ? undefined : response.json()) as Answer;
 
 export type Api = <R extends Route>(
@@ -113,7 +123,11 @@ export interface ApiClient {
   /** Calls a route. Throws a `Problem`, whose code is `unreachable` when there is no answer. */
   api: Api;
   /** An authenticated request for what is not JSON. */
-  fetch: (path: string, init?: Init) => Promise<Response>;
+  fetch: <Answer>(
+    path: string,
+    init: Init,
+    read: Read<Answer>,
+  ) => Promise<Answer>;
   /** One refresh at a time; callers that arrive meanwhile share it. */
   refreshTokens: () => Promise<void>;
 }
@@ -168,8 +182,7 @@ export function createApiClient(signal: AbortSignal): ApiClient {
 
   return {
     api: apiOver((route) => (route.public ? sendPublic : sendSignedIn)),
-    fetch: (path, init = {}) =>
-      sendSignedIn(path, init, async (response) => response),
+    fetch: sendSignedIn,
     refreshTokens,
   };
 }

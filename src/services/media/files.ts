@@ -2,6 +2,7 @@ import { queryOptions } from "@tanstack/react-query";
 import PQueue from "p-queue";
 import { Problem } from "@/core/problems";
 import type { OpenFile, PhotoStore } from "@/src/platform/photoStore.types";
+import { download } from "../api/download";
 import { backoffMs } from "../backoff";
 import { perSession } from "../queue";
 import type { Session } from "../session/session";
@@ -15,19 +16,10 @@ import {
 const PHOTO_KEY = "photo";
 
 // Few enough to leave connections free for the data of the screen.
-const downloads = new PQueue({ concurrency: 3, timeout: 2 * 60 * 1000 });
+const downloads = new PQueue({ concurrency: 3 });
 
 /** Photos that are in a form already while they are still being converted. These never reject. */
 export const converting = new Map<string, Promise<unknown>>();
-
-async function download(session: Session, url: string, size: PhotoSize) {
-  const response = await session.fetch(`${url}?size=${size}`);
-  // A Wi-Fi login page must not be kept as the picture.
-  if (response.headers.get("content-type") !== "image/jpeg") {
-    throw new Problem("unreachable");
-  }
-  return new Uint8Array(await response.arrayBuffer());
-}
 
 /** Puts a picture in a store, from those seen lately or else from the server. */
 export async function storePhoto(
@@ -43,7 +35,8 @@ export async function storePhoto(
   const fetchOnce = async () => {
     if (await photoStore.has(name)) return;
     const bytes =
-      (await seen.read(name)) ?? (await download(session, url, size));
+      (await seen.read(name)) ??
+      (await download(session, `${url}?size=${size}`, "image/jpeg"));
     await photoStore.write(name, bytes);
   };
   await downloads.add(fetchOnce, { priority });

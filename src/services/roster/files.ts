@@ -1,13 +1,13 @@
 import { localDate } from "@/core/dates";
 import { MEGABYTE } from "@/core/media/limits";
-import { Problem } from "@/core/problems";
 import { MAX_ROSTER_MB } from "@/core/roster/fields";
 import { exportRoster } from "@/core/roster/routes";
 import { routeUrl } from "@/core/route";
 import { currentLanguage } from "@/src/i18n";
 import { pickDocument } from "@/src/platform/pickDocument";
 import { shareFile } from "@/src/platform/share";
-import { apiFetch } from "../api/client";
+import { currentSession } from "@/store/currentSession";
+import { download } from "../api/download";
 
 export const pickRoster = () =>
   pickDocument({
@@ -25,10 +25,6 @@ export const pickRoster = () =>
     maxBytes: MAX_ROSTER_MB * MEGABYTE,
   });
 
-function cutOff(cause: unknown): never {
-  throw new Problem("unreachable", {}, { cause });
-}
-
 export const shareCsv = (
   title: string,
   content: string | Uint8Array<ArrayBuffer>,
@@ -40,15 +36,10 @@ export const shareCsv = (
   });
 
 export async function shareRoster(id: string, title: string): Promise<void> {
-  const response = await apiFetch(
-    routeUrl(exportRoster, {
-      params: { id },
-      query: { language: currentLanguage() },
-    }),
-  );
+  const path = routeUrl(exportRoster, {
+    params: { id },
+    query: { language: currentLanguage() },
+  });
   // As bytes: reading it as text would drop the mark by which Excel knows the encoding.
-  await shareCsv(
-    title,
-    new Uint8Array(await response.arrayBuffer().catch(cutOff)),
-  );
+  await shareCsv(title, await download(currentSession(), path, "text/csv"));
 }
