@@ -2,11 +2,13 @@ import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { Problem } from "@/core/problems";
+import { discard } from "./disk";
 import {
   downsized,
   JPEG_QUALITY,
   type CameraAccess,
   type PhotoPicker,
+  type PhotoSource,
 } from "./photoPicker.types";
 
 function toAccess(answer: ImagePicker.PermissionResponse): CameraAccess {
@@ -14,8 +16,15 @@ function toAccess(answer: ImagePicker.PermissionResponse): CameraAccess {
   return answer.canAskAgain ? "unasked" : "blocked";
 }
 
-async function toJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
-  const context = ImageManipulator.manipulate(uri);
+type Asset = ImagePicker.ImagePickerAsset;
+
+const MAY_BE_TRANSPARENT = /^image\/(png|webp|gif|avif)$/;
+
+/** The picker hands over a full-size copy in the app's cache, with the place where it was taken. */
+const discardCopy = ({ uri }: Asset) => discard(new File(uri));
+
+async function convert(asset: Asset): Promise<Uint8Array<ArrayBuffer>> {
+  const context = ImageManipulator.manipulate(asset.uri);
   const decoded: { release: () => void }[] = [context];
   try {
     // The picker's own width and height can be 0, or those from before turning upright.
@@ -26,14 +35,40 @@ async function toJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
     const image = await context.resize(downsized(upright)).renderAsync();
     decoded.push(image);
     const saved = await image.saveAsync({
-      format: SaveFormat.JPEG,
+      // A phone cannot fill the background here, and JPEG would make it black. The server makes it white.
+      format: MAY_BE_TRANSPARENT.test(asset.mimeType ?? "")
+        ? SaveFormat.WEBP
+        : SaveFormat.JPEG,
       compress: JPEG_QUALITY,
     });
-    const jpeg = new File(saved.uri);
-    return await jpeg.bytes().finally(() => jpeg.delete());
+    const file = new File(saved.uri);
+    return await file.bytes().finally(() => file.delete());
   } finally {
     for (const bitmap of decoded) bitmap.release();
+    discardCopy(asset);
   }
+}
+
+/** Android may close the app to free memory for the camera. What was chosen then waits for it. */
+async function recover(isWanted: () => Promise<boolean>) {
+  const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
+  if (!pending || !("assets" in pending) || !pending.assets) return null;
+  if (await isWanted()) return pending.assets;
+  pending.assets.forEach(discardCopy);
+  return null;
+}
+
+async function launch(source: PhotoSource, limit: number) {
+  // The system's own library picker needs no permission.
+  const { assets } = await (source === "camera"
+    ? ImagePicker.launchCameraAsync({ mediaTypes: "images" })
+    : ImagePicker.launchImageLibraryAsync({
+        mediaTypes: "images",
+        allowsMultipleSelection: limit > 1,
+        selectionLimit: limit,
+        orderedSelection: true,
+      }));
+  return assets ?? [];
 }
 
 export const photoPicker: PhotoPicker = {
@@ -42,20 +77,10 @@ export const photoPicker: PhotoPicker = {
     toAccess(await ImagePicker.getCameraPermissionsAsync()),
   requestCamera: async () =>
     toAccess(await ImagePicker.requestCameraPermissionsAsync()),
-  async choose(source, limit) {
-    // The system's own library picker needs no permission.
-    const { assets } = await (source === "camera"
-      ? ImagePicker.launchCameraAsync({ mediaTypes: "images" })
-      : ImagePicker.launchImageLibraryAsync({
-          mediaTypes: "images",
-          allowsMultipleSelection: limit > 1,
-          selectionLimit: limit,
-          orderedSelection: true,
-        }));
-    return (assets ?? []).map(
-      ({ uri }) =>
-        () =>
-          toJpeg(uri),
-    );
+  async choose(source, limit, wantsRecovered) {
+    const assets =
+      (await recover(wantsRecovered)) ?? (await launch(source, limit));
+    assets.slice(limit).forEach(discardCopy);
+    return assets.map((asset) => () => convert(asset));
   },
 };

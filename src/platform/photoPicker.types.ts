@@ -5,15 +5,22 @@ export type PhotoSource = "camera" | "library";
 /** `unasked` includes a refusal after which the system will still ask again. */
 export type CameraAccess = "granted" | "unasked" | "blocked";
 
-/** Converts one chosen picture to an upright, downsized JPEG. Run one at a time: each is large while decoded. */
+/** Converts one chosen picture to an upright, downsized JPEG or WebP. Run one at a time: each is large while decoded. */
 export type ChosenPhoto = () => Promise<Uint8Array<ArrayBuffer>>;
 
 export interface PhotoPicker {
   sources: PhotoSource[];
   cameraAccess: () => Promise<CameraAccess>;
   requestCamera: () => Promise<CameraAccess>;
-  /** Empty if the person backed out. Some pickers ignore `limit`. */
-  choose: (source: PhotoSource, limit: number) => Promise<ChosenPhoto[]>;
+  /**
+   * Empty if the person backed out. Some pickers ignore `limit`; photos past it are only to be counted.
+   * `wantsRecovered` is asked first if photos were chosen before the system closed the app.
+   */
+  choose: (
+    source: PhotoSource,
+    limit: number,
+    wantsRecovered: () => Promise<boolean>,
+  ) => Promise<ChosenPhoto[]>;
 }
 
 export const JPEG_QUALITY = 0.85;

@@ -12,27 +12,34 @@ import { PhotoField } from "./PhotoField";
 
 jest.mock("@/src/services/media/uploads", () => ({ queueUpload: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
   ImageManipulator: { manipulate: jest.fn() },
 }));
 jest.mock("expo-image-picker", () => ({
   getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 
 const picker = jest.mocked(ImagePicker);
-const chosen = (...uris) => ({
+
+/** Both systems answer with a copy of each picture in the app's cache. */
+const chosen = (...names) => ({
   canceled: false,
-  assets: uris.map((uri) => ({ uri })),
+  assets: names.map((name) => {
+    const copy = new File(Paths.cache, name);
+    copy.write("original");
+    return { uri: copy.uri, mimeType: `image/${name.split(".")[1] ?? "jpeg"}` };
+  }),
 });
 
 /** Decodes anything but `broken` as 3000 × 4000, and saves its size as the file's content. */
 function manipulate(uri) {
   let size = { width: 3000, height: 4000 };
   async function saveAsync({ format }) {
-    const file = new File(Paths.cache, `${uri}.${format}`);
+    const file = new File(`${uri}.${format}`);
     file.write(`${format} ${size.width}x${size.height}`);
     return file;
   }
@@ -40,7 +47,8 @@ function manipulate(uri) {
     release() {},
     resize: (to) => ((size = to), context),
     async renderAsync() {
-      if (uri === "broken") throw new Error("cannot decode");
+      if (!new File(uri).exists || uri.endsWith("broken"))
+        throw new Error("cannot decode");
       return { ...size, release() {}, saveAsync };
     },
   };
@@ -62,6 +70,10 @@ const press = async (name) =>
   fireEvent.press(await screen.findByRole("button", { name }));
 const stored = (count) =>
   waitFor(() => expect(queueUpload).toHaveBeenCalledTimes(count));
+const firstPhoto = async () =>
+  Buffer.from(
+    await photoStores(currentSession()).own.read(fileName(urls()[0])),
+  ).toString();
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -70,6 +82,8 @@ beforeEach(() => {
 
 // The conversion queue moves on in a microtask, which the router's fake timers hold back.
 afterEach(() => jest.runAllTicks());
+// No original stays in the cache, whether it was used, unreadable or one too many.
+afterEach(() => expect(Paths.cache.list().map(({ name }) => name)).toEqual([]));
 
 test("says why before the system asks for the camera, then keeps a downsized JPEG", async () => {
   picker.getCameraPermissionsAsync.mockResolvedValue({
@@ -86,12 +100,34 @@ test("says why before the system asks for the camera, then keeps a downsized JPE
   await press("Continue");
   await stored(1);
 
-  const bytes = await photoStores(currentSession()).own.read(
-    fileName(urls()[0]),
-  );
-  expect(Buffer.from(bytes).toString()).toBe("jpeg 1536x2048");
-  expect(new File(Paths.cache, "shot.heic.jpeg").exists).toBe(false);
+  expect(await firstPhoto()).toBe("jpeg 1536x2048");
 });
+
+test("a logo keeps its transparency", async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(chosen("logo.png"));
+  renderScreen(<Form max={1} />);
+  await press("Gallery");
+  await stored(1);
+  expect(await firstPhoto()).toBe("webp 1536x2048");
+});
+
+test.each([
+  ["Use it", 0],
+  ["New photo", 1],
+])(
+  "offers a photo from before Android closed the app: %s",
+  async (answer, launches) => {
+    picker.getPendingResultAsync.mockResolvedValueOnce(chosen("before"));
+    picker.launchImageLibraryAsync.mockImplementation(async () =>
+      chosen("new"),
+    );
+    renderScreen(<Form max={3} />);
+    await press("Gallery");
+    await press(answer);
+    await stored(1);
+    expect(picker.launchImageLibraryAsync).toHaveBeenCalledTimes(launches);
+  },
+);
 
 test("shows the way to Settings when the camera is blocked", async () => {
   picker.getCameraPermissionsAsync.mockResolvedValue({

@@ -53,7 +53,14 @@ export function usePhotoPicker(
   async function pick(source: PhotoSource): Promise<void> {
     if (source === "camera" && !(await mayUseCamera())) return;
     const room = () => (max === 1 ? 1 : max - latest.current.urls.length);
-    const chosen = await photoPicker.choose(source, room());
+    const chosen = await photoPicker.choose(source, room(), () =>
+      confirm({
+        title: t("media.recoveredTitle"),
+        message: t("media.recoveredHint"),
+        confirmLabel: t("media.recoveredUse"),
+        cancelLabel: t("media.recoveredSkip"),
+      }),
+    );
     if (chosen.length > room()) {
       showToast({ message: t("media.tooMany", { max }) });
     }

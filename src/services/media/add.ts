@@ -14,12 +14,12 @@ const conversions = new PQueue({ concurrency: 1 });
  * Gives a chosen photo its URL at once, so that a form saved a moment later has it.
  * `stored` settles when the photo is on the device and in the upload queue.
  */
-export function addPhoto(toJpeg: ChosenPhoto) {
+export function addPhoto(convert: ChosenPhoto) {
   const session = currentSession();
   const id = newId();
   const url = mediaUrlOf(id);
   const stored = conversions.add(async () => {
-    await photoStores(session).own.write(fileName(url), await toJpeg());
+    await photoStores(session).own.write(fileName(url), await convert());
     await queueUpload(session, id);
   });
   converting.set(
