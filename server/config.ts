@@ -31,6 +31,8 @@ function isAddressRange(range: string): boolean {
 
 const isEmail = (value: string) => email.safeParse(value).success;
 
+const listOf = (value: string) => value.split(/[\s,;]+/).filter(Boolean);
+
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
 
 const settings = z.object({
@@ -62,12 +64,7 @@ const settings = z.object({
     .default("open"),
   FOUNDERS: z
     .string()
-    .transform((value) =>
-      value
-        .toLowerCase()
-        .split(/[\s,;]+/)
-        .filter(Boolean),
-    )
+    .transform((value) => listOf(value.toLowerCase()))
     .refine(
       (list) => list.every(isEmail),
       "must list e-mail addresses, like ana@example.org,budi@example.org",
@@ -87,6 +84,28 @@ const settings = z.object({
   S3_REGION: z.string().default("us-east-1"),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/,
+      "must be the team ID and the bundle identifier, like ABCDE12345.id.garasi.app",
+    )
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must be a name like id.garasi.app")
+    .default("id.garasi.app"),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((value) => listOf(value.toUpperCase().replaceAll(":", "")))
+    .refine(
+      (list) =>
+        list.length > 0 && list.every((hex) => /^[\dA-F]{64}$/.test(hex)),
+      "must list SHA-256 fingerprints, each of 32 pairs like 14:6D:E9",
+    )
+    // keytool prints the colons that Android asks for, and apksigner does not.
+    .transform((list) => list.map((hex) => hex.replace(/..(?!$)/g, "$&:")))
+    .optional(),
   SENTRY_DSN: url(HTTP, "https://key@sentry.example.org/1").optional(),
   RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
   STORAGE_LIMIT_MB: wholeNumber(1, 1_000_000).default(4096),
@@ -200,6 +219,9 @@ export function readConfig(env: Record<string, string | undefined>) {
     mailConnections: values.MAIL_CONNECTIONS,
     smtpAllowCleartext: values.SMTP_ALLOW_CLEARTEXT,
     s3: readS3(values),
+    iosAppId: values.IOS_APP_ID,
+    androidPackage: values.ANDROID_PACKAGE,
+    androidFingerprints: values.ANDROID_CERT_SHA256,
     sentryDsn: values.SENTRY_DSN,
     rateLimit: values.RATE_LIMIT,
     storageLimitMb: values.STORAGE_LIMIT_MB,

@@ -12,6 +12,7 @@ import type { Context } from "../context";
 import type { Feature } from "../feature";
 import { serve } from "../http/serve";
 import { readPortrait } from "../media/portrait";
+import { associationRoutes } from "./association";
 import { linkPage } from "./page";
 import { findLinkedCommunity, findPreview } from "./preview";
 
@@ -57,6 +58,7 @@ export const links: Feature = {
         .send(logo);
     });
 
+    associationRoutes(app, context);
     await pageRoutes(app, context);
   },
 };

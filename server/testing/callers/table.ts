@@ -48,7 +48,12 @@ export async function createServerWithRoutes(env = {}) {
       },
     );
   subscribe("fastify.initialization", watch);
-  const server = await createTestServer({ RATE_LIMIT: "100000000", ...env });
+  const server = await createTestServer({
+    RATE_LIMIT: "100000000",
+    IOS_APP_ID: "ABCDE12345.id.garasi.app",
+    ANDROID_CERT_SHA256: "AB".repeat(32),
+    ...env,
+  });
   unsubscribe("fastify.initialization", watch);
   return { server, routes };
 }
