@@ -1,12 +1,6 @@
-import Constants from "expo-constants";
+const builtIn = process.env.EXPO_PUBLIC_SERVER_URL;
 
-const devHost = Constants.expoConfig?.hostUri?.split(":")[0];
-
-/** The address built into the app. In development it is the computer that serves the bundle. */
-export const defaultServerUrl: string =
-  process.env.EXPO_PUBLIC_SERVER_URL ??
-  (devHost
-    ? `http://${devHost}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 3000}`
-    : "");
+/** The address built into the app. Without one, the Sign-in screen asks for it. */
+export const defaultServerUrl: string = builtIn ? new URL(builtIn).origin : "";
 
 export const canChooseServer: boolean = true;

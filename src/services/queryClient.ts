@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from "@tanstack/react-query";
+import { focusManager, QueryClient, type Query } from "@tanstack/react-query";
 import { MINUTE_MS } from "@/core/dates";
 import { isProblem } from "@/core/problems";
 import type { Entity } from "@/core/records";
@@ -13,8 +13,11 @@ export const createQueryClient = () =>
       queries: {
         networkMode: "always",
         refetchOnReconnect: true,
+        // A retry waits for the app to be in front, so a background task would never end.
         retry: (failures, error) =>
-          failures < 1 && isProblem(error, "unexpected"),
+          failures < 1 &&
+          focusManager.isFocused() &&
+          isProblem(error, "unexpected"),
       },
       mutations: { networkMode: "always" },
     },

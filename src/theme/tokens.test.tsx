@@ -15,7 +15,11 @@ const expectColor = (actual, token) =>
 test("no colour has the name of a built-in size, which its class would then also set", () => {
   process.env.NATIVEWIND_OS = "ios";
   const { theme } = resolveConfig({ presets: [require("nativewind/preset")] });
-  const builtIn = Object.values(theme).flatMap((scale) => Object.keys(scale));
+  const builtIn = Object.entries(theme)
+    .filter(([scale]) =>
+      /Width|Size|Thickness|Shadow|Image|Position/.test(scale),
+    )
+    .flatMap(([, values]) => Object.keys(values));
   // Only the preset for phones has this one.
   expect(builtIn).toContain("hairline");
   expect(
