@@ -3,6 +3,7 @@ const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "bench/**"];
+const ON_PHONES = ["index.ts", "{app,core,providers,src,store}/**/*.{ts,tsx}"];
 
 // Lowest first. A layer may import only from those before it.
 const APP_LAYERS = [
@@ -22,6 +23,48 @@ const BARRED_IN_APP = [
     message: "Import icons one by one: the barrel adds 2.4 MB.",
   },
 ];
+
+// The types allow these, and Node and browsers have them, so nothing else would notice.
+const NOT_IN_HERMES = [
+  "*.toSorted",
+  "*.throwIfAborted",
+  "Array.fromAsync",
+  "Map.groupBy",
+  "Object.groupBy",
+  "Intl.DisplayNames",
+  "Intl.DurationFormat",
+  "Intl.ListFormat",
+  "Intl.Locale",
+  "Intl.PluralRules",
+  "Intl.RelativeTimeFormat",
+  "Intl.Segmenter",
+  "Intl.supportedValuesOf",
+].map((name) => {
+  const [object, property] = name.split(".");
+  return {
+    ...(object !== "*" && { object }),
+    property,
+    message: "Phones do not have it.",
+  };
+});
+
+const BROWSER_ONLY = [
+  "BroadcastChannel",
+  "caches",
+  "CompressionStream",
+  "crypto",
+  "DecompressionStream",
+  "document",
+  "indexedDB",
+  "localStorage",
+  "location",
+  "navigator",
+  "sessionStorage",
+  "window",
+].map((name) => ({
+  name,
+  message: "Phones do not have it. Use it in a web twin in src/platform.",
+}));
 
 const forbid = (files, patterns) => ({
   files,
@@ -53,6 +96,17 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  {
+    files: ON_PHONES,
+    ignores: [...TESTS, "**/*.web.*"],
+    rules: { "no-restricted-properties": ["error", ...NOT_IN_HERMES] },
+  },
+  {
+    files: ON_PHONES,
+    // Signing tries Web Crypto first, and has a library for where there is none.
+    ignores: [...TESTS, "**/*.web.*", "core/cards/ed25519.ts"],
+    rules: { "no-restricted-globals": ["error", ...BROWSER_ONLY] },
   },
   // Playwright's fixtures call their continuation `use`.
   {

@@ -17,7 +17,7 @@ await Promise.race([
     PUBLIC_URL,
   }),
   run("expo", ["start", ...process.argv.slice(2)], {
-    EXPO_PUBLIC_SERVER_PORT: port,
+    EXPO_PUBLIC_SERVER_URL: PUBLIC_URL,
   }),
 ]);
 
