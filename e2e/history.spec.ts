@@ -210,6 +210,11 @@ test("a first sync that fails says so, until a later one gets through", async ({
     path: "/health",
   });
   await context.route("**/sync/garage", (route) => route.abort());
+  await page.goto(`/vehicle/${vehicleId}`);
+  await expect(
+    text(page, /^The rest of your records will arrive/),
+  ).toBeVisible();
+  await expect(text(page, "Nothing here")).toBeHidden();
   await page.goto("/");
   await expect(text(page, "Could not load your vehicles")).toBeVisible();
   await expect(button(page, "Retry")).toBeVisible();
