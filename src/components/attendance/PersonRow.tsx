@@ -46,7 +46,7 @@ export function PersonRow({
           {dotted(
             memberNo,
             cameAt
-              ? t("attendance.cameAt", { time: shortTime(cameAt, today) })
+              ? shortTime(cameAt, today)
               : listed?.going && t("attendance.saidGoing"),
           )}
         </Text>
