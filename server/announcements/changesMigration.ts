@@ -8,6 +8,12 @@ export const activityChangesMigration: Migration = {
         .addColumn(column, "text")
         .execute();
     await schema
+      .alterTable("announcementReads")
+      .addColumn("edition", "integer", (column) =>
+        column.notNull().defaultTo(0),
+      )
+      .execute();
+    await schema
       .createIndex("announcements_changer")
       .on("announcements")
       .column("changedBy")

@@ -105,13 +105,13 @@ export async function mailThoseGoing(
 ): Promise<void> {
   const { id, communityId, title, eventAt, endsAt, place, cancelled } = known;
   const data = { communityId, title, eventAt, endsAt, place, cancelled };
-  const going = await trx
+  const people = trx
     .selectFrom("attendances")
     .select("userId")
     .where("announcementId", "=", id)
     .where("going", "=", 1)
     .where("userId", "!=", actorId)
-    .execute();
+    .orderBy("userId");
   await queueMail(
     trx,
     context,
@@ -120,7 +120,7 @@ export async function mailThoseGoing(
       priority: PRIORITY.urgent,
       holdMs: UNDO_HOLD_MS,
     },
-    going.map(({ userId }) => ({ topic: id, userId, data })),
+    { topic: id, data, people },
   );
 }
 

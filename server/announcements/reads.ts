@@ -1,77 +1,76 @@
 import { sql } from "kysely";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
-import { lastWriter } from "./view";
+import { edition, lastWriter } from "./view";
 
-const addToCount = prepared((db, post: { id: string; change: number }) =>
+interface Read {
+  announcementId: string;
+  edition: number;
+}
+
+/** It waits for a change that is being committed, and then leaves the new edition's count alone. */
+const addToCount = prepared((db, read: Read & { change: number }) =>
   db
     .updateTable("announcements")
-    .set((eb) => ({ readCount: eb("readCount", "+", post.change) }))
-    .where("id", "=", post.id)
-    .returning(["id", "position"]),
+    .set((eb) => ({ readCount: eb("readCount", "+", read.change) }))
+    .where("id", "=", read.announcementId)
+    .where(edition, "=", read.edition),
 );
 
-/** One at a time and in one order, so that two readers cannot block each other. */
-async function count(
-  trx: Database,
-  reads: { announcementId: string }[],
-  change: 1 | -1,
-) {
-  const posts = [];
-  for (const id of reads.map((read) => read.announcementId).sort())
-    posts.push(...(await addToCount(trx, { id, change })));
-  return posts;
+/** Each post once and in one order, so that two readers cannot block each other. */
+const inOrder = (reads: Read[]) =>
+  [...new Map(reads.map((read) => [read.announcementId, read])).values()].sort(
+    (a, b) => (a.announcementId < b.announcementId ? -1 : 1),
+  );
+
+async function count(trx: Database, reads: Read[], change: 1 | -1) {
+  for (const read of inOrder(reads)) await addToCount(trx, { ...read, change });
 }
 
 /** Passes over posts that were read before, the person's own, and other communities'. */
 export async function recordReads(
   trx: Database,
   { userId, communityId }: { userId: string; communityId: string },
-  read: { ids: string[]; positions: number[] },
+  { ids, positions }: { ids: string[]; positions: number[] },
 ): Promise<void> {
-  const placed =
-    read.positions.length === 0
-      ? []
-      : await trx
-          .selectFrom("announcements")
-          .select("id")
-          .where("communityId", "=", communityId)
-          .where("position", "in", read.positions)
-          .execute();
-  const ids = [...read.ids, ...placed.map(({ id }) => id)];
-  if (ids.length === 0) return;
+  const posts = trx
+    .selectFrom("announcements")
+    .select(["id as announcementId", edition.as("edition")])
+    .where(lastWriter, "!=", userId);
+  const byPosition = posts
+    .where("communityId", "=", communityId)
+    .where("position", "in", positions);
+  const byId = posts
+    .where("id", "in", ids)
+    // Hidden from the planner, which would otherwise walk the community's whole feed.
+    .where(sql`"communityId" || ''`, "=", communityId);
+  const reads = inOrder([
+    ...(positions.length > 0 ? await byPosition.execute() : []),
+    ...(ids.length > 0 ? await byId.execute() : []),
+  ]);
+  if (reads.length === 0) return;
   const added = await trx
     .insertInto("announcementReads")
-    .columns(["announcementId", "userId"])
-    .expression((eb) =>
-      eb
-        .selectFrom("announcements")
-        .select(["id", eb.cast(eb.val(userId), "text").as("userId")])
-        .where("id", "in", ids)
-        // Hidden from the planner, which would otherwise walk the community's whole feed.
-        .where(sql`"communityId" || ''`, "=", communityId)
-        .where(lastWriter, "!=", userId)
-        .orderBy("id"),
+    .values(reads.map((read) => ({ ...read, userId })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(["announcementId", "userId"])
+        .doUpdateSet((eb) => ({ edition: eb.ref("excluded.edition") }))
+        .whereRef("announcementReads.edition", "<", "excluded.edition"),
     )
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("announcementId")
+    .returning(["announcementId", "edition"])
     .execute();
-  // Counting waits for a change that is being committed, and so finds it out.
-  for (const { id, position } of await count(trx, added, 1))
-    if (!read.ids.includes(id) && !read.positions.includes(position))
-      await forgetReads(trx, userId, id);
+  await count(trx, added, 1);
 }
 
-/** All of a person's reads, or that of one post. */
 export async function forgetReads(
   trx: Database,
   userId: string,
-  postId?: string,
 ): Promise<void> {
   const removed = await trx
     .deleteFrom("announcementReads")
-    .where((eb) => eb.and({ userId, announcementId: postId }))
-    .returning("announcementId")
+    .where("userId", "=", userId)
+    .returning(["announcementId", "edition"])
     .execute();
   await count(trx, removed, -1);
 }

@@ -35,10 +35,15 @@ export interface AnnouncementsTables {
     previous: string | null;
     /** Counts edits and cancellations, so that a calendar takes the newer file. */
     version: Generated<number>;
-    /** Its rows in `announcementReads`, which are too many to count for each page. */
+    /** The reads of its present edition, which are too many to count for each page. */
     readCount: Generated<number>;
   };
-  announcementReads: { announcementId: string; userId: string };
+  announcementReads: {
+    announcementId: string;
+    userId: string;
+    /** The post's `edition` when it was last read. */
+    edition: Generated<number>;
+  };
   attendances: {
     announcementId: string;
     userId: string;

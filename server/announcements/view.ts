@@ -16,7 +16,12 @@ export const feedsOf = (db: Database, userId: string, dates: LocalDates) =>
         .onRef("boardReaders.communityId", "=", "memberships.communityId"),
     );
 
-export const ownRead = sql<SqlBool>`"announcementReads"."announcementId" = "announcements"."id" and "announcementReads"."userId" = "memberships"."userId"`;
+/** Zero at first, and higher after each change that is news. Reads of an earlier edition do not count. */
+export const edition = sql<number>`case when "changedAt" is null then 0 else "position" end`;
+
+// For a post that has never changed, the index alone answers.
+export const ownRead = sql<SqlBool>`"announcementReads"."announcementId" = "announcements"."id" and "announcementReads"."userId" = "memberships"."userId"
+  and ("changedAt" is null or "announcementReads"."edition" = ${edition})`;
 
 /** The posts that a person may read. Joins, since SQLite opens a subquery's tables anew for each row. */
 export const postsOf = (...reader: Parameters<typeof feedsOf>) =>

@@ -172,13 +172,7 @@ export async function changePost(
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (change) {
-    await trx
-      .deleteFrom("announcementReads")
-      .where("announcementId", "=", id)
-      .execute();
-    await mailThoseGoing(trx, context, { ...post, ...known }, userId);
-  }
+  if (change) await mailThoseGoing(trx, context, { ...post, ...known }, userId);
   await requireRoom(write, post);
   await holdPoster(write, post);
   return { post, feed };

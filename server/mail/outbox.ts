@@ -1,3 +1,4 @@
+import { sql, type Expression } from "kysely";
 import type { MembershipRow } from "../communities/tables";
 import type { Config } from "../config";
 import type { Context } from "../context";
@@ -30,6 +31,11 @@ export interface NewMail {
   data?: object;
 }
 
+/** The same mail to everyone whom a query finds, however many they are. */
+interface GroupMail extends Omit<NewMail, "userId"> {
+  people: Expression<{ userId: string }>;
+}
+
 /**
  * Call it in the transaction of the mail's cause. A person has at most one message of a kind and
  * topic waiting: queueing another postpones that one, and keeps its data.
@@ -38,31 +44,42 @@ export async function queueMail(
   trx: Database,
   { config, now }: MailContext,
   how: { kind: OutboxKind; priority: number; holdMs?: number },
-  mails: NewMail[],
+  mails: NewMail[] | GroupMail,
 ): Promise<void> {
   const { kind, priority, holdMs = 0 } = how;
   if (priority === PRIORITY.account ? !config.smtpUrl : !sendsMail(config))
     return;
   const shared = { kind, priority, queuedAt: now(), dueAt: now() + holdMs };
-  for (const batch of batches(mails))
-    await trx
-      .insertInto("mailOutbox")
-      .values(
-        batch.map(({ topic, userId, data = {} }) => ({
-          ...shared,
-          topic,
-          userId,
-          data: JSON.stringify(data),
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict.columns(["kind", "topic", "userId"]).doUpdateSet((eb) => ({
-          priority,
-          dueAt: shared.dueAt,
-          nextData: eb.fn.coalesce("mailOutbox.nextData", "excluded.data"),
-        })),
-      )
-      .execute();
+  const columnsOf = ({ topic, data = {} }: Omit<NewMail, "userId">) => ({
+    ...shared,
+    topic,
+    data: JSON.stringify(data),
+  });
+  const insert = trx.insertInto("mailOutbox").onConflict((conflict) =>
+    conflict.columns(["kind", "topic", "userId"]).doUpdateSet((eb) => ({
+      priority,
+      dueAt: shared.dueAt,
+      nextData: eb.fn.coalesce("mailOutbox.nextData", "excluded.data"),
+    })),
+  );
+
+  if (Array.isArray(mails)) {
+    for (const batch of batches(mails))
+      await insert
+        .values(
+          batch.map((mail) => ({ ...columnsOf(mail), userId: mail.userId })),
+        )
+        .execute();
+    return;
+  }
+  const columns = columnsOf(mails);
+  await insert
+    .columns(["userId", ...(Object.keys(columns) as (keyof typeof columns)[])])
+    // Without a `where`, SQLite would read `on conflict` as part of a join.
+    .expression(
+      sql`select "userId", ${sql.join(Object.values(columns))} from ${mails.people} as "people" where true`,
+    )
+    .execute();
 }
 
 export type KnownMembership = Pick<
