@@ -13,7 +13,7 @@ import {
 } from "@/core/attendance/routes";
 import { holderOf } from "@/core/cards/serial";
 import { membershipAction } from "@/core/communities/actionRoutes";
-import { editMembership } from "@/core/communities/routes";
+import { deleteCommunity, editMembership } from "@/core/communities/routes";
 import { seedClub } from "../cards/testing/holder";
 import { seedCrowd, seedMember } from "../communities/testing/fixtures";
 import { uploadPicture } from "../media/testing/pictures";
@@ -135,6 +135,41 @@ describe("check-ins", () => {
     expect(await list()).toMatchObject([
       { membershipId, checkIns: [minute(1), minute(2)] },
     ]);
+  });
+
+  test("are announced to other gates only when they change the list", async () => {
+    const { put, membershipId, params } = await meet();
+    let events = 0;
+    server.context.bus.subscribe(({ event }) => {
+      if (event?.type === "checkIns.changed" && event.id === params.id)
+        events++;
+    });
+    const checkIn = { membershipId, at: minute(1) };
+    const undo = { ...checkIn, undone: true };
+    for (const each of [checkIn, checkIn, undo, undo, checkIn]) await put(each);
+    await put();
+    await expect.poll(() => events).toBe(2);
+  });
+
+  test("keep a member who is renumbered and removed before the gate has a signal, and end with the community", async () => {
+    const { put, list, admin, community, membershipId, params } = await meet();
+    const own = { id: membershipId };
+    await admin.call(editMembership, {
+      params: own,
+      body: { memberNo: "0077" },
+    });
+    await admin.call(membershipAction("remove"), { params: own, body: {} });
+    await put({ membershipId: membershipId.toUpperCase(), at: minute(1) });
+    expect(await list()).toMatchObject([{ memberNo: "0077" }]);
+
+    await admin.call(deleteCommunity, {
+      params: { id: community.id },
+      query: { confirm: community.name },
+    });
+    await expect(put()).rejects.toMatchObject({ code: "notFound" });
+    expect((await admin.send(exportAttendance, { params })).statusCode).toBe(
+      404,
+    );
   });
 
   test("are for activities only", async () => {

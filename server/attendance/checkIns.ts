@@ -7,6 +7,7 @@ import { lockCommunity, requireAdmin } from "../communities/access";
 import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/types";
+import type { AttendanceTables } from "./tables";
 
 /** An activity and its community, for an admin of it. */
 export async function requireActivity(
@@ -94,6 +95,31 @@ async function resolveMembers(
   ]);
 }
 
+/** Answers whether any of them was news. */
+async function insertCheckIns(
+  trx: Database,
+  rows: AttendanceTables["checkIns"][],
+): Promise<boolean> {
+  if (rows.length === 0) return false;
+  // PostgreSQL refuses to upsert one key twice in a statement. An undo wins.
+  const distinct = new Map(
+    rows
+      .toSorted((a, b) => a.undone - b.undone)
+      .map((row) => [row.membershipId + row.at, row]),
+  );
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto("checkIns")
+    .values([...distinct.values()])
+    .onConflict((conflict) =>
+      conflict
+        .columns(["announcementId", "membershipId", "at"])
+        .doUpdateSet({ undone: 1 })
+        .whereRef("excluded.undone", ">", "checkIns.undone"),
+    )
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
 /** A check-in that names nobody is ignored, so that it cannot hold up the rest of a gate's queue. */
 export async function saveCheckIns(
   { db, bus, now }: Context,
@@ -101,54 +127,36 @@ export async function saveCheckIns(
   userId: string,
   checkIns: CheckIn[],
 ): Promise<{ count: number; ignored: number }> {
-  const { communityId, ignored } = await db
-    .transaction()
-    .execute(async (trx) => {
-      const { communityId } = await requirePostRow(trx, announcementId);
-      await lockCommunity(trx, communityId);
-      await requireActivity(trx, announcementId, userId);
-      if (checkIns.length === 0) return { communityId, ignored: 0 };
+  const { communityId } = await requirePostRow(db, announcementId);
+  const { changed, ignored } = await db.transaction().execute(async (trx) => {
+    await lockCommunity(trx, communityId);
+    await requireActivity(trx, announcementId, userId);
+    if (checkIns.length === 0) return { changed: false, ignored: 0 };
 
-      const members = await resolveMembers(trx, communityId, checkIns);
-      const rows = checkIns.flatMap((checkIn) => {
-        const membershipId = members.get(
-          checkIn.membershipId ?? checkIn.holder,
-        );
-        if (!membershipId) return [];
-        const at = Date.parse(checkIn.at);
-        const undone = checkIn.undone ? 1 : 0;
-        return {
-          announcementId,
-          membershipId,
-          at,
-          cameAt: Math.min(at, now()),
-          undone,
-        };
-      });
-      // PostgreSQL refuses to upsert one key twice in a statement. An undo wins.
-      const distinct = new Map(
-        rows
-          .toSorted((a, b) => a.undone - b.undone)
-          .map((row) => [row.membershipId + row.at, row]),
-      );
-      if (distinct.size > 0) {
-        await trx
-          .insertInto("checkIns")
-          .values([...distinct.values()])
-          .onConflict((conflict) =>
-            conflict
-              .columns(["announcementId", "membershipId", "at"])
-              .doUpdateSet({ undone: 1 })
-              .where(sql.ref("excluded.undone"), "=", 1),
-          )
-          .execute();
-      }
-      return { communityId, ignored: checkIns.length - rows.length };
+    const members = await resolveMembers(trx, communityId, checkIns);
+    const rows = checkIns.flatMap((checkIn) => {
+      const membershipId = members.get(checkIn.membershipId ?? checkIn.holder);
+      if (!membershipId) return [];
+      const at = Date.parse(checkIn.at);
+      return {
+        announcementId,
+        membershipId,
+        at,
+        cameAt: Math.min(at, now()),
+        undone: checkIn.undone ? 1 : 0,
+      };
     });
-  bus.publish({
-    audience: { adminsOf: communityId },
-    event: { type: "checkIns.changed", communityId, id: announcementId },
+    return {
+      changed: await insertCheckIns(trx, rows),
+      ignored: checkIns.length - rows.length,
+    };
   });
+  // The event restarts a gate's sync, so one for a repeat would keep a slow gate sending for ever.
+  if (changed)
+    bus.publish({
+      audience: { adminsOf: communityId },
+      event: { type: "checkIns.changed", communityId, id: announcementId },
+    });
   const { count } = await db
     .selectFrom("checkIns")
     .select(({ fn }) => fn.count<number>("membershipId").distinct().as("count"))
