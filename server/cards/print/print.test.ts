@@ -17,6 +17,11 @@ import {
   updateCommunity,
 } from "@/core/communities/routes";
 import { undoClaim } from "@/core/roster/routes";
+import {
+  cardsAndCheckInsOf,
+  moveCardsAndCheckIns,
+  returnCardsAndCheckIns,
+} from "../../attendance/move";
 import { adminPhone } from "../../attendance/testing/gate";
 import { seedMember } from "../../communities/testing/fixtures";
 import { uploadPicture } from "../../media/testing/pictures";
@@ -206,6 +211,21 @@ test("the card of an unclaimed entry follows it into a merge, and back out", asy
   await expectCardOfAgus();
   await admin.call(undoClaim, { params: { id: merged.id } });
   await expectCardOfAgus();
+});
+
+test("cards that were voided after a merge stay void when it is undone", async () => {
+  const { print, online, community, admin, membership } = await printingClub();
+  const { db, now } = server.context;
+  const entry = await seedMember(server, community.id, null);
+  const links = [await print(entry.id)];
+  server.setTime(now() + 5000);
+  links.push(await print());
+  server.setTime(now() + 5000);
+  const held = await cardsAndCheckInsOf(db, entry.id, now());
+  await moveCardsAndCheckIns(db, entry.id, membership.id);
+  await admin.call(voidPrintedCard, { params: { id: membership.id } });
+  await returnCardsAndCheckIns(db, membership.id, entry.id, held);
+  for (const link of links) expect((await online(link)).kind).toBe("revoked");
 });
 
 test("the club's colour and details are on the card and on verdicts, but not on a revoked one", async () => {

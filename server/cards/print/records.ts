@@ -74,7 +74,7 @@ export async function voidPrintedCards(
   membershipId: string,
   now: number,
 ): Promise<void> {
-  for (const { printedFor, printedAt } of await withPrintedCards(
+  for (const { printedAt } of await withPrintedCards(
     trx,
     [{ id: membershipId }],
     now,
@@ -82,8 +82,9 @@ export async function voidPrintedCards(
     await trx
       .updateTable("printedCards")
       .set({ voidedAt: Math.max(Math.floor(now / 1000), printedAt) })
-      .where("printedFor", "=", printedFor)
-      .where("printedAt", "=", printedAt)
+      // Each card, since undoing a merge parts them again.
+      .where("membershipId", "=", membershipId)
+      .where("voidedAt", "is", null)
       .execute();
   }
 }
