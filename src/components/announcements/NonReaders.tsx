@@ -3,6 +3,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { listNonReaders } from "@/core/announcements/routes";
+import { whatsAppLink } from "@/core/links/whatsApp";
 import { Avatar } from "@/src/components/media/Avatar";
 import { Badge } from "@/src/components/ui/Badge";
 import { IconButton } from "@/src/components/ui/Button";
@@ -22,9 +23,7 @@ export function NonReaders({ post }: PostProps) {
   const openChat = useAction((phone: string) => {
     // Without the message itself, which can be too long for a link.
     const text = textToShare({ ...post, body: "" });
-    return Linking.openURL(
-      `https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(text)}`,
-    );
+    return Linking.openURL(whatsAppLink(phone, text));
   });
   return (
     <Screen

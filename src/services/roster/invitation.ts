@@ -1,4 +1,5 @@
 import type { IssuedCode } from "@/core/roster/routes";
+import { whatsAppLink } from "@/core/links/whatsApp";
 import { t } from "@/src/i18n";
 import { formatDate } from "@/src/lib/format";
 
@@ -16,8 +17,6 @@ export function invitation(
     link,
     code,
   });
-  const whatsApp =
-    phone &&
-    `https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(message)}`;
+  const whatsApp = phone && whatsAppLink(phone, message);
   return { message, whatsApp };
 }

@@ -8,6 +8,7 @@ import type { Community } from "@/core/communities/community";
 import { TEXT_DETAIL_KEYS } from "@/core/communities/details";
 import type { Membership } from "@/core/communities/membership";
 import { isAdmitted } from "@/core/communities/status";
+import { whatsAppLink } from "@/core/links/whatsApp";
 import { useAction } from "@/src/hooks/useAction";
 import { formatDate } from "@/src/lib/format";
 import { Avatar } from "../../media/Avatar";
@@ -115,7 +116,7 @@ export function Contact({ member }: { member: Membership }) {
               shape="pill"
               icon={MessageCircle}
               label={t("communities.member.whatsApp")}
-              onPress={() => open.run(`https://wa.me/${phone.slice(1)}`)}
+              onPress={() => open.run(whatsAppLink(phone))}
             />
           </View>
         ) : null}

@@ -4,6 +4,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Community } from "@/core/communities/community";
+import { whatsAppLink } from "@/core/links/whatsApp";
 import { useAction } from "@/src/hooks/useAction";
 import { IconButton } from "../../ui/Button";
 import { Row } from "../../ui/Row";
@@ -31,9 +32,7 @@ export function Contacts({
                 <IconButton
                   icon={MessageCircle}
                   label={t("approvals.contacts.chat", { name })}
-                  onPress={() =>
-                    open.run(`https://wa.me/${phone.replace(/\D/g, "")}`)
-                  }
+                  onPress={() => open.run(whatsAppLink(phone))}
                 />
               ) : null}
               {email ? (
