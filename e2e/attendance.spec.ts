@@ -169,6 +169,15 @@ test("two offline gates check in overlapping queues and end with one list", asyn
     "Dodi,no",
   ]);
 
+  // North undoes a check-in while South, with no signal, scans that card again.
+  await south.goOffline();
+  await tick(north.page, "Sukarni").click();
+  await expect(text(north.page, "Came (2)")).toBeVisible();
+  await scan(south, printedCard, "Already checked in");
+  await putDown(south);
+  await south.goOnline();
+  await expect(text(north.page, "Came (3)")).toBeVisible();
+
   await north.page.goto(memberPath);
   await expect(text(north.page, "Activities attended: 1")).toBeVisible();
   await button(north.page, "Void lost card").click();

@@ -24,25 +24,55 @@ function withCheckIn(
   };
 }
 
-/** The server's list of an activity, by holder, with this phone's unsent check-ins laid over it. */
+export const GROUPS = ["came", "absent"] as const;
+export type Group = (typeof GROUPS)[number];
+type Counts = Record<Group, number>;
+
+function groupOf(person: ListedPerson | undefined): Group | undefined {
+  if (person?.cameAt) return "came";
+  return person?.going ? "absent" : undefined;
+}
+
+function count(counts: Counts, person: ListedPerson | undefined, step = 1) {
+  const group = groupOf(person);
+  if (group) counts[group] += step;
+}
+
+/** The server's list of an activity, by holder. */
+export function indexAttendees(attendees: Attendee[]) {
+  const listed = new Map<string, Attendee>();
+  const counts: Counts = { came: 0, absent: 0 };
+  for (const attendee of attendees) {
+    listed.set(attendee.holder, attendee);
+    count(counts, attendee);
+  }
+  return { listed, counts };
+}
+
+/** Lays this phone's unsent check-ins over the server's list. Only `peopleIn` goes through all of it. */
 export function attendanceOf(
-  listed: ReadonlyMap<string, Attendee>,
+  index: ReturnType<typeof indexAttendees>,
   unsent: UnsentCheckIn[],
 ) {
+  const { listed } = index;
+  const counts = { ...index.counts };
   const changed = new Map<string, ListedPerson>();
   const find = (holder: string) => changed.get(holder) ?? listed.get(holder);
   for (const checkIn of unsent) {
-    changed.set(checkIn.holder, withCheckIn(find(checkIn.holder), checkIn));
+    const before = find(checkIn.holder);
+    const after = withCheckIn(before, checkIn);
+    changed.set(checkIn.holder, after);
+    count(counts, before, -1);
+    count(counts, after);
   }
-  const everyone = [...changed.values()];
-  for (const person of listed.values()) {
-    if (!changed.has(person.holder)) everyone.push(person);
+  function peopleIn(group: Group): ListedPerson[] {
+    const everyone = [...changed.values()];
+    for (const person of listed.values()) {
+      if (!changed.has(person.holder)) everyone.push(person);
+    }
+    return everyone.filter((person) => groupOf(person) === group);
   }
-  return {
-    find,
-    came: everyone.filter((person) => person.cameAt),
-    absent: everyone.filter((person) => person.going && !person.cameAt),
-  };
+  return { find, counts, peopleIn };
 }
 
 export const checkInOf = (

@@ -7,6 +7,7 @@ import type { TimeZone } from "../dates";
 import type { Person } from "./list";
 import { itemsOf, type Parts } from "./parts";
 import type { RosterMember } from "./schemas";
+import { indexForSearch, type SearchIndex } from "./search";
 
 /** What an admin's phone needs to know of the community itself, and when it last heard of changes. */
 export interface RosterSummary {
@@ -16,8 +17,7 @@ export interface RosterSummary {
   cardColor: string | null;
 }
 
-export interface RosterIndex {
-  members: RosterMember[];
+export interface RosterIndex extends SearchIndex {
   /** By membership id, by holder, and by the serial of a card that was printed before a merge. */
   byKey: Map<string, RosterMember>;
 }
@@ -31,7 +31,7 @@ export function indexRoster(parts: Parts<RosterMember>): RosterIndex {
     byKey.set(member.id, member).set(member.holder, member);
     member.printedSerials?.forEach((serial) => byKey.set(serial, member));
   }
-  return { members, byKey };
+  return { ...indexForSearch(members), byKey };
 }
 
 export function memberNamedBy(

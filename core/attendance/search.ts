@@ -24,31 +24,60 @@ export function searchTextOf({
 export const byName = (a: RosterMember, b: RosterMember): number =>
   a.search < b.search ? -1 : 1;
 
+/** Adds a member to a list in order of name, which keeps only as many as can be shown. */
+function keepFirst(list: RosterMember[], member: RosterMember) {
+  const last = list[MAX_RESULTS - 1];
+  if (last && byName(member, last) > 0) return;
+  const at = list.findIndex((other) => byName(member, other) < 0);
+  list.splice(at < 0 ? list.length : at, 0, member);
+  list.splice(MAX_RESULTS);
+}
+
+function hasWords(search: string, words: string[]) {
+  for (const word of words) {
+    const at = search.indexOf(word);
+    if (at < 0 || at >= search.indexOf("|")) return false;
+  }
+  return true;
+}
+
+/** All members' texts in one string, which is far quicker to search than each in turn. */
+export function indexForSearch(members: RosterMember[]) {
+  const lines = members.map(({ search }) => search);
+  let end = 0;
+  return {
+    members,
+    text: lines.join("\n"),
+    lineEnds: lines.map((line) => (end += line.length + 1)),
+  };
+}
+export type SearchIndex = ReturnType<typeof indexForSearch>;
+
+function membersWith({ members, text, lineEnds }: SearchIndex, word: string) {
+  let at = text.indexOf(word);
+  if (at < 0) return [];
+  return members.filter((_, line) => {
+    const end = lineEnds[line] ?? 0;
+    if (at < 0 || at >= end) return false;
+    at = text.indexOf(word, end);
+    return true;
+  });
+}
+
 /** The best matches: the holder of that very number, then names that start so, then the rest. */
 export function searchRoster(
-  members: RosterMember[],
+  index: SearchIndex,
   query: string,
 ): RosterMember[] {
   const folded = fold(query);
-  if (!folded) return [];
-  const words = folded.split(" ");
-  const exact = `|${numberKey(query)}|`;
-  const ranks: [RosterMember[], RosterMember[], RosterMember[]] = [[], [], []];
-  for (const member of members) {
-    const { search } = member;
-    const has = (word: string) => {
-      const at = search.indexOf(word);
-      return at >= 0 && at < search.indexOf("|");
-    };
-    if (search.includes(exact)) ranks[0].push(member);
-    else if (words.every(has))
-      ranks[search.startsWith(folded) ? 1 : 2].push(member);
+  const words = folded.split(" ").sort((a, b) => b.length - a.length);
+  if (!words[0]) return [];
+  const exact = membersWith(index, `|${numberKey(query)}|`).sort(byName);
+  const starting: RosterMember[] = [];
+  const others: RosterMember[] = [];
+  for (const member of membersWith(index, words[0])) {
+    if (hasWords(member.search, words))
+      keepFirst(member.search.startsWith(folded) ? starting : others, member);
   }
-  const results: RosterMember[] = [];
-  for (const rank of ranks) {
-    if (results.length === MAX_RESULTS) break;
-    rank.sort(byName);
-    results.push(...rank.slice(0, MAX_RESULTS - results.length));
-  }
-  return results;
+  return [...new Set([...exact, ...starting, ...others])].slice(0, MAX_RESULTS);
 }

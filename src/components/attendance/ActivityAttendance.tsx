@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { GROUPS } from "@/core/attendance/list";
 import { useAttendance } from "@/src/hooks/attendance/useAttendance";
 import { useSavedCards } from "@/src/hooks/cards/useSavedCards";
 import { formatNumber } from "@/src/lib/format";
@@ -27,11 +28,11 @@ export function ActivityAttendance({ activity }: { activity: Activity }) {
       }}
     >
       <View className="flex-row gap-2.5">
-        {(["came", "absent"] as const).map((group) => (
+        {GROUPS.map((group) => (
           <Stat
             key={group}
             label={t(`attendance.${group}`)}
-            value={known ? formatNumber(attendance[group].length) : "–"}
+            value={known ? formatNumber(attendance.counts[group]) : "–"}
           />
         ))}
       </View>

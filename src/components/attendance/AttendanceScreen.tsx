@@ -5,7 +5,12 @@ import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ListedPerson, Person } from "@/core/attendance/list";
+import {
+  GROUPS,
+  type Group,
+  type ListedPerson,
+  type Person,
+} from "@/core/attendance/list";
 import { toPerson } from "@/core/attendance/roster";
 import { exportAttendance } from "@/core/attendance/routes";
 import { searchRoster } from "@/core/attendance/search";
@@ -35,7 +40,6 @@ import { PersonRow } from "./PersonRow";
 import { SendingNotice } from "./SendingNotice";
 import type { ActivityScreenProps } from "./WithActivity";
 
-const GROUPS = ["came", "absent"] as const;
 const EMPTY = {
   came: "nobody",
   absent: "nobodyAbsent",
@@ -43,7 +47,7 @@ const EMPTY = {
 } as const;
 
 type Order = (a: ListedPerson, b: ListedPerson) => number;
-const ORDERS: Record<(typeof GROUPS)[number], Order> = {
+const ORDERS: Record<Group, Order> = {
   came: (a, b) => ((a.cameAt ?? "") < (b.cameAt ?? "") ? 1 : -1),
   absent: (a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1),
 };
@@ -68,7 +72,7 @@ export function AttendanceScreen({
   const today = useTodayIn()(community);
   const attendance = useAttendance(activity);
   const { roster } = useOfflineRoster(community.id);
-  const [group, setGroup] = useState<(typeof GROUPS)[number]>("came");
+  const [group, setGroup] = useState<Group>("came");
   const [search, setSearch] = useState("");
   const share = useAction(() =>
     shareList(activity, `${t("attendance.title")} ${title ?? ""}`),
@@ -76,20 +80,20 @@ export function AttendanceScreen({
 
   const searching = search.trim() !== "";
   const people: Person[] = searching
-    ? searchRoster(roster?.members ?? [], search).map(toPerson)
-    : [...attendance[group]].sort(ORDERS[group]);
+    ? (roster ? searchRoster(roster, search) : []).map(toPerson)
+    : attendance.peopleIn(group).sort(ORDERS[group]);
   const empty = EMPTY[searching ? "search" : group];
 
-  function toggle(person: Person) {
+  async function toggle(person: Person) {
     const cameAt = attendance.find(person.holder)?.cameAt;
     if (!cameAt) return attendance.checkIn(person);
-    attendance.undo(person);
+    if (!(await attendance.undo(person))) return;
     showToast({
       message: t("attendance.undone", { name: person.name }),
       action: {
         label: t("attendance.putBack"),
         // A check-in is known by its time, and that one stays undone.
-        run: () => attendance.checkIn(person, { at: Date.parse(cameAt) + 1 }),
+        run: () => attendance.checkIn(person, Date.parse(cameAt) + 1),
       },
     });
   }
@@ -147,7 +151,7 @@ export function AttendanceScreen({
                 onChange={setGroup}
                 options={GROUPS.map((value) => ({
                   value,
-                  label: `${t(`attendance.${value}`)} (${formatNumber(attendance[value].length)})`,
+                  label: `${t(`attendance.${value}`)} (${formatNumber(attendance.counts[value])})`,
                 }))}
               />
               <SendingNotice attendance={attendance} />

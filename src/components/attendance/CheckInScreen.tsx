@@ -59,14 +59,14 @@ export function CheckInScreen({ activity, title }: ActivityScreenProps) {
     };
   }
 
-  function admit(result: ScanResult, accepted: boolean) {
+  async function admit(result: ScanResult, accepted: boolean) {
     const person = accepted ? personIn(result) : undefined;
     const cameAt = person && attendance.find(person.holder)?.cameAt;
-    const next = person ? outcomeOf(result.verdict, cameAt) : undefined;
+    // A second scan is stored too, since another gate may have undone the first.
+    const stored = person && (await attendance.checkIn(person));
+    const next = stored ? outcomeOf(result.verdict, cameAt) : undefined;
     setOutcome(next);
     announce(result.verdict, next);
-    if (person && !cameAt)
-      attendance.checkIn(person, { onFailure: () => setOutcome(undefined) });
   }
 
   const scanner = useScanner(activity.communityId, (result) =>
@@ -79,9 +79,8 @@ export function CheckInScreen({ activity, title }: ActivityScreenProps) {
     if (outcome || attendance.find(person.holder)?.cameAt) {
       return {
         label: t("attendance.undo"),
-        onPress() {
-          attendance.undo(person);
-          setOutcome(undefined);
+        async onPress() {
+          if (await attendance.undo(person)) setOutcome(undefined);
         },
       };
     }
@@ -92,7 +91,7 @@ export function CheckInScreen({ activity, title }: ActivityScreenProps) {
     };
   }
 
-  const { query, came } = attendance;
+  const { query, counts } = attendance;
   return (
     <Screen
       layout="fill"
@@ -103,7 +102,7 @@ export function CheckInScreen({ activity, title }: ActivityScreenProps) {
           <Button
             variant="secondary"
             shape="pill"
-            label={t("attendance.count", { total: formatNumber(came.length) })}
+            label={t("attendance.count", { total: formatNumber(counts.came) })}
             onPress={() => router.push(attendancePath(activity))}
           />
           <IconButton

@@ -32,7 +32,7 @@ export function OfflineMembers({
   const today = useTodayIn()(roster);
   const [search, setSearch] = useState(initialSearch);
   const members = search.trim()
-    ? searchRoster(roster.members, search)
+    ? searchRoster(roster, search)
     : [...roster.members].sort(byName);
   return (
     <>

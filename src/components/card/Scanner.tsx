@@ -1,11 +1,12 @@
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import type { ComponentProps, PropsWithChildren } from "react";
+import { useState, type ComponentProps, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import { memberNamedBy } from "@/core/attendance/roster";
 import type { Verdict } from "@/core/cards/schemas";
 import type { useScanner } from "@/src/hooks/cards/useScanner";
+import type { ScanResult } from "@/src/services/cards/scanner";
 import { Row } from "../ui/Row";
 import { Loaded } from "../ui/States";
 import { CameraPermission } from "./CameraPermission";
@@ -34,6 +35,8 @@ type Props = { scanner: ReturnType<typeof useScanner> } & Pick<
   "headline" | "action"
 >;
 
+const HIDDEN = { display: "none" } as const;
+
 /** The camera above the last verdict. Its children show between scans. */
 export function Scanner({
   scanner: { state, tools, roster },
@@ -41,32 +44,37 @@ export function Scanner({
   ...panel
 }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
+  const idle = typeof state === "string";
+  // Both halves stay mounted, since building them is most of the work of a scan.
+  const [last, setLast] = useState<ScanResult>();
+  if (!idle && state !== last) setLast(state);
   return (
     <CameraPermission>
       <Loaded query={tools}>
         {({ see, reset }) => (
           <View className="flex-1 gap-3 px-4 pb-4 pt-2">
             <Viewfinder onText={see} />
-            {typeof state === "string" ? (
-              <>
-                <Row
-                  icon={ScanLine}
-                  title={t(`cards.scan.${state}`)}
-                  meta={t("cards.scan.waitingHint")}
-                />
-                {children}
-              </>
-            ) : (
-              <VerdictPanel
-                verdict={state.verdict}
-                portraitUrl={
-                  roster &&
-                  state.code &&
-                  memberNamedBy(roster, state.code)?.portraitUrl
-                }
-                onNext={reset}
-                {...panel}
+            <View className="gap-3" style={!idle && HIDDEN}>
+              <Row
+                icon={ScanLine}
+                title={t(`cards.scan.${idle ? state : "waiting"}`)}
+                meta={t("cards.scan.waitingHint")}
               />
+              {children}
+            </View>
+            {last && (
+              <View className="shrink" style={idle && HIDDEN}>
+                <VerdictPanel
+                  verdict={last.verdict}
+                  portraitUrl={
+                    roster &&
+                    last.code &&
+                    memberNamedBy(roster, last.code)?.portraitUrl
+                  }
+                  onNext={reset}
+                  {...panel}
+                />
+              </View>
             )}
           </View>
         )}

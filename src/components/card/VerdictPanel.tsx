@@ -58,8 +58,10 @@ function Member({
   const { name, memberNo, validUntil, photo, color, details } = member;
   return (
     <View className="flex-row items-center gap-3.5">
+      {/* Keyed, so that the last person's photo never shows while this one loads. */}
       {photo ? (
         <Image
+          key={memberNo}
           source={{ uri: photo }}
           alt={name}
           accessibilityLabel={name}
@@ -68,6 +70,7 @@ function Member({
         />
       ) : (
         <Avatar
+          key={portraitUrl}
           square
           size={portraitUrl ? PHOTO_SIDE : 56}
           url={portraitUrl}

@@ -1,4 +1,5 @@
 import UserRound from "lucide-react-native/icons/user-round";
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { usePhoto } from "@/src/hooks/media/usePhoto";
 import { cn } from "@/src/lib/cn";
@@ -22,6 +23,12 @@ function initialsOf(name: string): string {
   return letters.slice(0, 2).join("").toUpperCase();
 }
 
+/** Shows its children until the picture is on the device. */
+function Thumbnail({ url, children }: PropsWithChildren<{ url: string }>) {
+  const { uri } = usePhoto(url, "thumb");
+  return uri ? <Picture uri={uri} /> : children;
+}
+
 /** The picture, or else the name's initials. The name itself is expected beside it. */
 export function Avatar({
   url,
@@ -30,8 +37,19 @@ export function Avatar({
   square,
   className,
 }: AvatarProps) {
-  const { uri } = usePhoto(url, "thumb");
   const initials = initialsOf(name);
+  const fallback = initials ? (
+    <Text
+      variant="strong"
+      tone="secondary"
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+    >
+      {initials}
+    </Text>
+  ) : (
+    <Icon icon={UserRound} size={size / 2} color="secondary" />
+  );
   return (
     <View
       aria-hidden
@@ -45,20 +63,7 @@ export function Avatar({
         borderRadius: size * (square ? 0.27 : 0.5),
       }}
     >
-      {uri ? (
-        <Picture uri={uri} />
-      ) : initials ? (
-        <Text
-          variant="strong"
-          tone="secondary"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        >
-          {initials}
-        </Text>
-      ) : (
-        <Icon icon={UserRound} size={size / 2} color="secondary" />
-      )}
+      {url ? <Thumbnail url={url}>{fallback}</Thumbnail> : fallback}
     </View>
   );
 }

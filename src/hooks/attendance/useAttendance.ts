@@ -4,12 +4,14 @@ import { useMemo } from "react";
 import {
   attendanceOf,
   checkInOf,
+  indexAttendees,
   undoOf,
   type Person,
   type UnsentCheckIn,
 } from "@/core/attendance/list";
 import { itemsOf, type Parts } from "@/core/attendance/parts";
 import type { Attendee } from "@/core/attendance/schemas";
+import { formatError } from "@/src/lib/format";
 import {
   attendanceQuery,
   queueCheckIns,
@@ -18,56 +20,45 @@ import {
 } from "@/src/services/attendance/checkIns";
 import { serverNow } from "@/src/services/clock";
 import { useCurrentSession } from "@/store/currentSession";
-import { useAction } from "../useAction";
+import { showToast } from "@/store/feedback";
 
-interface Change {
-  checkIns: UnsentCheckIn[];
-  /** Runs if this phone could not store them. */
-  onFailure?: () => void;
-}
-
-const byHolder = (parts: Parts<Attendee>) =>
-  new Map(itemsOf(parts).map((attendee) => [attendee.holder, attendee]));
+const toIndex = (parts: Parts<Attendee>) => indexAttendees(itemsOf(parts));
 
 /** An activity's list, and the changes to it, with or without a signal. For admins. */
 export function useAttendance({ id, communityId }: Activity) {
   const session = useCurrentSession();
   const { data, error, dataUpdatedAt, refetch } = useQuery({
     ...attendanceQuery(session, { id, communityId }),
-    select: byHolder,
+    select: toIndex,
     subscribed: useIsFocused(),
   });
   const queue = useQuery(unsentCheckIns(session, communityId).query).data;
   const list = useMemo(() => {
     const unsent = queue?.filter(({ activityId }) => activityId === id) ?? [];
     return {
-      ...attendanceOf(data ?? new Map(), unsent),
+      ...attendanceOf(data ?? indexAttendees([]), unsent),
       unsentCount: unsent.length,
     };
   }, [data, queue, id]);
-  const { run: save } = useAction(({ checkIns, onFailure }: Change) =>
-    queueCheckIns(session, { id, communityId }, checkIns).catch((error) => {
-      onFailure?.();
-      throw error;
-    }),
-  );
+
+  /** Answers whether this phone has stored them. */
+  const save = (checkIns: UnsentCheckIn[]) =>
+    queueCheckIns(session, { id, communityId }, checkIns).then(
+      () => true,
+      (error) => {
+        showToast({ tone: "danger", message: formatError(error) });
+        return false;
+      },
+    );
 
   return {
     ...list,
     query: { data, error, dataUpdatedAt, refetch },
-    checkIn(
-      person: Person,
-      options?: { at?: number } & Pick<Change, "onFailure">,
-    ) {
-      const at = new Date(options?.at ?? serverNow()).toISOString();
-      save({
-        checkIns: [checkInOf(person, at)],
-        onFailure: options?.onFailure,
-      });
-    },
+    checkIn: (person: Person, at?: number) =>
+      save([checkInOf(person, new Date(at ?? serverNow()).toISOString())]),
     undo(person: Person) {
       const listed = list.find(person.holder);
-      if (listed) save({ checkIns: undoOf(listed) });
+      return save(listed ? undoOf(listed) : []);
     },
   };
 }

@@ -54,14 +54,15 @@ async function openScanner(
 
 /**
  * `tools.data` takes the camera's texts, once the decoder and the saved lists are loaded.
- * `onResult` gets each verdict once.
+ * `onResult` gets each verdict once, and the verdict shows when that has finished.
  */
 export function useScanner(
   communityId: string,
-  onResult: (result: ScanResult) => void,
+  onResult: (result: ScanResult) => void | Promise<void>,
 ) {
   const session = useCurrentSession();
   const [state, setState] = useState<ScanState>("waiting");
+  const latest = useRef(state);
   const listener = useRef(onResult);
   useLayoutEffect(() => {
     listener.current = onResult;
@@ -76,9 +77,11 @@ export function useScanner(
   const tools = useQuery({
     queryKey: localKey(["scanner", communityId, useId()]),
     queryFn: () =>
-      openScanner(session, communityId, (next) => {
-        setState(next);
-        if (typeof next !== "string" && next.isNew) listener.current(next);
+      openScanner(session, communityId, async (next) => {
+        latest.current = next;
+        if (typeof next !== "string" && next.isNew)
+          await listener.current(next);
+        if (latest.current === next) setState(next);
       }),
     enabled: !verification.isPending && !isLoading,
     staleTime: Infinity,

@@ -1,4 +1,8 @@
-import { CancelledError, queryOptions } from "@tanstack/react-query";
+import {
+  CancelledError,
+  onlineManager,
+  queryOptions,
+} from "@tanstack/react-query";
 import type { UnsentCheckIn } from "@/core/attendance/list";
 import { syncParts, type Parts } from "@/core/attendance/parts";
 import { getAttendanceChanges, putCheckIns } from "@/core/attendance/routes";
@@ -115,5 +119,10 @@ export async function queueCheckIns(
     ...checkIns.map((checkIn) => ({ ...checkIn, activityId })),
   ]);
   const { queryKey } = sendingJob(session, communityId);
-  void session.queries.invalidateQueries({ queryKey });
+  // With no signal, a send that has failed already is left to its next retry.
+  if (
+    onlineManager.isOnline() ||
+    !session.queries.getQueryState(queryKey)?.error
+  )
+    void session.queries.invalidateQueries({ queryKey });
 }
