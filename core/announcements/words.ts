@@ -87,7 +87,7 @@ export const factLines = (post: Described, language: Language): string[] =>
   );
 
 /** What last happened to an activity that members must know of. */
-export function newsKind({
+function newsKind({
   cancelled,
   previous,
 }: Pick<Described, "cancelled" | "previous">) {

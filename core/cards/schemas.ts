@@ -27,7 +27,7 @@ const cardColorsSchema = z.object({
 });
 export type CardColors = z.infer<typeof cardColorsSchema>;
 
-export const cardSchema = z.object({
+const cardSchema = z.object({
   community: communitySchema,
   membershipId: z.string(),
   role: z.enum(["member", "admin"]),
@@ -45,7 +45,7 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-export const noCardReason = z.enum([
+const noCardReason = z.enum([
   "notMember",
   "pending",
   "suspended",
