@@ -124,7 +124,6 @@ export const nonReaderSchema = attendeeSchema.extend({
   /** False for an imported member who has not signed in. */
   hasAccount: z.boolean(),
 });
-export type NonReader = z.infer<typeof nonReaderSchema>;
 
 export const mailReachSchema = z.object({
   /** False where the server mails no posts. */
@@ -135,7 +134,6 @@ export const mailReachSchema = z.object({
   /** About when the last leaves, if some must wait. */
   finishesAt: z.string().nullable(),
 });
-export type MailReach = z.infer<typeof mailReachSchema>;
 
 export const inboxSchema = z.object({
   /** Every community whose posts the caller may read now. */

@@ -4,8 +4,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-export type MailServer = Awaited<ReturnType<typeof startMailServer>>;
-
 const refusal = (responseCode: number | undefined, words = "Not now") =>
   responseCode ? Object.assign(new Error(words), { responseCode }) : null;
 
