@@ -14,7 +14,9 @@ const expectColor = (actual, token) =>
 
 test("no colour has the name of a built-in size, which its class would then also set", () => {
   process.env.NATIVEWIND_OS = "ios";
-  const { theme } = resolveConfig({ presets: [require("nativewind/preset")] });
+  const { theme } = resolveConfig({
+    presets: [jest.requireActual("nativewind/preset")],
+  });
   const builtIn = Object.entries(theme)
     .filter(([scale]) =>
       /Width|Size|Thickness|Shadow|Image|Position/.test(scale),
