@@ -22,8 +22,9 @@ export function VehiclePicker({
   ...choice
 }: VehiclePickerProps) {
   const { t } = useTranslation();
-  const vehicles = useVehicles({ soldToo: true })
-    .data?.filter(({ id, soldOn }) => soldToo || !soldOn || id === choice.value)
+  const { data } = useVehicles({ soldToo: true });
+  const vehicles = data
+    ?.filter(({ id, soldOn }) => soldToo || !soldOn || id === choice.value)
     .sort((a, b) => Number(!!a.soldOn) - Number(!!b.soldOn));
   const options: Option<string | null>[] = [
     ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
