@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import type { CheckIn } from "@/core/attendance/schemas";
 import { holderOf } from "@/core/cards/serial";
 import { Problem } from "@/core/problems";
