@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Users from "lucide-react-native/icons/users";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -46,9 +46,6 @@ const EMPTY = {
   search: "noMatch",
 } as const;
 
-/** About as many as show above the keyboard. */
-const FIRST_MATCHES = 4;
-
 type Order = (a: ListedPerson, b: ListedPerson) => number;
 const ORDERS: Record<Group, Order> = {
   came: (a, b) => ((a.cameAt ?? "") < (b.cameAt ?? "") ? 1 : -1),
@@ -85,8 +82,6 @@ export function AttendanceScreen({
   const people: Person[] = searching
     ? (roster ? searchRoster(roster, search) : []).map(toPerson)
     : attendance.peopleIn(group).sort(ORDERS[group]);
-  // The rest follow in a render that the next keystroke can cut short.
-  const typing = useDeferredValue(search) !== search;
   const empty = EMPTY[searching ? "search" : group];
 
   async function toggle(person: Person) {
@@ -145,7 +140,7 @@ export function AttendanceScreen({
       <List
         refreshable
         query={listQuery}
-        items={typing ? people.slice(0, FIRST_MATCHES) : people}
+        items={people}
         keyOf={({ holder }) => holder}
         header={
           !searching && (
