@@ -118,13 +118,11 @@ export async function createDevice(
       ...Object.fromEntries(
         SHARED_TABLES.map((name) => [name, device.rows(name)]),
       ),
-      records: device
-        .rows("records")
-        .map((row) => ({
-          ...row,
-          content: JSON.parse(row.content),
-          fieldStamps: JSON.parse(row.fieldStamps),
-        })),
+      records: device.rows("records").map((row) => ({
+        ...row,
+        content: JSON.parse(row.content),
+        fieldStamps: JSON.parse(row.fieldStamps),
+      })),
     }),
   };
   await device.restart();
