@@ -3,7 +3,7 @@ import { sql, type Migration } from "kysely";
 import type { Answer, ClubField } from "@/core/communities/clubFields";
 import type { Database } from "../database/types";
 import { fieldsOf } from "./rows";
-import { searchColumns } from "./search";
+import { searchColumns } from "./searchColumns";
 
 const NO_DUES = { joinIdr: 0, renewIdr: 0, instructions: "", proof: "off" };
 

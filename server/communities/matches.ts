@@ -21,7 +21,7 @@ import { batches } from "../database/batches";
 import type { Database } from "../database/types";
 import { todayIn } from "./access";
 import { formatInUse } from "./numbers";
-import { sortNameOf } from "./search";
+import { sortNameOf } from "./searchColumns";
 import type { CommunityRow } from "./tables";
 
 const ENTRY = [

@@ -1,12 +1,13 @@
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 import { findOption, type ClubField } from "@/core/communities/clubFields";
 import type { MemberFilter, StatusFilter } from "@/core/communities/memberList";
+import { numberKey } from "@/core/communities/numbers";
 import { expiringUntil } from "@/core/communities/status";
 import { Problem } from "@/core/problems";
 import type { Database } from "../database/types";
 import { fieldValue } from "./fields";
 import { storedFieldsOf } from "./rows";
-import { mayContain } from "./search";
+import { matchesSearch, mayContain } from "./search";
 import type { CommunityRow } from "./tables";
 
 // As an expression it cannot use the status index, which for a page would mean sorting every match.
@@ -50,25 +51,29 @@ export function requireField(
   return field;
 }
 
-/** The memberships that pass a filter's status and field. Its `q` is the caller's to apply. */
+/** The memberships that pass a filter. SQLite tries the tests in this order, so those that leave the fewest go first. */
 export function filteredMembers(
   db: Database,
   community: CommunityRow,
-  { status, field: fieldId, value }: MemberFilter,
+  { q, status, field: fieldId, value }: MemberFilter,
   today: string,
 ) {
+  const field = fieldId ? requireField(community, fieldId) : undefined;
+  const wanted = field && value && (findOption(field, value) ?? value);
   let query = db
     .selectFrom("memberships")
     .where("communityId", "=", community.id);
+  if (q)
+    query = query.where((eb) =>
+      eb.or([matchesSearch(q), eb("numberKey", "=", numberKey(q))]),
+    );
+  // This needs only the list's index, so few rows are read for the field itself.
+  if (wanted) query = query.where(mayContain(wanted));
   if (status) query = query.where(hasStatus(status, today));
-  if (!fieldId) return query;
-  const field = requireField(community, fieldId);
-  if (!value) return query.where(fieldValue(fieldId), "is", null);
-  const wanted = findOption(field, value) ?? value;
-  // The first test needs only the list's index, so few rows are read for the second.
-  return query
-    .where(mayContain(wanted))
-    .where(fieldValue(fieldId), "=", wanted);
+  if (!field) return query;
+  return wanted
+    ? query.where(fieldValue(field.id), "=", wanted)
+    : query.where(fieldValue(field.id), "is", null);
 }
 
 export function countByStatus(

@@ -19,7 +19,7 @@ import { fieldValue } from "./fields";
 import { filteredMembers, requireField } from "./memberFilters";
 import { formatInUse, holdersOf } from "./numbers";
 import { membershipView } from "./rows";
-import { matchesSearch, searchRank } from "./search";
+import { searchRank } from "./search";
 import type { CommunityRow } from "./tables";
 
 const PAGE = 50;
@@ -73,10 +73,6 @@ function orderedMembers(
   const today = todayIn(community, now);
   const keys = sortKeys(community, options, today);
   let members = filteredMembers(db, community, options, today).select("id");
-  if (q)
-    members = members.where((eb) =>
-      eb.or([matchesSearch(q), eb("numberKey", "=", numberKey(q))]),
-    );
   const rank = q && searchRank(q, order);
   if (rank) keys.unshift(rank);
   for (const key of keys) members = members.orderBy(key, order);

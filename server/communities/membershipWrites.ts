@@ -8,7 +8,7 @@ import { isShorter, outdatesCards } from "@/core/communities/status";
 import { revokeCards } from "../cards/revoke";
 import { batches } from "../database/batches";
 import type { Database } from "../database/types";
-import { searchColumns } from "./search";
+import { searchColumns } from "./searchColumns";
 import type { MembershipRow } from "./tables";
 
 export const changedFields = <Values extends object>(

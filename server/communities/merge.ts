@@ -24,7 +24,7 @@ import {
 import { updateMembership } from "./membershipWrites";
 import { allocateNumber, holdersOf } from "./numbers";
 import { fieldValuesOf } from "./rows";
-import { searchColumns } from "./search";
+import { searchColumns } from "./searchColumns";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 /** The record of the entry that a membership was given, by a claim or by an admin. */

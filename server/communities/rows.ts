@@ -16,7 +16,7 @@ import type { Membership } from "@/core/communities/membership";
 import { fold } from "@/core/communities/search";
 import { effectiveStatus, isAdmin } from "@/core/communities/status";
 import { dateInZone } from "@/core/dates";
-import { sortNameOf } from "./search";
+import { sortNameOf } from "./searchColumns";
 import type { CommunityRow, MembershipRow } from "./tables";
 
 // Spread, since the column's default is an empty list.

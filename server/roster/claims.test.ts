@@ -1,10 +1,12 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from "vitest";
 import { deleteMe, getMe } from "@/core/accounts/routes";
+import { getAnnouncement, setGoing } from "@/core/announcements/routes";
 import { listHistory, membershipAction } from "@/core/communities/actionRoutes";
 import { DEFAULT_SETTINGS } from "@/core/communities/community";
 import { getCommunity, joinCommunity } from "@/core/communities/routes";
 import { DAY_MS, HOUR_MS } from "@/core/dates";
 import * as routes from "@/core/roster/routes";
+import { postActivity } from "../attendance/testing/gate";
 import { seedMember } from "../communities/testing/fixtures";
 import {
   createTestServer,
@@ -456,6 +458,17 @@ describe("moving to a new account", () => {
       { action: "export", actorName: old.user.displayName },
       { action: "move-code", membershipId: id },
     ]);
+  });
+
+  test("keeps the activities that the person is going to", async () => {
+    const { club, old, fresh, code } = await clubWithMover();
+    const params = { id: (await postActivity(club.admin, club.id)).id };
+    await old.call(setGoing, { params, body: { going: true } });
+    await redeem(fresh, code);
+    expect(await fresh.call(getAnnouncement, { params })).toMatchObject({
+      going: true,
+      goingCount: 1,
+    });
   });
 
   test("takes the place of the new account's application, and a suspension moves too", async () => {

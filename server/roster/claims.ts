@@ -3,6 +3,7 @@ import type { Application } from "@/core/communities/requests";
 import { Problem } from "@/core/problems";
 import { chooseOffer, claimRefusal, wouldReplace } from "@/core/roster/claim";
 import { adoptName, lockUser } from "../accounts/users";
+import { moveAnswers } from "../announcements/moveAnswers";
 import { revokeCards } from "../cards/revoke";
 import { requireOtherAdmin } from "../communities/access";
 import { writeHistory } from "../communities/history";
@@ -73,6 +74,8 @@ export async function claimEntry(
   const membership = await giveEntry(trx, entry, person, { codeHash, now });
   // The old account uploaded the pictures, and may be deleted.
   if (moved) await reholdPictures(trx, community, [membership]);
+  if (found.userId)
+    await moveAnswers(trx, community.id, found.userId, person.id);
   await adoptName(trx, person.id, membership.name);
   await writeHistory(
     trx,

@@ -6,7 +6,7 @@ import { keyOfNumber, type Details, type Entry } from "@/core/roster/match";
 import { wantedNumber } from "@/core/roster/numbering";
 import type { Plan } from "@/core/roster/plan";
 import type { Row } from "@/core/roster/rows";
-import { searchColumns } from "../communities/search";
+import { searchColumns } from "../communities/searchColumns";
 import { packJson, type Packed } from "./packing";
 
 type Columns = Omit<Details, "answers"> & { answers: string };

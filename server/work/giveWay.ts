@@ -12,7 +12,7 @@ export async function giveWay(): Promise<void> {
   const deadline = performance.now() + LONGEST_WAIT_MS;
   while (performance.now() < deadline) {
     const before = performance.eventLoopUtilization();
-    await sleep(2);
-    if (performance.eventLoopUtilization(before).utilization < 0.25) return;
+    await sleep(1);
+    if (performance.eventLoopUtilization(before).utilization < 0.5) return;
   }
 }

@@ -1,12 +1,12 @@
 import Tinypool from "tinypool";
 import { MEGABYTE } from "@/core/media/limits";
 import { Problem } from "@/core/problems";
-import type { TaskRunner } from "./tasks";
+import type { TaskName, TaskRunner } from "./tasks";
 import type { WorkerAnswer } from "./worker";
 
 const HEAP_MB = 140;
 const REPLACE_OVER_MB = 140;
-const IDLE_MS = 60_000;
+const IDLE_MS = 300_000;
 
 /**
  * Runs tasks in a child process that starts when it is needed and ends when it is idle. Unlike a
@@ -30,8 +30,12 @@ export function createWorkerProcess(
   // A worker that dies while idle is replaced at the next task. Unheard, this would end the server.
   pool.on("error", () => {});
 
+  let grownBy: TaskName | undefined;
+
   return {
     async run(request, signal) {
+      // A task reuses what its own kind left behind, but a workbook's heap would add to a picture's memory.
+      if (grownBy && grownBy !== request.name) await pool.recycleWorkers();
       const { result, rss }: WorkerAnswer = await pool
         .run(request, { signal })
         .catch((cause: Error) => {
@@ -40,8 +44,7 @@ export function createWorkerProcess(
             ? new Problem("tooMuchWork", {}, { cause })
             : Object.assign(new Error(), cause);
         });
-      // What a workbook left behind must not add to the next picture's memory.
-      if (rss > REPLACE_OVER_MB * MEGABYTE) await pool.recycleWorkers();
+      grownBy = rss > REPLACE_OVER_MB * MEGABYTE ? request.name : undefined;
       return result;
     },
     close: () => pool.destroy(),

@@ -22,6 +22,7 @@ const en = {
   nobodyAbsent: "Nobody is missing",
   nobodyAbsentHint:
     "People who said that they are going show here until they are checked in.",
+  moreMatches: "Show more matches",
   noMatch: "No member matches",
   noMatchHint: "Try a part of the name, the member number or the plate.",
   unsent: "Saved on this phone, to send when the signal is back: {{total}}",
@@ -65,6 +66,7 @@ const id: typeof en = {
   nobodyAbsent: "Tidak ada yang ditunggu",
   nobodyAbsentHint:
     "Yang sudah konfirmasi ikut muncul di sini sampai tercatat hadir.",
+  moreMatches: "Tampilkan hasil lainnya",
   noMatch: "Anggota tidak ditemukan",
   noMatchHint: "Coba sebagian nama, nomor anggota, atau nopol.",
   unsent:

@@ -6,7 +6,7 @@ import { batches } from "../../database/batches";
 import type { Context } from "../../context";
 import { allocateNumber } from "../numbers";
 import { newInviteCode, settingsColumns } from "../rows";
-import { searchColumns } from "../search";
+import { searchColumns } from "../searchColumns";
 import type { MembershipRow } from "../tables";
 
 type Server = { context: Pick<Context, "db" | "now"> };

@@ -46,6 +46,9 @@ const EMPTY = {
   search: "noMatch",
 } as const;
 
+/** As many as fit above the keyboard. Drawing more at every letter makes typing lag. */
+const FIRST_MATCHES = 4;
+
 type Order = (a: ListedPerson, b: ListedPerson) => number;
 const ORDERS: Record<Group, Order> = {
   came: (a, b) => ((a.cameAt ?? "") < (b.cameAt ?? "") ? 1 : -1),
@@ -74,13 +77,16 @@ export function AttendanceScreen({
   const { roster } = useOfflineRoster(community.id);
   const [group, setGroup] = useState<Group>("came");
   const [search, setSearch] = useState("");
+  const [expandedFor, setExpandedFor] = useState("");
   const share = useAction(() =>
     shareList(activity, `${t("attendance.title")} ${title ?? ""}`),
   );
 
   const searching = search.trim() !== "";
+  const matches = searching && roster ? searchRoster(roster, search) : [];
+  const hasMore = matches.length > FIRST_MATCHES && expandedFor !== search;
   const people: Person[] = searching
-    ? (roster ? searchRoster(roster, search) : []).map(toPerson)
+    ? (hasMore ? matches.slice(0, FIRST_MATCHES) : matches).map(toPerson)
     : attendance.peopleIn(group).sort(ORDERS[group]);
   const empty = EMPTY[searching ? "search" : group];
 
@@ -167,6 +173,16 @@ export function AttendanceScreen({
             onToggle={() => toggle(person)}
           />
         )}
+        footer={
+          hasMore ? (
+            <Button
+              variant="secondary"
+              className="mt-2.5"
+              label={t("attendance.moreMatches")}
+              onPress={() => setExpandedFor(search)}
+            />
+          ) : undefined
+        }
         empty={
           searching && !roster ? (
             <OfflineRosterStatus communityId={community.id} />

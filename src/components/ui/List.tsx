@@ -36,6 +36,7 @@ interface ListProps<Item> extends Pick<
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement | null;
   header?: ReactNode;
+  footer?: ReactElement;
   empty: ReactNode;
   /** Pulling down fetches again, for a list that comes from the server. */
   refreshable?: boolean;
@@ -125,6 +126,7 @@ export function List<Item>({
   keyOf,
   renderItem,
   header,
+  footer,
   empty,
   refreshable,
   flush,
@@ -164,7 +166,9 @@ export function List<Item>({
         ItemSeparatorComponent={flush ? undefined : Gap}
         ListHeaderComponent={<Header>{header}</Header>}
         ListEmptyComponent={<Empty>{empty}</Empty>}
-        ListFooterComponent={isFetchingNextPage ? <LoadingState /> : null}
+        ListFooterComponent={
+          isFetchingNextPage ? <LoadingState /> : (footer ?? null)
+        }
         onEndReached={onEndReached}
         onRefresh={refreshable ? pull : undefined}
         refreshing={pulled}
