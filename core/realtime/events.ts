@@ -18,3 +18,7 @@ export type RealtimeEvent =
   | { type: "story.created"; id: string }
   | { type: "account.updated" }
   | { type: "sync.changed" };
+
+/** The time over which a community's apps spread their fetches, so that one core sees about 200 a second. */
+export const spreadMs = (memberCount: number): number =>
+  Math.min(memberCount * 5, 15_000);

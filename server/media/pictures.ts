@@ -40,9 +40,9 @@ const fitting = (side: number) =>
 const MAX_SIDE = 16_384;
 const MAX_DECODED_BYTES = 96 * MEGABYTE;
 
-/** Most pictures are read a few lines at a time. Progressive, interlaced and WebP ones are held whole. */
+/** A camera's JPEG is shrunk as it is read. Any other picture may be held whole. */
 function megapixelLimit({ format, isProgressive, channels, depth }: Metadata) {
-  if (!isProgressive && format !== "webp") return MAX_PICTURE_MEGAPIXELS;
+  if (!isProgressive && format === "jpeg") return MAX_PICTURE_MEGAPIXELS;
   const sampleBytes = format === "png" && depth === "uchar" ? 1 : 2;
   const fits = Math.floor(MAX_DECODED_BYTES / (channels * sampleBytes) / 1e6);
   return Math.min(fits, MAX_PICTURE_MEGAPIXELS);
@@ -55,6 +55,19 @@ function requireReadableSize(metadata: Metadata): void {
     throw new Problem("tooManyPixels", { megapixels });
   if (Math.max(width, height) > MAX_SIDE)
     throw new Problem("pictureTooLong", { max: MAX_SIDE });
+}
+
+/** Whether it is no larger than what the app sends, so that it takes little time and memory. */
+export async function isSmallPicture(upload: Uint8Array): Promise<boolean> {
+  if (upload.length > 2 * MEGABYTE) return false;
+  const sharp = await (loaded ??= loadSharp());
+  return sharp(upload)
+    .metadata()
+    .then(
+      ({ format, width, height }) =>
+        format === "jpeg" && Math.max(width, height) <= PICTURE_SIDE,
+      () => false,
+    );
 }
 
 /** Upright, downsized JPEGs in sRGB that carry none of the upload's metadata. */

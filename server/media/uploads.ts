@@ -6,6 +6,7 @@ import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
 import { claimMedia } from "./holders";
+import { isSmallPicture } from "./pictures";
 import { storeKeys } from "./stores/store";
 import { dropTrashEntry, trashFiles } from "./trash";
 
@@ -53,7 +54,8 @@ export async function savePicture(
   const url = mediaUrlOf(id);
   if (!(await needsFile(db, id, ownerId))) return url;
 
-  const { full, thumb } = await work.run("preparePicture", upload, ownerId);
+  const run = (await isSmallPicture(upload)) ? work.runLight : work.run;
+  const { full, thumb } = await run("preparePicture", upload, ownerId);
   const bytes = full.length + thumb.length;
   await requireRoom(db, ownerId, bytes, config.storageLimitMb);
 

@@ -6,6 +6,7 @@ import type { WorkerAnswer } from "./worker";
 
 const HEAP_MB = 140;
 const REPLACE_OVER_MB = 140;
+const KEEP_UNDER_MB = 230;
 const IDLE_MS = 300_000;
 
 /**
@@ -45,6 +46,7 @@ export function createWorkerProcess(
             : Object.assign(new Error(), cause);
         });
       grownBy = rss > REPLACE_OVER_MB * MEGABYTE ? request.name : undefined;
+      if (rss > KEEP_UNDER_MB * MEGABYTE) await pool.recycleWorkers();
       return result;
     },
     close: () => pool.destroy(),

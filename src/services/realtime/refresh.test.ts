@@ -12,6 +12,9 @@ vi.mock("../announcements/inbox", () => ({
   refreshInbox: async () => {},
 }));
 vi.mock("../announcements/notifications", () => ({}));
+vi.mock("../communities/mine", () => ({
+  knownCommunities: () => [{ id: "large", memberCount: 2000 }],
+}));
 vi.mock("../queryClient", () => ({ invalidate: vi.fn(async () => {}) }));
 
 const POSTED = { type: "announcement.created", communityId: "1", id: "1" };
@@ -34,6 +37,15 @@ test("a hundred phones answer one post spread over time", async () => {
   expect(refreshCopies).not.toHaveBeenCalled();
   await vi.runAllTimersAsync();
   expect(refreshCopies).toHaveBeenCalledTimes(100);
+});
+
+test("a large community's phones take longer over it", async () => {
+  vi.spyOn(Math, "random").mockReturnValue(0.5);
+  createRefresher().handle({ ...POSTED, communityId: "large" });
+  await vi.advanceTimersByTimeAsync(4900);
+  expect(invalidate).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(200);
+  expect(invalidate).toHaveBeenCalledTimes(1);
 });
 
 test("a burst of events costs one fetch, and a later event another", async () => {

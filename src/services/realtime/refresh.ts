@@ -1,6 +1,8 @@
+import { spreadMs } from "@/core/realtime/events";
 import { POST_PATHS, refreshCopies } from "../announcements/feeds";
 import { refreshInbox } from "../announcements/inbox";
 import { followPosts } from "../announcements/live";
+import { knownCommunities } from "../communities/mine";
 import { CLUB_PATHS } from "../communities/paths";
 import { invalidate } from "../queryClient";
 import { reportFault } from "../reportFault";
@@ -70,6 +72,18 @@ const PLAN: Record<RealtimeSignal["type"], Partial<Record<Job, number>>> = {
   "sync.changed": { sync: 0 },
 };
 
+const TO_EVERY_MEMBER =
+  /^(community\.|announcement\.(created|updated|deleted))/;
+
+function spreadOf(session: Session, signal: RealtimeSignal): number {
+  if (!("communityId" in signal) || !TO_EVERY_MEMBER.test(signal.type))
+    return 0;
+  const community = knownCommunities(session).find(
+    ({ id }) => id === signal.communityId,
+  );
+  return spreadMs(community?.memberCount ?? 0);
+}
+
 /** Turns what the socket says into fetches. */
 export function createRefresher(session: Session) {
   const waiting = new Map<
@@ -106,7 +120,11 @@ export function createRefresher(session: Session) {
     handle(signal: RealtimeSignal): void {
       // A newer server may send events that this app does not know.
       for (const [job, limitMs] of Object.entries(PLAN[signal.type] ?? {}))
-        schedule(job as Job, limitMs, signal);
+        schedule(
+          job as Job,
+          Math.max(limitMs, spreadOf(session, signal)),
+          signal,
+        );
     },
     /** For when there may be no socket to say `connected`. */
     pull: () => schedule("copies", ON_SCREEN_MS),
