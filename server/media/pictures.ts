@@ -59,7 +59,7 @@ function requireReadableSize(metadata: Metadata): void {
 
 /** Whether it is no larger than what the app sends, so that it takes little time and memory. */
 export async function isSmallPicture(upload: Uint8Array): Promise<boolean> {
-  if (upload.length > 2 * MEGABYTE) return false;
+  if (upload.length === 0 || upload.length > 2 * MEGABYTE) return false;
   const sharp = await (loaded ??= loadSharp());
   return sharp(upload)
     .metadata()
