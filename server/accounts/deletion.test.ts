@@ -17,18 +17,23 @@ import { seedClub } from "../announcements/testing/club";
 import { lockCommunity } from "../communities/access";
 import { seedCommunity, seedMember } from "../communities/testing/fixtures";
 import { canSeePicture, uploadPicture } from "../media/testing/pictures";
-import { loadFeatures, stage, titleOf } from "../testing/callers/table";
+import {
+  createServerWithRoutes,
+  loadFeatures,
+  stage,
+  titleOf,
+} from "../testing/callers/table";
 import { signInCast } from "../testing/callers/world";
 import { postgresUrl } from "../testing/database";
 import { crossTransaction } from "../testing/locks";
-import { createTestServer, type TestServer } from "../testing/server";
+import type { TestServer } from "../testing/server";
 import { createAuthenticator } from "./testing/authenticator";
 
 // Sign-in codes go to the terminal.
 vi.spyOn(console, "log").mockImplementation(() => {});
 let server: TestServer;
 beforeEach(async () => {
-  server = await createTestServer();
+  ({ server } = await createServerWithRoutes());
   return () => server.close();
 });
 
