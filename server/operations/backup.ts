@@ -103,6 +103,8 @@ async function write(
   // It gets its real name last, so a backup that was cut short cannot pass for a whole one.
   const partial = `${backupFileIn(folder)}.partial`;
   await snapshot(config, partial);
+  // A copy from PostgreSQL has no size that is known beforehand.
+  requireRoom(0);
   const pictures = await closing(openSqlite(partial), async (copy) => {
     await writeSetting(copy, TAKEN_AT, takenAt);
     return copyPictures(
