@@ -11,7 +11,7 @@ import { withExistingData } from "../database/existing";
 import { sendTestMail } from "../mail/status";
 import { openStore } from "../media/stores";
 import { backupFileIn } from "../operations/backup";
-import { diskState, freeBytes } from "../operations/disk";
+import { diskState, freeBytes, keepsNoLocalData } from "../operations/disk";
 import { lastNightlyBackup } from "../operations/nightlyBackup";
 import { explained, OperatorError } from "../operatorError";
 import { megabytes } from "./text";
@@ -91,7 +91,7 @@ const mail: Check = async (config) => {
 };
 
 const disk: Check = async (config) => {
-  if (config.databaseUrl && config.s3) return "This machine keeps no data.";
+  if (keepsNoLocalData(config)) return "This machine keeps no data.";
   const free = `${megabytes(freeBytes(config.dataDir))} free in ${config.dataDir}`;
   if (diskState(config) !== "ok")
     throw new OperatorError(

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Context } from "../context";
 import type { Database } from "../database/types";
-import { freeBytes } from "../operations/disk";
+import { freeBytes, keepsNoLocalData } from "../operations/disk";
 import { megabytes, printable } from "./text";
 
 const LISTED = 20;
@@ -17,10 +17,9 @@ async function totals({ db, config }: Context): Promise<string[]> {
       size.as("database"),
     ])
     .executeTakeFirstOrThrow();
-  const free =
-    config.databaseUrl && config.s3
-      ? []
-      : [`Free on disk: ${megabytes(freeBytes(config.dataDir))}`];
+  const free = keepsNoLocalData(config)
+    ? []
+    : [`Free on disk: ${megabytes(freeBytes(config.dataDir))}`];
   return [
     `Database: ${megabytes(database)}`,
     `Pictures: ${megabytes(pictures)}`,

@@ -16,6 +16,9 @@ const ESSENTIAL = [
   /\/delete$|^\/mail\/unsubscribe/,
 ];
 
+export const keepsNoLocalData = ({ databaseUrl, s3 }: Config): boolean =>
+  Boolean(databaseUrl && s3);
+
 export function freeBytes(folder: string): number {
   const { bavail, bsize } = statfsSync(folder);
   return bavail * bsize;
@@ -23,7 +26,7 @@ export function freeBytes(folder: string): number {
 
 /** Low within the reserve, and full within the last quarter of it. */
 export function diskState(config: Config): "ok" | "low" | "full" {
-  if (config.databaseUrl && config.s3) return "ok";
+  if (keepsNoLocalData(config)) return "ok";
   const freeMb = freeBytes(config.dataDir) / MEGABYTE;
   if (freeMb >= config.diskReserveMb) return "ok";
   return freeMb >= config.diskReserveMb / 4 ? "low" : "full";
